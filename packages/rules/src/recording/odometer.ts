@@ -1,0 +1,38 @@
+import type { PathPoint } from "./path";
+import type { Stretch } from "./timeline";
+import type { Fix } from "./track";
+
+/** Adds up a device's own running counts, its distance and its steps, over the active stretches. */
+export class Odometer {
+  /** The path by measured distance, for a track without positions. */
+  readonly path: PathPoint[] = [];
+  distanceM = 0;
+  steps = 0;
+  private lastAtMs = -Infinity;
+  private lastMeasuredM = 0;
+  private lastSteps = 0;
+  private stretchFromMs: number | null = null;
+  private movingMs = 0;
+
+  /** `stretch` is the one that the fix lies in, if any. */
+  add(fix: Fix, stretch: Stretch | null): void {
+    if (fix.atMs <= this.lastAtMs) return;
+    const measuredM = Math.max(fix.measuredM ?? 0, this.lastMeasuredM);
+    const steps = Math.max(fix.steps ?? 0, this.lastSteps);
+
+    if (stretch) {
+      // What was counted up to the very start of a stretch belongs to the break before it.
+      if (fix.atMs > stretch.fromMs) {
+        this.distanceM += measuredM - this.lastMeasuredM;
+        this.steps += steps - this.lastSteps;
+      }
+      this.movingMs += fix.atMs - Math.max(this.lastAtMs, stretch.fromMs);
+      const isJoined = stretch.fromMs === this.stretchFromMs;
+      this.path.push({ fix, distanceM: this.distanceM, movingMs: this.movingMs, isJoined });
+      this.stretchFromMs = stretch.fromMs;
+    }
+    this.lastAtMs = fix.atMs;
+    this.lastMeasuredM = measuredM;
+    this.lastSteps = steps;
+  }
+}
