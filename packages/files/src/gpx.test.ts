@@ -1,0 +1,40 @@
+import { analyseTrack } from "@stomp/rules/recording/analyser";
+import { linesOf } from "@stomp/rules/recording/path";
+import { trackFrom } from "@stomp/rules/testing/tracks";
+import { expect, test } from "vitest";
+import { readGpx } from "./readGpx";
+import { writeGpx } from "./writeGpx";
+
+function gpxOf(track, title = null) {
+  return writeGpx({ title, sport: "run", lines: linesOf(analyseTrack(track, "run").path) });
+}
+
+const plainGpx = gpxOf(trackFrom().east(100).build());
+
+test("a pause survives export and import", () => {
+  const track = trackFrom().east(200).event("pause").east(250).event("resume").east(200).build();
+
+  const analysis = analyseTrack(readGpx(gpxOf(track)).track, "run");
+
+  expect(analysis).toMatchObject({ distanceM: expect.closeTo(400, 0), pausedS: 100 });
+});
+
+test("a title with markup stays text", () => {
+  const title = "Hills </name> & <more>";
+
+  expect(readGpx(gpxOf(trackFrom().east(100).build(), title)).title).toBe(title);
+});
+
+test("times without a zone are UTC", () => {
+  expect(readGpx(plainGpx.replaceAll("Z</time>", "</time>"))).toEqual(readGpx(plainGpx));
+});
+
+test.each([
+  ["not a GPX file", "date,distance\n"],
+  ["damaged", plainGpx.slice(0, plainGpx.lastIndexOf("<trkpt"))],
+  ["no times", plainGpx.replaceAll(/<time>.*?<\/time>/g, "")],
+  ["no points", "<gpx><trk></trk></gpx>"],
+  ["impossible coordinate", plainGpx.replace(/lat="[\d.]+"/, 'lat="123"')],
+])("a refusal names its cause: %s", (cause, text) => {
+  expect(() => readGpx(text)).toThrow(cause);
+});
