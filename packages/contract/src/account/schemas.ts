@@ -1,0 +1,45 @@
+import * as z from "zod";
+import { id } from "../common";
+
+export const ROLES = ["pro", "organiser", "store"] as const;
+export type Role = (typeof ROLES)[number];
+
+export const consents = z.object({
+  publicProfile: z.boolean(),
+  /** The feed, friends, messages, groups and events. */
+  social: z.boolean(),
+  /** A name instead of "Athlete" in rankings and on the map. */
+  rankingVisible: z.boolean(),
+  healthSync: z.boolean(),
+});
+export type Consents = z.infer<typeof consents>;
+
+export const profile = z.object({
+  id,
+  email: z.string().nullable(),
+  handle: z.string(),
+  displayName: z.string().nullable(),
+  avatarId: id.nullable(),
+  region: z.string().nullable(),
+  roles: z.array(z.enum(ROLES)),
+  consents,
+  /** Rises with each answer to the consents. Zero until the first. */
+  consentVersion: z.int(),
+});
+export type Profile = z.infer<typeof profile>;
+
+export const namedAthlete = z.object({
+  kind: z.literal("named"),
+  id,
+  name: z.string(),
+  handle: z.string(),
+  avatarId: id.nullable(),
+});
+export type NamedAthlete = z.infer<typeof namedAthlete>;
+
+/** How one athlete appears to another. */
+export const appearance = z.discriminatedUnion("kind", [
+  z.object({ kind: z.literal("anonymous"), name: z.literal("Athlete") }),
+  namedAthlete,
+]);
+export type Appearance = z.infer<typeof appearance>;
