@@ -1,0 +1,4 @@
+import { syncHandlers } from "../records/handlers";
+import type { Area } from "./area";
+
+export const sync = { handlers: syncHandlers } satisfies Area;

@@ -1,0 +1,34 @@
+import { sql, type SelectQueryBuilder, type SqlBool } from "kysely";
+
+const PAGE_SIZE = 50;
+
+export type Page<Item> = { items: Item[]; nextCursor: string | null };
+
+/** The columns that order a list, such as `{ time: "post.createdAtMs", id: "post.id" }`. */
+type OrderColumns = { time: string; id: string };
+
+/** One page of a query, newest first, after the row that the cursor names. */
+export async function newestFirstPage<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  columns: OrderColumns,
+  cursor: string | undefined,
+): Promise<Page<Row>> {
+  const [time, id] = [sql.ref<number>(columns.time), sql.ref<string>(columns.id)];
+  const [, afterMs, afterId] = cursor?.match(/^(\d+)_(.+)$/) ?? [];
+  const rest = cursor
+    ? query.where(sql<SqlBool>`(${time}, ${id}) < (${Number(afterMs)}, ${afterId})`)
+    : query;
+  const rows = await rest
+    .select([time.as("cursorMs"), id.as("cursorId")])
+    .orderBy(time, "desc")
+    .orderBy(id, "desc")
+    .limit(PAGE_SIZE + 1)
+    .execute();
+
+  const items = rows.slice(0, PAGE_SIZE) as (Row & { cursorMs: number; cursorId: string })[];
+  const last = items.at(-1);
+  return {
+    items,
+    nextCursor: last && rows.length > PAGE_SIZE ? `${last.cursorMs}_${last.cursorId}` : null,
+  };
+}

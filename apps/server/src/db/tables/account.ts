@@ -1,0 +1,21 @@
+import type { Role } from "@stomp/contract/account/schemas";
+import type { Generated } from "kysely";
+import type { Flag } from "../columns";
+
+export type AccountTables = {
+  user: {
+    id: string;
+    email: string | null;
+    handle: string;
+    displayName: string | null;
+    avatarId: string | null;
+    region: string | null;
+    publicProfile: Generated<Flag>;
+    social: Generated<Flag>;
+    rankingVisible: Generated<Flag>;
+    healthSync: Generated<Flag>;
+    consentVersion: Generated<number>;
+    createdAtMs: number;
+  };
+  userRole: { userId: string; role: Role };
+};

@@ -1,0 +1,1 @@
+export type ChampionshipsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type CreditsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ProfessionalsTables = Record<never, never>;

@@ -1,0 +1,3 @@
+export type ProgressTables = {
+  progress: { userId: string; xp: number };
+};

@@ -1,0 +1,1 @@
+export type RankingsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RoutesTables = Record<never, never>;

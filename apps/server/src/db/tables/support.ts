@@ -1,0 +1,1 @@
+export type SupportTables = Record<never, never>;

@@ -1,0 +1,35 @@
+import type { Appearance } from "@stomp/contract/account/schemas";
+import { chunksOf } from "@stomp/rules/lists";
+import { ROWS_PER_STATEMENT } from "../../db/columns";
+import type { Db } from "../../db/database";
+
+const ANONYMOUS: Appearance = { kind: "anonymous", name: "Athlete" };
+
+/** The consent that shows an athlete's name in each place. The game is the map and the rankings. */
+const NAMING_CONSENT = { game: "rankingVisible", social: "social" } as const;
+
+type Sighting = {
+  viewerId: string;
+  athleteIds: Iterable<string>;
+  place: keyof typeof NAMING_CONSENT;
+};
+
+/** The one place that decides how athletes appear to another. All anonymous ones are one object. */
+export async function readAppearances(
+  db: Db,
+  { viewerId, athleteIds, place }: Sighting,
+): Promise<(athleteId: string) => Appearance> {
+  const named = new Map<string, Appearance>();
+  for (const ids of chunksOf([...new Set(athleteIds)], ROWS_PER_STATEMENT)) {
+    const users = await db
+      .selectFrom("user")
+      .select(["id", "handle", "displayName", "avatarId"])
+      .where("id", "in", ids)
+      .where((user) => user(NAMING_CONSENT[place], "=", 1).or("id", "=", viewerId))
+      .execute();
+    for (const { id, handle, displayName, avatarId } of users) {
+      named.set(id, { kind: "named", id, name: displayName ?? `@${handle}`, handle, avatarId });
+    }
+  }
+  return (athleteId) => named.get(athleteId) ?? ANONYMOUS;
+}

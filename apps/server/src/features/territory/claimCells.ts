@@ -1,0 +1,88 @@
+import { chunksOf } from "@stomp/rules/lists";
+import type { CellMetres } from "@stomp/rules/territory/cellMeter";
+import type { CellKey } from "@stomp/rules/territory/grid";
+import { countOutcomes, fadedBeforeMs, outcomeOf } from "@stomp/rules/territory/shares";
+import type { CellOutcome, OutcomeCounts } from "@stomp/rules/territory/shares";
+import { isPrivateCell } from "@stomp/rules/territory/zones";
+import { ROWS_PER_STATEMENT, toFlag } from "../../db/columns";
+import type { Db } from "../../db/database";
+import type { TerritoryTables } from "../../db/tables/territory";
+import { ApiError } from "../../http/errors";
+import { readContributions, refreshSummaries } from "./standings";
+import { readActiveZones } from "./zones";
+
+/** About 2,500 km without crossing its own track. */
+const MAX_CELLS_PER_ACTIVITY = 20_000;
+
+type Claim = { activityId: string; userId: string; cellMetres: CellMetres; endAtMs: number };
+type ShareRow = TerritoryTables["cellShare"];
+
+/** Replaces an activity's metres on the map, and says what they come to. */
+export async function claimCells(db: Db, claim: Claim, nowMs: number): Promise<OutcomeCounts> {
+  const { activityId, userId, cellMetres, endAtMs } = claim;
+  if (cellMetres.size > MAX_CELLS_PER_ACTIVITY) {
+    throw new ApiError(422, "BAD_TRACK", "An activity can cross at most 20,000 cells.");
+  }
+  const zones = await readActiveZones(db, userId);
+  const shares = [...cellMetres].map(([cellKey, metres]): ShareRow => {
+    const isPrivate = toFlag(isPrivateCell(cellKey, zones));
+    return { activityId, cellKey, holderId: userId, metres, endAtMs, isPrivate };
+  });
+
+  const formerKeys = await deleteShares(db, activityId);
+  const outcomes =
+    (await findOutcomes(db, activityId)) ?? (await fixOutcomes(db, claim, shares, nowMs));
+  for (const chunk of chunksOf(shares, ROWS_PER_STATEMENT)) {
+    await db.insertInto("cellShare").values(chunk).execute();
+  }
+  await refreshSummaries(db, [...formerKeys, ...cellMetres.keys()], nowMs);
+  return countOutcomes(shares.flatMap(({ cellKey }) => outcomes.get(cellKey) ?? []));
+}
+
+export async function releaseCells(db: Db, activityId: string, nowMs: number): Promise<void> {
+  await refreshSummaries(db, await deleteShares(db, activityId), nowMs);
+  await db.deleteFrom("activityOutcome").where("activityId", "=", activityId).execute();
+}
+
+async function deleteShares(db: Db, activityId: string): Promise<CellKey[]> {
+  const shares = await db
+    .deleteFrom("cellShare")
+    .where("activityId", "=", activityId)
+    .returning("cellKey")
+    .execute();
+  return shares.map(({ cellKey }) => cellKey);
+}
+
+async function findOutcomes(db: Db, activityId: string): Promise<Map<CellKey, CellOutcome> | null> {
+  const row = await db
+    .selectFrom("activityOutcome")
+    .select("outcomes")
+    .where("activityId", "=", activityId)
+    .executeTakeFirst();
+  return row ? new Map(JSON.parse(row.outcomes)) : null;
+}
+
+/** Captures are decided once, so that a rival's late upload changes nobody's XP. */
+async function fixOutcomes(
+  db: Db,
+  { activityId, userId, endAtMs }: Claim,
+  shares: ShareRow[],
+  nowMs: number,
+): Promise<Map<CellKey, CellOutcome>> {
+  if (shares.length === 0 || endAtMs < fadedBeforeMs(nowMs)) return new Map();
+
+  const others = await readContributions(
+    db,
+    shares.map(({ cellKey }) => cellKey),
+    nowMs,
+  );
+  const outcomes = shares.map((share): [CellKey, CellOutcome] => [
+    share.cellKey,
+    share.isPrivate ? "private" : outcomeOf(share, others.get(share.cellKey) ?? [], nowMs),
+  ]);
+  await db
+    .insertInto("activityOutcome")
+    .values({ activityId, userId, outcomes: JSON.stringify(outcomes) })
+    .execute();
+  return new Map(outcomes);
+}

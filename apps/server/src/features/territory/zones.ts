@@ -1,0 +1,67 @@
+import { randomUUID } from "node:crypto";
+import { boundsAround, type Position } from "@stomp/rules/geo";
+import { keysIn } from "@stomp/rules/territory/grid";
+import { isPrivateCell, missingZones, type Random, type Zone } from "@stomp/rules/territory/zones";
+import { toFlag } from "../../db/columns";
+import type { Db } from "../../db/database";
+import { publishRecord } from "../../records/records";
+import { refreshSummaries } from "./standings";
+
+export type StoredZone = Zone & { id: string; isActive: boolean };
+
+export function readActiveZones(db: Db, userId: string): Promise<Zone[]> {
+  return selectZones(db, userId).where("isActive", "=", 1).execute();
+}
+
+type Endpoints = { userId: string; endpoints: readonly Position[]; random: Random; nowMs: number };
+
+/** Puts a zone over each start or finish that has none. One that was switched off stays off. */
+export async function hideEndpoints(
+  db: Db,
+  { userId, endpoints, random, nowMs }: Endpoints,
+): Promise<void> {
+  const existing = await selectZones(db, userId).execute();
+  for (const zone of missingZones(endpoints, existing, random)) {
+    await storeZone(db, userId, { id: randomUUID(), isActive: true, ...zone }, nowMs);
+  }
+}
+
+/** Adds a zone or switches it, and applies that to the athlete's earlier activities. */
+export async function storeZone(
+  db: Db,
+  userId: string,
+  { id, ...zone }: StoredZone,
+  nowMs: number,
+): Promise<void> {
+  const isActive = toFlag(zone.isActive);
+  await db
+    .insertInto("zone")
+    .values({ id, userId, ...zone, isActive })
+    .onConflict((conflict) => conflict.column("id").doUpdateSet({ isActive }))
+    .execute();
+  await publishRecord(db, { userId, kind: "zone", id, body: zone });
+
+  const zones = await readActiveZones(db, userId);
+  const nearbyKeys = keysIn(boundsAround(zone, zone.radiusM));
+  for (const isPrivate of [true, false]) {
+    const keys = nearbyKeys.filter((key) => isPrivateCell(key, zones) === isPrivate);
+    if (keys.length === 0) continue;
+    const changed = await db
+      .updateTable("cellShare")
+      .set({ isPrivate: toFlag(isPrivate) })
+      .where("holderId", "=", userId)
+      .where("cellKey", "in", keys)
+      .where("isPrivate", "=", toFlag(!isPrivate))
+      .returning("cellKey")
+      .execute();
+    await refreshSummaries(
+      db,
+      changed.map(({ cellKey }) => cellKey),
+      nowMs,
+    );
+  }
+}
+
+function selectZones(db: Db, userId: string) {
+  return db.selectFrom("zone").select(["lat", "lon", "radiusM"]).where("userId", "=", userId);
+}

@@ -1,0 +1,108 @@
+import { getConnInfo } from "@hono/node-server/conninfo";
+import { OpenAPIHandler } from "@orpc/openapi/fetch";
+import { onError, type AnyRouter } from "@orpc/server";
+import type { Context, MiddlewareHandler } from "hono";
+import { except } from "hono/combine";
+import { compress } from "hono/compress";
+import { cors } from "hono/cors";
+import { secureHeaders } from "hono/secure-headers";
+import { sql } from "kysely";
+import type { Caller, ServerContext } from "../context";
+import { notFound, replyErrorOf } from "./errors";
+import { openApiDocument } from "./openApi";
+import { callerOf, type RequestContext } from "./procedures";
+import { limitBody, rawRoutes, type HttpEnvironment, type RawRoutes } from "./rawRoutes";
+
+type AppParts = {
+  context: ServerContext;
+  router: AnyRouter;
+  routes: RawRoutes[];
+  publicPaths: string[];
+  findCaller(accessToken: string): Promise<Caller | null>;
+};
+
+export function createApp(parts: AppParts): RawRoutes {
+  const { context, routes, publicPaths } = parts;
+  const app = rawRoutes();
+
+  // Only a bearer token signs a request in, never a cookie, so any origin may call.
+  app.use(logRequests(context), secureHeaders(), cors({ maxAge: 3600 }), compress());
+  app.use(identifyCaller(parts));
+  app.use(except(["/health", "/openapi.json", ...publicPaths], requireCaller));
+
+  app.get("/health", async (http) => {
+    await sql`select 1`.execute(context.db);
+    return http.json({ status: "ok" });
+  });
+  app.get("/openapi.json", async (http) => http.json(await openApiDocument()));
+  for (const area of routes) app.route("/", area);
+
+  app.post("/activities", limitBody("An activity", 16));
+  app.use(except("/activities", limitBody("A request", 1)), serveContract(parts));
+
+  app.onError((thrown) => {
+    const { status, code, message } = report(context, thrown);
+    return Response.json({ code, message }, { status });
+  });
+  return app;
+}
+
+function identifyCaller({ context, findCaller }: AppParts): MiddlewareHandler<HttpEnvironment> {
+  return async (http, next) => {
+    const accessToken = http.req.header("authorization")?.match(/^Bearer (.+)$/i)?.[1];
+    const caller = accessToken ? await findCaller(accessToken) : null;
+    http.set("context", {
+      ...context,
+      caller,
+      ipAddress: ipAddressOf(http, context.settings.proxyCount),
+    });
+    await next();
+  };
+}
+
+const requireCaller: MiddlewareHandler<HttpEnvironment> = async (http, next) => {
+  callerOf(http.var.context);
+  await next();
+};
+
+function serveContract({ context, router }: AppParts): MiddlewareHandler<HttpEnvironment> {
+  const handler = new OpenAPIHandler<RequestContext>(router, {
+    clientInterceptors: [
+      onError((thrown) => {
+        throw report(context, thrown);
+      }),
+    ],
+  });
+  return async (http) => {
+    const { response } = await handler.handle(http.req.raw, { context: http.var.context });
+    if (!response) throw notFound("endpoint");
+    return response;
+  };
+}
+
+function report({ logger }: ServerContext, thrown: unknown) {
+  const error = replyErrorOf(thrown);
+  if (error.status >= 500) logger.error({ error: thrown }, "request failed");
+  return error;
+}
+
+/** Queries hold positions and the rest of a path holds ids, so only its first part is logged. */
+function logRequests({ logger }: ServerContext): MiddlewareHandler {
+  return async (http, next) => {
+    const startedAtMs = performance.now();
+    await next();
+    const { method, path } = http.req;
+    const durationMs = Math.round(performance.now() - startedAtMs);
+    logger.info(
+      { method, resource: path.split("/")[1], status: http.res.status, durationMs },
+      "request",
+    );
+  };
+}
+
+/** A client can write anything into X-Forwarded-For, so only our own proxies' entries count. */
+function ipAddressOf(http: Context, proxyCount: number): string {
+  const forwarded =
+    proxyCount > 0 ? http.req.header("x-forwarded-for")?.split(",").at(-proxyCount) : undefined;
+  return forwarded?.trim() ?? getConnInfo(http).remote.address ?? "unknown";
+}

@@ -1,0 +1,55 @@
+import { once } from "node:events";
+import { createServer as createHttpServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import { getRequestListener } from "@hono/node-server";
+import { areas, router } from "./areas/areas";
+import type { ServerContext } from "./context";
+import { openDatabase } from "./db/open";
+import { findCaller } from "./features/auth/sessions";
+import { createApp } from "./http/app";
+import { startJobs } from "./jobs/runner";
+import type { Services } from "./services/services";
+import type { Settings } from "./settings";
+
+const IDLE_SWEEP_MS = 20;
+
+export type RunningServer = {
+  port: number;
+  context: ServerContext;
+  /** Runs the jobs that are due without waiting for the next round. */
+  runDueJobs(): Promise<void>;
+  close(): Promise<void>;
+};
+
+export async function createServer(settings: Settings, services: Services): Promise<RunningServer> {
+  const db = await openDatabase(settings, services.logger);
+  const context: ServerContext = { ...services, db, settings };
+  const app = createApp({
+    context,
+    router,
+    routes: areas.flatMap((area) => area.routes ?? []),
+    publicPaths: areas.flatMap((area) => area.publicPaths ?? []),
+    findCaller: (accessToken) => findCaller(context, accessToken),
+  });
+
+  const httpServer = createHttpServer(getRequestListener(app.fetch));
+  const stopAreas = await Promise.all(areas.map((area) => area.start?.(context, httpServer)));
+  await once(httpServer.listen(settings.port, settings.host), "listening");
+  const { port } = httpServer.address() as AddressInfo;
+  const jobs = startJobs(
+    context,
+    areas.flatMap((area) => area.jobs ?? []),
+  );
+  services.logger.info({ host: settings.host, port }, "listening");
+
+  async function close(): Promise<void> {
+    const closed = once(httpServer.close(), "close");
+    // `close` ends only the connections that are idle at that moment.
+    const sweep = setInterval(() => httpServer.closeIdleConnections(), IDLE_SWEEP_MS);
+    await Promise.all([closed, jobs.stop(), ...stopAreas.map((stop) => stop?.())]);
+    clearInterval(sweep);
+    await db.destroy();
+  }
+
+  return { port, context, runDueJobs: jobs.runDue, close };
+}

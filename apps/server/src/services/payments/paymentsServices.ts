@@ -1,0 +1,5 @@
+import type { Environment } from "../../settings";
+
+export type PaymentsServices = Record<never, never>;
+
+export const createPaymentsServices: (environment: Environment) => PaymentsServices = () => ({});

@@ -1,0 +1,5 @@
+import type { Environment } from "../../settings";
+
+export type PlansServices = Record<never, never>;
+
+export const createPlansServices: (environment: Environment) => PlansServices = () => ({});

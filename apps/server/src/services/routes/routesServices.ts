@@ -1,0 +1,5 @@
+import type { Environment } from "../../settings";
+
+export type RoutesServices = Record<never, never>;
+
+export const createRoutesServices: (environment: Environment) => RoutesServices = () => ({});

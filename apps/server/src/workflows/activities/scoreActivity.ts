@@ -1,0 +1,47 @@
+import type { Activity, ActivityDetails } from "@stomp/contract/activities/schemas";
+import { measuresOf, territoryMetresOf, xpOf } from "@stomp/rules/activities/summary";
+import type { Analysis } from "@stomp/rules/recording/analyser";
+import { fadedBeforeMs } from "@stomp/rules/territory/shares";
+import type { ServerContext } from "../../context";
+import type { Db } from "../../db/database";
+import { storeActivity } from "../../features/activities/queries";
+import { updateProgress, type ActivityChange } from "../../features/progress/updateProgress";
+import { claimCells } from "../../features/territory/claimCells";
+import { hideEndpoints } from "../../features/territory/zones";
+import type { Write } from "../../records/lastWrite";
+
+export type ScoringContext = Pick<ServerContext, "db" | "clock" | "random">;
+
+type Scoring = {
+  userId: string;
+  facts: ActivityDetails & Pick<Activity, "id" | "source" | "timeZone" | "day">;
+  analysis: Analysis;
+  before: Activity | null;
+  write?: Write;
+};
+
+/** Puts an analysed activity on the map and stores its summary. */
+export async function scoreActivity(
+  { db, clock, random }: ScoringContext,
+  { userId, facts, analysis, before, write }: Scoring,
+): Promise<Activity> {
+  const nowMs = clock.nowMs();
+  const { endpoints, endAtMs } = analysis;
+  const measured = { ...facts, ...measuresOf(analysis, facts.sport) };
+  // No edit undoes a moderator's rejection.
+  if (before?.status === "rejected") measured.status = "rejected";
+
+  if (endAtMs >= fadedBeforeMs(nowMs))
+    await hideEndpoints(db, { userId, endpoints, random, nowMs });
+  const cellMetres = territoryMetresOf(measured, analysis);
+  const cells = await claimCells(db, { activityId: facts.id, userId, cellMetres, endAtMs }, nowMs);
+
+  const activity = { ...measured, cells, xp: xpOf(measured, cells) };
+  await storeActivity(db, { userId, activity, write, nowMs });
+  return activity;
+}
+
+/** Everything that depends on an athlete's activities, brought up to date in the same transaction. */
+export async function followChange(db: Db, change: ActivityChange): Promise<void> {
+  await updateProgress(db, change);
+}

@@ -1,0 +1,4 @@
+import type { AuthServices } from "@stomp/server/services/auth/authServices";
+import type { CreateStandIns } from "./standIn";
+
+export const createAuthStandIns: CreateStandIns<AuthServices> = () => ({});

@@ -1,0 +1,4 @@
+import type { ImportsServices } from "@stomp/server/services/imports/importsServices";
+import type { CreateStandIns } from "./standIn";
+
+export const createImportsStandIns: CreateStandIns<ImportsServices> = () => ({});

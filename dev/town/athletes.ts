@@ -1,0 +1,103 @@
+import { randomUUID } from "node:crypto";
+import { activityDetails } from "@stomp/contract/activities/schemas";
+import { encodeTrack } from "@stomp/rules/recording/trackFormat";
+import { seededRandom } from "@stomp/rules/seededRandom";
+import type { Random } from "@stomp/rules/territory/zones";
+import { DAY_MS, HOUR_MS, utcDayNumber } from "@stomp/rules/time";
+import { inTransaction } from "@stomp/server/db/transaction";
+import { findOrCreateUser } from "@stomp/server/features/account/users";
+import { startSession } from "@stomp/server/features/auth/sessions";
+import type { RunningServer } from "@stomp/server/server";
+import { saveActivity } from "@stomp/server/workflows/activities/saveActivity";
+import { createStoppedClock } from "../movableClock";
+import { createApiClient } from "../server/apiClient";
+import { signedInFetch } from "../server/signedInFetch";
+import { streetTrack, TOWN_TIME_ZONE, type Outing } from "./streets";
+import type { Town, TownAthlete } from "./town";
+
+const HANDLES = ["river", "hill", "early", "park", "night", "tempo"].flatMap((first) =>
+  ["loop", "repeats", "miles", "strides", "laps", "trails"].map((second) => first + second),
+);
+const TOWN_RADIUS_BLOCKS = 36;
+const HISTORY_DAYS = 30;
+const RUNS_PER_DAY = 0.3;
+
+type PlannedRun = Outing & { athlete: TownAthlete; routeSeed: number };
+
+/** A few dozen athletes with a month of runs. Every third one stays anonymous. */
+export async function addAthletes(server: RunningServer): Promise<Town> {
+  const random = seededRandom(1);
+  const athletes: TownAthlete[] = [];
+  for (const [index, handle] of HANDLES.entries())
+    athletes.push(await signUp(server, handle, index % 3 !== 2));
+
+  const nowMs = server.context.clock.nowMs();
+  const runs = athletes.flatMap((athlete) => planRuns(athlete, nowMs, random));
+  for (const run of runs.sort((a, b) => a.startAtMs - b.startAtMs)) await saveRun(server, run);
+  return { server, athletes };
+}
+
+async function signUp(
+  server: RunningServer,
+  handle: string,
+  isNamed: boolean,
+): Promise<TownAthlete> {
+  const { context, port } = server;
+  const id = await inTransaction(context.db, (db) =>
+    findOrCreateUser(db, `${handle}@example.com`, context.clock.nowMs()),
+  );
+  const send = signedInFetch(server, await startSession(context, id));
+  const url = `http://127.0.0.1:${port}`;
+  const api = createApiClient(url, send);
+
+  await context.db.updateTable("user").set({ handle }).where("id", "=", id).execute();
+  const changes = { publicProfile: isNamed, social: isNamed, rankingVisible: isNamed };
+  await api.account.setConsents({ changes, seenVersion: 0 });
+  return {
+    id,
+    handle,
+    isNamed,
+    activities: [],
+    api,
+    fetch: (path, init) => send(new Request(url + path, init)),
+  };
+}
+
+/** Like real runners, each keeps to a few favourite routes. */
+function planRuns(athlete: TownAthlete, nowMs: number, random: Random): PlannedRun[] {
+  const anyBlock = () => Math.round((2 * random() - 1) * TOWN_RADIUS_BLOCKS);
+  const home = { x: anyBlock(), y: anyBlock() };
+  const speedMps = 2.5 + 1.3 * random();
+  const favourites = [3500, 6000].map((shortestM) => ({
+    lengthM: shortestM + 2000 * random(),
+    routeSeed: Math.floor(random() * 1e6),
+  }));
+
+  return Array.from(
+    { length: HISTORY_DAYS },
+    (_, daysAgo) => (utcDayNumber(nowMs) - daysAgo) * DAY_MS,
+  )
+    .filter(() => random() < RUNS_PER_DAY)
+    .map((midnightMs) => {
+      const startAtMs = midnightMs + Math.round((6 + 13 * random()) * HOUR_MS);
+      return { athlete, home, speedMps, startAtMs, ...favourites[random() < 0.7 ? 0 : 1]! };
+    })
+    .filter(({ startAtMs }) => startAtMs < nowMs - 2 * HOUR_MS);
+}
+
+/** Each run is saved as of its own finish, so that its captures are those of that day. */
+async function saveRun({ context }: RunningServer, run: PlannedRun): Promise<void> {
+  const track = streetTrack(run, seededRandom(run.routeSeed));
+  const activity = await saveActivity(
+    { ...context, clock: createStoppedClock(track.endAtMs) },
+    {
+      userId: run.athlete.id,
+      id: randomUUID(),
+      source: "gps",
+      timeZone: TOWN_TIME_ZONE,
+      details: activityDetails.parse({ sport: "run" }),
+      trackBytes: encodeTrack(track),
+    },
+  );
+  run.athlete.activities.push(activity);
+}

@@ -1,0 +1,3 @@
+import type { Town } from "./town";
+
+export const addChampionships: (town: Town) => Promise<void> = async () => {};
