@@ -1,0 +1,22 @@
+import type { NativeNeeds } from "./nativeNeeds";
+
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
+const NUMBER_FONT_FILE =
+  require.resolve("@expo-google-fonts/barlow-condensed/700Bold/BarlowCondensed_700Bold.ttf");
+// iOS knows a font by the name inside its file, so Android is given the same one.
+const androidFont = {
+  fontFamily: "BarlowCondensed-Bold",
+  fontDefinitions: [{ path: NUMBER_FONT_FILE, weight: 700 }],
+};
+
+export const baseNeeds: NativeNeeds = {
+  plugins: [
+    "expo-localization",
+    ["expo-font", { ios: { fonts: [NUMBER_FONT_FILE] }, android: { fonts: [androidFont] } }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["react-native-maps", { androidGoogleMapsApiKey }],
+  ],
+  android: { blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"] },
+  extra: { serverUrl: process.env.STOMP_SERVER_URL, androidGoogleMapsApiKey },
+};

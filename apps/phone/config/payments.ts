@@ -1,0 +1,3 @@
+import type { NativeNeeds } from "./nativeNeeds";
+
+export const paymentsNeeds: NativeNeeds = {};

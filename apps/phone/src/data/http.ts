@@ -1,0 +1,54 @@
+import { createORPCClient, ORPCError } from "@orpc/client";
+import { OpenAPILink } from "@orpc/openapi-client/fetch";
+import { contract, type ApiClient } from "@stomp/contract";
+import type { Device } from "../device/device";
+import { UnreachableError } from "./failure";
+
+const TIMEOUT_MS = 10_000;
+/** An upload gets the extra time that a poor mobile connection would need. */
+const SLOW_UPLOAD_BYTES_PER_MS = 10;
+
+export type HttpRequest = {
+  method?: string;
+  headers?: Record<string, string>;
+  body?: string | Uint8Array<ArrayBuffer>;
+};
+
+/** Sends a request to a path of our server. Any reply resolves; no reply is an UnreachableError. */
+export type Http = (path: string, request?: HttpRequest) => Promise<Response>;
+
+export function createHttp(device: Pick<Device, "serverUrl" | "fetch">): Http {
+  return async (path, request = {}) => {
+    const abort = new AbortController();
+    const uploadMs = (request.body?.length ?? 0) / SLOW_UPLOAD_BYTES_PER_MS;
+    const timer = setTimeout(() => abort.abort(), TIMEOUT_MS + uploadMs);
+    try {
+      return await device.fetch(device.serverUrl + path, { ...request, signal: abort.signal });
+    } catch (cause) {
+      throw new UnreachableError("The server did not answer.", { cause });
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+}
+
+export function createApi(http: Http): ApiClient {
+  // The link insists on a whole address, of which only the path is used.
+  const url = "https://stomp.invalid";
+  const link = new OpenAPILink(contract, {
+    url,
+    async fetch(request) {
+      const body = await request.text();
+      const content = body ? { body, headers: { "content-type": "application/json" } } : {};
+      return http(request.url.slice(url.length), { method: request.method, ...content });
+    },
+  });
+  return createORPCClient(link);
+}
+
+/** For routes outside the contract: turns an error reply into the error that the API client throws. */
+export async function successOf(response: Response): Promise<Response> {
+  if (response.ok) return response;
+  const { code = "BAD_GATEWAY", message } = await response.json().catch(() => ({}));
+  throw new ORPCError(code, { status: response.status, message });
+}

@@ -1,0 +1,1 @@
+export type AuthDevice = Record<never, never>;

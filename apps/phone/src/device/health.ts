@@ -1,0 +1,1 @@
+export type HealthDevice = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ImportsDevice = Record<never, never>;

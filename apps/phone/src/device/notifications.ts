@@ -1,0 +1,1 @@
+export type NotificationsDevice = Record<never, never>;

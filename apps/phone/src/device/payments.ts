@@ -1,0 +1,1 @@
+export type PaymentsDevice = Record<never, never>;

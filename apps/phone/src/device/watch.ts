@@ -1,0 +1,1 @@
+export type WatchDevice = Record<never, never>;

@@ -1,0 +1,5 @@
+import type { AuthDevice } from "../../device/auth";
+
+export function createAuthDevice(): AuthDevice {
+  return {};
+}

@@ -1,0 +1,124 @@
+import {
+  centreOf,
+  widthDegrees,
+  wrapLongitude,
+  type Bounds,
+  type Position,
+} from "@stomp/rules/geo";
+import { memo, useEffect, useRef, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import MapView, { Marker, Polygon, Polyline, type LatLng, type Region } from "react-native-maps";
+import type { MapShape, StreetMapProps } from "../../device/streetMap";
+
+const TILES_TIMEOUT_MS = 15_000;
+const MOVE_DURATION_MS = 300;
+const DASH_PATTERN = [4, 4];
+
+export function StreetMap(props: StreetMapProps) {
+  const {
+    focus,
+    shapes,
+    lines,
+    pins,
+    isInteractive = false,
+    isDark,
+    onBoundsChange,
+    onPress,
+    onTilesFailed,
+  } = props;
+  const map = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  // Neither system reports a failed tile. Google Maps at least says when all have been drawn.
+  const [isAwaitingTiles, setIsAwaitingTiles] = useState(Platform.OS === "android");
+
+  useEffect(() => {
+    if (isReady) map.current?.animateToRegion(regionOf(focus), MOVE_DURATION_MS);
+  }, [focus, isReady]);
+
+  useEffect(() => {
+    if (!isAwaitingTiles) return;
+    const timer = setTimeout(onTilesFailed, TILES_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isAwaitingTiles, onTilesFailed]);
+
+  return (
+    <MapView
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      initialRegion={regionOf(focus)}
+      userInterfaceStyle={isDark ? "dark" : "light"}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      onMapReady={() => setIsReady(true)}
+      onMapLoaded={() => setIsAwaitingTiles(false)}
+      onRegionChangeComplete={(region) => onBoundsChange?.(boundsOfRegion(region))}
+      onPress={({ nativeEvent: { coordinate } }) =>
+        onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
+      }
+    >
+      {shapes?.map((shape) => (
+        <Shape key={shape.key} shape={shape} />
+      ))}
+      {lines?.map(({ key, points, colour, width }) => (
+        <Polyline
+          key={key}
+          coordinates={points.map(latLngOf)}
+          strokeColor={colour}
+          strokeWidth={width}
+          zIndex={1}
+        />
+      ))}
+      {pins?.map(({ key, position, colour, label }) => (
+        <Marker key={key} coordinate={latLngOf(position)} title={label} anchor={{ x: 0.5, y: 0.5 }}>
+          <View style={[styles.pin, { backgroundColor: colour }]} />
+        </Marker>
+      ))}
+    </MapView>
+  );
+}
+
+const Shape = memo(function Shape({ shape }: { shape: MapShape }) {
+  return (
+    <Polygon
+      coordinates={shape.ring.map(latLngOf)}
+      holes={shape.holes.map((hole) => hole.map(latLngOf))}
+      fillColor={shape.fill}
+      strokeColor={shape.stroke}
+      strokeWidth={1.5}
+      lineDashPattern={shape.isDashed ? DASH_PATTERN : undefined}
+    />
+  );
+});
+
+function latLngOf({ lat, lon }: Position): LatLng {
+  return { latitude: lat, longitude: lon };
+}
+
+function regionOf(bounds: Bounds): Region {
+  return {
+    ...latLngOf(centreOf(bounds)),
+    latitudeDelta: bounds.north - bounds.south,
+    longitudeDelta: widthDegrees(bounds),
+  };
+}
+
+function boundsOfRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Bounds {
+  // Android reports a negative width across the antimeridian.
+  const halfWidth = Math.min(
+    179.9,
+    (longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta) / 2,
+  );
+  return {
+    west: wrapLongitude(longitude - halfWidth),
+    south: Math.max(-89, latitude - latitudeDelta / 2),
+    east: wrapLongitude(longitude + halfWidth),
+    north: Math.min(89, latitude + latitudeDelta / 2),
+  };
+}
+
+const styles = StyleSheet.create({
+  pin: { width: 20, height: 20, borderRadius: 10, borderWidth: 3, borderColor: "white" },
+});

@@ -1,0 +1,32 @@
+import { open, type Transaction } from "@op-engineering/op-sqlite";
+import type { LocalDb, Sql, SqlValue } from "../../device/localDb";
+
+export async function openDatabase(name: string): Promise<LocalDb> {
+  const database = open({ name });
+  await database.execute("PRAGMA journal_mode = WAL");
+
+  const afterTransactions = () => database.transaction(async () => {});
+  return {
+    read: sqlOn(database).run,
+    transaction: (work) =>
+      database.transaction(async (transaction) => {
+        await work(sqlOn(transaction));
+      }),
+    close: () => afterTransactions().then(() => database.close()),
+    erase: () => afterTransactions().then(() => database.delete()),
+  };
+}
+
+function sqlOn(target: Pick<Transaction, "execute">): Sql {
+  return {
+    async run<Row>(statement: string, values?: SqlValue[]) {
+      const { rows } = await target.execute(statement, values);
+      for (const row of rows) {
+        for (const [column, value] of Object.entries(row)) {
+          if (value instanceof ArrayBuffer) row[column] = new Uint8Array(value);
+        }
+      }
+      return rows as Row[];
+    },
+  };
+}

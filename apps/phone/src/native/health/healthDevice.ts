@@ -1,0 +1,5 @@
+import type { HealthDevice } from "../../device/health";
+
+export function createHealthDevice(): HealthDevice {
+  return {};
+}

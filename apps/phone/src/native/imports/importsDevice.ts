@@ -1,0 +1,5 @@
+import type { ImportsDevice } from "../../device/imports";
+
+export function createImportsDevice(): ImportsDevice {
+  return {};
+}

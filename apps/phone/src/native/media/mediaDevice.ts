@@ -1,0 +1,5 @@
+import type { MediaDevice } from "../../device/media";
+
+export function createMediaDevice(): MediaDevice {
+  return {};
+}

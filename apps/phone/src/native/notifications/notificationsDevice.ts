@@ -1,0 +1,5 @@
+import type { NotificationsDevice } from "../../device/notifications";
+
+export function createNotificationsDevice(): NotificationsDevice {
+  return {};
+}

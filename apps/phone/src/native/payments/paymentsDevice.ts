@@ -1,0 +1,5 @@
+import type { PaymentsDevice } from "../../device/payments";
+
+export function createPaymentsDevice(): PaymentsDevice {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { RecordingDevice } from "../../device/recording";
+import { location } from "./location";
+
+export function createRecordingDevice(): RecordingDevice {
+  return { location };
+}

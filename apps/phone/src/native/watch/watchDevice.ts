@@ -1,0 +1,5 @@
+import type { WatchDevice } from "../../device/watch";
+
+export function createWatchDevice(): WatchDevice {
+  return {};
+}
