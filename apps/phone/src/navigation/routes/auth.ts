@@ -1,0 +1,4 @@
+export type AuthRoutes = {
+  Welcome: undefined;
+  EmailSignIn: undefined;
+};

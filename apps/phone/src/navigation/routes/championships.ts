@@ -1,0 +1,1 @@
+export type ChampionshipsRoutes = Record<never, never>;

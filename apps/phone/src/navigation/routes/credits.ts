@@ -1,0 +1,1 @@
+export type CreditsRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ImportsRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type LiveRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type MessagesRoutes = Record<never, never>;

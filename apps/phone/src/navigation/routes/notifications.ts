@@ -1,0 +1,1 @@
+export type NotificationsRoutes = Record<never, never>;

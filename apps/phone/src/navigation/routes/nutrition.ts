@@ -1,0 +1,1 @@
+export type NutritionRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PlansRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ProfessionalsRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RankingsRoutes = Record<never, never>;

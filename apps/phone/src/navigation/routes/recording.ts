@@ -1,0 +1,6 @@
+export type RecordingRoutes = {
+  Recording: undefined;
+  Summary: undefined;
+  SummaryDetails: undefined;
+  SummarySegments: undefined;
+};

@@ -1,0 +1,1 @@
+export type RoutesRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ScheduleRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SocialRoutes = Record<never, never>;

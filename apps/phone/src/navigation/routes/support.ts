@@ -1,0 +1,1 @@
+export type SupportRoutes = Record<never, never>;

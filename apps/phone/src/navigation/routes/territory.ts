@@ -1,0 +1,1 @@
+export type TerritoryRoutes = Record<never, never>;

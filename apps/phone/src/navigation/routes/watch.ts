@@ -1,0 +1,1 @@
+export type WatchRoutes = Record<never, never>;

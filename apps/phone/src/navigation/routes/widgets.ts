@@ -1,0 +1,1 @@
+export type WidgetsRoutes = Record<never, never>;

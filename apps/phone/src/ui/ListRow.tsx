@@ -1,0 +1,98 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { StyleSheet, Switch, View } from "react-native";
+import { Icon, type IconSource } from "./Icon";
+import { Column } from "./layout";
+import { Text } from "./Text";
+import { useTheme, type ColourName } from "./theme";
+import { Touchable } from "./Touchable";
+
+type ListRowProps = {
+  title: string;
+  detail?: string;
+  icon?: IconSource;
+  iconColour?: ColourName;
+  /** A picture in place of the icon. */
+  leading?: ReactNode;
+  /** The present setting or figure, at the row's end. */
+  value?: string;
+  /** In place of the chevron. On a row that can be pressed it must not be a control. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  onPress?(): void;
+};
+
+/** One line of a flush card or of a list. */
+export function ListRow({
+  title,
+  detail,
+  icon,
+  iconColour,
+  leading,
+  value,
+  trailing,
+  isDestructive,
+  onPress,
+}: ListRowProps) {
+  const colour = isDestructive ? "danger" : "text";
+  const content = (
+    <>
+      {leading ??
+        (icon && (
+          <Icon icon={icon} size={22} colour={iconColour ?? (isDestructive ? "danger" : "muted")} />
+        ))}
+      <Column gap={0} fills>
+        <Text variant="strong" colour={colour}>
+          {title}
+        </Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
+      </Column>
+      {value ? (
+        <Text colour="muted" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing ??
+        (onPress && !isDestructive && <Icon icon={ChevronRight} colour="muted" size={18} />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+type SwitchRowProps = Pick<ListRowProps, "title" | "detail" | "icon"> & {
+  isOn: boolean;
+  isDisabled?: boolean;
+  onChange(isOn: boolean): void;
+};
+
+export function SwitchRow({ isOn, isDisabled, onChange, ...row }: SwitchRowProps) {
+  const { colours } = useTheme();
+  const control = (
+    <Switch
+      aria-label={row.title}
+      value={isOn}
+      disabled={isDisabled}
+      onValueChange={onChange}
+      trackColor={{ true: colours.accent, false: colours.grey }}
+      thumbColor="white"
+    />
+  );
+  return <ListRow {...row} trailing={control} />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
+  value: { maxWidth: "45%", textAlign: "right" },
+});

@@ -1,0 +1,188 @@
+import { useNavigation } from "@react-navigation/native";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import X from "lucide-react-native/icons/x";
+import { createContext, use, useState, type ReactNode } from "react";
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { commonTexts } from "../i18n/commonTexts";
+import { useTexts } from "../i18n/wording";
+import { IconButton } from "./Button";
+import { Column, Row } from "./layout";
+import { Text } from "./Text";
+import { SCREEN_PADDING, useTheme } from "./theme";
+import { ToastOutlet } from "./Toast";
+import { useRefreshControl } from "./useRefreshControl";
+
+/** Where the navigator shows a screen, which decides its way back and its insets. */
+export type Placement = "tab" | "pushed" | "sheet" | "alone";
+export const PlacementContext = createContext<Placement>("alone");
+
+type ScreenProps = {
+  title?: string;
+  /** A quiet line above the title. */
+  overline?: string;
+  /** Controls at the end of the title row. */
+  actions?: ReactNode;
+  /** A map or picture that reaches the top edge, in place of the title row. */
+  hero?: ReactNode;
+  /** Stays at the bottom, above the keyboard. The primary action goes here. */
+  footer?: ReactNode;
+  /** "scroll" pads and scrolls the content; "fixed" is for a `List`; "bare" also has no title row. */
+  layout?: "scroll" | "fixed" | "bare";
+  onRefresh?(): Promise<unknown>;
+  children: ReactNode;
+};
+
+export function Screen({
+  title,
+  overline,
+  actions,
+  hero,
+  footer,
+  layout = "scroll",
+  onRefresh,
+  children,
+}: ScreenProps) {
+  const { colours } = useTheme();
+  const insets = useScreenInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const windowHeight = useSafeAreaFrame().height;
+  const [height, setHeight] = useState(windowHeight);
+  // A sheet starts below the window's top, which the keyboard's position is measured from.
+  const sheetOffset = use(PlacementContext) === "sheet" ? windowHeight - height : 0;
+
+  return (
+    <View
+      style={[styles.fill, { backgroundColor: colours.background }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={sheetOffset}
+        style={styles.fill}
+      >
+        {!hero && layout !== "bare" && (
+          <TitleRow title={title} overline={overline} actions={actions} />
+        )}
+        {layout === "scroll" ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.grow}
+          >
+            {hero}
+            <Column
+              style={[
+                styles.content,
+                {
+                  paddingTop: hero ? SCREEN_PADDING : 4,
+                  paddingBottom: 32 + (footer ? 0 : insets.bottom),
+                },
+              ]}
+            >
+              {children}
+            </Column>
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>
+            {hero}
+            {children}
+          </View>
+        )}
+        {hero ? (
+          <FloatingBar>
+            <BackButton isRaised />
+            <Row gap={8}>{actions}</Row>
+          </FloatingBar>
+        ) : null}
+        {footer ? (
+          <Column
+            gap={8}
+            style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SCREEN_PADDING) }]}
+          >
+            {footer}
+          </Column>
+        ) : null}
+      </KeyboardAvoidingView>
+      <ToastOutlet top={insets.top} />
+    </View>
+  );
+}
+
+export function useScreenInsets(): { top: number; bottom: number } {
+  const { top, bottom } = useSafeAreaInsets();
+  const placement = use(PlacementContext);
+  const isBelowStatusBar = placement === "sheet" && Platform.OS === "ios";
+  return { top: (isBelowStatusBar ? 8 : top) + 8, bottom: placement === "tab" ? 0 : bottom };
+}
+
+function TitleRow({
+  title,
+  overline,
+  actions,
+}: Pick<ScreenProps, "title" | "overline" | "actions">) {
+  return (
+    <Row gap={8} style={[styles.titleRow, { paddingTop: useScreenInsets().top }]}>
+      <BackButton />
+      <Column gap={0} fills>
+        {overline ? (
+          <Text variant="caption" numberOfLines={1}>
+            {overline}
+          </Text>
+        ) : null}
+        <Text variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+export function BackButton({ isRaised }: { isRaised?: boolean }) {
+  const common = useTexts(commonTexts);
+  const navigation = useNavigation();
+  const placement = use(PlacementContext);
+  if (placement === "tab" || placement === "alone") return null;
+  const [icon, label] =
+    placement === "sheet" ? [X, common("close")] : [ChevronLeft, common("back")];
+  return (
+    <View style={!isRaised && styles.flatBack}>
+      <IconButton
+        icon={icon}
+        label={label}
+        variant={isRaised ? "secondary" : "plain"}
+        onPress={navigation.goBack}
+      />
+    </View>
+  );
+}
+
+/** Controls laid over the top of a map, clear of the status bar. */
+export function FloatingBar({ children }: { children: ReactNode }) {
+  return (
+    <Row
+      gap={8}
+      align="flex-start"
+      justify="space-between"
+      style={[styles.floating, { top: useScreenInsets().top }]}
+    >
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING },
+  titleRow: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+  flatBack: { marginLeft: -12, marginRight: -8 },
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8 },
+  floating: {
+    position: "absolute",
+    left: SCREEN_PADDING,
+    right: SCREEN_PADDING,
+    pointerEvents: "box-none",
+  },
+});

@@ -1,0 +1,50 @@
+import { StyleSheet } from "react-native";
+import { Row } from "./layout";
+import type { Option } from "./Select";
+import { Text } from "./Text";
+import { useTheme } from "./theme";
+import { Touchable } from "./Touchable";
+
+type SegmentedProps<Value> = {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+};
+
+/** Two to four short choices, all in sight. */
+export function Segmented<Value>({ options, value, onChange }: SegmentedProps<Value>) {
+  const { colours } = useTheme();
+  return (
+    <Row
+      gap={0}
+      align="stretch"
+      role="tablist"
+      style={{ borderRadius: 14, backgroundColor: colours.line }}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              { borderColor: colours.line },
+              isSelected && { backgroundColor: colours.card },
+            ]}
+          >
+            <Text variant="label" isCentred numberOfLines={2}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { flexGrow: 1, flexShrink: 1, borderRadius: 14, borderWidth: 3, paddingHorizontal: 6 },
+});

@@ -1,0 +1,45 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import type { HapticKind, Question } from "../device/base";
+import { useDevice } from "../device/context";
+import { commonTexts } from "../i18n/commonTexts";
+import { useTexts } from "../i18n/wording";
+import { useTheme } from "./theme";
+
+export function useHaptics(): (kind: HapticKind) => void {
+  const { haptics } = useDevice();
+  const { hasHaptics } = useTheme();
+  return (kind) => hasHaptics && haptics.play(kind);
+}
+
+/** Asks in the system's own dialog. */
+export function useConfirm(): (
+  question: Omit<Question, "cancelLabel"> & { cancelLabel?: string },
+) => Promise<boolean> {
+  const { dialogs } = useDevice();
+  const common = useTexts(commonTexts);
+  return (question) => dialogs.confirm({ cancelLabel: common("cancel"), ...question });
+}
+
+/** Asks before unsaved changes are left behind. Returns the way back for after a save. */
+export function useDiscardGuard(hasChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const common = useTexts(commonTexts);
+  const confirm = useConfirm();
+  const isSaved = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const question = {
+      title: common("discardTitle"),
+      confirmLabel: common("discard"),
+      cancelLabel: common("keepEditing"),
+      isDestructive: true,
+    };
+    if (isSaved.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isSaved.current = true;
+    navigation.goBack();
+  };
+}

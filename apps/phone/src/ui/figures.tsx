@@ -1,0 +1,79 @@
+import { View } from "react-native";
+import { Column, Row } from "./layout";
+import { Text, type TextVariant } from "./Text";
+import { useTheme, type ColourName } from "./theme";
+
+type StatProps = { value: string; label: string; variant?: TextVariant; isCentred?: boolean };
+
+/** A figure over its label. Put several in a `StatRow`. */
+export function Stat({ value, label, variant = "number", isCentred }: StatProps) {
+  return (
+    <Column gap={0} accessible aria-label={`${label}: ${value}`} style={{ flexGrow: 1 }}>
+      <Text variant={variant} isCentred={isCentred} numberOfLines={1}>
+        {value}
+      </Text>
+      <Text variant="caption" isCentred={isCentred}>
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+export function StatRow({ children }: { children: React.ReactNode }) {
+  return (
+    <Row align="flex-start" wraps>
+      {children}
+    </Row>
+  );
+}
+
+/** The number that leads a screen or a card, with its unit beside it. */
+export function BigFigure({
+  value,
+  unit,
+  variant = "numberHero",
+}: {
+  value: string;
+  unit: string;
+  variant?: TextVariant;
+}) {
+  return (
+    <Row gap={8} align="baseline" accessible aria-label={`${value} ${unit}`}>
+      <Text variant={variant}>{value}</Text>
+      <Text variant="numberSmall">{unit}</Text>
+    </Row>
+  );
+}
+
+export function ProgressBar({
+  fraction,
+  label,
+  colour = "accent",
+}: {
+  fraction: number;
+  label: string;
+  colour?: ColourName;
+}) {
+  const { colours } = useTheme();
+  const percent = Math.round(Math.min(1, Math.max(0, fraction || 0)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={{ borderRadius: 4, backgroundColor: colours.line }}
+    >
+      <View
+        style={{
+          width: `${percent}%`,
+          height: 8,
+          borderRadius: 4,
+          backgroundColor: colours[colour],
+        }}
+      />
+    </View>
+  );
+}
