@@ -1,0 +1,83 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { use, type ComponentType, type ReactNode } from "react";
+import { SessionContext } from "../data/hooks";
+import { ConsentScreen } from "../features/account/ConsentScreen";
+import { useFirstProfile } from "../features/account/profile";
+import type { RouteName } from "../navigation/navigation";
+import type { RouteList } from "../navigation/routeList";
+import { Slot, SlotsContext } from "../navigation/slots";
+import { PlacementContext, type Placement } from "../ui/Screen";
+import { useTheme } from "../ui/theme";
+import type { Screens } from "./areas/area";
+import { areas } from "./areas/areas";
+import { auth } from "./areas/auth";
+import { MenuScreen } from "./MenuScreen";
+import { OpeningState } from "./OpeningState";
+import { Tabs } from "./Tabs";
+import { UnsentScreen } from "./UnsentScreen";
+
+const Stack = createNativeStackNavigator<RouteList>();
+// `Screen` draws the title row, so that it follows the app's type and scale.
+const STACK_OPTIONS = { headerShown: false };
+
+function routesOf(screens: Screens = {}, placement: Placement) {
+  const layout = ({ children }: { children: ReactNode }) => (
+    <PlacementContext value={placement}>{children}</PlacementContext>
+  );
+  const options = { presentation: placement === "sheet" ? "modal" : "card" } as const;
+  return Object.entries(screens).map(([name, component]) => (
+    <Stack.Screen
+      key={name}
+      name={name as RouteName}
+      component={component as ComponentType}
+      layout={layout}
+      options={options}
+    />
+  ));
+}
+
+const { Welcome, EmailSignIn } = auth.screens ?? {};
+const signedOutRoutes = [...routesOf({ Welcome }, "alone"), ...routesOf({ EmailSignIn }, "pushed")];
+const consentRoutes = routesOf({ Consent: ConsentScreen }, "alone");
+const signedInRoutes = [
+  ...routesOf({ Tabs }, "tab"),
+  ...routesOf({ Menu: MenuScreen, Unsent: UnsentScreen }, "pushed"),
+  ...areas.flatMap((area) => [
+    ...routesOf(area.screens, "pushed"),
+    ...routesOf(area.sheets, "sheet"),
+  ]),
+];
+
+const slotFillers = areas.flatMap((area) => area.slots ?? []);
+
+export function Navigator() {
+  const {
+    isDark,
+    colours: { accent, background, card, text, line },
+  } = useTheme();
+  const colors = { primary: accent, notification: accent, background, card, text, border: line };
+  return (
+    <NavigationContainer theme={{ ...DefaultTheme, dark: isDark, colors }}>
+      {use(SessionContext) ? (
+        <SignedInStack />
+      ) : (
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>{signedOutRoutes}</Stack.Navigator>
+      )}
+    </NavigationContainer>
+  );
+}
+
+function SignedInStack() {
+  const { isAwaited, profile } = useFirstProfile();
+  if (isAwaited) return <OpeningState />;
+  const needsConsent = profile?.consentVersion === 0;
+  return (
+    <SlotsContext value={slotFillers}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {needsConsent ? consentRoutes : signedInRoutes}
+      </Stack.Navigator>
+      {!needsConsent && <Slot name="overlay" />}
+    </SlotsContext>
+  );
+}

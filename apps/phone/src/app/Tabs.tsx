@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useSession } from "../data/hooks";
+import { recorderOf } from "../features/recording/recorder";
+import { RecordScreen } from "../features/recording/RecordScreen";
+import type { TabRoutes } from "../navigation/routes/app";
+import { CompeteScreen } from "./CompeteScreen";
+import { HomeScreen } from "./HomeScreen";
+import { MapScreen } from "./MapScreen";
+import { SocialScreen } from "./SocialScreen";
+import { TabBar } from "./TabBar";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs() {
+  const hasRecording = recorderOf(useSession()).state.getState().recording !== null;
+  return (
+    <Tab.Navigator
+      initialRouteName={hasRecording ? "Record" : "Home"}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Record" component={RecordScreen} />
+      <Tab.Screen name="Compete" component={CompeteScreen} />
+      <Tab.Screen name="Social" component={SocialScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,4 @@
+import { cellMigrations } from "../../features/territory/cellCache";
+import type { Area } from "./area";
+
+export const territory: Area = { migrations: cellMigrations };

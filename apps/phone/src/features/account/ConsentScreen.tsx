@@ -1,0 +1,71 @@
+import type { Consents } from "@stomp/contract/account/schemas";
+import { useMutation } from "@tanstack/react-query";
+import HeartPulse from "lucide-react-native/icons/heart-pulse";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Trophy from "lucide-react-native/icons/trophy";
+import User from "lucide-react-native/icons/user";
+import Users from "lucide-react-native/icons/users";
+import { useState } from "react";
+import { useSession } from "../../data/hooks";
+import { commonTexts } from "../../i18n/commonTexts";
+import { useTexts } from "../../i18n/wording";
+import { Banner } from "../../ui/Banner";
+import { Button } from "../../ui/Button";
+import { Card } from "../../ui/Card";
+import { SwitchRow } from "../../ui/ListRow";
+import { Screen } from "../../ui/Screen";
+import { Text } from "../../ui/Text";
+import { consentTexts } from "./consentTexts";
+import { storeProfile } from "./profile";
+
+const NO_CONSENTS: Consents = {
+  publicProfile: false,
+  social: false,
+  rankingVisible: false,
+  healthSync: false,
+};
+
+const CONSENT_ROWS = [
+  { name: "publicProfile", icon: User },
+  { name: "social", icon: Users },
+  { name: "rankingVisible", icon: Trophy },
+  { name: "healthSync", icon: HeartPulse },
+] as const;
+
+export function ConsentScreen() {
+  const t = useTexts(consentTexts);
+  const common = useTexts(commonTexts);
+  const session = useSession();
+  const [consents, setConsents] = useState(NO_CONSENTS);
+  const answer = useMutation({
+    mutationFn: async () =>
+      storeProfile(
+        session,
+        await session.api.account.setConsents({ changes: consents, seenVersion: 0 }),
+      ),
+  });
+
+  return (
+    <Screen
+      title={t("title")}
+      footer={
+        <Button label={common("continue")} isBusy={answer.isPending} onPress={answer.mutate} />
+      }
+    >
+      <Text colour="muted">{t("intro")}</Text>
+      <Card isFlush>
+        {CONSENT_ROWS.map(({ name, icon }) => (
+          <SwitchRow
+            key={name}
+            icon={icon}
+            title={t(name)}
+            detail={t(`${name}Detail`)}
+            isOn={consents[name]}
+            onChange={(isOn) => setConsents({ ...consents, [name]: isOn })}
+          />
+        ))}
+      </Card>
+      <Banner icon={ShieldCheck} title={t("zones")} body={t("zonesDetail")} />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { boundsOf, type Position } from "@stomp/rules/geo";
+import { useMemo } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { MapView } from "../../ui/map/MapView";
+import { trackLines } from "../../ui/map/trackLines";
+import { useTheme } from "../../ui/theme";
+import type { Cell } from "../territory/cellCache";
+import { cellShapes } from "../territory/cellShapes";
+import { useCells } from "../territory/useCells";
+
+const MARGIN_M = 350;
+
+type ActivityMapProps = {
+  /** At least one position. */
+  lines: Position[][];
+  /** Cells as the activity would leave them, while the server has not seen it. */
+  estimatedCells?: Cell[];
+};
+
+export function ActivityMap({ lines, estimatedCells }: ActivityMapProps) {
+  const { colours } = useTheme();
+  const focus = useMemo(() => boundsOf(lines.flat(), MARGIN_M)!, [lines]);
+  const { cells } = useCells(focus);
+  const content = useMemo(() => {
+    const shown = new Map(cells);
+    for (const cell of estimatedCells ?? []) shown.set(cell.key, cell);
+    return {
+      shapes: cellShapes(shown.values(), colours),
+      lines: trackLines("track", lines, colours.text),
+      pins: [{ key: "finish", position: lines.at(-1)!.at(-1)!, colour: colours.blue }],
+    };
+  }, [cells, estimatedCells, lines, colours]);
+
+  return (
+    <View
+      aria-hidden
+      style={{ height: useWindowDimensions().height * 0.36, pointerEvents: "none" }}
+    >
+      <MapView focus={focus} {...content} />
+    </View>
+  );
+}

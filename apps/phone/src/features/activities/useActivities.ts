@@ -1,0 +1,68 @@
+import { decodeSketch } from "@stomp/rules/activities/sketch";
+import { boundsOf, centreOf, type Position } from "@stomp/rules/geo";
+import { sumOf } from "@stomp/rules/lists";
+import { useMemo } from "react";
+import { useLocalQuery } from "../../data/hooks";
+import { findRecord, listRecords, type LocalRecord } from "../../data/records";
+import type { Session } from "../../data/session";
+import { loadTrack } from "./localActivities";
+
+export type ActivityRecord = LocalRecord<"activity">;
+
+/** How many activities back to look for one with a track. */
+const PLACE_SEARCH_COUNT = 20;
+
+export function useLatestActivities(count: number) {
+  return useLocalQuery({
+    key: ["latestActivities", count],
+    topics: ["activity"],
+    read: (session) => readLatestActivities(session, count),
+    keepsLastResult: true,
+  });
+}
+
+export function useTrack(id: string) {
+  return useLocalQuery({
+    key: ["track", id],
+    topics: [],
+    read: (session) => loadTrack(session, id),
+  });
+}
+
+/** The middle of the latest track. */
+export function useLatestPlace(): Position | null {
+  const sketch = useLatestActivities(PLACE_SEARCH_COUNT).data?.find(
+    ({ body }) => body.sketch.length > 0,
+  )?.body.sketch;
+  return useMemo(() => {
+    const bounds = boundsOf(decodeSketch(sketch ?? []).flat());
+    return bounds && centreOf(bounds);
+  }, [sketch]);
+}
+
+/** The estimated XP of activities that the server has not seen. */
+export function useUnsentXp(): number {
+  async function read({ db }: Session): Promise<number> {
+    const unsent = await db.read<{ activityId: string }>(
+      "SELECT activityId FROM track WHERE isUploaded = 0",
+    );
+    const records = await Promise.all(
+      unsent.map(({ activityId }) => findRecord(db, "activity", activityId)),
+    );
+    return sumOf(records, (record) => (record?.syncState === "queued" ? record.body.xp.total : 0));
+  }
+  return useLocalQuery({ key: ["unsentXp"], topics: ["activity"], read }).data ?? 0;
+}
+
+async function readLatestActivities({ db }: Session, count: number): Promise<ActivityRecord[]> {
+  const latest = await listRecords(db, "activity", { limit: count });
+  const oldestDay = latest.at(-1)?.day;
+  if (!oldestDay) return latest;
+  // SQL orders by day alone, so the limit may have split the oldest day anywhere.
+  const ofOldestDay = await listRecords(db, "activity", {
+    days: { from: oldestDay, to: oldestDay },
+  });
+  return [...latest.filter(({ day }) => day !== oldestDay), ...ofOldestDay]
+    .sort((a, b) => Date.parse(b.body.startAt) - Date.parse(a.body.startAt))
+    .slice(0, count);
+}

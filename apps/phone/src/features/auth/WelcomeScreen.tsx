@@ -1,0 +1,45 @@
+import Flag from "lucide-react-native/icons/flag";
+import Mail from "lucide-react-native/icons/mail";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useTexts } from "../../i18n/wording";
+import type { ScreenProps } from "../../navigation/navigation";
+import { Button } from "../../ui/Button";
+import { Icon } from "../../ui/Icon";
+import { Row } from "../../ui/layout";
+import { Screen } from "../../ui/Screen";
+import { Text } from "../../ui/Text";
+import { authTexts } from "./texts";
+import { WelcomePicture } from "./WelcomePicture";
+
+const PROMISES = [
+  { name: "promiseCapture", icon: Flag },
+  { name: "promisePrivate", icon: ShieldCheck },
+  { name: "promiseOffline", icon: WifiOff },
+] as const;
+
+export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
+  const t = useTexts(authTexts);
+  return (
+    <Screen
+      hero={<WelcomePicture />}
+      footer={
+        <Button
+          icon={Mail}
+          label={t("withEmail")}
+          onPress={() => navigation.navigate("EmailSignIn")}
+        />
+      }
+    >
+      <Text variant="numberHero" role="heading">
+        STOMP
+      </Text>
+      {PROMISES.map(({ name, icon }) => (
+        <Row key={name}>
+          <Icon icon={icon} colour="accent" />
+          <Text>{t(name)}</Text>
+        </Row>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { commonTexts } from "../../i18n/commonTexts";
+import { useTexts } from "../../i18n/wording";
+import { Banner } from "../../ui/Banner";
+import { recordingTexts } from "./texts";
+import { useLocationAccess } from "./useLocation";
+
+export function LocationBanner() {
+  const t = useTexts(recordingTexts);
+  const common = useTexts(commonTexts);
+  const { access, request } = useLocationAccess();
+  if (access === "denied")
+    return (
+      <Banner
+        tone="warning"
+        title={t("denied")}
+        body={t("deniedBody")}
+        action={{ label: common("openSettings"), onPress: request }}
+      />
+    );
+  if (access === "foreground")
+    return (
+      <Banner
+        tone="warning"
+        title={t("foregroundOnly")}
+        action={{ label: t("allowAlways"), onPress: request }}
+      />
+    );
+  return null;
+}
