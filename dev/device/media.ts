@@ -1,0 +1,4 @@
+import type { MediaDevice } from "@stomp/phone/src/device/media";
+import type { StandInTools } from "./standInTools";
+
+export const createMediaStandIns: (tools: StandInTools) => MediaDevice = () => ({});

@@ -1,0 +1,28 @@
+import { AuthControls } from "./AuthControls";
+import { HealthControls } from "./HealthControls";
+import { ImportsControls } from "./ImportsControls";
+import { MediaControls } from "./MediaControls";
+import { NotificationsControls } from "./NotificationsControls";
+import type { ControlsProps } from "./parts";
+import { PaymentsControls } from "./PaymentsControls";
+import { PhoneControls } from "./PhoneControls";
+import { RecordingControls } from "./RecordingControls";
+import { ServerControls } from "./ServerControls";
+import { WatchControls } from "./WatchControls";
+
+const PANELS = [
+  ServerControls,
+  RecordingControls,
+  PhoneControls,
+  AuthControls,
+  HealthControls,
+  ImportsControls,
+  MediaControls,
+  NotificationsControls,
+  PaymentsControls,
+  WatchControls,
+];
+
+export function Controls(props: ControlsProps) {
+  return PANELS.map((Panels, index) => <Panels key={index} {...props} />);
+}
