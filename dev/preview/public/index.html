@@ -32,7 +32,7 @@
       .desk iframe {
         flex: none;
         border: 8px solid #000;
-        border-radius: 32px;
+        border-radius: 8px;
         color-scheme: light dark;
       }
       .desk aside {

@@ -36,9 +36,9 @@ export const activityTexts = defineTexts("activities", {
     es: "{{distance}} XP por distancia, {{cells}} XP por celdas",
   },
   xpRule: {
-    en: "Each kilometre earns 10 XP and each capture 2.",
-    pt: "Cada quilômetro vale 10 XP e cada conquista, 2.",
-    es: "Cada kilómetro da 10 XP y cada conquista, 2.",
+    en: "10 XP a kilometre, 2 XP a capture.",
+    pt: "10 XP por quilômetro, 2 XP por conquista.",
+    es: "10 XP por kilómetro, 2 XP por conquista.",
   },
   defended_one: {
     en: "{{count}} cell was already yours.",

@@ -1,6 +1,7 @@
 import type { Role } from "@stomp/contract/account/schemas";
 import type { Generated } from "kysely";
 import type { Flag } from "../columns";
+import type { ExportRules } from "../exportRule";
 
 export type AccountTables = {
   user: {
@@ -18,4 +19,9 @@ export type AccountTables = {
     createdAtMs: number;
   };
   userRole: { userId: string; role: Role };
+};
+
+export const accountExports: ExportRules<AccountTables> = {
+  user: { ownedBy: ["id"] },
+  userRole: { ownedBy: ["userId"] },
 };

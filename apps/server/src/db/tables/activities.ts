@@ -1,5 +1,6 @@
 import type { Source, Sport } from "@stomp/rules/activities/sport";
 import type { ActivityStatus } from "@stomp/rules/activities/summary";
+import type { ExportRules } from "../exportRule";
 
 export type ActivitiesTables = {
   /** What queries filter and add up. The whole summary is the `activity` record of the same id. */
@@ -20,4 +21,9 @@ export type ActivitiesTables = {
     uploadedAtMs: number;
   };
   activityTrack: { activityId: string; bytes: Uint8Array };
+};
+
+export const activitiesExports: ExportRules<ActivitiesTables> = {
+  activity: { ownedBy: ["userId"] },
+  activityTrack: { notExported: "Tracks are exported as GPX files." },
 };

@@ -1,3 +1,5 @@
+import type { ExportRules } from "../exportRule";
+
 export type AuthTables = {
   emailCode: { emailHash: string; codeHash: string; attemptCount: number; expiresAtMs: number };
   session: {
@@ -7,4 +9,9 @@ export type AuthTables = {
     createdAtMs: number;
     usedAtMs: number;
   };
+};
+
+export const authExports: ExportRules<AuthTables> = {
+  emailCode: { notExported: "It holds only hashes, for ten minutes." },
+  session: { ownedBy: ["userId"], omit: ["refreshTokenHash"] },
 };

@@ -1,3 +1,5 @@
+import type { ExportRules } from "../exportRule";
+
 export type BaseTables = {
   job: { name: string; dueAtMs: number; leaseId: string | null; leasedUntilMs: number };
   rateLimitHit: { keyHash: string; expiresAtMs: number };
@@ -14,4 +16,11 @@ export type BaseTables = {
     sequence: number;
   };
   recordCounter: { userId: string; version: number };
+};
+
+export const baseExports: ExportRules<BaseTables> = {
+  job: { notExported: "It holds nothing of any athlete." },
+  rateLimitHit: { notExported: "It holds only hashes, which expire." },
+  record: { ownedBy: ["userId"] },
+  recordCounter: { ownedBy: ["userId"] },
 };

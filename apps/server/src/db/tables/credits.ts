@@ -1,1 +1,5 @@
+import type { ExportRules } from "../exportRule";
+
 export type CreditsTables = Record<never, never>;
+
+export const creditsExports: ExportRules<CreditsTables> = {};

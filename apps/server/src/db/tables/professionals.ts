@@ -1,1 +1,5 @@
+import type { ExportRules } from "../exportRule";
+
 export type ProfessionalsTables = Record<never, never>;
+
+export const professionalsExports: ExportRules<ProfessionalsTables> = {};

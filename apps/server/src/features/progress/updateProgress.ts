@@ -1,15 +1,7 @@
-import type { Activity } from "@stomp/contract/activities/schemas";
 import { SOLE_ID } from "@stomp/contract/sync/recordKind";
 import type { Db } from "../../db/database";
 import { publishRecord } from "../../records/records";
-
-/** `before` is null for a new activity, and `after` for a deleted one. */
-export type ActivityChange = {
-  userId: string;
-  before: Activity | null;
-  after: Activity | null;
-  nowMs: number;
-};
+import type { ActivityChange } from "../activities/activityChange";
 
 /** Brings an athlete's XP up to date after an activity was saved, edited or deleted. */
 export async function updateProgress(

@@ -17,7 +17,8 @@ import { releaseCells } from "../../features/territory/claimCells";
 import { ApiError, notFound } from "../../http/errors";
 import { compareWrite, writeOf } from "../../records/lastWrite";
 import { findRecordRow } from "../../records/records";
-import { followChange, scoreActivity, type ScoringContext } from "./scoreActivity";
+import { followChange } from "./followChange";
+import { scoreActivity, type ScoringContext } from "./scoreActivity";
 
 /** Phones' clocks run a little fast. */
 const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;

@@ -3,9 +3,7 @@ import { measuresOf, territoryMetresOf, xpOf } from "@stomp/rules/activities/sum
 import type { Analysis } from "@stomp/rules/recording/analyser";
 import { fadedBeforeMs } from "@stomp/rules/territory/shares";
 import type { ServerContext } from "../../context";
-import type { Db } from "../../db/database";
 import { storeActivity } from "../../features/activities/queries";
-import { updateProgress, type ActivityChange } from "../../features/progress/updateProgress";
 import { claimCells } from "../../features/territory/claimCells";
 import { hideEndpoints } from "../../features/territory/zones";
 import type { Write } from "../../records/lastWrite";
@@ -39,9 +37,4 @@ export async function scoreActivity(
   const activity = { ...measured, cells, xp: xpOf(measured, cells) };
   await storeActivity(db, { userId, activity, write, nowMs });
   return activity;
-}
-
-/** Everything that depends on an athlete's activities, brought up to date in the same transaction. */
-export async function followChange(db: Db, change: ActivityChange): Promise<void> {
-  await updateProgress(db, change);
 }

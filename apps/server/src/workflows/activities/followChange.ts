@@ -1,0 +1,8 @@
+import type { Db } from "../../db/database";
+import type { ActivityChange } from "../../features/activities/activityChange";
+import { updateProgress } from "../../features/progress/updateProgress";
+
+/** Everything that depends on an athlete's activities, brought up to date in the same transaction. */
+export async function followChange(db: Db, change: ActivityChange): Promise<void> {
+  await updateProgress(db, change);
+}
