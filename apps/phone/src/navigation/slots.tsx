@@ -24,6 +24,8 @@ export type SlotProps = {
   activityCards: { activity: Activity; isSaved: boolean };
   /** Rows under a saved activity. */
   activityActions: { activity: Activity };
+  /** Rows under someone else's route. */
+  routeActions: { routeId: string };
   /** Round controls of the run screen. */
   runControls: { activityId: string };
   /** Cards above the run screen's figures. */
