@@ -1,4 +1,7 @@
 import type { HealthDevice } from "@stomp/phone/src/device/health";
+import { createFakePickers } from "./fakePickers";
 import type { StandInTools } from "./standInTools";
 
-export const createHealthStandIns: (tools: StandInTools) => HealthDevice = () => ({});
+export function createHealthStandIns(tools: StandInTools) {
+  return createFakePickers(tools) satisfies HealthDevice;
+}

@@ -1,5 +1,6 @@
 import type { HealthDevice } from "../../device/health";
+import { DayPicker, TimePicker } from "./pickers";
 
 export function createHealthDevice(): HealthDevice {
-  return {};
+  return { DayPicker, TimePicker };
 }
