@@ -1,96 +1,156 @@
 import type { Sport } from "@stomp/rules/activities/sport";
-import { checkTrack, TrackError } from "@stomp/rules/recording/track";
-import type { Fix, Track, TrackEvent } from "@stomp/rules/recording/track";
+import { ImportError } from "@stomp/rules/imports/importError";
+import { sportNamed } from "@stomp/rules/imports/sportNames";
 import {
+  pausesBetween,
+  plainTrackOf,
+  type Sample,
+  type Workout,
+} from "@stomp/rules/imports/workout";
+import { sumOf } from "@stomp/rules/lists";
+import type { Track } from "@stomp/rules/recording/track";
+import { HOUR_MS } from "@stomp/rules/time";
+import { blankSample, hasTime, routeOf, type FileContent } from "./fileContent";
+import {
+  childOf,
   childrenOf,
   localName,
   numberOf,
+  parseNumber,
+  parseTimeMs,
   parseXml,
   textOf,
-  timeMsOf,
   type XmlElement,
 } from "./xml";
 
-/** `sport` is null where the file does not say. */
-export type FileRecording = { title: string | null; sport: Sport | null; track: Track };
+/** Older Strava exports give the sport as a number. */
+const STRAVA_SPORTS = new Map<string | undefined, Sport>([
+  ["1", "cycle"],
+  ["4", "hike"],
+  ["9", "run"],
+  ["10", "walk"],
+]);
+/** Handhelds keep many outings in one file, and some apps begin a track at every pause. */
+const NEW_OUTING_AFTER_MS = 3 * HOUR_MS;
 
-const SPORT_WORDS: [RegExp, Sport][] = [
-  [/run/i, "run"],
-  [/walk/i, "walk"],
-  [/hik/i, "hike"],
-  [/cycl|bik|ride/i, "cycle"],
-];
+type GpxTrack = {
+  title: string | null;
+  sport: Sport | null;
+  statedM: number;
+  segments: Sample[][];
+};
 
-export function readGpx(text: string): FileRecording {
-  if (!/<(\w+:)?gpx[\s>]/.test(text)) throw new TrackError("This is not a GPX file.");
-  const [gpx] = childrenOf(parseXml(text), "gpx");
-  if (!gpx || text.lastIndexOf(`</${gpx.tagName}`) < 0) {
-    throw new TrackError("The file is damaged: it ends too early.");
-  }
-
-  const tracks = childrenOf(gpx, "trk");
-  const points = tracks
-    .flatMap((track) => childrenOf(track, "trkseg"))
-    .map((segment) => childrenOf(segment, "trkpt").map(readPoint));
-  const segments = points
-    .map((fixes) => fixes.filter((fix) => !Number.isNaN(fix.atMs)))
-    .filter((fixes) => fixes.length > 0);
-  if (segments.length === 0 && points.some((fixes) => fixes.length > 0)) {
-    throw new TrackError("The track has no times, so it is a route and not an activity.");
-  }
-
-  const track = joinSegments(segments);
-  checkTrack(track);
-  const stated = (name: string) => tracks[0] && textOf(childrenOf(tracks[0], name)[0]);
-  const sport = SPORT_WORDS.find(([words]) => words.test(stated("type") ?? ""))?.[1];
-  return { title: stated("name") ?? null, sport: sport ?? null, track };
+/** The first recording in a GPX file, as it was recorded. */
+export function readGpx(text: string): { track: Track } {
+  const content = readGpxContent(text);
+  if ("route" in content) throw new ImportError("NO_TIMES", "The track has no times.");
+  return { track: plainTrackOf(content.workouts[0]!) };
 }
 
-/** The time between two segments is a pause. */
-function joinSegments(segments: Fix[][]): Track {
-  const fixes = segments.flat();
-  const events = segments.slice(1).flatMap((segment, index): TrackEvent[] => [
-    { kind: "pause", atMs: segments[index]!.at(-1)!.atMs },
-    { kind: "resume", atMs: segment[0]!.atMs },
-  ]);
+export function readGpxContent(text: string): FileContent {
+  const gpx = parseXml(text, { root: "gpx", point: "(?:trkpt|rtept)" });
+  const tracks = childrenOf(gpx, "trk").map(readTrack);
+  const timed = tracks.map(withTimedPoints).filter(({ segments }) => segments.length > 0);
+  if (timed.length > 0) return { workouts: groupIntoOutings(timed).map(workoutOf) };
+
+  const planned = childOf(gpx, "rte");
+  return planned
+    ? routeOf(textOf(childOf(planned, "name")) ?? null, childrenOf(planned, "rtept").map(readPoint))
+    : routeOf(
+        tracks[0]?.title ?? null,
+        tracks.flatMap(({ segments }) => segments.flat()),
+      );
+}
+
+function readTrack(track: XmlElement): GpxTrack {
+  const type = textOf(childOf(track, "type"));
+  const statistics = childOf(childOf(track, "extensions"), "TrackStatsExtension");
   return {
-    startAtMs: fixes[0]?.atMs ?? 0,
-    endAtMs: fixes.at(-1)?.atMs ?? 0,
-    autoPause: true,
-    fixes,
-    events,
+    title: textOf(childOf(track, "name")) ?? null,
+    sport: STRAVA_SPORTS.get(type) ?? sportNamed(type),
+    statedM: numberOf(childOf(statistics, "Distance")) ?? 0,
+    segments: childrenOf(track, "trkseg").map((segment) =>
+      childrenOf(segment, "trkpt").map(readPoint),
+    ),
   };
 }
 
-function readPoint(point: XmlElement): Fix {
-  const fix = { atMs: NaN, lat: Number(point.attributes.lat), lon: Number(point.attributes.lon) };
-  readValues(point, fix);
-  return fix;
+function withTimedPoints(track: GpxTrack): GpxTrack {
+  const segments = track.segments
+    .map((samples) => samples.filter(hasTime))
+    .filter((samples) => samples.length > 0)
+    .sort((a, b) => a[0]!.atMs - b[0]!.atMs);
+  return { ...track, segments };
 }
 
-function readValues(parent: XmlElement, fix: Fix): void {
-  for (const element of childrenOf(parent)) {
+function groupIntoOutings(tracks: GpxTrack[]): GpxTrack[][] {
+  const startMsOf = ({ segments }: GpxTrack) => segments[0]![0]!.atMs;
+  const endMsOf = ({ segments }: GpxTrack) => segments.at(-1)!.at(-1)!.atMs;
+  const outings: GpxTrack[][] = [];
+  for (const track of tracks.sort((a, b) => startMsOf(a) - startMsOf(b))) {
+    const outing = outings.at(-1) ?? [];
+    const last = outing.at(-1);
+    const goesOn =
+      last?.sport === track.sport && startMsOf(track) - endMsOf(last) < NEW_OUTING_AFTER_MS;
+    if (goesOn) outing.push(track);
+    else outings.push([track]);
+  }
+  return outings;
+}
+
+function workoutOf(tracks: GpxTrack[]): Workout {
+  const { title, sport } = tracks[0]!;
+  const segments = tracks.flatMap((track) => track.segments);
+  return {
+    title,
+    sport,
+    samples: segments.flat(),
+    events: pausesBetween(segments),
+    statedDistanceM: sumOf(tracks, (track) => track.statedM),
+  };
+}
+
+function readPoint(point: XmlElement): Sample {
+  const sample = blankSample();
+  const { lat, lon } = point.attributes;
+  // Indoor exports have points with a heart rate and no place.
+  if (lat || lon) {
+    sample.lat = parseNumber(lat);
+    sample.lon = parseNumber(lon);
+  }
+  readValues(point, sample);
+  return sample;
+}
+
+function readValues(parent: XmlElement, sample: Sample): void {
+  for (const element of parent.children) {
+    if (typeof element === "string") continue;
     switch (localName(element)) {
       case "time":
-        fix.atMs = timeMsOf(element);
+        sample.atMs = parseTimeMs(textOf(element));
         break;
       case "ele":
-        fix.altitudeM = numberOf(element);
+        sample.altitudeM = numberOf(element);
         break;
       case "hr":
-        fix.heartRateBpm = numberOf(element);
+      case "heartrate":
+        sample.heartRateBpm = numberOf(element) || undefined;
+        break;
+      case "cad":
+      case "cadence":
+        sample.cadenceRpm = numberOf(element);
         break;
       case "speed":
-        fix.speedMps = numberOf(element);
+        sample.speedMps = numberOf(element);
         break;
       case "hAcc":
       case "accuracy":
       case "accuracy_horizontal":
-        fix.accuracyM = numberOf(element);
+        sample.accuracyM = numberOf(element);
         break;
       case "extensions":
       case "TrackPointExtension":
-        readValues(element, fix);
+        readValues(element, sample);
     }
   }
 }

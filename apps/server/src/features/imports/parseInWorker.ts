@@ -12,6 +12,6 @@ const workers = new Piscina<Uint8Array, ReturnType<typeof parseFile>>({
 
 export async function parseInWorker(bytes: Uint8Array): Promise<ParsedFile> {
   const result = await workers.run(bytes);
-  if ("refusal" in result) throw new TrackError(result.refusal);
+  if (result.activities.length === 0) throw new TrackError(result.refusals[0]?.reason);
   return result;
 }

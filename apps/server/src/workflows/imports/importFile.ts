@@ -6,7 +6,8 @@ import {
 } from "@stomp/contract/activities/schemas";
 import type { ServerContext } from "../../context";
 import type { Db } from "../../db/database";
-import type { ParsedFile } from "../../features/imports/parseFile";
+import type { Track } from "@stomp/rules/recording/track";
+import { decodeTrack } from "@stomp/rules/recording/trackFormat";
 import { parseInWorker } from "../../features/imports/parseInWorker";
 import { callerOf } from "../../http/procedures";
 import { limitBody, rawRoutes } from "../../http/rawRoutes";
@@ -30,8 +31,8 @@ async function importFile(
   userId: string,
   bytes: Uint8Array,
 ): Promise<ImportResult> {
-  const file = await parseInWorker(bytes);
-  if (await isDuplicate(context.db, userId, file)) {
+  const file = (await parseInWorker(bytes)).activities[0]!;
+  if (await isDuplicate(context.db, userId, decodeTrack(file.trackBytes))) {
     return {
       imported: [],
       skipped: [{ reason: "It is a duplicate of an activity that you already have." }],
@@ -50,7 +51,7 @@ async function importFile(
 async function isDuplicate(
   db: Db,
   userId: string,
-  { startAtMs, endAtMs }: ParsedFile,
+  { startAtMs, endAtMs }: Track,
 ): Promise<boolean> {
   const touching = await db
     .selectFrom("activity")
