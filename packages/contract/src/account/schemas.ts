@@ -1,5 +1,6 @@
+import { findRegion } from "@stomp/rules/account/regions";
 import * as z from "zod";
-import { id } from "../common";
+import { id, text } from "../common";
 
 export const ROLES = ["pro", "organiser", "store"] as const;
 export type Role = (typeof ROLES)[number];
@@ -14,6 +15,24 @@ export const consents = z.object({
 });
 export type Consents = z.infer<typeof consents>;
 
+export const regionCode = z.string().max(20).refine(findRegion, "Not a region of the list");
+
+/** What the athlete can change. */
+export const profileDetails = z.object({
+  handle: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .overwrite((typed) => typed.replace(/^@/, ""))
+    .regex(/^[a-z0-9_]{3,20}$/, "Use 3 to 20 letters, digits or underscores"),
+  displayName: text(40)
+    .nullable()
+    .overwrite((name) => name || null),
+  avatarId: id.nullable(),
+  region: regionCode.nullable(),
+});
+export type ProfileDetails = z.infer<typeof profileDetails>;
+
 export const profile = z.object({
   id,
   email: z.string().nullable(),
@@ -25,6 +44,8 @@ export const profile = z.object({
   consents,
   /** Rises with each answer to the consents. Zero until the first. */
   consentVersion: z.int(),
+  /** Why a moderator suspended the account. Null while it is in good standing. */
+  suspensionReason: z.string().nullable(),
 });
 export type Profile = z.infer<typeof profile>;
 

@@ -16,7 +16,7 @@ import { SwitchRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { consentTexts } from "./consentTexts";
-import { storeProfile } from "./profile";
+import { changeConsents } from "./profile";
 
 const NO_CONSENTS: Consents = {
   publicProfile: false,
@@ -38,11 +38,7 @@ export function ConsentScreen() {
   const session = useSession();
   const [consents, setConsents] = useState(NO_CONSENTS);
   const answer = useMutation({
-    mutationFn: async () =>
-      storeProfile(
-        session,
-        await session.api.account.setConsents({ changes: consents, seenVersion: 0 }),
-      ),
+    mutationFn: () => changeConsents(session, consents),
   });
 
   return (

@@ -15,6 +15,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn("rankingVisible", "integer", startsAtZero)
     .addColumn("healthSync", "integer", startsAtZero)
     .addColumn("consentVersion", "integer", startsAtZero)
+    .addColumn("suspensionReason", "text")
     .addColumn("createdAtMs", "bigint", required)
     .execute();
 

@@ -16,6 +16,7 @@ export type AccountTables = {
     rankingVisible: Generated<Flag>;
     healthSync: Generated<Flag>;
     consentVersion: Generated<number>;
+    suspensionReason: string | null;
     createdAtMs: number;
   };
   userRole: { userId: string; role: Role };

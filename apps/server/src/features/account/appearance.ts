@@ -25,11 +25,29 @@ export async function readAppearances(
       .selectFrom("user")
       .select(["id", "handle", "displayName", "avatarId"])
       .where("id", "in", ids)
-      .where((user) => user(NAMING_CONSENT[place], "=", 1).or("id", "=", viewerId))
+      .where((user) =>
+        user.or([
+          user(NAMING_CONSENT[place], "=", 1).and("suspensionReason", "is", null),
+          user("id", "=", viewerId),
+        ]),
+      )
       .execute();
     for (const { id, handle, displayName, avatarId } of users) {
       named.set(id, { kind: "named", id, name: displayName ?? `@${handle}`, handle, avatarId });
     }
   }
   return (athleteId) => named.get(athleteId) ?? ANONYMOUS;
+}
+
+export async function readAppearanceToOthers(
+  db: Db,
+  athleteId: string,
+  place: Sighting["place"],
+): Promise<Appearance> {
+  const appearanceOf = await readAppearances(db, {
+    viewerId: "a stranger",
+    athleteIds: [athleteId],
+    place,
+  });
+  return appearanceOf(athleteId);
 }

@@ -1,6 +1,7 @@
-import type { Profile } from "@stomp/contract/account/schemas";
+import type { Profile, ProfileDetails } from "@stomp/contract/account/schemas";
 import { SOLE_ID } from "@stomp/contract/sync/recordKind";
 import type { Db } from "../../db/database";
+import { ApiError } from "../../http/errors";
 import { publishRecord } from "../../records/records";
 
 export async function readProfile(db: Db, userId: string): Promise<Profile> {
@@ -29,6 +30,7 @@ export async function readProfile(db: Db, userId: string): Promise<Profile> {
       healthSync: user.healthSync === 1,
     },
     consentVersion: user.consentVersion,
+    suspensionReason: user.suspensionReason,
   };
 }
 
@@ -36,4 +38,32 @@ export async function publishProfile(db: Db, userId: string): Promise<Profile> {
   const profile = await readProfile(db, userId);
   await publishRecord(db, { userId, kind: "profile", id: SOLE_ID, body: profile });
   return profile;
+}
+
+export async function updateProfile(
+  db: Db,
+  userId: string,
+  changes: Partial<ProfileDetails>,
+): Promise<Profile> {
+  if (changes.handle) await requireFreeHandle(db, userId, changes.handle);
+  const { handle, displayName, avatarId, region } = {
+    ...(await readProfile(db, userId)),
+    ...changes,
+  };
+  await db
+    .updateTable("user")
+    .set({ handle, displayName, avatarId, region })
+    .where("id", "=", userId)
+    .execute();
+  return publishProfile(db, userId);
+}
+
+async function requireFreeHandle(db: Db, userId: string, handle: string): Promise<void> {
+  const holder = await db
+    .selectFrom("user")
+    .select("id")
+    .where("handle", "=", handle)
+    .executeTakeFirst();
+  if (holder && holder.id !== userId)
+    throw new ApiError(409, "HANDLE_TAKEN", "Another athlete has that handle.");
 }

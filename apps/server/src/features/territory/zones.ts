@@ -4,8 +4,12 @@ import { keysIn } from "@stomp/rules/territory/grid";
 import { isPrivateCell, missingZones, type Random, type Zone } from "@stomp/rules/territory/zones";
 import { toFlag } from "../../db/columns";
 import type { Db } from "../../db/database";
+import { ApiError, notFound } from "../../http/errors";
 import { publishRecord } from "../../records/records";
 import { refreshSummaries } from "./standings";
+
+/** Only adding by hand stops here. A start or finish always gets its zone. */
+const MAX_ZONES = 500;
 
 export type StoredZone = Zone & { id: string; isActive: boolean };
 
@@ -24,6 +28,32 @@ export async function hideEndpoints(
   for (const zone of missingZones(endpoints, existing, random)) {
     await storeZone(db, userId, { id: randomUUID(), isActive: true, ...zone }, nowMs);
   }
+}
+
+type PlaceToHide = { userId: string; place: Position; random: Random; nowMs: number };
+
+/** Does nothing where the place is hidden already, so a repeated request adds one zone. */
+export async function addZone(
+  db: Db,
+  { userId, place, random, nowMs }: PlaceToHide,
+): Promise<void> {
+  if ((await selectZones(db, userId).execute()).length >= MAX_ZONES) {
+    throw new ApiError(422, "TOO_MANY_ZONES", `Zones can be added until there are ${MAX_ZONES}.`);
+  }
+  for (const zone of missingZones([place], await readActiveZones(db, userId), random)) {
+    await storeZone(db, userId, { id: randomUUID(), isActive: true, ...zone }, nowMs);
+  }
+}
+
+type ZoneSwitch = { userId: string; id: string; isActive: boolean; nowMs: number };
+
+export async function switchZone(
+  db: Db,
+  { userId, id, isActive, nowMs }: ZoneSwitch,
+): Promise<void> {
+  const zone = await selectZones(db, userId).where("id", "=", id).executeTakeFirst();
+  if (!zone) throw notFound("zone");
+  await storeZone(db, userId, { ...zone, id, isActive }, nowMs);
 }
 
 /** Adds a zone or switches it, and applies that to the athlete's earlier activities. */
