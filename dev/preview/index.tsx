@@ -1,3 +1,5 @@
+import { startPhone } from "./startPhone";
+
 // The app gets a frame of its own, so that its window, dialogs and gestures are those of a phone.
 if (window.parent === window) {
   const desk = document.getElementById("root")!;
@@ -10,7 +12,5 @@ if (window.parent === window) {
   desk.className = "desk";
   desk.append(phone, document.createElement("aside"));
 } else {
-  void import("./startPhone").then(({ startPhone }) =>
-    startPhone(window.parent.document.querySelector("aside")!),
-  );
+  void startPhone(window.parent.document.querySelector("aside")!);
 }
