@@ -1,3 +1,3 @@
 import type { NativeNeeds } from "./nativeNeeds";
 
-export const notificationsNeeds: NativeNeeds = {};
+export const notificationsNeeds: NativeNeeds = { plugins: ["expo-notifications"] };

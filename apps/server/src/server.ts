@@ -23,7 +23,8 @@ export type RunningServer = {
 
 export async function createServer(settings: Settings, services: Services): Promise<RunningServer> {
   const db = await openDatabase(settings, services.logger);
-  const context: ServerContext = { ...services, db, settings };
+  const mediaUses = areas.flatMap((area) => area.mediaUses ?? []);
+  const context: ServerContext = { ...services, db, settings, mediaUses };
   const app = createApp({
     context,
     router,

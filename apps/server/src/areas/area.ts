@@ -2,6 +2,7 @@ import type { Server } from "node:http";
 import type { ServerContext } from "../context";
 import type { RawRoutes } from "../http/rawRoutes";
 import type { Job } from "../jobs/job";
+import type { MediaUse } from "../mediaUse";
 
 /** What one area of the product plugs into the server. */
 export type Area = {
@@ -11,6 +12,8 @@ export type Area = {
   /** Hono path patterns that need no sign-in. */
   publicPaths?: string[];
   jobs?: Job[];
+  /** One for each of its tables that holds image ids. */
+  mediaUses?: MediaUse[];
   /** Starts something that lives as long as the server, and returns what stops it. */
   start?(context: ServerContext, httpServer: Server): Promise<() => Promise<void>>;
 };

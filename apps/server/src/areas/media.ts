@@ -1,3 +1,11 @@
+import { forgetOwnerlessMedia, forgetUnusedMedia } from "../features/media/cleanUp";
+import { recordPhotos } from "../features/media/recordPhotos";
+import { mediaRoutes } from "../features/media/routes";
 import type { Area } from "./area";
 
-export const media = { handlers: {} } satisfies Area;
+export const media = {
+  handlers: {},
+  routes: [mediaRoutes],
+  jobs: [forgetUnusedMedia, forgetOwnerlessMedia],
+  mediaUses: [recordPhotos],
+} satisfies Area;

@@ -1,5 +1,7 @@
 import type { MediaDevice } from "../../device/media";
+import { photoPicker } from "./photoPicker";
+import { createShareSheet } from "./shareSheet";
 
 export function createMediaDevice(): MediaDevice {
-  return {};
+  return { photoPicker, shareSheet: createShareSheet() };
 }

@@ -1,5 +1,12 @@
+import Constants from "expo-constants";
+import { modelName, osName, osVersion } from "expo-device";
 import type { NotificationsDevice } from "../../device/notifications";
+import { createNotifier } from "./notifier";
 
 export function createNotificationsDevice(): NotificationsDevice {
-  return {};
+  return {
+    notifier: createNotifier(),
+    openSocket: (url) => new WebSocket(url),
+    buildDescription: `Stomp ${Constants.expoConfig?.version}, ${modelName}, ${osName} ${osVersion}`,
+  };
 }

@@ -1,1 +1,1 @@
-export type MediaRoutes = Record<never, never>;
+export type MediaRoutes = { Photo: { id: string } };
