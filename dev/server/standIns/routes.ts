@@ -1,4 +1,7 @@
 import type { RoutesServices } from "@stomp/server/services/routes/routesServices";
+import { createFakeGeocoder } from "./fakeGeocoder";
 import type { CreateStandIns } from "./standIn";
 
-export const createRoutesStandIns: CreateStandIns<RoutesServices> = () => ({});
+export const createRoutesStandIns: CreateStandIns<RoutesServices> = () => ({
+  geocoder: createFakeGeocoder(),
+});

@@ -1,3 +1,4 @@
+import { placeHandlers } from "../features/places/handlers";
 import type { Area } from "./area";
 
-export const routes = { handlers: {} } satisfies Area;
+export const routes = { handlers: placeHandlers } satisfies Area;

@@ -1,1 +1,3 @@
-export const routesEndpoints = {};
+import { placeEndpoints } from "./places";
+
+export const routesEndpoints = { ...placeEndpoints };

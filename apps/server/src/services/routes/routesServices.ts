@@ -1,5 +1,12 @@
-import type { Environment } from "../../settings";
+import * as z from "zod";
+import { readOptionalVariables, type Environment } from "../../settings";
+import { createPhotonGeocoder, type Geocoder } from "./geocoder";
 
-export type RoutesServices = Record<never, never>;
+export type RoutesServices = { geocoder: Geocoder | null };
 
-export const createRoutesServices: (environment: Environment) => RoutesServices = () => ({});
+export function createRoutesServices(environment: Environment): RoutesServices {
+  const photon = readOptionalVariables(environment, {
+    PHOTON_URL: z.url({ protocol: /^https?$/ }),
+  });
+  return { geocoder: photon && createPhotonGeocoder(photon.PHOTON_URL) };
+}
