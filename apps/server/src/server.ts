@@ -8,6 +8,7 @@ import { openDatabase } from "./db/open";
 import { findCaller } from "./features/auth/sessions";
 import { createApp } from "./http/app";
 import { startJobs } from "./jobs/runner";
+import { startRealtime } from "./realtime/startRealtime";
 import type { Services } from "./services/services";
 import type { Settings } from "./settings";
 
@@ -18,6 +19,8 @@ export type RunningServer = {
   context: ServerContext;
   /** Runs the jobs that are due without waiting for the next round. */
   runDueJobs(): Promise<void>;
+  /** Checks every socket without waiting for the next heartbeat. */
+  sendHeartbeat(): Promise<void>;
   close(): Promise<void>;
 };
 
@@ -25,15 +28,18 @@ export async function createServer(settings: Settings, services: Services): Prom
   const db = await openDatabase(settings, services.logger);
   const mediaUses = areas.flatMap((area) => area.mediaUses ?? []);
   const context: ServerContext = { ...services, db, settings, mediaUses };
+  const identify = (accessToken: string) => findCaller(context, accessToken);
   const app = createApp({
     context,
     router,
     routes: areas.flatMap((area) => area.routes ?? []),
     publicPaths: areas.flatMap((area) => area.publicPaths ?? []),
-    findCaller: (accessToken) => findCaller(context, accessToken),
+    findCaller: identify,
   });
 
   const httpServer = createHttpServer(getRequestListener(app.fetch));
+  const channels = areas.flatMap((area) => area.channels ?? []);
+  const realtime = await startRealtime(httpServer, { context, channels, findCaller: identify });
   const stopAreas = await Promise.all(areas.map((area) => area.start?.(context, httpServer)));
   await once(httpServer.listen(settings.port, settings.host), "listening");
   const { port } = httpServer.address() as AddressInfo;
@@ -47,10 +53,10 @@ export async function createServer(settings: Settings, services: Services): Prom
     const closed = once(httpServer.close(), "close");
     // `close` ends only the connections that are idle at that moment.
     const sweep = setInterval(() => httpServer.closeIdleConnections(), IDLE_SWEEP_MS);
-    await Promise.all([closed, jobs.stop(), ...stopAreas.map((stop) => stop?.())]);
+    await Promise.all([closed, jobs.stop(), realtime.stop(), ...stopAreas.map((stop) => stop?.())]);
     clearInterval(sweep);
     await db.destroy();
   }
 
-  return { port, context, runDueJobs: jobs.runDue, close };
+  return { port, context, runDueJobs: jobs.runDue, sendHeartbeat: realtime.beat, close };
 }

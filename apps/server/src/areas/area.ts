@@ -3,6 +3,7 @@ import type { ServerContext } from "../context";
 import type { RawRoutes } from "../http/rawRoutes";
 import type { Job } from "../jobs/job";
 import type { MediaUse } from "../mediaUse";
+import type { ChannelAccess } from "../realtime/channelAccess";
 
 /** What one area of the product plugs into the server. */
 export type Area = {
@@ -12,6 +13,7 @@ export type Area = {
   /** Hono path patterns that need no sign-in. */
   publicPaths?: string[];
   jobs?: Job[];
+  channels?: ChannelAccess[];
   /** One for each of its tables that holds image ids. */
   mediaUses?: MediaUse[];
   /** Starts something that lives as long as the server, and returns what stops it. */

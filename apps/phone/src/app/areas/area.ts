@@ -3,6 +3,7 @@ import type { Auth } from "../../data/auth";
 import type { SessionPart } from "../../data/session";
 import type { Device } from "../../device/device";
 import type { RouteName, ScreenProps } from "../../navigation/navigation";
+import type { NotificationView } from "../../navigation/notificationViews";
 import type { SlotFillers } from "../../navigation/slots";
 
 export type Screens = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
@@ -16,6 +17,8 @@ export type Area = SessionPart & {
   /** Screens that rise over the others, for adding and editing. */
   sheets?: Screens;
   slots?: SlotFillers;
+  /** One for each kind of notification that the area sends. */
+  notifications?: NotificationView[];
   /** Runs while the entry file loads, for what the system may deliver with no screen mounted. */
   listen?(core: Core): void;
 };

@@ -1,0 +1,31 @@
+import type { NotificationKind } from "@stomp/contract/notifications/kind";
+import { createContext } from "react";
+import type { Format } from "../i18n/format";
+import type { Texts, Translate } from "../i18n/texts";
+import type { IconSource } from "../ui/Icon";
+import type { ColourName } from "../ui/theme";
+import type { Destination } from "./destination";
+
+/** `actorName` is "Athlete", translated, for an anonymous actor and for none. */
+type Facts<Params> = { params: Params; count: number; actorName: string; format: Format };
+
+/** How one kind of notification looks and where it leads. */
+export type NotificationView<Params = unknown, Key extends string = string> = {
+  kind: NotificationKind<Params>;
+  icon: IconSource;
+  colour?: ColourName;
+  texts: Texts<Key>;
+  /** The text of the kind's switch, such as "Territory lost". */
+  switchText: NoInfer<Key>;
+  describe(t: Translate<NoInfer<Key>>, facts: Facts<Params>): { title: string; body?: string };
+  opens(params: Params): Destination;
+};
+
+/** Checks a view against its own kind and texts, and then lets it stand in one list with all others. */
+export function defineNotificationView<Params, Key extends string>(
+  view: NotificationView<Params, Key>,
+): NotificationView {
+  return { ...view, texts: view.texts as Texts<string> };
+}
+
+export const NotificationViewsContext = createContext<NotificationView[]>([]);

@@ -1,0 +1,54 @@
+import type { Appearance } from "@stomp/contract/account/schemas";
+import type { Db } from "../../db/database";
+import { newestFirstPage } from "../../db/paging";
+import type { ActorPlace } from "../../db/tables/notifications";
+import { signedIn } from "../../http/procedures";
+import { markRead } from "../../notifications/markRead";
+import { readAppearances } from "../account/appearance";
+
+type Acted = { actorId: string | null; actorPlace: ActorPlace | null };
+
+export const notificationsHandlers = {
+  list: signedIn.notifications.list.handler(async ({ input, context: { db, userId } }) => {
+    const own = db.selectFrom("notification").where("userId", "=", userId);
+    const page = await newestFirstPage(own.selectAll(), { time: "atMs", id: "id" }, input.cursor);
+    const { unreadCount } = await own
+      .select(db.fn.countAll<number>().as("unreadCount"))
+      .where("isRead", "=", 0)
+      .executeTakeFirstOrThrow();
+    const actorOf = await readActors(db, userId, page.items);
+    const items = page.items.map((row) => ({
+      ...row,
+      params: JSON.parse(row.params),
+      actor: actorOf(row),
+      isRead: row.isRead === 1,
+    }));
+    return { ...page, items, unreadCount };
+  }),
+
+  markRead: signedIn.notifications.markRead.handler(async ({ input, context: { db, userId } }) => {
+    await markRead(db, userId, input);
+    return {};
+  }),
+
+  markAllRead: signedIn.notifications.markAllRead.handler(async ({ input, context }) => {
+    await markRead(context.db, context.userId, input);
+    return {};
+  }),
+};
+
+async function readActors(
+  db: Db,
+  viewerId: string,
+  rows: Acted[],
+): Promise<(row: Acted) => Appearance | null> {
+  function readAt(place: ActorPlace) {
+    const athleteIds = rows
+      .filter((row) => row.actorPlace === place)
+      .flatMap((row) => row.actorId ?? []);
+    return readAppearances(db, { viewerId, athleteIds, place });
+  }
+  const appearanceAt = { game: await readAt("game"), social: await readAt("social") };
+  return ({ actorId, actorPlace }) =>
+    actorId && actorPlace ? appearanceAt[actorPlace](actorId) : null;
+}
