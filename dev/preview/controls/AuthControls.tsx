@@ -1,4 +1,22 @@
-import type { ReactNode } from "react";
-import type { ControlsProps } from "./parts";
+import { useState } from "react";
+import { Choice, Panel, type ControlsProps } from "./parts";
 
-export const AuthControls: (props: ControlsProps) => ReactNode = () => null;
+export function AuthControls({ device: { providerAccount } }: ControlsProps) {
+  const [subject, setSubject] = useState(providerAccount.subject);
+
+  function choose(chosen: string): void {
+    providerAccount.subject = chosen;
+    setSubject(chosen);
+  }
+
+  return (
+    <Panel title="Apple, Google and Facebook">
+      <Choice
+        label="Account"
+        options={["first", "second", "third"]}
+        value={subject}
+        onChange={choose}
+      />
+    </Panel>
+  );
+}

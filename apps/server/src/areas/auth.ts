@@ -1,10 +1,12 @@
 import { authHandlers } from "../features/auth/handlers";
-import { forgetExpiredSignIns } from "../features/auth/jobs";
+import { forgetExpiredSignIns, revokeProviderTokens } from "../features/auth/jobs";
+import { wellKnownRoutes } from "../features/auth/wellKnown";
 import { forgetOldHits } from "../http/rateLimit";
 import type { Area } from "./area";
 
 export const auth = {
   handlers: authHandlers,
-  publicPaths: ["/auth/email/start", "/auth/email/verify", "/auth/refresh", "/auth/sign-out"],
-  jobs: [forgetExpiredSignIns, forgetOldHits],
+  routes: [wellKnownRoutes],
+  publicPaths: ["/auth/*", "/.well-known/*"],
+  jobs: [forgetExpiredSignIns, forgetOldHits, revokeProviderTokens],
 } satisfies Area;

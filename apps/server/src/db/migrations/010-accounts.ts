@@ -40,6 +40,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn("userId", "text", belongsTo("user.id"))
     .addColumn("refreshTokenHash", "text", (column) => column.notNull().unique())
     .addColumn("createdAtMs", "bigint", required)
+    .addColumn("deviceName", "text")
     .addColumn("usedAtMs", "bigint", required)
     .execute();
   await db.schema.createIndex("sessionByUser").on("session").column("userId").execute();

@@ -26,3 +26,8 @@ export async function grantRole(db: Db, userId: string, role: Role): Promise<voi
     .execute();
   await publishProfile(db, userId);
 }
+
+export async function revokeRole(db: Db, userId: string, role: Role): Promise<void> {
+  await db.deleteFrom("userRole").where("userId", "=", userId).where("role", "=", role).execute();
+  await publishProfile(db, userId);
+}

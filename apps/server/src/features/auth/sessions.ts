@@ -13,7 +13,11 @@ export const SESSION_IDLE_LIFE_MS = 180 * DAY_MS;
 
 type SessionContext = Pick<ServerContext, "db" | "clock" | "settings">;
 
-export async function startSession(context: SessionContext, userId: string): Promise<SignedIn> {
+export async function startSession(
+  context: SessionContext,
+  userId: string,
+  deviceName: string | null = null,
+): Promise<SignedIn> {
   const { db, clock, settings } = context;
   const [sessionId, refreshToken] = [randomUUID(), randomBytes(32).toString("base64url")];
   await db
@@ -22,6 +26,7 @@ export async function startSession(context: SessionContext, userId: string): Pro
       id: sessionId,
       userId,
       refreshTokenHash: hashOf(settings, refreshToken),
+      deviceName,
       createdAtMs: clock.nowMs(),
       usedAtMs: clock.nowMs(),
     })
