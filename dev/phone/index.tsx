@@ -4,6 +4,8 @@ import { buildSetting } from "@stomp/phone/src/native/base/buildSetting";
 import { createNativeDevice } from "@stomp/phone/src/native/nativeDevice";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
+import { Alert } from "react-native";
+import { createFakeBilling } from "../device/fakeBilling";
 import { createFakeLocation } from "../device/fakeLocation";
 import { startGpsReplay } from "../device/gpsReplay";
 import { DEV_PORTS } from "../ports";
@@ -19,5 +21,14 @@ const realTime = { clock: device.clock, moveClockTo: async () => {} };
 const location = createFakeLocation(realTime);
 startGpsReplay(location, realTime, 1);
 
-const core = createCore({ ...device, location });
+// The dev server's fake payments have no page to open.
+const openPaymentPage = async () =>
+  Alert.alert("Fake payment", "Approve or reject it with the controls beside the preview.");
+
+const core = createCore({
+  ...device,
+  location,
+  billing: createFakeBilling(device),
+  openPaymentPage,
+});
 registerRootComponent(() => <App core={core} />);

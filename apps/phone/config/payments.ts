@@ -1,3 +1,3 @@
 import type { NativeNeeds } from "./nativeNeeds";
 
-export const paymentsNeeds: NativeNeeds = {};
+export const paymentsNeeds: NativeNeeds = { plugins: ["expo-iap"] };

@@ -1,1 +1,1 @@
-export type SubscriptionRoutes = Record<never, never>;
+export type SubscriptionRoutes = { Subscription: undefined };
