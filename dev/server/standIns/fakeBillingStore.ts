@@ -1,5 +1,6 @@
 import { DAY_MS, type Clock } from "@stomp/rules/time";
 import type { BillingStore, StorePurchase } from "@stomp/server/services/payments/billingStore";
+import * as z from "zod";
 
 const PERIOD_MS = 30 * DAY_MS;
 
@@ -31,6 +32,8 @@ export function createFakeBillingStore(clock: Clock): FakeBillingStore {
         ...(boughtAtMs <= latest.atMs && latest.changes),
       };
     },
-    readNotification: (request) => request.json(),
+    readNotification: async (request) =>
+      z.object({ purchaseId: z.string() }).safeParse(await request.json().catch(() => null)).data ??
+      null,
   };
 }

@@ -1,6 +1,7 @@
 import { isUnsettled, RESERVATION_MS, type ChargeStatus } from "@stomp/rules/payments/payment";
 import type { Clock } from "@stomp/rules/time";
 import type { NewCharge, PaymentProvider } from "@stomp/server/services/payments/paymentProvider";
+import * as z from "zod";
 
 const STATUS_AFTER = { approve: "paid", reject: "failed", delay: "processing" } as const;
 export type Outcome = keyof typeof STATUS_AFTER;
@@ -41,6 +42,8 @@ export function createFakePayments(clock: Clock): FakePayments {
       const charge = charges.get(chargeId);
       if (charge) charge.isRefunded = true;
     },
-    readWebhook: (request) => request.json(),
+    readWebhook: async (request) =>
+      z.object({ chargeId: z.string() }).safeParse(await request.json().catch(() => null)).data ??
+      null,
   };
 }
