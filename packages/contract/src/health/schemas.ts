@@ -1,19 +1,24 @@
+import { FLOWS } from "@stomp/rules/health/cycle";
 import { STEP_SOURCES } from "@stomp/rules/health/steps";
 import type { Day } from "@stomp/rules/time";
 import * as z from "zod";
-import { day } from "../common";
+import { day, text } from "../common";
 
 export const WEIGHT_RANGE_KG = { min: 20, max: 400 };
 export const BODY_FAT_RANGE_PCT = { min: 2, max: 75 };
 export const MAX_DAY_STEPS = 300_000;
 
+const kg = z.number().min(WEIGHT_RANGE_KG.min).max(WEIGHT_RANGE_KG.max);
+
 export const weighIn = z.object({
   day,
-  kg: z.number().min(WEIGHT_RANGE_KG.min).max(WEIGHT_RANGE_KG.max),
+  kg,
   bodyFatPct: z.number().min(BODY_FAT_RANGE_PCT.min).max(BODY_FAT_RANGE_PCT.max).nullable(),
   source: z.enum(["manual", "health"]),
 });
 export type WeighIn = z.infer<typeof weighIn>;
+
+export const weightGoal = z.object({ startKg: kg, targetKg: kg, targetDay: day });
 
 export const stepDay = z.object({
   day,
@@ -25,3 +30,29 @@ export const stepDay = z.object({
 export function stepDayId(day: Day, counter: string): string {
   return `${day}_${counter}`;
 }
+
+export const MOODS = [1, 2, 3, 4, 5] as const;
+export type Mood = (typeof MOODS)[number];
+
+export const moodEntry = z.object({ day, mood: z.literal(MOODS), note: text(1000) });
+export type MoodEntry = z.infer<typeof moodEntry>;
+
+export const SYMPTOMS = [
+  "cramps",
+  "headache",
+  "bloating",
+  "tenderBreasts",
+  "backache",
+  "tiredness",
+  "moodSwings",
+  "nausea",
+  "acne",
+  "poorSleep",
+] as const;
+
+export const cycleDay = z.object({
+  day,
+  flow: z.enum(FLOWS),
+  symptoms: z.array(z.enum(SYMPTOMS)).max(SYMPTOMS.length),
+});
+export type CycleDay = z.infer<typeof cycleDay>;

@@ -1,1 +1,6 @@
-export const scheduleRecords = {};
+import { phoneRecord } from "../sync/recordKind";
+import { workout } from "./schemas";
+
+export const scheduleRecords = {
+  workout: phoneRecord(workout),
+};
