@@ -1,3 +1,4 @@
+import { creditsHandlers } from "../features/credits/handlers";
 import type { Area } from "./area";
 
-export const credits = { handlers: {} } satisfies Area;
+export const credits = { handlers: creditsHandlers } satisfies Area;

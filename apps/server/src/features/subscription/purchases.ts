@@ -5,6 +5,7 @@ import type { Db } from "../../db/database";
 import { inTransaction } from "../../db/transaction";
 import { ApiError } from "../../http/errors";
 import type { StorePurchase } from "../../services/payments/billingStore";
+import { rewardReferral } from "../credits/referrals";
 
 type PurchaseKey = { store: BillingStoreName; id: string };
 
@@ -45,6 +46,10 @@ export async function refreshPurchase(
     const userId = (await findOwnerId(db, key, purchase)) ?? claimantId;
     if (!userId) return undefined;
     await storePurchase(db, { ...key, userId, checkedAtMs }, purchase);
+    // A purchase carried over from a deleted account must not earn a second reward.
+    const isOwnPayment =
+      purchase.isPaid && purchase.state === "active" && purchase.accountId === userId;
+    if (isOwnPayment) await rewardReferral({ ...context, db }, userId);
     return userId;
   });
 }

@@ -8,12 +8,13 @@ import {
   setPaymentState,
   type PaymentRow,
 } from "../../features/payments/payments";
+import { honourOrder } from "../../features/store/orderPayment";
 
 /** Grants an item whose money has arrived, inside the transaction. False, if it no longer can be, refunds it. */
 type Honour = (context: ServerContext, itemId: string) => Promise<boolean>;
 
 const HONOUR_BY_PURPOSE: Record<PaymentPurpose, Honour> = {
-  order: async () => false,
+  order: honourOrder,
 };
 
 /** Only the provider's own answer counts, so it is safe to call at any time and any number of times. */

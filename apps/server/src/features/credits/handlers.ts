@@ -1,0 +1,64 @@
+import { newestFirstPage } from "../../db/paging";
+import { inTransaction } from "../../db/transaction";
+import { signedIn } from "../../http/procedures";
+import { findOrAddCode, reportOn } from "./codes";
+import { sumCredits } from "./ledger";
+import { applyAsPartner, decideApplication, listApplications, readPartnership } from "./partners";
+import { enterCode, readWelcome } from "./referrals";
+
+const { credits } = signedIn;
+
+export const creditsHandlers = {
+  getBalance: credits.getBalance.handler(async ({ context: { db, userId, pricing } }) => ({
+    balanceCents: await sumCredits(db, userId),
+    currency: pricing.currency,
+  })),
+
+  listEntries: credits.listEntries.handler(({ input, context: { db, userId } }) =>
+    newestFirstPage(
+      db.selectFrom("creditEntry").selectAll().where("userId", "=", userId),
+      { time: "createdAtMs", id: "id" },
+      input.cursor,
+    ),
+  ),
+
+  getReferral: credits.getReferral.handler(async ({ context }) => {
+    const { db, userId } = context;
+    const code = await inTransaction(db, (db) =>
+      findOrAddCode(db, { userId, kind: "referral", rewardCents: null }),
+    );
+    return { ...(await reportOn(context, code)), welcome: await readWelcome(db, userId) };
+  }),
+
+  enterCode: credits.enterCode.handler(async ({ input, context: { db, userId } }) => {
+    await inTransaction(db, (db) => enterCode(db, userId, input.code));
+    return {};
+  }),
+
+  getPartnership: credits.getPartnership.handler(({ context }) =>
+    readPartnership(context, context.userId),
+  ),
+
+  apply: credits.apply.handler(async ({ input, context }) => {
+    await applyAsPartner(context, context.userId, input);
+    return {};
+  }),
+
+  listApplications: credits.listApplications.handler(({ input, context }) =>
+    listApplications(context, context.userId, input.cursor),
+  ),
+
+  approve: credits.approve.handler(async ({ input, context }) => {
+    await inTransaction(context.db, (db) =>
+      decideApplication({ ...context, db }, context.userId, { ...input, state: "approved" }),
+    );
+    return {};
+  }),
+
+  decline: credits.decline.handler(async ({ input, context }) => {
+    await inTransaction(context.db, (db) =>
+      decideApplication({ ...context, db }, context.userId, { ...input, state: "declined" }),
+    );
+    return {};
+  }),
+};

@@ -1,0 +1,57 @@
+import type { ServerContext } from "../../context";
+import type { Db } from "../../db/database";
+import { ApiError } from "../../http/errors";
+import { findCode } from "./codes";
+import { addCreditEntry } from "./ledger";
+
+/** An athlete can enter one code, and only before subscribing. */
+export async function readWelcome(db: Db, userId: string): Promise<"open" | "entered" | "closed"> {
+  const referral = await db
+    .selectFrom("referral")
+    .select("rewardedAtMs")
+    .where("userId", "=", userId)
+    .executeTakeFirst();
+  if (referral) return referral.rewardedAtMs === null ? "entered" : "closed";
+  const purchase = await db
+    .selectFrom("purchase")
+    .select("id")
+    .where("userId", "=", userId)
+    .executeTakeFirst();
+  return purchase ? "closed" : "open";
+}
+
+export async function enterCode(db: Db, userId: string, typed: string): Promise<void> {
+  if ((await readWelcome(db, userId)) !== "open")
+    throw new ApiError(409, "REFERRAL_CLOSED", "A code can be entered once, before subscribing.");
+  const code = await findCode(db, typed);
+  if (!code) throw new ApiError(422, "UNKNOWN_REFERRAL_CODE", "There is no such code.");
+  if (code.userId === userId)
+    throw new ApiError(422, "OWN_REFERRAL_CODE", "This is your own code.");
+  await db.insertInto("referral").values({ userId, code: code.code }).execute();
+}
+
+/** Pays both sides at the newcomer's first subscription payment, and does nothing at later ones. */
+export async function rewardReferral(context: ServerContext, newcomerId: string): Promise<void> {
+  const { db, clock, pricing } = context;
+  const referral = await db
+    .updateTable("referral")
+    .set({ rewardedAtMs: clock.nowMs() })
+    .where("userId", "=", newcomerId)
+    .where("rewardedAtMs", "is", null)
+    .returning("code")
+    .executeTakeFirst();
+  if (!referral) return;
+
+  await addCreditEntry(context, {
+    userId: newcomerId,
+    amountCents: pricing.referralRewardCents,
+    reason: "welcome",
+  });
+  const code = referral.code && (await findCode(db, referral.code));
+  if (!code) return;
+  await addCreditEntry(context, {
+    userId: code.userId,
+    amountCents: code.rewardCents ?? pricing.referralRewardCents,
+    reason: code.kind,
+  });
+}

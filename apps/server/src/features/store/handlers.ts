@@ -1,0 +1,64 @@
+import { inTransaction } from "../../db/transaction";
+import { signedIn } from "../../http/procedures";
+import { listAddresses, saveAddress } from "./addresses";
+import { checkOut, quoteCart } from "./checkout";
+import { cancelOwnOrder } from "./orderChanges";
+import { payOrder } from "./orderPayment";
+import { listOrders, readOrder } from "./orders";
+import { listProducts, readListedProduct } from "./products";
+
+const { store } = signedIn;
+
+export const buyerHandlers = {
+  listProducts: store.listProducts.handler(({ input, context }) =>
+    listProducts(context, "listed", input.cursor),
+  ),
+
+  getProduct: store.getProduct.handler(({ input, context }) =>
+    readListedProduct(context, input.id),
+  ),
+
+  listAddresses: store.listAddresses.handler(async ({ context: { db, userId } }) => ({
+    items: await listAddresses(db, userId),
+  })),
+
+  saveAddress: store.saveAddress.handler(async ({ input, context }) => {
+    await inTransaction(context.db, (db) => saveAddress({ ...context, db }, context.userId, input));
+    return {};
+  }),
+
+  deleteAddress: store.deleteAddress.handler(async ({ input, context: { db, userId } }) => {
+    await db
+      .deleteFrom("address")
+      .where("id", "=", input.id)
+      .where("userId", "=", userId)
+      .execute();
+    return {};
+  }),
+
+  quote: store.quote.handler(({ input, context }) => quoteCart(context, context.userId, input)),
+
+  checkOut: store.checkOut.handler(async ({ input, context }) => {
+    await inTransaction(context.db, (db) => checkOut({ ...context, db }, context.userId, input));
+    return readOrder(context.db, { id: input.id, userId: context.userId });
+  }),
+
+  listOrders: store.listOrders.handler(({ input, context: { db, userId } }) =>
+    listOrders(db, { userId }, input.cursor),
+  ),
+
+  getOrder: store.getOrder.handler(({ input, context: { db, userId } }) =>
+    readOrder(db, { id: input.id, userId }),
+  ),
+
+  payOrder: store.payOrder.handler(({ input, context }) =>
+    payOrder(context, context.userId, input.id),
+  ),
+
+  cancelOrder: store.cancelOrder.handler(async ({ input, context }) => {
+    await inTransaction(context.db, (db) =>
+      cancelOwnOrder({ ...context, db }, context.userId, input.id),
+    );
+    return {};
+  }),
+};

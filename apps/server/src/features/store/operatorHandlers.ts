@@ -1,0 +1,44 @@
+import { inTransaction } from "../../db/transaction";
+import { signedIn } from "../../http/procedures";
+import { requireRole } from "../account/roles";
+import { deliverOrder, refundOrder, shipOrder } from "./orderChanges";
+import { listOrders, readOrder } from "./orders";
+import { listProducts } from "./products";
+import { saveProduct } from "./saveProduct";
+
+const operator = signedIn.store.operator.use(async ({ context, next }) => {
+  await requireRole(context.db, context.userId, "store");
+  return next();
+});
+
+export const operatorHandlers = {
+  listProducts: operator.listProducts.handler(({ input, context }) =>
+    listProducts(context, "all", input.cursor),
+  ),
+
+  saveProduct: operator.saveProduct.handler(async ({ input, context }) => {
+    await inTransaction(context.db, (db) => saveProduct({ ...context, db }, context.userId, input));
+    return {};
+  }),
+
+  listOrders: operator.listOrders.handler(({ input: { state, cursor }, context }) =>
+    listOrders(context.db, { state }, cursor),
+  ),
+
+  getOrder: operator.getOrder.handler(({ input, context }) => readOrder(context.db, input)),
+
+  ship: operator.ship.handler(async ({ input, context }) => {
+    await inTransaction(context.db, (db) => shipOrder({ ...context, db }, input));
+    return {};
+  }),
+
+  deliver: operator.deliver.handler(async ({ input, context }) => {
+    await inTransaction(context.db, (db) => deliverOrder({ ...context, db }, input.id));
+    return {};
+  }),
+
+  refund: operator.refund.handler(async ({ input, context }) => {
+    await inTransaction(context.db, (db) => refundOrder({ ...context, db }, input.id));
+    return {};
+  }),
+};

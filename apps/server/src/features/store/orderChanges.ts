@@ -1,0 +1,75 @@
+import type { Tracking } from "@stomp/contract/store/schemas";
+import { canCancel, hasShipped, type CancelReason } from "@stomp/rules/store/order";
+import type { ServerContext } from "../../context";
+import { ApiError } from "../../http/errors";
+import { oweRefund } from "../payments/payments";
+import { readOrderRow, type OrderRow } from "./orders";
+import { returnCredits, returnStock } from "./reservations";
+
+export function orderHasMovedOn(): ApiError {
+  return new ApiError(409, "ORDER_MOVED_ON", "The order is no longer in a state that allows this.");
+}
+
+export async function changeOrder(
+  context: ServerContext,
+  order: OrderRow,
+  changes: Partial<OrderRow> & Pick<OrderRow, "state">,
+): Promise<void> {
+  await context.db.updateTable("order").set(changes).where("id", "=", order.id).execute();
+}
+
+/** Shipping an order again corrects its tracking. */
+export async function shipOrder(
+  context: ServerContext,
+  { id, ...tracking }: Tracking & { id: string },
+): Promise<void> {
+  const order = await readOrderRow(context.db, { id });
+  if (order.state !== "paid" && order.state !== "shipped") throw orderHasMovedOn();
+  await context.db.updateTable("orderDelivery").set(tracking).where("orderId", "=", id).execute();
+  if (order.state === "paid")
+    await changeOrder(context, order, { state: "shipped", shippedAtMs: context.clock.nowMs() });
+}
+
+export async function deliverOrder(context: ServerContext, id: string): Promise<void> {
+  const order = await readOrderRow(context.db, { id });
+  if (order.state !== "shipped") throw orderHasMovedOn();
+  await changeOrder(context, order, { state: "delivered", deliveredAtMs: context.clock.nowMs() });
+}
+
+export async function cancelOwnOrder(
+  context: ServerContext,
+  userId: string,
+  id: string,
+): Promise<void> {
+  const order = await readOrderRow(context.db, { id, userId });
+  if (!canCancel(order.state)) throw orderHasMovedOn();
+  await cancelOrder(context, order, "byBuyer");
+}
+
+export async function refundOrder(context: ServerContext, id: string): Promise<void> {
+  const order = await readOrderRow(context.db, { id });
+  if (order.state === "cancelled") throw orderHasMovedOn();
+  await cancelOrder(context, order, hasShipped(order.state) ? "refunded" : "byStore");
+}
+
+/** For an account that is being deleted, which leaves no address to ship to. */
+export async function cancelUnshippedOrders(context: ServerContext, userId: string): Promise<void> {
+  const orders = await context.db
+    .selectFrom("order")
+    .selectAll()
+    .where("userId", "=", userId)
+    .execute();
+  for (const order of orders.filter(({ state }) => canCancel(state)))
+    await cancelOrder(context, order, "byBuyer");
+}
+
+export async function cancelOrder(
+  context: ServerContext,
+  order: OrderRow,
+  cancelReason: CancelReason,
+): Promise<void> {
+  if (!hasShipped(order.state)) await returnStock(context.db, order);
+  await returnCredits(context, order);
+  await oweRefund(context.db, { purpose: "order", itemId: order.id });
+  await changeOrder(context, order, { state: "cancelled", cancelReason });
+}
