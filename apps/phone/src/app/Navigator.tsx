@@ -5,6 +5,7 @@ import { SessionContext } from "../data/hooks";
 import { ConsentScreen } from "../features/account/ConsentScreen";
 import { useFirstProfile } from "../features/account/profile";
 import type { RouteName } from "../navigation/navigation";
+import { NotificationViewsContext } from "../navigation/notificationViews";
 import type { RouteList } from "../navigation/routeList";
 import { Slot, SlotsContext } from "../navigation/slots";
 import { PlacementContext, type Placement } from "../ui/Screen";
@@ -49,6 +50,7 @@ const signedInRoutes = [
   ]),
 ];
 
+const notificationViews = areas.flatMap((area) => area.notifications ?? []);
 const slotFillers = areas.flatMap((area) => area.slots ?? []);
 
 export function Navigator() {
@@ -74,10 +76,12 @@ function SignedInStack() {
   const needsConsent = profile?.consentVersion === 0;
   return (
     <SlotsContext value={slotFillers}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        {needsConsent ? consentRoutes : signedInRoutes}
-      </Stack.Navigator>
-      {!needsConsent && <Slot name="overlay" />}
+      <NotificationViewsContext value={notificationViews}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+          {needsConsent ? consentRoutes : signedInRoutes}
+        </Stack.Navigator>
+        {!needsConsent && <Slot name="overlay" />}
+      </NotificationViewsContext>
     </SlotsContext>
   );
 }

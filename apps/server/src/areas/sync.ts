@@ -1,4 +1,9 @@
+import { recordsChannel } from "@stomp/contract/sync/channels";
+import { ownChannel } from "../realtime/channelAccess";
 import { syncHandlers } from "../records/handlers";
 import type { Area } from "./area";
 
-export const sync = { handlers: syncHandlers } satisfies Area;
+export const sync = {
+  handlers: syncHandlers,
+  channels: [ownChannel(recordsChannel)],
+} satisfies Area;

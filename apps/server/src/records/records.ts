@@ -2,6 +2,7 @@ import type { RecordBody, RecordKind } from "@stomp/contract/records";
 import type { WireRecord } from "@stomp/contract/sync/endpoints";
 import type { Day } from "@stomp/rules/time";
 import type { Db } from "../db/database";
+import { announceRecords } from "../realtime/announceRecords";
 import type { Write } from "./lastWrite";
 
 const NO_WRITE: Write = { updatedAtMs: 0, writerId: null, sequence: 0 };
@@ -53,6 +54,7 @@ export async function storeRecord(
     .values({ userId, kind: record.kind, id: record.id, ...NO_WRITE, ...changes })
     .onConflict((conflict) => conflict.columns(["userId", "kind", "id"]).doUpdateSet(changes))
     .execute();
+  announceRecords(db, userId);
 }
 
 /** The stored row, also of a deleted record. */
