@@ -1,6 +1,20 @@
+import Constants from "expo-constants";
 import type { HealthDevice } from "../../device/health";
+import { buildSetting } from "../base/buildSetting";
+import { BarcodeCamera } from "./BarcodeCamera";
 import { DayPicker, TimePicker } from "./pickers";
 
 export function createHealthDevice(): HealthDevice {
-  return { DayPicker, TimePicker };
+  const contact = buildSetting("foodFactsContact") ?? buildSetting("serverUrl") ?? "development";
+  return {
+    DayPicker,
+    TimePicker,
+    BarcodeCamera,
+    loadFoodTable: async () => (await import("../../../assets/foods.data.json")).default.foods,
+    foodFacts: {
+      serverUrl: "https://world.openfoodfacts.org",
+      userAgent: `Stomp/${Constants.expoConfig?.version} (${contact})`,
+      fetch: (url, init) => fetch(url, init),
+    },
+  };
 }

@@ -1,0 +1,90 @@
+import type { Dish, NutritionPlan } from "@stomp/contract/nutrition/schemas";
+import { SOLE_ID } from "@stomp/contract/sync/recordKind";
+import { groupBy, sumOf } from "@stomp/rules/lists";
+import { MEAL_SLOTS, mealSlotAt } from "@stomp/rules/nutrition/nutrients";
+import type { Day } from "@stomp/rules/time";
+import { wallClockAt } from "@stomp/rules/wallClock";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useLocalQuery, useRecord, useRecords } from "../../data/hooks";
+import { listRecords, type LocalRecord, type SyncState } from "../../data/records";
+import { useDevice } from "../../device/context";
+import { useFormat } from "../../i18n/wording";
+import { useAppNavigation } from "../../navigation/navigation";
+
+const DEFAULT_PLAN = {
+  kcal: 2000,
+  proteinG: null,
+  carbG: null,
+  fatG: null,
+  waterMl: 2500,
+  notes: "",
+};
+const RECENT_MEAL_COUNT = 40;
+
+export type MealRecord = LocalRecord<"meal">;
+export type ActivePlan = NutritionPlan & { professionalName?: string };
+
+/** The latest assigned plan, or else the athlete's own. */
+export function useNutritionPlan(): ActivePlan {
+  const own = useRecord("nutritionPlan", SOLE_ID).data?.body;
+  const assigned = useRecords("assignedNutritionPlan").data?.map(({ body }) => body);
+  return assigned?.sort((a, b) => b.assignedAtMs - a.assignedAtMs)[0] ?? own ?? DEFAULT_PLAN;
+}
+
+/** From breakfast to dinner. */
+export function useMeals(day: Day): UseQueryResult<MealRecord[]> {
+  const placeOf = ({ body }: MealRecord) => MEAL_SLOTS.indexOf(body.slot);
+  return useLocalQuery({
+    key: ["meals", day],
+    topics: ["meal"],
+    keepsLastResult: true,
+    async read({ db }) {
+      const meals = await listRecords(db, "meal", { days: { from: day, to: day } });
+      return meals.sort((a, b) => placeOf(a) - placeOf(b));
+    },
+  });
+}
+
+/** The latest first. */
+export function useDrinks(day: Day): UseQueryResult<LocalRecord<"drink">[]> {
+  return useLocalQuery({
+    key: ["drinks", day],
+    topics: ["drink"],
+    keepsLastResult: true,
+    async read({ db }) {
+      const drinks = await listRecords(db, "drink", { days: { from: day, to: day } });
+      return drinks.sort((a, b) => b.body.atMs - a.body.atMs);
+    },
+  });
+}
+
+export function useWater(day: Day): { ml: number; goalMl: number; syncState: SyncState } {
+  const drinks = useDrinks(day).data ?? [];
+  return {
+    ml: sumOf(drinks, ({ body }) => body.ml),
+    goalMl: useNutritionPlan().waterMl,
+    syncState: drinks.find(({ syncState }) => syncState !== "synced")?.syncState ?? "synced",
+  };
+}
+
+/** What the athlete wrote, or else the kinds of food: "Rice, Beans". */
+export function dishName({ text, items }: Dish): string {
+  return text || items.map(({ name }) => name.split(",")[0]).join(", ");
+}
+
+/** The latest meal of each name. */
+export function useRecentMeals(): MealRecord[] {
+  const meals = useRecords("meal", { limit: RECENT_MEAL_COUNT }).data ?? [];
+  const named = meals.filter(({ body }) => dishName(body) !== "");
+  return [...groupBy(named, ({ body }) => dishName(body)).values()].map((alike) => alike[0]!);
+}
+
+export function useLogMeal(day: Day): () => void {
+  const navigation = useAppNavigation();
+  const { clock } = useDevice();
+  const { timeZone } = useFormat();
+  return () => {
+    const slot = mealSlotAt(wallClockAt(clock.nowMs(), timeZone).minuteOfDay);
+    navigation.navigate("Meal", { body: { day, slot, text: "", items: [], photoId: null } });
+  };
+}

@@ -1,0 +1,93 @@
+import { useMutation } from "@tanstack/react-query";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
+import { commonTexts } from "../i18n/commonTexts";
+import { defineTexts } from "../i18n/texts";
+import { useTexts } from "../i18n/wording";
+import { Button, IconButton } from "./Button";
+import { useConfirm, useDiscardGuard } from "./feedback";
+import { Screen } from "./Screen";
+
+const formSheetTexts = defineTexts("formSheet", {
+  deleteTitle: {
+    en: "Delete this entry?",
+    pt: "Excluir este registro?",
+    es: "¿Eliminar este registro?",
+  },
+});
+
+type FormSheetProps<Values extends FieldValues, Parsed> = {
+  title: string;
+  overline?: string;
+  form: UseFormReturn<Values, unknown, Parsed>;
+  onSave(values: Parsed): Promise<unknown>;
+  /** Left out for an entry that is new. */
+  onDelete?(): Promise<unknown>;
+  children: ReactNode;
+};
+
+/** A sheet that adds or edits one entry. It closes after saving, and asks before anything is lost. */
+export function FormSheet<Values extends FieldValues, Parsed>({
+  form,
+  onSave,
+  onDelete,
+  ...screen
+}: FormSheetProps<Values, Parsed>) {
+  const t = useTexts(formSheetTexts);
+  const common = useTexts(commonTexts);
+  const confirm = useConfirm();
+  const leave = useDiscardGuard(form.formState.isDirty);
+  const save = useMutation({ mutationFn: onSave, onSuccess: leave });
+  const remove = useMutation({ mutationFn: onDelete, onSuccess: leave });
+
+  async function askToDelete(): Promise<void> {
+    const question = {
+      title: t("deleteTitle"),
+      confirmLabel: common("delete"),
+      isDestructive: true,
+    };
+    if (await confirm(question)) remove.mutate();
+  }
+
+  return (
+    <Screen
+      {...screen}
+      actions={
+        onDelete && (
+          <IconButton
+            icon={Trash}
+            label={common("delete")}
+            variant="danger"
+            onPress={askToDelete}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={common("save")}
+          isBusy={save.isPending || save.isSuccess}
+          onPress={form.handleSubmit((values) => save.mutate(values))}
+        />
+      }
+    />
+  );
+}
+
+type Bound<Value> = { value: Value; onChange(value: Value): void };
+
+/** The props that tie a picked control, such as a `Select` or a `DayField`, to a field of a form. */
+export function useField<Values extends FieldValues, Name extends FieldPath<Values>, Parsed>(
+  control: Control<Values, unknown, Parsed>,
+  name: Name,
+): Bound<FieldPathValue<Values, Name>> {
+  const { value, onChange } = useController({ control, name }).field;
+  return { value, onChange };
+}
