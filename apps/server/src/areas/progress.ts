@@ -1,3 +1,4 @@
+import { progressHandlers } from "../features/progress/handlers";
 import type { Area } from "./area";
 
-export const progress = { handlers: {} } satisfies Area;
+export const progress = { handlers: progressHandlers } satisfies Area;

@@ -1,5 +1,8 @@
 import { territoryHandlers } from "../features/territory/handlers";
-import { decayTerritory } from "../features/territory/standings";
+import { announceLosses, decayTerritory } from "../features/territory/losses";
 import type { Area } from "./area";
 
-export const territory = { handlers: territoryHandlers, jobs: [decayTerritory] } satisfies Area;
+export const territory = {
+  handlers: territoryHandlers,
+  jobs: [decayTerritory, announceLosses],
+} satisfies Area;

@@ -1,5 +1,6 @@
 import { oc } from "@orpc/contract";
 import type { Bounds } from "@stomp/rules/geo";
+import { SKINS } from "@stomp/rules/progress/skins";
 import * as z from "zod";
 import { appearance } from "../account/schemas";
 
@@ -30,9 +31,32 @@ const cell = z.object({
   rivals: z.array(z.object({ athlete: z.int().describe("An index into athletes"), weight })),
 });
 
+/** Only a named athlete has a skin. */
+const rival = appearance.and(z.object({ skin: z.enum(SKINS).optional() }));
+export type Rival = z.infer<typeof rival>;
+
+const blockLevel = z
+  .int()
+  .nullable()
+  .describe("Null for exact cells. Else each cell stands for its Mercator tile of this zoom level");
+
+const viewport = z.object({ cells: z.array(cell), athletes: z.array(rival), blockLevel });
+export type Viewport = z.infer<typeof viewport>;
+
+const ownTerritory = z.object({
+  heldKeys: z.array(z.int()),
+  fadingKeys: z.array(z.int()).describe("The held cells that decay would take within a week"),
+});
+export type OwnTerritory = z.infer<typeof ownTerritory>;
+
+const visitedCells = z.object({ totalCount: z.int(), keys: z.array(z.int()), blockLevel });
+export type VisitedCells = z.infer<typeof visitedCells>;
+
 export const territoryEndpoints = {
-  listCells: oc
-    .route({ method: "GET", path: "/cells" })
+  listCells: oc.route({ method: "GET", path: "/cells" }).input(z.object({ bbox })).output(viewport),
+  getOwn: oc.route({ method: "GET", path: "/me/territory" }).output(ownTerritory),
+  listVisited: oc
+    .route({ method: "GET", path: "/me/territory/visited" })
     .input(z.object({ bbox }))
-    .output(z.object({ cells: z.array(cell), athletes: z.array(appearance) })),
+    .output(visitedCells),
 };

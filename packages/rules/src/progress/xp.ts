@@ -1,7 +1,7 @@
-const METRES_PER_XP = 100;
+export const METRES_PER_XP = 100;
 const XP_PER_CAPTURE = 2;
 const XP_FOR_LEVEL_ONE = 100;
-const LEVELS_PER_TIER = 10;
+export const LEVELS_PER_TIER = 10;
 
 export type ActivityXp = { distance: number; cells: number; total: number };
 

@@ -69,8 +69,11 @@ export function keysIn(bounds: Bounds): CellKey[] {
   );
 }
 
-export function isInRanges(key: CellKey, ranges: readonly KeyRange[]): boolean {
-  return ranges.some(({ first, last }) => first <= key && key <= last);
+export function touchesBounds(key: CellKey, { west, south, east, north }: Bounds): boolean {
+  const row = rowOf(key);
+  if (row < rowAt(south) || row > rowAt(north)) return false;
+  const [isPastWest, isBeforeEast] = [key >= keyInRow(row, west), key <= keyInRow(row, east)];
+  return west <= east ? isPastWest && isBeforeEast : isPastWest || isBeforeEast;
 }
 
 /** How many cells the longer side of the bounds spans. */

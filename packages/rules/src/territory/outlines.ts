@@ -1,5 +1,6 @@
 import type { Position } from "../geo";
 import { groupBy } from "../lists";
+import { southWestOfBlock, type BlockKey, type BlockLevel } from "./blocks";
 import {
   columnCount,
   columnOf,
@@ -29,7 +30,20 @@ const SIDES = [
 /** Merges neighbouring cells into shapes. Columns do not line up across bands, so shapes end there. */
 export function outlinesOf(keys: Iterable<CellKey>): Outline[] {
   const bands = groupBy(keys, (key) => Math.floor(rowOf(key) / ROWS_PER_BAND));
-  return [...bands.values()].flatMap(patchesOf).map(outlineOf);
+  return [...bands.values()].flatMap(patchesOf).map((patch) => {
+    const [firstKey = 0] = patch;
+    const columnWidth = 360 / columnCount(rowOf(firstKey));
+    return outlineOf(patch, (corner) => ({
+      lat: southOfRow(rowOf(corner)),
+      lon: columnOf(corner) * columnWidth - 180,
+    }));
+  });
+}
+
+export function blockOutlinesOf(blocks: BlockKey[], level: BlockLevel): Outline[] {
+  return patchesOf(blocks).map((patch) =>
+    outlineOf(patch, (corner) => southWestOfBlock(corner, level)),
+  );
 }
 
 /** Each patch starts with its lowest key. */
@@ -48,7 +62,7 @@ function patchesOf(keys: CellKey[]): Set<CellKey>[] {
   return patches;
 }
 
-function outlineOf(patch: Set<CellKey>): Outline {
+function outlineOf(patch: Set<CellKey>, positionOf: (corner: Corner) => Position): Outline {
   const exits = new Map<Corner, number[]>();
   for (const key of patch) {
     for (const { neighbour, start, direction } of SIDES) {
@@ -58,11 +72,6 @@ function outlineOf(patch: Set<CellKey>): Outline {
   }
 
   const [key = 0] = patch;
-  const columnWidth = 360 / columnCount(rowOf(key));
-  const positionOf = (corner: Corner) => ({
-    lat: southOfRow(rowOf(corner)),
-    lon: columnOf(corner) * columnWidth - 180,
-  });
   const rings: Position[][] = [];
   for (const [corner, directions] of exits) {
     while (directions.length > 0) rings.push(traceRing(corner, exits).map(positionOf));

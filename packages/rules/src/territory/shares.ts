@@ -58,6 +58,15 @@ export function ownerOf({ totalWeight, holders: [strongest] }: CellStanding): st
   return strongest && isEnoughToOwn(strongest.weight, totalWeight) ? strongest.holderId : null;
 }
 
+/** Whether the holder would own the cell in a week if nobody passed through it until then. */
+export function isHeldNextWeek(
+  holderId: string,
+  contributions: readonly Contribution[],
+  nowMs: number,
+): boolean {
+  return ownerOf(standingOf(contributions, nowMs + 7 * DAY_MS)) === holderId;
+}
+
 export function isEnoughToOwn(weight: number, totalWeight: number): boolean {
   return weight * 100 >= totalWeight * OWNER_MIN_PERCENT;
 }

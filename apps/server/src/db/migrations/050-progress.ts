@@ -6,6 +6,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .createTable("progress")
     .addColumn("userId", "text", belongsTo("user.id"))
     .addColumn("xp", "bigint", required)
+    .addColumn("skin", "text", required)
     .addPrimaryKeyConstraint("oneProgressPerUser", ["userId"])
     .execute();
 }

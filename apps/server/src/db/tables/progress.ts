@@ -1,7 +1,9 @@
+import type { Skin } from "@stomp/rules/progress/skins";
 import type { ExportRules } from "../exportRule";
 
 export type ProgressTables = {
-  progress: { userId: string; xp: number };
+  /** What queries join. The whole of it is the `progress` record. */
+  progress: { userId: string; xp: number; skin: Skin };
 };
 
 export const progressExports: ExportRules<ProgressTables> = {

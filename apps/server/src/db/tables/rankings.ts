@@ -1,5 +1,18 @@
+import type { RankingPeriod } from "@stomp/rules/rankings/periods";
 import type { ExportRules } from "../exportRule";
 
-export type RankingsTables = Record<never, never>;
+export type RankingsTables = {
+  /** The athlete's present tier and region are copied here, so that a ranking is one index range. */
+  score: {
+    userId: string;
+    period: RankingPeriod;
+    firstDay: string;
+    tier: number;
+    region: string | null;
+    xp: number;
+  };
+};
 
-export const rankingsExports: ExportRules<RankingsTables> = {};
+export const rankingsExports: ExportRules<RankingsTables> = {
+  score: { ownedBy: ["userId"] },
+};

@@ -12,7 +12,18 @@ export type TerritoryTables = {
     isPrivate: Flag;
   };
   /** Derived from the public shares as they stood on `utcDay`. `holders` is a JSON list of shares. */
-  cellSummary: { cellKey: number; totalWeight: number; holders: string; utcDay: number };
+  cellSummary: {
+    cellKey: number;
+    zOrder: number;
+    ownerId: string | null;
+    totalWeight: number;
+    holders: string;
+    utcDay: number;
+  };
+  /** A lost cell that its former owner has not been told about yet. */
+  cellLoss: { userId: string; cellKey: number; cause: "taken" | "faded" };
+  /** A JSON list of the random numbers that will place the athlete's next zones. */
+  zoneDraw: { userId: string; draws: string };
   /** What each cell came to when the activity first scored, as JSON pairs of key and outcome. */
   activityOutcome: { activityId: string; userId: string; outcomes: string };
   zone: { id: string; userId: string; lat: number; lon: number; radiusM: number; isActive: Flag };
@@ -21,6 +32,8 @@ export type TerritoryTables = {
 export const territoryExports: ExportRules<TerritoryTables> = {
   cellShare: { ownedBy: ["holderId"] },
   cellSummary: { notExported: "It is derived from everyone's shares." },
+  cellLoss: { ownedBy: ["userId"] },
+  zoneDraw: { ownedBy: ["userId"] },
   activityOutcome: { ownedBy: ["userId"] },
   zone: { ownedBy: ["userId"] },
 };

@@ -1,21 +1,121 @@
-import { SOLE_ID } from "@stomp/contract/sync/recordKind";
+import { isDeepStrictEqual } from "node:util";
+import {
+  achievementUnlocked,
+  levelReached,
+  missionDone,
+} from "@stomp/contract/progress/notifications";
+import type { Progress } from "@stomp/contract/progress/records";
+import { stepsByDay } from "@stomp/rules/health/steps";
+import { sumOf } from "@stomp/rules/lists";
+import {
+  ACHIEVEMENTS,
+  earnedAchievements,
+  NO_ACTIVITY_FEATS,
+  withEffort,
+  type Feats,
+} from "@stomp/rules/progress/achievements";
+import type { Mission } from "@stomp/rules/progress/missions";
+import { dayLogOf, longestStreak } from "@stomp/rules/progress/streak";
+import { levelOf, tierOf } from "@stomp/rules/progress/xp";
+import { addDays, type Day } from "@stomp/rules/time";
 import type { Db } from "../../db/database";
-import { publishRecord } from "../../records/records";
+import { notify } from "../../notifications/notify";
+import { listRecords } from "../../records/records";
 import type { ActivityChange } from "../activities/activityChange";
+import { followLeague } from "../rankings/scores";
+import { selectEfforts, selectEffortsAround } from "./efforts";
+import { dealMissingMissions, judgeMissions } from "./missions";
+import { readProgress, storeProgress } from "./storedProgress";
 
-/** Brings an athlete's XP up to date after an activity was saved, edited or deleted. */
-export async function updateProgress(
+/** The server needs streaks only for achievements, so it looks no further than the longest asks. */
+const STREAK_REACH_DAYS = ACHIEVEMENTS.eternalFlame.target;
+
+type Occasion = { userId: string; day: Day; nowMs: number };
+
+/** Brings XP, missions and achievements up to date after an activity was saved, edited or deleted. */
+export async function updateProgress(db: Db, change: ActivityChange): Promise<void> {
+  const { userId, before, after, nowMs } = change;
+  const stored = await readProgress(db, userId);
+  const xp = stored.xp + (after?.xp.total ?? 0) - (before?.xp.total ?? 0);
+  const feats = await featsAfter(db, change, stored.feats);
+  const { day } = (after ?? before)!;
+  await settle(db, { userId, day, nowMs }, stored, { ...stored, xp, feats });
+}
+
+/** Tomorrow's missions are dealt too, so that a morning without a connection has them. */
+export async function checkIn(db: Db, occasion: Occasion): Promise<void> {
+  const { userId, day } = occasion;
+  await dealMissingMissions(db, userId, day);
+  await dealMissingMissions(db, userId, addDays(day, 1));
+  const stored = await readProgress(db, userId);
+  await settle(db, occasion, stored, stored);
+}
+
+/** Adds what follows from a day's activities and steps, and stores the result. */
+async function settle(
+  db: Db,
+  occasion: Occasion,
+  stored: Progress,
+  draft: Progress,
+): Promise<void> {
+  const paid = await payMissions(db, occasion, draft);
+  const progress = await unlockRewards(db, occasion, paid);
+  if (isDeepStrictEqual(progress, stored)) return;
+
+  await storeProgress(db, occasion.userId, progress);
+  if (tierOf(progress.xp) !== tierOf(stored.xp)) await followLeague(db, occasion.userId);
+}
+
+async function payMissions(
+  db: Db,
+  { userId, day, nowMs }: Occasion,
+  progress: Progress,
+): Promise<Progress> {
+  const { done, undone } = await judgeMissions(db, userId, day);
+  for (const params of done) await notify(db, missionDone, { userIds: [userId], params, nowMs });
+
+  const rewardOf = (missions: Mission[]) => sumOf(missions, ({ rewardXp }) => rewardXp);
+  const missionCount = progress.feats.missionCount + done.length - undone.length;
+  return {
+    ...progress,
+    xp: progress.xp + rewardOf(done) - rewardOf(undone),
+    feats: { ...progress.feats, missionCount },
+  };
+}
+
+async function unlockRewards(db: Db, occasion: Occasion, progress: Progress): Promise<Progress> {
+  const { userId, nowMs } = occasion;
+  const peakLevel = Math.max(progress.feats.peakLevel, levelOf(progress.xp));
+  const streakDays = Math.max(progress.feats.streakDays, await readStreakAround(db, occasion));
+  const feats = { ...progress.feats, peakLevel, streakDays };
+
+  // An imported history can unlock a dozen things at once, so unread notices merge.
+  const notice = { userIds: [userId], groupKey: "latest", nowMs };
+  const unlockedAtMs = { ...progress.unlockedAtMs };
+  for (const code of earnedAchievements(feats).filter((earned) => !(earned in unlockedAtMs))) {
+    unlockedAtMs[code] = nowMs;
+    await notify(db, achievementUnlocked, { ...notice, params: { code } });
+  }
+  if (peakLevel > progress.feats.peakLevel) {
+    await notify(db, levelReached, { ...notice, params: { level: peakLevel } });
+  }
+  return { ...progress, feats, unlockedAtMs };
+}
+
+/** A new activity is just added. After an edit or a deletion a best may be gone, so all are read. */
+async function featsAfter(
   db: Db,
   { userId, before, after }: ActivityChange,
-): Promise<void> {
-  const gainedXp = (after?.xp.total ?? 0) - (before?.xp.total ?? 0);
-  const body = await db
-    .insertInto("progress")
-    .values({ userId, xp: gainedXp })
-    .onConflict((conflict) =>
-      conflict.column("userId").doUpdateSet((row) => ({ xp: row("progress.xp", "+", gainedXp) })),
-    )
-    .returning("xp")
-    .executeTakeFirstOrThrow();
-  await publishRecord(db, { userId, kind: "progress", id: SOLE_ID, body });
+  feats: Feats,
+): Promise<Feats> {
+  if (after && !before) return withEffort(feats, { ...after, captureCount: after.cells.captured });
+  const efforts = await selectEfforts(db, userId).execute();
+  return efforts.reduce(withEffort, { ...feats, ...NO_ACTIVITY_FEATS });
+}
+
+async function readStreakAround(db: Db, { userId, day }: Occasion): Promise<number> {
+  const days = { from: addDays(day, -STREAK_REACH_DAYS), to: addDays(day, STREAK_REACH_DAYS) };
+  const efforts = await selectEffortsAround(db, userId, days).execute();
+  const steps = await listRecords(db, { userId, kind: "steps", days });
+  return longestStreak(dayLogOf(efforts, stepsByDay(steps.map(({ body }) => body))));
 }

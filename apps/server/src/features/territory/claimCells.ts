@@ -8,6 +8,7 @@ import { ROWS_PER_STATEMENT, toFlag } from "../../db/columns";
 import type { Db } from "../../db/database";
 import type { TerritoryTables } from "../../db/tables/territory";
 import { ApiError } from "../../http/errors";
+import { recordLosses } from "./losses";
 import { readContributions, refreshSummaries } from "./standings";
 import { readActiveZones } from "./zones";
 
@@ -35,7 +36,12 @@ export async function claimCells(db: Db, claim: Claim, nowMs: number): Promise<O
   for (const chunk of chunksOf(shares, ROWS_PER_STATEMENT)) {
     await db.insertInto("cellShare").values(chunk).execute();
   }
-  await refreshSummaries(db, [...formerKeys, ...cellMetres.keys()], nowMs);
+  const losses = await refreshSummaries(db, [...formerKeys, ...cellMetres.keys()], nowMs);
+  await recordLosses(
+    db,
+    losses.filter((loss) => loss.userId !== userId),
+    "taken",
+  );
   return countOutcomes(shares.flatMap(({ cellKey }) => outcomes.get(cellKey) ?? []));
 }
 

@@ -1,12 +1,19 @@
 import { chunksOf, groupBy } from "@stomp/rules/lists";
+import { zOrderOf } from "@stomp/rules/territory/blocks";
 import type { CellKey } from "@stomp/rules/territory/grid";
-import { fadedBeforeMs, standingOf, type Contribution } from "@stomp/rules/territory/shares";
-import { DAY_MS, utcDayNumber } from "@stomp/rules/time";
+import {
+  fadedBeforeMs,
+  ownerOf,
+  standingOf,
+  type CellStanding,
+  type Contribution,
+} from "@stomp/rules/territory/shares";
+import { utcDayNumber } from "@stomp/rules/time";
 import { ROWS_PER_STATEMENT } from "../../db/columns";
 import type { Db } from "../../db/database";
-import { inBatches, type Job } from "../../jobs/job";
 
-const DECAY_BATCH_CELLS = 200;
+/** A cell that has left its owner's hands. */
+export type Loss = { userId: string; cellKey: CellKey };
 
 /** The shares that compete in each of the cells: those neither private nor faded. */
 export async function readContributions(
@@ -15,7 +22,7 @@ export async function readContributions(
   nowMs: number,
 ): Promise<Map<CellKey, Contribution[]>> {
   const chunks = [];
-  for (const chunk of chunksOf(keys, ROWS_PER_STATEMENT)) {
+  for (const chunk of chunksOf([...new Set(keys)], ROWS_PER_STATEMENT)) {
     const shares = await db
       .selectFrom("cellShare")
       .select(["cellKey", "holderId", "metres", "endAtMs"])
@@ -28,45 +35,46 @@ export async function readContributions(
   return groupBy(chunks.flat(), (share) => share.cellKey);
 }
 
-/** Derives the cells' summaries anew from their shares. */
+/** Derives the cells' summaries anew from their shares, and says who lost a cell by that. */
 export async function refreshSummaries(
   db: Db,
   keys: readonly CellKey[],
   nowMs: number,
-): Promise<void> {
+): Promise<Loss[]> {
+  const losses: Loss[] = [];
   for (const chunk of chunksOf([...new Set(keys)], ROWS_PER_STATEMENT)) {
-    const contributions = await readContributions(db, chunk, nowMs);
-    const summaries = [...contributions].map(([cellKey, shares]) => {
-      const { totalWeight, holders } = standingOf(shares, nowMs);
-      return {
-        cellKey,
-        totalWeight,
-        holders: JSON.stringify(holders),
-        utcDay: utcDayNumber(nowMs),
-      };
-    });
-    await db.deleteFrom("cellSummary").where("cellKey", "in", chunk).execute();
-    if (summaries.length > 0) await db.insertInto("cellSummary").values(summaries).execute();
+    const standings = new Map<CellKey, CellStanding>();
+    for (const [key, shares] of await readContributions(db, chunk, nowMs)) {
+      standings.set(key, standingOf(shares, nowMs));
+    }
+    const former = await db
+      .deleteFrom("cellSummary")
+      .where("cellKey", "in", chunk)
+      .returning(["cellKey", "ownerId"])
+      .execute();
+    await insertSummaries(db, standings, nowMs);
+
+    for (const { cellKey, ownerId } of former) {
+      const standing = standings.get(cellKey);
+      if (ownerId && ownerId !== (standing && ownerOf(standing)))
+        losses.push({ userId: ownerId, cellKey });
+    }
   }
+  return losses;
 }
 
-export const decayTerritory: Job = {
-  name: "decayTerritory",
-  everyMs: DAY_MS,
-  run: ({ db, clock }) =>
-    inBatches(db, async (db) => {
-      const nowMs = clock.nowMs();
-      const stale = await db
-        .selectFrom("cellSummary")
-        .select("cellKey")
-        .where("utcDay", "<", utcDayNumber(nowMs))
-        .limit(DECAY_BATCH_CELLS)
-        .execute();
-      await refreshSummaries(
-        db,
-        stale.map(({ cellKey }) => cellKey),
-        nowMs,
-      );
-      return stale.length;
-    }),
-};
+async function insertSummaries(
+  db: Db,
+  standings: Map<CellKey, CellStanding>,
+  nowMs: number,
+): Promise<void> {
+  const summaries = [...standings].map(([cellKey, standing]) => ({
+    cellKey,
+    zOrder: zOrderOf(cellKey),
+    ownerId: ownerOf(standing),
+    totalWeight: standing.totalWeight,
+    holders: JSON.stringify(standing.holders),
+    utcDay: utcDayNumber(nowMs),
+  }));
+  if (summaries.length > 0) await db.insertInto("cellSummary").values(summaries).execute();
+}

@@ -1,47 +1,27 @@
-import type { Appearance } from "@stomp/contract/account/schemas";
-import type { Bounds } from "@stomp/rules/geo";
+import type { Rival, Viewport } from "@stomp/contract/territory/endpoints";
+import { chunksOf } from "@stomp/rules/lists";
 import { emptyCell, type CellView } from "@stomp/rules/territory/cellView";
-import {
-  isInRanges,
-  keyRangesIn,
-  spanInCells,
-  type CellKey,
-  type KeyRange,
-} from "@stomp/rules/territory/grid";
-import {
-  fadedBeforeMs,
-  ownerOf,
-  standingOf,
-  weightOf,
-  type CellStanding,
-} from "@stomp/rules/territory/shares";
+import type { CellKey } from "@stomp/rules/territory/grid";
+import { ownerOf, standingOf, weightOf, type CellStanding } from "@stomp/rules/territory/shares";
 import { utcDayNumber } from "@stomp/rules/time";
-import { sql } from "kysely";
+import { ROWS_PER_STATEMENT } from "../../db/columns";
 import type { Db } from "../../db/database";
-import type { TerritoryTables } from "../../db/tables/territory";
-import { ApiError } from "../../http/errors";
 import { readAppearances } from "../account/appearance";
 import { readContributions } from "./standings";
-
-const MAX_CELLS = 5000;
-const MAX_SPAN_CELLS = 2000;
-
-type View = { viewerId: string; bounds: Bounds; nowMs: number };
+import { readVisibleCells, type Summary, type View } from "./visibleCells";
 
 /** Rivals are indexes into `athletes`, where all anonymous ones share one entry. */
-type Viewport = { cells: CellView<number>[]; athletes: Appearance[] };
-
-export async function readViewport(db: Db, { viewerId, bounds, nowMs }: View): Promise<Viewport> {
-  if (spanInCells(bounds) > MAX_SPAN_CELLS) throw tooWide();
-  const ranges = keyRangesIn(bounds);
-  const standings = await readStandings(db, ranges, nowMs);
+export async function readViewport(db: Db, view: View): Promise<Viewport> {
+  const { viewerId, nowMs } = view;
+  const { summaries, ownShares, blockLevel } = await readVisibleCells(db, view);
+  const standings = await standingsOf(db, summaries, nowMs);
 
   const athleteIds = [...standings.values()].flatMap(({ holders }) =>
     holders.map(({ holderId }) => holderId),
   );
   const appearanceOf = await readAppearances(db, { viewerId, athleteIds, place: "game" });
-  const athletes = new Map<Appearance, number>();
-  const indexOf = (athlete: Appearance) => {
+  const athletes = new Map<Rival, number>();
+  const indexOf = (athlete: Rival) => {
     if (!athletes.has(athlete)) athletes.set(athlete, athletes.size);
     return athletes.get(athlete)!;
   };
@@ -61,7 +41,7 @@ export async function readViewport(db: Db, { viewerId, bounds, nowMs }: View): P
       rivals,
     });
   }
-  for (const share of await readOwnShares(db, viewerId, ranges, nowMs)) {
+  for (const share of ownShares) {
     const cell = cells.get(share.cellKey) ?? emptyCell(share.cellKey);
     cells.set(cell.key, {
       ...cell,
@@ -69,7 +49,11 @@ export async function readViewport(db: Db, { viewerId, bounds, nowMs }: View): P
       isPrivate: share.isPrivate === 1,
     });
   }
-  return { cells: [...cells.values()], athletes: [...athletes.keys()] };
+  return {
+    cells: [...cells.values()],
+    athletes: await withSkins(db, [...athletes.keys()]),
+    blockLevel,
+  };
 }
 
 function ownerAsSeenBy(viewerId: string, standing: CellStanding): CellView<number>["owner"] {
@@ -78,30 +62,20 @@ function ownerAsSeenBy(viewerId: string, standing: CellStanding): CellView<numbe
   return ownerId === viewerId ? "you" : "rival";
 }
 
-async function readStandings(
+async function standingsOf(
   db: Db,
-  ranges: KeyRange[],
+  summaries: Summary[],
   nowMs: number,
 ): Promise<Map<CellKey, CellStanding>> {
-  // The ranges are numbers that the grid computed, so they are safe to write into the statement.
-  const spans = sql.raw(ranges.map(({ first, last }) => `(${first}, ${last})`).join(","));
-  const { rows } = await sql<TerritoryTables["cellSummary"]>`
-    with span ("first", "last") as (values ${spans})
-    select "cellSummary".* from span
-    cross join "cellSummary" where "cellKey" between span."first" and span."last"
-    limit ${MAX_CELLS + 1}`.execute(db);
-  if (rows.length > MAX_CELLS) throw tooWide();
-
   // Just after midnight the decay job has not reached every cell yet.
   const today = utcDayNumber(nowMs);
-  const staleKeys = rows.filter(({ utcDay }) => utcDay < today).map(({ cellKey }) => cellKey);
+  const staleKeys = summaries.filter(({ utcDay }) => utcDay < today).map(({ cellKey }) => cellKey);
   const staleShares = await readContributions(db, staleKeys, nowMs);
 
   const standings = new Map<CellKey, CellStanding>();
   // In key order, since the order of storage would tell which cells one activity wrote.
-  for (const { cellKey, totalWeight, holders, utcDay } of rows.sort(
-    (a, b) => a.cellKey - b.cellKey,
-  )) {
+  summaries.sort((a, b) => a.cellKey - b.cellKey);
+  for (const { cellKey, totalWeight, holders, utcDay } of summaries) {
     const standing =
       utcDay < today
         ? standingOf(staleShares.get(cellKey) ?? [], nowMs)
@@ -111,16 +85,18 @@ async function readStandings(
   return standings;
 }
 
-async function readOwnShares(db: Db, userId: string, ranges: KeyRange[], nowMs: number) {
-  const shares = await db
-    .selectFrom("cellShare")
-    .select(["cellKey", "metres", "endAtMs", "isPrivate"])
-    .where("holderId", "=", userId)
-    .where("endAtMs", ">=", fadedBeforeMs(nowMs))
-    .execute();
-  return shares.filter(({ cellKey }) => isInRanges(cellKey, ranges));
-}
-
-function tooWide(): ApiError {
-  return new ApiError(422, "VIEW_TOO_WIDE", "A view can hold at most 5,000 cells. Zoom in.");
+async function withSkins(db: Db, athletes: Rival[]): Promise<Rival[]> {
+  const namedIds = athletes.flatMap((athlete) => (athlete.kind === "named" ? athlete.id : []));
+  const skins = new Map<string, Rival["skin"]>();
+  for (const ids of chunksOf(namedIds, ROWS_PER_STATEMENT)) {
+    const rows = await db
+      .selectFrom("progress")
+      .select(["userId", "skin"])
+      .where("userId", "in", ids)
+      .execute();
+    for (const { userId, skin } of rows) skins.set(userId, skin);
+  }
+  return athletes.map((athlete) =>
+    athlete.kind === "named" ? { ...athlete, skin: skins.get(athlete.id) } : athlete,
+  );
 }

@@ -1,0 +1,68 @@
+import type { Route } from "@stomp/contract/routes/schemas";
+import { isGpsSport } from "@stomp/rules/activities/sport";
+import { isCompetitive } from "@stomp/rules/progress/effort";
+import { analyseTrack } from "@stomp/rules/recording/analyser";
+import { linesOf } from "@stomp/rules/recording/path";
+import { decodeTrack } from "@stomp/rules/recording/trackFormat";
+import { clipLines } from "@stomp/rules/territory/zones";
+import type { ServerContext } from "../../context";
+import type { Db } from "../../db/database";
+import { ApiError, notFound } from "../../http/errors";
+import { readActivity, readTrackBytes } from "../activities/queries";
+import { hideEndpoints, readActiveZones } from "../territory/zones";
+import { storeRoute } from "./createRoute";
+import { readRoute } from "./readRoutes";
+
+type Publication = { userId: string; activityId: string; name: string };
+type Rating = { userId: string; routeId: string; stars: number };
+
+export async function publishRoute(
+  { db, clock, random }: Pick<ServerContext, "db" | "clock" | "random">,
+  { userId, activityId, name }: Publication,
+): Promise<Route> {
+  const own = { userId, id: activityId };
+  const activity = await readActivity(db, own);
+  if (!isCompetitive(activity) || !isGpsSport(activity.sport)) {
+    throw new ApiError(
+      422,
+      "NOT_A_ROUTE",
+      "Only an outdoor activity that counts can become a route.",
+    );
+  }
+  const nowMs = clock.nowMs();
+  const { path, endpoints } = analyseTrack(
+    decodeTrack(await readTrackBytes(db, own)),
+    activity.sport,
+    activity.cuts,
+  );
+  await hideEndpoints(db, { userId, endpoints, random, nowMs });
+  const lines = clipLines(linesOf(path), await readActiveZones(db, userId));
+  const { id } = await storeRoute(db, { userId, name, lines, nowMs }, activityId);
+  return readRoute(db, userId, id);
+}
+
+export async function rateRoute(db: Db, { userId, routeId, stars }: Rating): Promise<Route> {
+  const { isMine } = await readRoute(db, userId, routeId);
+  if (isMine) throw new ApiError(403, "FORBIDDEN", "Nobody rates their own route.");
+  await db
+    .insertInto("routeRating")
+    .values({ routeId, userId, stars })
+    .onConflict((conflict) => conflict.columns(["routeId", "userId"]).doUpdateSet({ stars }))
+    .execute();
+  return readRoute(db, userId, routeId);
+}
+
+export async function deleteOwnRoute(db: Db, userId: string, id: string): Promise<void> {
+  const route = await db
+    .selectFrom("route")
+    .select("authorId")
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (route?.authorId !== userId) throw notFound("route");
+  await removeRoute(db, id);
+}
+
+/** Takes a route away with its ratings. The caller checks who may. */
+export async function removeRoute(db: Db, id: string): Promise<void> {
+  await db.deleteFrom("route").where("id", "=", id).execute();
+}

@@ -1,0 +1,104 @@
+import type { Bounds } from "@stomp/rules/geo";
+import {
+  blockLevelFor,
+  blocksIn,
+  MAX_CELLS_PER_VIEW,
+  MAX_VIEW_SPAN_CELLS,
+  onePerBlock,
+  zOrderRangeOf,
+  type BlockLevel,
+} from "@stomp/rules/territory/blocks";
+import {
+  keyRangesIn,
+  spanInCells,
+  touchesBounds,
+  type KeyRange,
+} from "@stomp/rules/territory/grid";
+import { sql } from "kysely";
+import type { Db } from "../../db/database";
+import type { TerritoryTables } from "../../db/tables/territory";
+import { selectLiveShares } from "./ownTerritory";
+
+export type View = { viewerId: string; bounds: Bounds; nowMs: number };
+export type Summary = Omit<TerritoryTables["cellSummary"], "zOrder" | "ownerId">;
+type OwnShare = Omit<TerritoryTables["cellShare"], "activityId" | "holderId">;
+type VisibleCells = { summaries: Summary[]; ownShares: OwnShare[]; blockLevel: BlockLevel | null };
+
+const SUMMARY_COLUMNS = ["cellKey", "totalWeight", "holders", "utcDay"] as const;
+const summaryColumns = sql.join(SUMMARY_COLUMNS.map((column) => sql.ref(column)));
+
+/** Every cell of a view or, where they are too many, one cell for each block. */
+export async function readVisibleCells(db: Db, view: View): Promise<VisibleCells> {
+  const { viewerId, bounds, nowMs } = view;
+  const liveShares = await selectLiveShares(db, viewerId, nowMs)
+    .select(["metres", "endAtMs", "isPrivate"])
+    .execute();
+  const ownShares = liveShares.filter(({ cellKey }) => touchesBounds(cellKey, bounds));
+
+  if (spanInCells(bounds) <= MAX_VIEW_SPAN_CELLS) {
+    const summaries = await readEverySummary(db, keyRangesIn(bounds));
+    const cellCount = new Set(keysOf([...summaries, ...ownShares])).size;
+    if (cellCount <= MAX_CELLS_PER_VIEW) return { summaries, ownShares, blockLevel: null };
+  }
+  return readBlocks(db, view, ownShares);
+}
+
+/** A block shows one of the viewer's own cells if it has any, so those never vanish from afar. */
+async function readBlocks(db: Db, view: View, ownShares: OwnShare[]): Promise<VisibleCells> {
+  const blockLevel = blockLevelFor(view.bounds);
+  const blocks = blocksIn(view.bounds, blockLevel).map((block) => zOrderRangeOf(block, blockLevel));
+  const summaries = [
+    ...(await readFirstSummaries(db, blocks)),
+    ...(await readHeldSummaries(db, view)),
+  ];
+
+  const chosenKeys = new Set(onePerBlock(keysOf([...ownShares, ...summaries]), blockLevel));
+  return {
+    summaries: summaries.filter(({ cellKey }) => chosenKeys.has(cellKey)),
+    ownShares: ownShares.filter(({ cellKey }) => chosenKeys.has(cellKey)),
+    blockLevel,
+  };
+}
+
+async function readEverySummary(db: Db, keyRanges: KeyRange[]): Promise<Summary[]> {
+  const { rows } = await sql<Summary>`
+    ${withSpans(keyRanges)}
+    select ${summaryColumns} from span
+    cross join "cellSummary" where "cellKey" between span."first" and span."last"
+    limit ${MAX_CELLS_PER_VIEW + 1}`.execute(db);
+  return rows;
+}
+
+/** One index probe a block, so a country costs the same however many cells are held in it. */
+async function readFirstSummaries(db: Db, zOrderRanges: KeyRange[]): Promise<Summary[]> {
+  const { rows } = await sql<Summary>`
+    ${withSpans(zOrderRanges)}
+    select ${summaryColumns} from "cellSummary" where "cellKey" in (
+      select (
+        select "cellKey" from "cellSummary" where "zOrder" between span."first" and span."last"
+        order by "zOrder", "cellKey" limit 1
+      ) from span
+    )`.execute(db);
+  return rows;
+}
+
+async function readHeldSummaries(db: Db, { viewerId, bounds, nowMs }: View): Promise<Summary[]> {
+  const held = await db
+    .selectFrom("cellSummary")
+    .select(SUMMARY_COLUMNS)
+    .where("cellKey", "in", selectLiveShares(db, viewerId, nowMs))
+    .where("ownerId", "=", viewerId)
+    .orderBy("cellKey")
+    .execute();
+  return held.filter(({ cellKey }) => touchesBounds(cellKey, bounds));
+}
+
+function withSpans(ranges: KeyRange[]) {
+  // The ranges are numbers that the grid computed, so they are safe to write into the statement.
+  const values = sql.raw(ranges.map(({ first, last }) => `(${first}, ${last})`).join(","));
+  return sql`with span ("first", "last") as (values ${values})`;
+}
+
+function keysOf(rows: { cellKey: number }[]): number[] {
+  return rows.map(({ cellKey }) => cellKey);
+}
