@@ -11,9 +11,13 @@ export type Settings = {
   databaseUrl: string | undefined;
   /** How many proxies stand before the server, each adding to X-Forwarded-For. */
   proxyCount: number;
+  /** Without it there are no metrics. */
+  metricsToken: string | undefined;
 };
 
 export class SettingsError extends Error {}
+
+const secret = z.string().min(32, "must have at least 32 characters");
 
 export const storageVariables = {
   DATA_DIR: z.string().default("data"),
@@ -25,11 +29,12 @@ export const storageVariables = {
 
 export function readSettings(environment: Environment): Settings {
   const values = readVariables(environment, {
-    SESSION_SECRET: z.string().min(32, "must have at least 32 characters"),
+    SESSION_SECRET: secret,
     PUBLIC_URL: z.url({ protocol: /^https?$/ }),
     HOST: z.string().default("127.0.0.1"),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    METRICS_TOKEN: secret.optional(),
     ...storageVariables,
   });
   return {
@@ -40,6 +45,7 @@ export function readSettings(environment: Environment): Settings {
     dataDir: values.DATA_DIR,
     databaseUrl: values.DATABASE_URL,
     proxyCount: values.PROXY_COUNT,
+    metricsToken: values.METRICS_TOKEN,
   };
 }
 

@@ -5,10 +5,12 @@ import type { Context, MiddlewareHandler } from "hono";
 import { except } from "hono/combine";
 import { compress } from "hono/compress";
 import { cors } from "hono/cors";
+import { requestId } from "hono/request-id";
 import { secureHeaders } from "hono/secure-headers";
 import { sql } from "kysely";
 import type { Caller, ServerContext } from "../context";
 import { notFound, replyErrorOf } from "./errors";
+import { measureRequests } from "./metrics";
 import { openApiDocument } from "./openApi";
 import { callerOf, type RequestContext } from "./procedures";
 import { limitBody, rawRoutes, type HttpEnvironment, type RawRoutes } from "./rawRoutes";
@@ -25,8 +27,10 @@ export function createApp(parts: AppParts): RawRoutes {
   const { context, routes, publicPaths } = parts;
   const app = rawRoutes();
 
+  app.use(requestId({ limitLength: 64 }), logRequests(context));
+  if (context.settings.metricsToken) app.use(measureRequests(context.settings.metricsToken));
   // Only a bearer token signs a request in, never a cookie, so any origin may call.
-  app.use(logRequests(context), secureHeaders(), cors({ maxAge: 3600 }), compress());
+  app.use(secureHeaders(), cors({ maxAge: 3600 }), compress());
   app.use(identifyCaller(parts));
   app.use(except(["/health", "/openapi.json", ...publicPaths], requireCaller));
 
@@ -40,8 +44,8 @@ export function createApp(parts: AppParts): RawRoutes {
   app.post("/activities", limitBody("An activity", 16));
   app.use(except("/activities", limitBody("A request", 1)), serveContract(parts));
 
-  app.onError((thrown) => {
-    const { status, code, message } = report(context, thrown);
+  app.onError((thrown, http) => {
+    const { status, code, message } = report(context, thrown, http.var.requestId);
     return Response.json({ code, message }, { status });
   });
   return app;
@@ -66,23 +70,25 @@ const requireCaller: MiddlewareHandler<HttpEnvironment> = async (http, next) => 
 };
 
 function serveContract({ context, router }: AppParts): MiddlewareHandler<HttpEnvironment> {
-  const handler = new OpenAPIHandler<RequestContext>(router, {
+  const handler = new OpenAPIHandler<RequestContext & { requestId: string }>(router, {
     clientInterceptors: [
-      onError((thrown) => {
-        throw report(context, thrown);
+      onError((thrown, { context: { requestId } }) => {
+        throw report(context, thrown, requestId);
       }),
     ],
   });
   return async (http) => {
-    const { response } = await handler.handle(http.req.raw, { context: http.var.context });
+    const { response } = await handler.handle(http.req.raw, {
+      context: { ...http.var.context, requestId: http.var.requestId },
+    });
     if (!response) throw notFound("endpoint");
     return response;
   };
 }
 
-function report({ logger }: ServerContext, thrown: unknown) {
+function report({ logger }: ServerContext, thrown: unknown, requestId: string) {
   const error = replyErrorOf(thrown);
-  if (error.status >= 500) logger.error({ error: thrown }, "request failed");
+  if (error.status >= 500) logger.error({ requestId, error: thrown }, "request failed");
   return error;
 }
 
@@ -94,7 +100,13 @@ function logRequests({ logger }: ServerContext): MiddlewareHandler {
     const { method, path } = http.req;
     const durationMs = Math.round(performance.now() - startedAtMs);
     logger.info(
-      { method, resource: path.split("/")[1], status: http.res.status, durationMs },
+      {
+        requestId: http.var.requestId,
+        method,
+        resource: path.split("/")[1],
+        status: http.res.status,
+        durationMs,
+      },
       "request",
     );
   };

@@ -68,4 +68,5 @@ async function runIfDue(context: ServerContext, { name, everyMs, run }: Job): Pr
   }
   const dueAtMs = (Math.floor(nowMs / everyMs) + 1) * everyMs;
   await ownLease.set({ dueAtMs, leaseId: null, leasedUntilMs: 0 }).execute();
+  logger.info({ job: name }, "job done");
 }
