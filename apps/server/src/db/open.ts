@@ -26,9 +26,13 @@ export async function openDatabase(
   return db;
 }
 
+export function sqlitePath(dataDir: string): string {
+  return join(dataDir, "stomp.sqlite");
+}
+
 function sqlite(dataDir: string): Dialect {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Sqlite(join(dataDir, "stomp.sqlite"));
+  const database = new Sqlite(sqlitePath(dataDir));
   database.pragma("journal_mode = WAL");
   // An acknowledged run must survive a power cut, since the phone stops resending it.
   database.pragma("synchronous = FULL");
