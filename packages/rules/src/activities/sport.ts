@@ -33,3 +33,7 @@ export function isRide(sport: Sport): boolean {
 export function isOnFoot(sport: Sport): boolean {
   return sport === "run" || sport === "walk" || sport === "hike" || sport === "treadmill";
 }
+
+export function isRun(sport: Sport): boolean {
+  return sport === "run" || sport === "treadmill";
+}

@@ -4,6 +4,7 @@ import { linesOf } from "../recording/path";
 import type { Track } from "../recording/track";
 import type { CellMetres } from "../territory/cellMeter";
 import type { OutcomeCounts } from "../territory/shares";
+import { bestEffortsOf, type BestEffort } from "./bestEfforts";
 import { flagsOf, type ActivityFlag } from "./flags";
 import { encodeSketch } from "./sketch";
 import { isGpsSport, type Source, type Sport } from "./sport";
@@ -26,6 +27,7 @@ export type Measures = {
   pointCount: number;
   excludedCount: number;
   sketch: string[];
+  bestEfforts: BestEffort[];
 };
 
 export function measuresOf(analysis: Analysis, sport: Sport): Measures {
@@ -44,6 +46,7 @@ export function measuresOf(analysis: Analysis, sport: Sport): Measures {
     pointCount: analysis.acceptedCount + exclusions.length,
     excludedCount: exclusions.length,
     sketch: encodeSketch(linesOf(analysis.path), distanceM),
+    bestEfforts: bestEffortsOf(analysis.path, sport),
   };
 }
 

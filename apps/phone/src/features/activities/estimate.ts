@@ -1,4 +1,7 @@
+import { defaultShoePreference } from "@stomp/contract/activities/preferences";
 import type { Activity, ActivityDetails } from "@stomp/contract/activities/schemas";
+import { exertionOf } from "@stomp/rules/activities/exertion";
+import { isRun } from "@stomp/rules/activities/sport";
 import { measuresOf, territoryMetresOf, xpOf } from "@stomp/rules/activities/summary";
 import { analyseTrack, type Analysis } from "@stomp/rules/recording/analyser";
 import type { Track } from "@stomp/rules/recording/track";
@@ -8,6 +11,7 @@ import { dayInZone } from "@stomp/rules/time";
 import type { Session } from "../../data/session";
 import { readCellsByKey, type Cell } from "../territory/cellCache";
 import { readActiveZones, withExpectedZones } from "../territory/zones";
+import { readPhysiology } from "./body/bodyData";
 
 export type ActivityDraft = Pick<Activity, "id" | "source" | "timeZone"> & {
   details: ActivityDetails;
@@ -23,7 +27,13 @@ export async function estimateActivity(
 ): Promise<Estimate> {
   const analysis = analyseTrack(track, details.sport, details.cuts);
   const day = dayInZone(track.startAtMs, facts.timeZone);
-  const measured = { ...facts, ...details, day, ...measuresOf(analysis, details.sport) };
+  const measured = {
+    ...facts,
+    ...withDefaultShoe(session, details),
+    day,
+    ...measuresOf(analysis, details.sport),
+    ...exertionOf(analysis, details, await readPhysiology(session, day)),
+  };
 
   const cellMetres = territoryMetresOf(measured, analysis);
   const known = {
@@ -44,7 +54,22 @@ export async function estimateActivity(
 }
 
 /** Only the server knows which captures an edit keeps, so the cells stand until it has answered. */
-export function estimateEdit(activity: Activity, track: Track): Activity {
-  const measures = measuresOf(analyseTrack(track, activity.sport, activity.cuts), activity.sport);
-  return { ...activity, ...measures, xp: xpOf(measures, activity.cells) };
+export async function estimateEdit(
+  session: Session,
+  activity: Activity,
+  track: Track,
+): Promise<Activity> {
+  const analysis = analyseTrack(track, activity.sport, activity.cuts);
+  const measures = measuresOf(analysis, activity.sport);
+  const exertion = exertionOf(analysis, activity, await readPhysiology(session, activity.day));
+  return { ...activity, ...measures, ...exertion, xp: xpOf(measures, activity.cells) };
+}
+
+/** A run gets the default pair until the athlete has chosen another, or none. */
+export function withDefaultShoe(
+  { preferences }: Session,
+  details: ActivityDetails,
+): ActivityDetails {
+  if (details.shoeId !== undefined || !isRun(details.sport)) return details;
+  return { ...details, shoeId: preferences.get(defaultShoePreference) };
 }

@@ -43,7 +43,7 @@ export async function editActivity(
   // Renaming needs no track, so it works offline for an activity that was never opened here.
   const changesTotals = changes.cuts !== undefined || changed.sport !== activity.sport;
   const edited = changesTotals
-    ? estimateEdit(changed, await loadTrack(session, activity.id))
+    ? await estimateEdit(session, changed, await loadTrack(session, activity.id))
     : changed;
   await session.write(["activity", OUTBOX], (sql) =>
     stageActivity(session, sql, activity.id, edited),

@@ -1,6 +1,9 @@
+import type { Activity } from "@stomp/contract/activities/schemas";
 import { decodeSketch } from "@stomp/rules/activities/sketch";
+import type { DayRange } from "@stomp/rules/calendar";
 import { boundsOf, centreOf, type Position } from "@stomp/rules/geo";
 import { sumOf } from "@stomp/rules/lists";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useLocalQuery } from "../../data/hooks";
 import { findRecord, listRecords, type LocalRecord } from "../../data/records";
@@ -19,6 +22,23 @@ export function useLatestActivities(count: number) {
     read: (session) => readLatestActivities(session, count),
     keepsLastResult: true,
   });
+}
+
+/** The latest first, unsent ones included. */
+export function useActivitiesIn(days: DayRange): UseQueryResult<Activity[]> {
+  return useLocalQuery({
+    key: ["activitiesIn", days],
+    topics: ["activity"],
+    read: (session) => readActivitiesIn(session, days),
+    keepsLastResult: true,
+  });
+}
+
+export async function readActivitiesIn(
+  { db }: Pick<Session, "db">,
+  days: DayRange,
+): Promise<Activity[]> {
+  return (await listRecords(db, "activity", { days })).sort(latestFirst).map(({ body }) => body);
 }
 
 export function useTrack(id: string) {
@@ -63,6 +83,10 @@ async function readLatestActivities({ db }: Session, count: number): Promise<Act
     days: { from: oldestDay, to: oldestDay },
   });
   return [...latest.filter(({ day }) => day !== oldestDay), ...ofOldestDay]
-    .sort((a, b) => Date.parse(b.body.startAt) - Date.parse(a.body.startAt))
+    .sort(latestFirst)
     .slice(0, count);
+}
+
+function latestFirst(a: ActivityRecord, b: ActivityRecord): number {
+  return Date.parse(b.body.startAt) - Date.parse(a.body.startAt);
 }

@@ -1,13 +1,19 @@
 import { id } from "@stomp/contract/common";
 import { writeGpx } from "@stomp/files/writeGpx";
-import { analyseTrack } from "@stomp/rules/recording/analyser";
 import { linesOf } from "@stomp/rules/recording/path";
-import { decodeTrack } from "@stomp/rules/recording/trackFormat";
 import type { Db } from "../../db/database";
+import { inTransaction } from "../../db/transaction";
 import { notFound } from "../../http/errors";
 import { callerOf, signedIn } from "../../http/procedures";
 import { rawRoutes } from "../../http/rawRoutes";
-import { listActivities, readActivity, readTrackBytes, type OwnActivity } from "./queries";
+import {
+  listActivities,
+  readActivity,
+  readAnalysedActivity,
+  readTrackBytes,
+  type OwnActivity,
+} from "./queries";
+import { shareActivity } from "./sharedActivity";
 
 export const activityReadHandlers = {
   list: signedIn.activities.list.handler(({ input, context: { db, userId } }) =>
@@ -18,6 +24,11 @@ export const activityReadHandlers = {
     readActivity(db, { userId, id: input.id }),
   ),
 
+  share: signedIn.activities.share.handler(({ input, context }) =>
+    inTransaction(context.db, (db) =>
+      shareActivity({ ...context, db }, { userId: context.userId, id: input.id }),
+    ),
+  ),
   getTrack: signedIn.activities.getTrack.handler(async ({ input, context: { db, userId } }) => {
     const bytes = await readTrackBytes(db, { userId, id: input.id });
     return { track: Buffer.from(bytes).toString("base64") };
@@ -39,8 +50,7 @@ export const activityRoutes = rawRoutes().get("/activities/:id/gpx", async (http
   });
 });
 
-async function readActivityGpx(db: Db, own: OwnActivity): Promise<string> {
-  const { title, sport, cuts } = await readActivity(db, own);
-  const { path } = analyseTrack(decodeTrack(await readTrackBytes(db, own)), sport, cuts);
-  return writeGpx({ title, sport, lines: linesOf(path) });
+export async function readActivityGpx(db: Db, own: OwnActivity): Promise<string> {
+  const { activity, analysis } = await readAnalysedActivity(db, own);
+  return writeGpx({ title: activity.title, sport: activity.sport, lines: linesOf(analysis.path) });
 }

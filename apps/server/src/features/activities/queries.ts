@@ -1,4 +1,6 @@
 import type { Activity } from "@stomp/contract/activities/schemas";
+import { analyseTrack, type Analysis } from "@stomp/rules/recording/analyser";
+import { decodeTrack } from "@stomp/rules/recording/trackFormat";
 import type { Db } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
@@ -23,6 +25,15 @@ export async function readTrackBytes(db: Db, { userId, id }: OwnActivity): Promi
     .executeTakeFirst();
   if (!track) throw notFound("activity");
   return track.bytes;
+}
+
+export async function readAnalysedActivity(
+  db: Db,
+  own: OwnActivity,
+): Promise<{ activity: Activity; analysis: Analysis }> {
+  const activity = await readActivity(db, own);
+  const track = decodeTrack(await readTrackBytes(db, own));
+  return { activity, analysis: analyseTrack(track, activity.sport, activity.cuts) };
 }
 
 export async function findActivityOwner(db: Db, id: string): Promise<string | null> {

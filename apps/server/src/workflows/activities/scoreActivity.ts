@@ -1,8 +1,10 @@
 import type { Activity, ActivityDetails } from "@stomp/contract/activities/schemas";
+import { exertionOf } from "@stomp/rules/activities/exertion";
 import { measuresOf, territoryMetresOf, xpOf } from "@stomp/rules/activities/summary";
 import type { Analysis } from "@stomp/rules/recording/analyser";
 import { fadedBeforeMs } from "@stomp/rules/territory/shares";
 import type { ServerContext } from "../../context";
+import { readPhysiology } from "../../features/activities/physiology";
 import { storeActivity } from "../../features/activities/queries";
 import { claimCells } from "../../features/territory/claimCells";
 import { hideEndpoints } from "../../features/territory/zones";
@@ -25,7 +27,8 @@ export async function scoreActivity(
 ): Promise<Activity> {
   const nowMs = clock.nowMs();
   const { endpoints, endAtMs } = analysis;
-  const measured = { ...facts, ...measuresOf(analysis, facts.sport) };
+  const exertion = exertionOf(analysis, facts, await readPhysiology(db, userId, facts.day));
+  const measured = { ...facts, ...measuresOf(analysis, facts.sport), ...exertion };
   // No edit undoes a moderator's rejection.
   if (before?.status === "rejected") measured.status = "rejected";
 
