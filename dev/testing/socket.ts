@@ -17,8 +17,9 @@ export async function openSocket(
 ) {
   const socket = new WebSocket(server.url + REALTIME_PATH);
   onTestFinished(() => socket.terminate());
-  const unread: ServerMessage[] = [];
+  const unread: (ServerMessage | { type: "closed" })[] = [];
   socket.on("message", (data) => unread.push(JSON.parse(String(data))));
+  socket.on("close", () => unread.push({ type: "closed" }));
   const closeCode = new Promise<number>((resolve) => socket.on("close", resolve));
   await once(socket, "open");
 

@@ -1,3 +1,17 @@
 import type { NativeNeeds } from "./nativeNeeds";
 
-export const notificationsNeeds: NativeNeeds = { plugins: ["expo-notifications"] };
+const {
+  SENTRY_DSN: sentryDsn,
+  SENTRY_ORG: organization,
+  SENTRY_PROJECT: project,
+  SENTRY_URL: url,
+} = process.env;
+
+// The plugin only uploads source maps and symbols. Without an account it would fail the build.
+const symbolUpload: NativeNeeds["plugins"] =
+  organization && project ? [["@sentry/react-native/expo", { organization, project, url }]] : [];
+
+export const notificationsNeeds: NativeNeeds = {
+  plugins: ["expo-notifications", ...symbolUpload],
+  extra: { sentryDsn },
+};

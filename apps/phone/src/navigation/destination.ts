@@ -1,3 +1,5 @@
+import { CommonActions, StackActions } from "@react-navigation/native";
+import { useAppNavigation } from "./navigation";
 import type { RouteList } from "./routeList";
 
 /** A screen with its parameters as plain data, such as `{ name: "Activity", params: { id } }`. */
@@ -6,3 +8,14 @@ export type Destination = {
     ? { name: Name; params?: RouteList[Name] }
     : { name: Name; params: RouteList[Name] };
 }[keyof RouteList];
+
+export function useOpenDestination(): (destination: Destination) => void {
+  const navigation = useAppNavigation();
+  // The tabs exist once, under everything else. Other screens go on top, so no open form is lost.
+  return ({ name, params }) =>
+    navigation.dispatch(
+      name === "Tabs"
+        ? CommonActions.navigate(name, params, { pop: true })
+        : StackActions.push(name, params),
+    );
+}

@@ -7,7 +7,7 @@ import type { Unsubscribe } from "../device/base";
 import { keepSocketOpen, type Socket } from "./socket";
 import { whileActive } from "./whileActive";
 
-export const POLL_EVERY_MS = 15 * SECOND_MS;
+const POLL_EVERY_MS = 15 * SECOND_MS;
 
 export type ChannelListener<Event> = {
   onEvent(event: Event): unknown;

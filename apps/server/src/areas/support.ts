@@ -1,3 +1,5 @@
+import { supportHandlers } from "../features/support/handlers";
+import { ticketScreenshots } from "../features/support/tickets";
 import type { Area } from "./area";
 
-export const support = { handlers: {} } satisfies Area;
+export const support = { handlers: supportHandlers, mediaUses: [ticketScreenshots] } satisfies Area;

@@ -1,7 +1,7 @@
 import { oc } from "@orpc/contract";
 import * as z from "zod";
 import { appearance } from "../account/schemas";
-import { byId, done, id, instantMs, pageOf, pageQuery } from "../common";
+import { byId, id, instantMs, pageOf, pageQuery } from "../common";
 
 const notification = z.object({
   id,
@@ -16,15 +16,20 @@ const notification = z.object({
 });
 export type Notification = z.infer<typeof notification>;
 
+const unread = z.object({ unreadCount: z.int() });
+
 export const notificationsEndpoints = {
   list: oc
     .route({ method: "GET", path: "/notifications" })
     .input(pageQuery)
-    .output(pageOf(notification).extend({ unreadCount: z.int() })),
-  markRead: oc.route({ method: "POST", path: "/notifications/{id}/read" }).input(byId).output(done),
+    .output(pageOf(notification).extend(unread.shape)),
+  markRead: oc
+    .route({ method: "POST", path: "/notifications/{id}/read" })
+    .input(byId)
+    .output(unread),
   /** `upToMs` is the time of the newest one seen, so that a later one stays unread. */
   markAllRead: oc
     .route({ method: "POST", path: "/notifications/read" })
     .input(z.object({ upToMs: instantMs }))
-    .output(done),
+    .output(unread),
 };

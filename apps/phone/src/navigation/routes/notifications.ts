@@ -1,1 +1,1 @@
-export type NotificationsRoutes = Record<never, never>;
+export type NotificationsRoutes = { Notifications: undefined; NotificationSettings: undefined };

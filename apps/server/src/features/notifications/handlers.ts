@@ -8,14 +8,12 @@ import { readAppearances } from "../account/appearance";
 
 type Acted = { actorId: string | null; actorPlace: ActorPlace | null };
 
+const { notifications } = signedIn;
+
 export const notificationsHandlers = {
-  list: signedIn.notifications.list.handler(async ({ input, context: { db, userId } }) => {
+  list: notifications.list.handler(async ({ input, context: { db, userId } }) => {
     const own = db.selectFrom("notification").where("userId", "=", userId);
     const page = await newestFirstPage(own.selectAll(), { time: "atMs", id: "id" }, input.cursor);
-    const { unreadCount } = await own
-      .select(db.fn.countAll<number>().as("unreadCount"))
-      .where("isRead", "=", 0)
-      .executeTakeFirstOrThrow();
     const actorOf = await readActors(db, userId, page.items);
     const items = page.items.map((row) => ({
       ...row,
@@ -23,19 +21,29 @@ export const notificationsHandlers = {
       actor: actorOf(row),
       isRead: row.isRead === 1,
     }));
-    return { ...page, items, unreadCount };
+    return { ...page, items, unreadCount: await countUnread(db, userId) };
   }),
 
-  markRead: signedIn.notifications.markRead.handler(async ({ input, context: { db, userId } }) => {
+  markRead: notifications.markRead.handler(async ({ input, context: { db, userId } }) => {
     await markRead(db, userId, input);
-    return {};
+    return { unreadCount: await countUnread(db, userId) };
   }),
 
-  markAllRead: signedIn.notifications.markAllRead.handler(async ({ input, context }) => {
-    await markRead(context.db, context.userId, input);
-    return {};
+  markAllRead: notifications.markAllRead.handler(async ({ input, context: { db, userId } }) => {
+    await markRead(db, userId, input);
+    return { unreadCount: await countUnread(db, userId) };
   }),
 };
+
+async function countUnread(db: Db, userId: string): Promise<number> {
+  const { total } = await db
+    .selectFrom("notification")
+    .select(db.fn.countAll<number>().as("total"))
+    .where("userId", "=", userId)
+    .where("isRead", "=", 0)
+    .executeTakeFirstOrThrow();
+  return total;
+}
 
 async function readActors(
   db: Db,

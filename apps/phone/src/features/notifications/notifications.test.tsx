@@ -1,0 +1,110 @@
+import { quietHoursPreference } from "@stomp/contract/notifications/preferences";
+import { openApp, signedInPhone } from "@stomp/dev/testing/phone";
+import { openFromMenu, press, see, toggle } from "@stomp/dev/testing/screen";
+import { act, waitFor } from "@testing-library/react-native";
+
+const ANSWER = "It is in History.";
+
+async function awaitAnswerFromSupport() {
+  const moderator = await signedInPhone({ role: "organiser" });
+  const phone = await openApp();
+  const { notifier, newId } = phone.device;
+  await notifier.requestPermission();
+  const { id } = await phone.session.api.support.create({
+    id: newId(),
+    kind: "help",
+    text: "Where is my run?",
+  });
+  return {
+    phone,
+    system: notifier.state.getState,
+    sendAnswer: () =>
+      moderator.session.api.support.answer({ id, messageId: newId(), text: ANSWER }),
+  };
+}
+
+test("news arrives as an alert and on both badges", async () => {
+  const { system, sendAnswer } = await awaitAnswerFromSupport();
+
+  await sendAnswer();
+
+  await see("Notifications, 1 unread");
+  expect(system()).toMatchObject({ shown: [{ title: "Support has answered you" }], badgeCount: 1 });
+});
+
+test("tapping an alert opens its screen and marks it read", async () => {
+  const { phone, system, sendAnswer } = await awaitAnswerFromSupport();
+  await sendAnswer();
+  await see("Notifications, 1 unread");
+
+  await act(async () => phone.device.notifier.tap(system().shown[0]!));
+
+  await see(ANSWER);
+  await waitFor(() => expect(system().badgeCount).toBe(0));
+});
+
+test("a row of the list opens its screen and marks it read", async () => {
+  const { system, sendAnswer } = await awaitAnswerFromSupport();
+  await sendAnswer();
+  await press("Notifications, 1 unread");
+
+  await press("Support has answered you");
+
+  await see(ANSWER);
+  await waitFor(() => expect(system().badgeCount).toBe(0));
+});
+
+test("in quiet hours news only adds to the badges", async () => {
+  const { phone, system, sendAnswer } = await awaitAnswerFromSupport();
+  await phone.session.preferences.set(quietHoursPreference, {
+    isOn: true,
+    fromMinute: 0,
+    untilMinute: 0,
+  });
+
+  await sendAnswer();
+
+  await see("Notifications, 1 unread");
+  expect(system().shown).toEqual([]);
+});
+
+test("what came while the app was closed only adds to the badges", async () => {
+  const { phone, system, sendAnswer } = await awaitAnswerFromSupport();
+  await act(async () => phone.device.foreground.set(false));
+  await sendAnswer();
+
+  await act(async () => phone.device.foreground.set(true));
+
+  await see("Notifications, 1 unread");
+  expect(system().shown).toEqual([]);
+});
+
+test("a kind that is switched off no longer arrives", async () => {
+  const { phone, sendAnswer } = await awaitAnswerFromSupport();
+  await openFromMenu("Notifications");
+  await toggle("Answers from support");
+  await phone.sync();
+
+  await sendAnswer();
+
+  expect((await phone.session.api.notifications.list({})).items).toEqual([]);
+});
+
+test("the settings ask the system for permission", async () => {
+  const { device } = await openApp();
+  await openFromMenu("Notifications");
+
+  await press("Turn on alerts");
+
+  await waitFor(() => expect(device.notifier.state.getState().permission).toBe("granted"));
+});
+
+test("signing out cancels the account's reminders", async () => {
+  const { device, core } = await signedInPhone();
+  const reminder = { id: "water", title: "Drink", when: { hour: 9, minute: 0 } };
+  await device.notifier.setReminders("water", [{ ...reminder, opens: { name: "Tabs" } }]);
+
+  await core.auth.signOut();
+
+  expect(device.notifier.listReminders()).toEqual([]);
+});

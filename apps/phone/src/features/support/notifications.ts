@@ -1,0 +1,14 @@
+import { supportAnswered } from "@stomp/contract/support/notifications";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import { defineNotificationView } from "../../navigation/notificationViews";
+import { supportTexts } from "./texts";
+
+export const supportAnsweredView = defineNotificationView({
+  kind: supportAnswered,
+  icon: LifeBuoy,
+  colour: "blue",
+  texts: supportTexts,
+  switchText: "answers",
+  describe: (t) => ({ title: t("hasAnswered") }),
+  opens: ({ ticketId }) => ({ name: "Ticket", params: { id: ticketId } }),
+});
