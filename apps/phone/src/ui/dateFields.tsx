@@ -6,6 +6,7 @@ import { useState } from "react";
 import { useDevice } from "../device/context";
 import type { DayLimits } from "../device/health";
 import { commonTexts } from "../i18n/commonTexts";
+import type { Format } from "../i18n/format";
 import { useFormat, useTexts } from "../i18n/wording";
 import type { IconSource } from "./Icon";
 import { ListRow } from "./ListRow";
@@ -54,7 +55,7 @@ export function TimeField({ value, onChange, ...row }: PickedFieldProps<number>)
     if (minuteOfDay !== null) onChange(minuteOfDay);
   }
 
-  const text = value === null ? null : format.time(value * MINUTE_MS, "UTC");
+  const text = value === null ? null : clockTimeText(format, value);
   return (
     <>
       <FieldRow {...row} icon={Clock} text={text} onPress={() => setIsOpen(true)} />
@@ -110,6 +111,10 @@ export function DateTimeField({
       )}
     </>
   );
+}
+
+export function clockTimeText(format: Format, minuteOfDay: number): string {
+  return format.time(minuteOfDay * MINUTE_MS, "UTC");
 }
 
 function withinLimits(day: Day, { min, max }: DayLimits): Day {

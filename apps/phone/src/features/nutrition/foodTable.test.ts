@@ -1,8 +1,10 @@
-import { expect, test } from "vitest";
 import table from "../../../assets/foods.data.json";
-import { createFoodSearch } from "./foodTable";
+import { createFoodSearch, type FoodSearch } from "./foodTable";
 
-const search = await createFoodSearch(table.foods);
+let search: FoodSearch;
+beforeAll(async () => {
+  search = await createFoodSearch(table.foods);
+});
 
 test("a food comes with its figures and portions", () => {
   expect(search("banana")[0]).toEqual({

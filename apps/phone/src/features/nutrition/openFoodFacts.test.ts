@@ -1,4 +1,3 @@
-import { expect, test } from "vitest";
 import { findProduct } from "./openFoodFacts";
 
 const BARCODE = "2000000000015";

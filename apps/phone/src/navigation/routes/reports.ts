@@ -1,1 +1,5 @@
-export type ReportsRoutes = Record<never, never>;
+export type ReportTopic = "training" | "body";
+
+export type ReportsRoutes = {
+  Reports: { topic: ReportTopic } | undefined;
+};

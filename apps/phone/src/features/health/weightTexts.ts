@@ -1,0 +1,108 @@
+import { defineTexts } from "../../i18n/texts";
+
+export const weightTexts = defineTexts("weight", {
+  weight: { en: "Weight", pt: "Peso", es: "Peso" },
+  weightTrend: { en: "Weight trend", pt: "Tendência de peso", es: "Tendencia de peso" },
+  trend: { en: "trend", pt: "tendência", es: "tendencia" },
+  bodyFat: { en: "Body fat", pt: "Gordura corporal", es: "Grasa corporal" },
+  bodyFatOptional: {
+    en: "Body fat (optional)",
+    pt: "Gordura corporal (opcional)",
+    es: "Grasa corporal (opcional)",
+  },
+  fatPercent: {
+    en: "{{percent}}% fat",
+    pt: "{{percent}}% de gordura",
+    es: "{{percent}}% de grasa",
+  },
+  fromHealthStore: {
+    en: "From your health store",
+    pt: "Do app de saúde",
+    es: "De tu app de salud",
+  },
+  logWeight: { en: "Log weight", pt: "Registrar peso", es: "Anotar peso" },
+  editWeighIn: { en: "Edit weigh-in", pt: "Editar pesagem", es: "Editar pesaje" },
+  weighIns: { en: "Weigh-ins", pt: "Pesagens", es: "Pesajes" },
+  noWeighIns: { en: "Follow your weight", pt: "Acompanhe seu peso", es: "Sigue tu peso" },
+  noWeighInsBody: {
+    en: "Log it now and then to see the trend behind the ups and downs.",
+    pt: "Registre de vez em quando para ver a tendência por trás das oscilações.",
+    es: "Anótalo de vez en cuando para ver la tendencia tras los altibajos.",
+  },
+  month: { en: "Month", pt: "Mês", es: "Mes" },
+  quarter: { en: "3 months", pt: "3 meses", es: "3 meses" },
+  year: { en: "Year", pt: "Ano", es: "Año" },
+  all: { en: "All", pt: "Tudo", es: "Todo" },
+  perWeek: { en: "{{change}} a week", pt: "{{change}} por semana", es: "{{change}} por semana" },
+  weeklyReport: { en: "Weekly report", pt: "Relatório semanal", es: "Informe semanal" },
+  weeklyReportBody: {
+    en: "With food, water, steps and mood",
+    pt: "Com alimentação, água, passos e humor",
+    es: "Con comida, agua, pasos y ánimo",
+  },
+  thisWeek: { en: "this week", pt: "esta semana", es: "esta semana" },
+  lastWeek: { en: "last week", pt: "semana passada", es: "semana pasada" },
+  change: { en: "change", pt: "variação", es: "cambio" },
+  goal: { en: "Weight goal", pt: "Meta de peso", es: "Meta de peso" },
+  noGoal: { en: "No goal yet", pt: "Ainda sem meta", es: "Aún sin meta" },
+  setGoal: { en: "Set a goal", pt: "Definir uma meta", es: "Fijar una meta" },
+  setGoalBody: {
+    en: "See when you can expect to reach it.",
+    pt: "Veja quando deve alcançá-la.",
+    es: "Mira cuándo podrías alcanzarla.",
+  },
+  goalBy: {
+    en: "{{weight}} by {{day}}",
+    pt: "{{weight}} até {{day}}",
+    es: "{{weight}} para el {{day}}",
+  },
+  reached: {
+    en: "You have reached your goal.",
+    pt: "Você alcançou sua meta.",
+    es: "Has alcanzado tu meta.",
+  },
+  expected: {
+    en: "Expected on {{day}} at this rate",
+    pt: "Previsão de {{day}} neste ritmo",
+    es: "Prevista para el {{day}} a este ritmo",
+  },
+  needsWeek: {
+    en: "A week of weigh-ins will give an expected date.",
+    pt: "Uma semana de pesagens dará uma data prevista.",
+    es: "Una semana de pesajes dará una fecha prevista.",
+  },
+  offCourse: {
+    en: "Your trend isn't heading there yet.",
+    pt: "Sua tendência ainda não vai nessa direção.",
+    es: "Tu tendencia aún no va en esa dirección.",
+  },
+  changingFast: {
+    en: "Your weight is changing by more than 1% a week. Slower is safer.",
+    pt: "Seu peso está mudando mais de 1% por semana. Mais devagar é mais seguro.",
+    es: "Tu peso cambia más de un 1% por semana. Más despacio es más seguro.",
+  },
+  now: { en: "Now {{weight}}", pt: "Agora {{weight}}", es: "Ahora {{weight}}" },
+  target: { en: "Target weight", pt: "Peso desejado", es: "Peso deseado" },
+  height: { en: "Height", pt: "Altura", es: "Altura" },
+  heightHint: {
+    en: "It keeps the target in a healthy range.",
+    pt: "Ela mantém a meta em uma faixa saudável.",
+    es: "Mantiene la meta en un rango saludable.",
+  },
+  targetDay: { en: "Reach it by", pt: "Alcançar até", es: "Alcanzarla el" },
+  underweight: {
+    en: "That is under a BMI of 18.5. The lowest target for your height is {{weight}}.",
+    pt: "Isso fica abaixo de um IMC de 18,5. A menor meta para sua altura é {{weight}}.",
+    es: "Eso queda bajo un IMC de 18,5. La meta más baja para tu altura es {{weight}}.",
+  },
+  tooFast: {
+    en: "That is more than 1% of your weight a week.",
+    pt: "Isso é mais de 1% do seu peso por semana.",
+    es: "Eso es más del 1% de tu peso por semana.",
+  },
+  useEarliest: {
+    en: "Use the earliest: {{day}}",
+    pt: "Usar a mais próxima: {{day}}",
+    es: "Usar la más próxima: {{day}}",
+  },
+});

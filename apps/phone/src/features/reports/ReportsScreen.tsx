@@ -1,0 +1,122 @@
+import { reportCsv } from "@stomp/rules/reports/csv";
+import { PERIOD_KINDS, periodOf, stepPeriod, type Period } from "@stomp/rules/reports/periods";
+import { BODY_METRICS, TRAINING_METRICS } from "@stomp/rules/reports/totals";
+import { useMutation } from "@tanstack/react-query";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import Share from "lucide-react-native/icons/share";
+import { useState } from "react";
+import { useLocalQuery, useSession } from "../../data/hooks";
+import type { Format } from "../../i18n/format";
+import { useFormat, useTexts } from "../../i18n/wording";
+import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
+import type { ReportTopic } from "../../navigation/routes/reports";
+import { IconButton } from "../../ui/Button";
+import { ListRow } from "../../ui/ListRow";
+import { Pager } from "../../ui/Pager";
+import { Screen } from "../../ui/Screen";
+import { Segmented } from "../../ui/Segmented";
+import { Select } from "../../ui/Select";
+import { Loaded } from "../../ui/states";
+import { useToday } from "../../ui/useNow";
+import { PremiumGate } from "../subscription/PremiumGate";
+import { MetricCard } from "./MetricCard";
+import { readEveryDay, readReport, REPORTED_KINDS } from "./readReport";
+import { reportTexts } from "./texts";
+
+const TOPICS = ["training", "body"] as const;
+const METRICS_BY_TOPIC = { training: TRAINING_METRICS, body: BODY_METRICS };
+
+export function ReportsScreen({ route }: ScreenProps<"Reports">) {
+  return (
+    <PremiumGate feature="reports">
+      <Reports firstTopic={route.params?.topic ?? "training"} />
+    </PremiumGate>
+  );
+}
+
+function Reports({ firstTopic }: { firstTopic: ReportTopic }) {
+  const t = useTexts(reportTexts);
+  const format = useFormat();
+  const today = useToday();
+  const [topic, setTopic] = useState(firstTopic);
+  const [period, setPeriod] = useState(periodOf("week", today));
+  const report = useLocalQuery({
+    key: ["report", period],
+    topics: REPORTED_KINDS,
+    read: ({ db }) => readReport(db, period),
+    keepsLastResult: true,
+  });
+  const actions = (
+    <>
+      <Select
+        look="pill"
+        label={t("period")}
+        options={PERIOD_KINDS.map((value) => ({ value, label: t(value) }))}
+        value={period.kind}
+        onChange={(kind) => setPeriod(periodOf(kind, today))}
+      />
+      <ExportButton period={period} />
+    </>
+  );
+  return (
+    <Screen title={t("reports")} actions={actions}>
+      <Segmented
+        options={TOPICS.map((value) => ({ value, label: t(value) }))}
+        value={topic}
+        onChange={setTopic}
+      />
+      <Pager
+        title={periodName(period, format)}
+        hasLater={period.to < today}
+        onStep={(step) => setPeriod(stepPeriod(period, step))}
+      />
+      <Loaded query={report}>
+        {(report) =>
+          METRICS_BY_TOPIC[topic].map((metric) => (
+            <MetricCard key={metric} metric={metric} report={report} />
+          ))
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+function periodName({ kind, from, to }: Period, format: Format): string {
+  if (kind === "year") return from.slice(0, 4);
+  if (kind === "month") return format.day(from, "month");
+  return `${format.day(from, "short")} – ${format.day(to, "withYear")}`;
+}
+
+function ExportButton({ period }: { period: Period }) {
+  const { db, device } = useSession();
+  const today = useToday();
+  const share = useMutation({
+    async mutationFn() {
+      const days = (await readEveryDay(db, period)).filter(({ day }) => day <= today);
+      await device.shareSheet.shareFile({
+        name: `stomp-${period.kind}-${period.from}.csv`,
+        mimeType: "text/csv",
+        content: reportCsv(days),
+      });
+    },
+  });
+  return (
+    <IconButton
+      icon={Share}
+      label={useTexts(reportTexts)("export")}
+      isDisabled={share.isPending}
+      onPress={share.mutate}
+    />
+  );
+}
+
+export function ReportsMenuRow() {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      icon={ChartColumn}
+      title={useTexts(reportTexts)("reports")}
+      onPress={() => navigation.navigate("Reports")}
+    />
+  );
+}
