@@ -1,8 +1,16 @@
-import { CommandError, type Command } from "./workflows/admin/command";
-import { grantRoleCommand, revokeRoleCommand } from "./workflows/admin/roleCommands";
 import { SettingsError } from "./settings";
+import { backupCommand, restoreCommand } from "./workflows/admin/backupCommands";
+import { CommandError, type Command } from "./workflows/admin/command";
+import { copyToPostgresCommand } from "./workflows/admin/copyCommand";
+import { grantRoleCommand, revokeRoleCommand } from "./workflows/admin/roleCommands";
 
-const COMMANDS: Command[] = [grantRoleCommand, revokeRoleCommand];
+const COMMANDS: Command[] = [
+  grantRoleCommand,
+  revokeRoleCommand,
+  backupCommand,
+  restoreCommand,
+  copyToPostgresCommand,
+];
 
 const [name, ...values] = process.argv.slice(2);
 const command = COMMANDS.find((command) => command.name === name);

@@ -18,7 +18,7 @@ const noPreferences = createStore<StoredPreferences>(() => ({}));
 
 /** Turns the athlete's preferences into the theme, the language and the units. */
 export function Appearance({ children }: { children: ReactNode }) {
-  const { readLocale, foreground } = useDevice();
+  const { readLocale, foreground, colourScheme } = useDevice();
   const stored = useStore(use(SessionContext)?.preferences.stored ?? noPreferences);
   const systemScheme = useColorScheme();
 
@@ -30,16 +30,18 @@ export function Appearance({ children }: { children: ReactNode }) {
   );
   const wording = useMemo(() => createWording(phoneLocale, stored), [phoneLocale, stored]);
 
+  const scheme = themePreference.read(stored[themePreference.name]);
+  useEffect(() => colourScheme.choose(scheme), [colourScheme, scheme]);
+
   const theme = useMemo(() => {
     const chosen = <Value,>({ name, read }: Preference<Value>) => read(stored[name]);
-    const scheme = chosen(themePreference);
     return createTheme({
       isDark: (scheme === "system" ? systemScheme : scheme) === "dark",
       accent: chosen(accentPreference),
       fontScale: chosen(fontScalePreference),
       hasHaptics: chosen(hapticsPreference),
     });
-  }, [stored, systemScheme]);
+  }, [stored, scheme, systemScheme]);
 
   return (
     <WordingContext value={wording}>

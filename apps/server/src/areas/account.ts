@@ -1,9 +1,12 @@
+import { avatarUse } from "../features/account/avatars";
 import { accountHandlers } from "../features/account/handlers";
 import { suspensionGuard } from "../features/account/suspension";
+import { exportRoutes } from "../workflows/account/exportAccount";
 import { accountWorkflowHandlers } from "../workflows/account/handlers";
 import type { Area } from "./area";
 
 export const account = {
   handlers: { ...accountHandlers, ...accountWorkflowHandlers },
-  routes: [suspensionGuard],
+  routes: [suspensionGuard, exportRoutes],
+  mediaUses: [avatarUse],
 } satisfies Area;

@@ -58,6 +58,15 @@ export const namedAthlete = z.object({
 });
 export type NamedAthlete = z.infer<typeof namedAthlete>;
 
+export function namedAthleteOf({
+  id,
+  handle,
+  displayName,
+  avatarId,
+}: Pick<Profile, "id" | "handle" | "displayName" | "avatarId">): NamedAthlete {
+  return { kind: "named", id, name: displayName ?? `@${handle}`, handle, avatarId };
+}
+
 /** How one athlete appears to another. */
 export const appearance = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("anonymous"), name: z.literal("Athlete") }),

@@ -1,10 +1,6 @@
 import type { Consents } from "@stomp/contract/account/schemas";
 import { useMutation } from "@tanstack/react-query";
-import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import Trophy from "lucide-react-native/icons/trophy";
-import User from "lucide-react-native/icons/user";
-import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
 import { useSession } from "../../data/hooks";
 import { commonTexts } from "../../i18n/commonTexts";
@@ -15,6 +11,7 @@ import { Card } from "../../ui/Card";
 import { SwitchRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
+import { CONSENT_ROWS } from "./consentRows";
 import { consentTexts } from "./consentTexts";
 import { changeConsents } from "./profile";
 
@@ -24,13 +21,6 @@ const NO_CONSENTS: Consents = {
   rankingVisible: false,
   healthSync: false,
 };
-
-const CONSENT_ROWS = [
-  { name: "publicProfile", icon: User },
-  { name: "social", icon: Users },
-  { name: "rankingVisible", icon: Trophy },
-  { name: "healthSync", icon: HeartPulse },
-] as const;
 
 export function ConsentScreen() {
   const t = useTexts(consentTexts);

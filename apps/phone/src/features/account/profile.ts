@@ -3,6 +3,7 @@ import { SOLE_ID } from "@stomp/contract/sync/recordKind";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useRecord, useSession } from "../../data/hooks";
+import { uploadPhotos } from "../../data/photos";
 import { findRecord, storeRecord } from "../../data/records";
 import type { Session } from "../../data/session";
 
@@ -23,8 +24,10 @@ export function useFirstProfile(): { isAwaited: boolean; profile: Profile | unde
 export function useUpdateProfile() {
   const session = useSession();
   return useMutation({
-    mutationFn: async (changes: Partial<ProfileDetails>) =>
-      storeProfile(session, await session.api.account.update(changes)),
+    async mutationFn(changes: Partial<ProfileDetails>) {
+      await uploadPhotos(session, [changes.avatarId]);
+      await storeProfile(session, await session.api.account.update(changes));
+    },
   });
 }
 

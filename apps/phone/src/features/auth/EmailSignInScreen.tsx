@@ -4,9 +4,12 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import * as z from "zod";
-import { useAuth } from "../../data/hooks";
+import { useAuth, useSession } from "../../data/hooks";
+import { useDevice } from "../../device/context";
+import { commonTexts } from "../../i18n/commonTexts";
 import { useFailureText } from "../../i18n/failureText";
 import { useTexts, useWording } from "../../i18n/wording";
+import type { ScreenProps } from "../../navigation/navigation";
 import { Button } from "../../ui/Button";
 import { FormText } from "../../ui/formFields";
 import { Screen } from "../../ui/Screen";
@@ -16,9 +19,36 @@ import { useToast } from "../../ui/Toast";
 import { authTexts } from "./texts";
 import { useFinishSignIn } from "./useFinishSignIn";
 
+/** What a code is for. */
+type Purpose = {
+  submitLabel: string;
+  redeem(given: { email: string; code: string }): Promise<void>;
+};
+
 export function EmailSignInScreen() {
+  const t = useTexts(authTexts);
+  const { api } = useAuth();
+  const { deviceName } = useDevice();
+  const finishSignIn = useFinishSignIn();
+  const redeem: Purpose["redeem"] = async (given) =>
+    finishSignIn(await api.auth.verifyEmail({ ...given, deviceName }));
+  return <EmailAndCodeSteps submitLabel={t("signIn")} redeem={redeem} />;
+}
+
+export function AddEmailSheet({ navigation }: ScreenProps<"AddEmail">) {
+  const common = useTexts(commonTexts);
+  const { api, queries, queryClient } = useSession();
+  const redeem: Purpose["redeem"] = async (given) => {
+    await api.auth.addEmail(given);
+    await queryClient.invalidateQueries({ queryKey: queries.auth.listMethods.key() });
+    navigation.goBack();
+  };
+  return <EmailAndCodeSteps submitLabel={common("save")} redeem={redeem} />;
+}
+
+function EmailAndCodeSteps(purpose: Purpose) {
   const [sentTo, setSentTo] = useState<string | null>(null);
-  return sentTo ? <CodeStep email={sentTo} /> : <EmailStep onSent={setSentTo} />;
+  return sentTo ? <CodeStep email={sentTo} {...purpose} /> : <EmailStep onSent={setSentTo} />;
 }
 
 function useSendCode(onSent: (email: string) => void) {
@@ -62,17 +92,14 @@ function EmailStep({ onSent }: { onSent(email: string): void }) {
   );
 }
 
-function CodeStep({ email }: { email: string }) {
+function CodeStep({ email, submitLabel, redeem }: Purpose & { email: string }) {
   const t = useTexts(authTexts);
-  const { api } = useAuth();
   const failureText = useFailureText();
   const showToast = useToast();
-  const finishSignIn = useFinishSignIn();
   const [code, setCode] = useState("");
   const resend = useSendCode(() => showToast(t("codeResent")));
   const verify = useMutation({
-    mutationFn: async (digits: string) =>
-      finishSignIn(await api.auth.verifyEmail({ email, code: digits })),
+    mutationFn: (digits: string) => redeem({ email, code: digits }),
     meta: { showsOwnError: true },
   });
 
@@ -87,7 +114,7 @@ function CodeStep({ email }: { email: string }) {
       title={t("codeTitle")}
       footer={
         <Button
-          label={t("signIn")}
+          label={submitLabel}
           isBusy={verify.isPending}
           isDisabled={code.length < EMAIL_CODE_LENGTH}
           onPress={() => verify.mutate(code)}

@@ -6,6 +6,10 @@ import { GridMap } from "../../ui/map/GridMap";
 import { trackLines } from "../../ui/map/trackLines";
 import { useTheme, withOpacity } from "../../ui/theme";
 
+/** The picture takes the room that the promises and the sign-in buttons leave. */
+const HEIGHT_BELOW = 490;
+const MIN_HEIGHT = 120;
+
 const CENTRE = { lat: 10.1, lon: 10 };
 const FOCUS = boundsAround(moveBy(CENTRE, 0, 80), 850);
 
@@ -25,7 +29,10 @@ export function WelcomePicture() {
     stroke: accent,
   }));
   return (
-    <View aria-hidden style={{ height: useWindowDimensions().height * 0.4 }}>
+    <View
+      aria-hidden
+      style={{ height: Math.max(MIN_HEIGHT, useWindowDimensions().height - HEIGHT_BELOW) }}
+    >
       <GridMap
         focus={FOCUS}
         shapes={shapes}

@@ -1,14 +1,12 @@
 import Flag from "lucide-react-native/icons/flag";
-import Mail from "lucide-react-native/icons/mail";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTexts } from "../../i18n/wording";
-import type { ScreenProps } from "../../navigation/navigation";
-import { Button } from "../../ui/Button";
 import { Icon } from "../../ui/Icon";
 import { Row } from "../../ui/layout";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
+import { SignInButtons } from "./SignInButtons";
 import { authTexts } from "./texts";
 import { WelcomePicture } from "./WelcomePicture";
 
@@ -18,19 +16,10 @@ const PROMISES = [
   { name: "promiseOffline", icon: WifiOff },
 ] as const;
 
-export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
+export function WelcomeScreen() {
   const t = useTexts(authTexts);
   return (
-    <Screen
-      hero={<WelcomePicture />}
-      footer={
-        <Button
-          icon={Mail}
-          label={t("withEmail")}
-          onPress={() => navigation.navigate("EmailSignIn")}
-        />
-      }
-    >
+    <Screen hero={<WelcomePicture />} footer={<SignInButtons />}>
       <Text variant="numberHero" role="heading">
         STOMP
       </Text>

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { newPhone, openApp, signedInPhone, type Phone } from "@stomp/dev/testing/phone";
-import { recordAndSave } from "@stomp/dev/testing/recording";
+import { recordAndSave, startRecording, travel } from "@stomp/dev/testing/recording";
 import { openFromMenu, press, see, type } from "@stomp/dev/testing/screen";
 import { trackFrom } from "@stomp/rules/testing/tracks";
 
@@ -80,6 +80,20 @@ test("a run saved after the sign-in has ended is sent once the athlete signs in 
   await phone.sync();
 
   expect((await phone.session.api.activities.list({})).items).toHaveLength(1);
+});
+
+test("a sign-in that ends during a run does not stop the recording", async () => {
+  const phone = await openApp();
+  await startRecording();
+
+  await phone.core.auth.api.auth.signOut(phone.session.signIn.getState());
+  await phone.sync();
+  await travel(phone, oneKilometre);
+  await press("Finish");
+  await press("Save");
+
+  await see("Sign in");
+  expect(await see(/^1\.00 km/)).toBeOnTheScreen();
 });
 
 test("signing out warns about what has not been sent", async () => {

@@ -1,4 +1,7 @@
 export type AuthRoutes = {
   Welcome: undefined;
   EmailSignIn: undefined;
+  SignInMethods: undefined;
+  AddEmail: undefined;
+  Devices: undefined;
 };

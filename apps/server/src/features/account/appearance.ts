@@ -1,4 +1,4 @@
-import type { Appearance } from "@stomp/contract/account/schemas";
+import { namedAthleteOf, type Appearance } from "@stomp/contract/account/schemas";
 import { chunksOf } from "@stomp/rules/lists";
 import { ROWS_PER_STATEMENT } from "../../db/columns";
 import type { Db } from "../../db/database";
@@ -32,9 +32,7 @@ export async function readAppearances(
         ]),
       )
       .execute();
-    for (const { id, handle, displayName, avatarId } of users) {
-      named.set(id, { kind: "named", id, name: displayName ?? `@${handle}`, handle, avatarId });
-    }
+    for (const user of users) named.set(user.id, namedAthleteOf(user));
   }
   return (athleteId) => named.get(athleteId) ?? ANONYMOUS;
 }

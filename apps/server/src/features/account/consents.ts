@@ -1,6 +1,7 @@
 import type { Consents, Profile } from "@stomp/contract/account/schemas";
 import { toFlag } from "../../db/columns";
 import type { Db } from "../../db/database";
+import { recheckAthletes } from "../../realtime/publish";
 import { publishProfile, readProfile } from "./profile";
 
 type ConsentAnswer = { changes: Partial<Consents>; seenVersion: number };
@@ -27,5 +28,6 @@ export async function setConsents(
     })
     .where("id", "=", userId)
     .execute();
+  recheckAthletes(db, [userId]);
   return publishProfile(db, userId);
 }

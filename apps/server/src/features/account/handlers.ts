@@ -3,7 +3,7 @@ import { inTransaction } from "../../db/transaction";
 import { signedIn } from "../../http/procedures";
 import { readAppearanceToOthers } from "./appearance";
 import { setConsents } from "./consents";
-import { readProfile, updateProfile } from "./profile";
+import { readProfile } from "./profile";
 import { suggestRegion } from "./suggestRegion";
 
 export const accountHandlers = {
@@ -16,10 +16,6 @@ export const accountHandlers = {
     const xp = progress?.xp ?? 0;
     return { ...(await readProfile(db, userId)), xp, level: levelOf(xp), tier: tierOf(xp) };
   }),
-
-  update: signedIn.account.update.handler(({ input, context: { db, userId } }) =>
-    inTransaction(db, (db) => updateProfile(db, userId, input)),
-  ),
 
   setConsents: signedIn.account.setConsents.handler(({ input, context: { db, userId } }) =>
     inTransaction(db, (db) => setConsents(db, userId, input)),

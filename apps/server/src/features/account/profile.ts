@@ -3,6 +3,7 @@ import { SOLE_ID } from "@stomp/contract/sync/recordKind";
 import type { Db } from "../../db/database";
 import { ApiError } from "../../http/errors";
 import { publishRecord } from "../../records/records";
+import { requireOwnMedia } from "../media/access";
 
 export async function readProfile(db: Db, userId: string): Promise<Profile> {
   const user = await db
@@ -45,6 +46,7 @@ export async function updateProfile(
   userId: string,
   changes: Partial<ProfileDetails>,
 ): Promise<Profile> {
+  await requireOwnMedia(db, userId, [changes.avatarId]);
   if (changes.handle) await requireFreeHandle(db, userId, changes.handle);
   const { handle, displayName, avatarId, region } = {
     ...(await readProfile(db, userId)),

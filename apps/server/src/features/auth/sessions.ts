@@ -5,6 +5,7 @@ import { errors, jwtVerify, SignJWT } from "jose";
 import type { Caller, ServerContext } from "../../context";
 import { signedOut } from "../../http/errors";
 import { keyedHash } from "../../keyedHash";
+import { recheckAthletes } from "../../realtime/publish";
 import type { Settings } from "../../settings";
 
 const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE_MS;
@@ -58,10 +59,12 @@ export async function endSession(
   { db, settings }: SessionContext,
   refreshToken: string,
 ): Promise<void> {
-  await db
+  const ended = await db
     .deleteFrom("session")
     .where("refreshTokenHash", "=", hashOf(settings, refreshToken))
-    .execute();
+    .returning("userId")
+    .executeTakeFirst();
+  if (ended) recheckAthletes(db, [ended.userId]);
 }
 
 /** The session is looked up each time, so that signing out takes effect before the token expires. */

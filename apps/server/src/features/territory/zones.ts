@@ -1,12 +1,19 @@
 import { randomUUID } from "node:crypto";
 import { boundsAround, type Position } from "@stomp/rules/geo";
 import { keysIn } from "@stomp/rules/territory/grid";
-import { isPrivateCell, missingZones, type Random, type Zone } from "@stomp/rules/territory/zones";
+import {
+  isPrivateCell,
+  isPrivatePosition,
+  missingZones,
+  type Random,
+  type Zone,
+} from "@stomp/rules/territory/zones";
 import { toFlag } from "../../db/columns";
 import type { Db } from "../../db/database";
 import { ApiError, notFound } from "../../http/errors";
 import { publishRecord } from "../../records/records";
 import { refreshSummaries } from "./standings";
+import { spendZoneDraws } from "./zoneDraws";
 
 /** Only adding by hand stops here. A start or finish always gets its zone. */
 const MAX_ZONES = 500;
@@ -25,7 +32,9 @@ export async function hideEndpoints(
   { userId, endpoints, random, nowMs }: Endpoints,
 ): Promise<void> {
   const existing = await selectZones(db, userId).execute();
-  for (const zone of missingZones(endpoints, existing, random)) {
+  if (endpoints.every((endpoint) => isPrivatePosition(endpoint, existing))) return;
+  const drawn = await spendZoneDraws(db, userId, random);
+  for (const zone of missingZones(endpoints, existing, drawn)) {
     await storeZone(db, userId, { id: randomUUID(), isActive: true, ...zone }, nowMs);
   }
 }

@@ -1,14 +1,20 @@
 import type { ServerContext } from "../../context";
 import { inTransaction } from "../../db/transaction";
 import { removeIdentities } from "../../features/auth/identities";
+import { removeMediaFiles } from "../../features/media/files";
+import { cancelUnshippedOrders } from "../../features/store/orderChanges";
 import { anonymiseShares } from "../../features/territory/anonymiseShares";
+import { recheckAthletes } from "../../realtime/publish";
 
 /** Most rows cascade from the user. The steps before that see to what outlives the account. */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
   const nowMs = context.clock.nowMs();
   await inTransaction(context.db, async (db) => {
+    await cancelUnshippedOrders({ ...context, db }, userId);
     await removeIdentities(db, userId);
     await anonymiseShares(db, userId, nowMs);
     await db.deleteFrom("user").where("id", "=", userId).execute();
+    recheckAthletes(db, [userId]);
   });
+  await removeMediaFiles(context.settings, userId);
 }

@@ -1,0 +1,42 @@
+import { defineTexts } from "../../i18n/texts";
+
+export const settingsTexts = defineTexts("settings", {
+  title: { en: "Settings", pt: "Ajustes", es: "Ajustes" },
+  look: { en: "Look and feel", pt: "Aparência", es: "Apariencia" },
+  theme: { en: "Theme", pt: "Tema", es: "Tema" },
+  system: { en: "Automatic", pt: "Automático", es: "Automático" },
+  light: { en: "Light", pt: "Claro", es: "Claro" },
+  dark: { en: "Dark", pt: "Escuro", es: "Oscuro" },
+  accent: { en: "Accent colour", pt: "Cor de destaque", es: "Color de acento" },
+  lime: { en: "Lime", pt: "Limão", es: "Lima" },
+  sky: { en: "Sky", pt: "Céu", es: "Cielo" },
+  violet: { en: "Violet", pt: "Violeta", es: "Violeta" },
+  coral: { en: "Coral", pt: "Coral", es: "Coral" },
+  amber: { en: "Amber", pt: "Âmbar", es: "Ámbar" },
+  fontSize: { en: "Text size", pt: "Tamanho do texto", es: "Tamaño del texto" },
+  fontSizeHint: {
+    en: "On top of your phone's own text size.",
+    pt: "Soma-se ao tamanho de texto do celular.",
+    es: "Se suma al tamaño de texto del teléfono.",
+  },
+  haptics: { en: "Haptics", pt: "Vibração", es: "Vibración" },
+  hapticsDetail: {
+    en: "A tap when you start, pause, finish or capture.",
+    pt: "Um toque ao iniciar, pausar, terminar ou conquistar.",
+    es: "Un toque al empezar, pausar, terminar o conquistar.",
+  },
+  languageAndUnits: { en: "Language and units", pt: "Idioma e unidades", es: "Idioma y unidades" },
+  language: { en: "Language", pt: "Idioma", es: "Idioma" },
+  timeZone: { en: "Time zone", pt: "Fuso horário", es: "Zona horaria" },
+  timeZoneNote: {
+    en: "Your days and streak end at midnight there.",
+    pt: "Seus dias e sua sequência fecham à meia-noite de lá.",
+    es: "Tus días y tu racha se cierran a la medianoche de allí.",
+  },
+  distance: { en: "Distance", pt: "Distância", es: "Distancia" },
+  km: { en: "Kilometres", pt: "Quilômetros", es: "Kilómetros" },
+  mi: { en: "Miles", pt: "Milhas", es: "Millas" },
+  weight: { en: "Weight", pt: "Peso", es: "Peso" },
+  kg: { en: "Kilograms", pt: "Quilos", es: "Kilos" },
+  lb: { en: "Pounds", pt: "Libras", es: "Libras" },
+});
