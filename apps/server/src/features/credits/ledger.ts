@@ -3,7 +3,7 @@ import type { CreditReason } from "@stomp/contract/credits/endpoints";
 import type { ServerContext } from "../../context";
 import type { Db } from "../../db/database";
 
-type Entry = { userId: string; amountCents: number; reason: CreditReason };
+export type Entry = { userId: string; amountCents: number; reason: CreditReason };
 
 /** The balance, or with a reason the part of it that came that way. */
 export async function sumCredits(db: Db, userId: string, reason?: CreditReason): Promise<number> {

@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { Replies } from "@stomp/contract";
 import type { PartnerApplication } from "@stomp/contract/credits/endpoints";
+import { partnerDecided } from "@stomp/contract/credits/notifications";
 import type { ServerContext } from "../../context";
 import { newestFirstPage } from "../../db/paging";
 import { ApiError, notFound } from "../../http/errors";
+import { notify } from "../../notifications/notify";
 import { requireRole } from "../account/roles";
 import { findOrAddCode, findOwnCode, reportOn } from "./codes";
 
@@ -83,6 +85,11 @@ export async function decideApplication(
     .set({ state: decision.state })
     .where("id", "=", decision.id)
     .execute();
+  await notify(db, partnerDecided, {
+    userIds: [partner.userId],
+    params: { state: decision.state },
+    nowMs: context.clock.nowMs(),
+  });
   if (decision.state === "approved")
     await findOrAddCode(db, {
       userId: partner.userId,

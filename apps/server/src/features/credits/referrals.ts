@@ -1,8 +1,10 @@
+import { creditsEarned } from "@stomp/contract/credits/notifications";
 import type { ServerContext } from "../../context";
 import type { Db } from "../../db/database";
 import { ApiError } from "../../http/errors";
+import { notify } from "../../notifications/notify";
 import { findCode } from "./codes";
-import { addCreditEntry } from "./ledger";
+import { addCreditEntry, type Entry } from "./ledger";
 
 /** An athlete can enter one code, and only before subscribing. */
 export async function readWelcome(db: Db, userId: string): Promise<"open" | "entered" | "closed"> {
@@ -42,16 +44,26 @@ export async function rewardReferral(context: ServerContext, newcomerId: string)
     .executeTakeFirst();
   if (!referral) return;
 
-  await addCreditEntry(context, {
+  await reward(context, {
     userId: newcomerId,
     amountCents: pricing.referralRewardCents,
     reason: "welcome",
   });
   const code = referral.code && (await findCode(db, referral.code));
   if (!code) return;
-  await addCreditEntry(context, {
+  await reward(context, {
     userId: code.userId,
     amountCents: code.rewardCents ?? pricing.referralRewardCents,
     reason: code.kind,
+  });
+}
+
+async function reward(context: ServerContext, entry: Entry): Promise<void> {
+  const params = { amountCents: entry.amountCents, currency: context.pricing.currency };
+  await addCreditEntry(context, entry);
+  await notify(context.db, creditsEarned, {
+    userIds: [entry.userId],
+    params,
+    nowMs: context.clock.nowMs(),
   });
 }

@@ -20,7 +20,7 @@ export function readPricing(environment: Environment): Pricing {
       .default("EUR"),
     SHIPPING_CENTS: cents.default(490),
     FREE_SHIPPING_FROM_CENTS: cents.default(5000),
-    REFERRAL_REWARD_CENTS: cents.default(500),
+    REFERRAL_REWARD_CENTS: cents.min(1).default(500),
   });
   return {
     currency: values.CURRENCY,

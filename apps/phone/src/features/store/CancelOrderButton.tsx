@@ -1,0 +1,24 @@
+import { useTexts } from "../../i18n/wording";
+import { Button } from "../../ui/Button";
+import { useConfirm } from "../../ui/feedback";
+import { orderTexts } from "./orderTexts";
+
+type CancelOrderButtonProps = { label: string; isBusy: boolean; onConfirm(): void };
+
+export function CancelOrderButton({ label, isBusy, onConfirm }: CancelOrderButtonProps) {
+  const t = useTexts(orderTexts);
+  const confirm = useConfirm();
+
+  async function ask(): Promise<void> {
+    const question = {
+      title: t("cancelQuestion"),
+      message: t("cancelDetail"),
+      confirmLabel: label,
+      cancelLabel: t("keep"),
+      isDestructive: true,
+    };
+    if (await confirm(question)) onConfirm();
+  }
+
+  return <Button variant="danger" label={label} isBusy={isBusy} onPress={ask} />;
+}

@@ -1,0 +1,12 @@
+import * as z from "zod";
+import { defineNotification } from "../notifications/kind";
+
+export const creditsEarned = defineNotification(
+  "creditsEarned",
+  z.object({ amountCents: z.int(), currency: z.string() }),
+);
+
+export const partnerDecided = defineNotification(
+  "partnerDecided",
+  z.object({ state: z.enum(["approved", "declined"]) }),
+);
