@@ -34,7 +34,7 @@ export function ProductSheet({ route }: ScreenProps<"EditProduct">) {
   const [defaultValues] = useState(() =>
     product ? draftOf(product) : blankDraft(session.device.newId),
   );
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm<ProductDraft>({
     resolver: zodResolver(productDraft),
     defaultValues,
   });

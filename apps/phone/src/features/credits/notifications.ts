@@ -1,0 +1,27 @@
+import { creditsEarned, partnerDecided } from "@stomp/contract/credits/notifications";
+import Coins from "lucide-react-native/icons/coins";
+import Handshake from "lucide-react-native/icons/handshake";
+import { defineNotificationView } from "../../navigation/notificationViews";
+import { partnerTexts } from "./partnerTexts";
+import { creditTexts } from "./texts";
+
+export const creditsNotifications = [
+  defineNotificationView({
+    kind: creditsEarned,
+    icon: Coins,
+    texts: creditTexts,
+    switchText: "creditsEarned",
+    describe: (t, { params, format }) => ({
+      title: t("youEarned", { amount: format.money(params.amountCents, params.currency) }),
+    }),
+    opens: () => ({ name: "Credits" }),
+  }),
+  defineNotificationView({
+    kind: partnerDecided,
+    icon: Handshake,
+    texts: partnerTexts,
+    switchText: "program",
+    describe: (t, { params }) => ({ title: t(params.state) }),
+    opens: () => ({ name: "Partner" }),
+  }),
+];
