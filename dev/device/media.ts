@@ -18,6 +18,7 @@ export function createMediaStandIns(tools: StandInTools) {
   return {
     photoPicker: createFakePhotoPicker(),
     shareSheet: createFakeShareSheet(tools),
+    captureView: async () => drawPicture(),
   } satisfies MediaDevice;
 }
 

@@ -1,3 +1,6 @@
+import type { RefObject } from "react";
+import type { View } from "react-native";
+
 export type PhotoSource = "camera" | "library";
 
 export type PickedPhoto =
@@ -20,4 +23,9 @@ export interface ShareSheet {
   shareDownload(download: Download): Promise<void>;
 }
 
-export type MediaDevice = { photoPicker: PhotoPicker; shareSheet: ShareSheet };
+export type MediaDevice = {
+  photoPicker: PhotoPicker;
+  shareSheet: ShareSheet;
+  /** A mounted view as a PNG. On Android the view needs `collapsable={false}`. */
+  captureView(view: RefObject<View | null>): Promise<Uint8Array>;
+};
