@@ -85,7 +85,7 @@ export async function addStore({ server, athletes }: Town): Promise<void> {
       receipt: `${id}_${server.context.clock.nowMs()}`,
     });
   }
-  await athlete("parkloop").api.credits.apply({
+  await athlete("parkloop").api.credits.applyAsPartner({
     name: "Park Loop Club",
     pitch: "About sixty of us run every Saturday, and we would share the code in our newsletter.",
   });

@@ -52,7 +52,10 @@ export const creditsEndpoints = {
   getPartnership: oc
     .route({ method: "GET", path: "/partnership" })
     .output(z.object({ state: partnerState.nullable(), report: codeReport.nullable() })),
-  apply: oc.route({ method: "POST", path: "/partnership" }).input(partnerApplication).output(done),
+  applyAsPartner: oc
+    .route({ method: "POST", path: "/partnership" })
+    .input(partnerApplication)
+    .output(done),
   listApplications: oc
     .route({ method: "GET", path: "/organiser/partners" })
     .input(pageQuery)

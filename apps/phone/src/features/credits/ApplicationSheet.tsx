@@ -18,7 +18,7 @@ export function ApplicationSheet() {
     defaultValues: { name: "", pitch: "" },
   });
   const apply = useMutation(
-    useApi().credits.apply.mutationOptions({
+    useApi().credits.applyAsPartner.mutationOptions({
       onSuccess: useDiscardGuard(formState.isDirty),
       onSettled: useRefreshCredits(),
     }),

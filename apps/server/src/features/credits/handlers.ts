@@ -39,7 +39,7 @@ export const creditsHandlers = {
     readPartnership(context, context.userId),
   ),
 
-  apply: credits.apply.handler(async ({ input, context }) => {
+  applyAsPartner: credits.applyAsPartner.handler(async ({ input, context }) => {
     await applyAsPartner(context, context.userId, input);
     return {};
   }),
