@@ -58,7 +58,7 @@ async function measure(path: string, entry: z.infer<typeof manifestEntry>) {
 }
 
 function describeImport(bytes: Uint8Array): string {
-  const { activities, refusals } = parseFile(bytes);
+  const { activities, refusals } = parseFile({ bytes });
   const described = activities.map(({ sport, trackBytes }) => {
     const analysis = analyseTrack(decodeTrack(trackBytes), sport);
     const { distanceM, movingS, avgCadence, flags } = measuresOf(analysis, sport);

@@ -1,13 +1,17 @@
+import type { Refusal } from "@stomp/contract/imports/schemas";
 import type { FileRoute } from "@stomp/files/fileContent";
 import { readActivityFile } from "@stomp/files/readActivityFile";
-import type { Sport } from "@stomp/rules/activities/sport";
-import { ImportError, type SkipCode } from "@stomp/rules/imports/importError";
+import { isGpsSport, type Sport } from "@stomp/rules/activities/sport";
+import { ImportError } from "@stomp/rules/imports/importError";
 import { prepareWorkout } from "@stomp/rules/imports/prepareWorkout";
 import type { Workout } from "@stomp/rules/imports/workout";
 import { TrackError } from "@stomp/rules/recording/track";
 import { encodeTrack } from "@stomp/rules/recording/trackFormat";
 
-export type Refusal = { code: SkipCode; reason: string };
+/** What an archive's index says about one of its files. */
+export type Listing = Pick<Workout, "title" | "sport">;
+export type FileToParse = { bytes: Uint8Array; listing?: Listing };
+
 export type ParsedActivity = {
   title: string | null;
   sport: Sport;
@@ -22,13 +26,16 @@ const NO_TIMES: Refusal = {
 };
 
 /** Runs in a worker thread. An error's class does not cross threads, so refusals are returned. */
-export function parseFile(bytes: Uint8Array): ParsedFile {
+export function parseFile({ bytes, listing }: FileToParse): ParsedFile {
   try {
     const content = readActivityFile(bytes);
     if ("route" in content) return { activities: [], refusals: [NO_TIMES], route: content.route };
-    return parseWorkouts(content.workouts);
+    const { workouts } = content;
+    return parseWorkouts(
+      listing && workouts.length === 1 ? [asListed(workouts[0]!, listing)] : workouts,
+    );
   } catch (error) {
-    return { activities: [], refusals: [refusalOf(error)] };
+    return refusedFile(error);
   }
 }
 
@@ -46,9 +53,20 @@ export function parseWorkouts(workouts: Workout[]): ParsedFile {
   return parsed;
 }
 
+export function refusedFile(error: unknown): ParsedFile {
+  return { activities: [], refusals: [refusalOf(error)] };
+}
+
 /** Throws again whatever is not the file's fault. */
 export function refusalOf(error: unknown): Refusal {
   if (error instanceof ImportError) return { code: error.code, reason: error.message };
   if (error instanceof TrackError) return { code: "IMPOSSIBLE_TRACK", reason: error.message };
   throw error;
+}
+
+/** The index has the athlete's corrections, but it calls a treadmill run a run. */
+function asListed(workout: Workout, listing: Listing): Workout {
+  const knowsBetter = workout.sport !== null && !isGpsSport(workout.sport);
+  const sport = knowsBetter ? workout.sport : (listing.sport ?? workout.sport);
+  return { ...workout, sport, title: listing.title ?? workout.title };
 }

@@ -1,17 +1,31 @@
-import { TrackError } from "@stomp/rules/recording/track";
+import { damagedFile } from "@stomp/rules/imports/importError";
 import { MINUTE_MS } from "@stomp/rules/time";
+import type { Logger } from "pino";
 import { Piscina } from "piscina";
-import type { ParsedFile, parseFile } from "./parseFile";
+import { refusedFile, type FileToParse, type ParsedFile } from "./parseFile";
+import type { ParsedPush } from "./parsePush";
 
-const workers = new Piscina<Uint8Array, ReturnType<typeof parseFile>>({
+/** Two, so that one athlete's huge file does not keep everyone else's waiting. */
+export const WORKER_COUNT = 2;
+
+const workers = new Piscina({
   filename: new URL("./parseWorker.mjs", import.meta.url).href,
+  name: "parseFile",
   minThreads: 0,
-  maxThreads: 1,
+  maxThreads: WORKER_COUNT,
   idleTimeout: MINUTE_MS,
+  // Enough for the largest file allowed. The lower the limit, the sooner garbage is collected.
+  resourceLimits: { maxOldGenerationSizeMb: 1000 },
 });
 
-export async function parseInWorker(bytes: Uint8Array): Promise<ParsedFile> {
-  const result = await workers.run(bytes);
-  if (result.activities.length === 0) throw new TrackError(result.refusals[0]?.reason);
-  return result;
+/** A file that brings its worker down is refused like any other bad file. */
+export function parseInWorker(logger: Logger, file: FileToParse): Promise<ParsedFile> {
+  return workers.run(file).catch((error) => {
+    logger.error({ error }, "file not parsed");
+    return refusedFile(damagedFile("it could not be read"));
+  });
+}
+
+export function parsePushInWorker(bytes: Uint8Array): Promise<ParsedPush | null> {
+  return workers.run(bytes, { name: "parsePush" });
 }

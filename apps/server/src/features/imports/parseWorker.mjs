@@ -2,4 +2,5 @@
 import { register } from "tsx/esm/api";
 
 register();
-export default (await import("./parseFile.ts")).parseFile;
+export const { parseFile } = await import("./parseFile.ts");
+export const { parsePush } = await import("./parsePush.ts");

@@ -1,10 +1,12 @@
 import type { Activity, ActivityDetails } from "@stomp/contract/activities/schemas";
 import type { EditStamp } from "@stomp/contract/sync/editStamp";
 import type { Source } from "@stomp/rules/activities/sport";
+import { hasTrack, isImported, type Outing } from "@stomp/rules/imports/duplicates";
 import { analyseTrack } from "@stomp/rules/recording/analyser";
 import { checkTrack } from "@stomp/rules/recording/track";
 import { decodeTrack } from "@stomp/rules/recording/trackFormat";
-import { dayInZone, MINUTE_MS } from "@stomp/rules/time";
+import { dayInZone, MINUTE_MS, utcDay } from "@stomp/rules/time";
+import type { Db } from "../../db/database";
 import { inTransaction } from "../../db/transaction";
 import {
   findActivityOwner,
@@ -13,6 +15,7 @@ import {
   storeTrackBytes,
   type OwnActivity,
 } from "../../features/activities/queries";
+import { findOriginal, listCopies } from "../../features/imports/overlapping";
 import { releaseCells } from "../../features/territory/claimCells";
 import { ApiError, notFound } from "../../http/errors";
 import { compareWrite, writeOf } from "../../records/lastWrite";
@@ -27,15 +30,29 @@ export type ActivityEdit = OwnActivity & { details: ActivityDetails; stamp?: Edi
 export type NewActivity = ActivityEdit & {
   source: Source;
   timeZone: string;
+  /** Where an import knows the local time of its start, that decides its day. */
+  utcOffsetS?: number;
   trackBytes: Uint8Array;
 };
+
+type Duplicate = Outing & {
+  activity: Pick<Activity, "source" | "sport" | "cuts">;
+  trackBytes: Uint8Array;
+};
+
+/** On this code a phone takes the server's version of the activity, which is none. */
+export class DuplicateError extends ApiError {
+  constructor() {
+    super(409, "CONFLICT", "It is a duplicate of an activity that you already have.");
+  }
+}
 
 /** The way in for an activity from any source. */
 export async function saveActivity(
   context: ScoringContext,
   upload: NewActivity,
 ): Promise<Activity> {
-  const { userId, id, source, timeZone, details, trackBytes } = upload;
+  const { userId, id, source, details, trackBytes } = upload;
   const nowMs = context.clock.nowMs();
   const track = decodeTrack(trackBytes);
   checkTrack(track);
@@ -46,23 +63,20 @@ export async function saveActivity(
       "The activity ends in the future. Check the device's clock.",
     );
   }
-  const analysis = analyseTrack(track, details.sport, details.cuts);
+  const outing = { track, analysis: analyseTrack(track, details.sport, details.cuts) };
 
-  return inTransaction(context.db, async (db) => {
+  const saved = await inTransaction(context.db, async (db) => {
     const isResent = await findRecordRow(db, { userId, kind: "activity", id });
     if (isResent) return applyEdit({ ...context, db }, upload);
     if (await findActivityOwner(db, id)) throw notFound("activity");
 
-    const facts = { ...details, id, source, timeZone, day: dayInZone(track.startAtMs, timeZone) };
-    const write = writeOf(upload.stamp, nowMs);
-    const activity = await scoreActivity(
-      { ...context, db },
-      { userId, facts, analysis, write, before: null },
-    );
-    await storeTrackBytes(db, id, trackBytes);
-    await followChange(db, { userId, before: null, after: activity, nowMs });
-    return activity;
+    if (source === "manual") return insertActivity({ ...context, db }, upload, outing);
+    return isImported(source)
+      ? insertUnlessDuplicate({ ...context, db }, upload, outing)
+      : insertInPlaceOfCopies({ ...context, db }, upload, outing);
   });
+  if (!saved) throw new DuplicateError();
+  return saved;
 }
 
 export function editActivity(context: ScoringContext, edit: ActivityEdit): Promise<Activity> {
@@ -77,12 +91,84 @@ export function deleteActivity(
   return inTransaction(db, async (db) => {
     const stored = await findRecordRow(db, { userId, kind: "activity", id });
     if (!stored) throw notFound("activity");
-    if (stored.body === null) return;
-
-    await releaseCells(db, id, nowMs);
-    await removeActivity(db, { userId, id });
-    await followChange(db, { userId, before: JSON.parse(stored.body), after: null, nowMs });
+    if (stored.body !== null) await erase(db, userId, JSON.parse(stored.body), nowMs);
   });
+}
+
+async function insertUnlessDuplicate(
+  context: ScoringContext,
+  upload: NewActivity,
+  outing: Outing,
+): Promise<Activity | null> {
+  const { userId, source, details, trackBytes } = upload;
+  const original = await findOriginal(context.db, userId, outing);
+  if (!original) return insertActivity(context, upload, outing);
+
+  if (hasTrack(outing) && !hasTrack(original)) {
+    const duplicate = { ...outing, trackBytes, activity: { ...details, source } };
+    await takeTrack(context, userId, original.activity, duplicate);
+  }
+  return null;
+}
+
+/** A watch's copy can overtake the phone's own recording. The end is the same as in the other order. */
+async function insertInPlaceOfCopies(
+  context: ScoringContext,
+  upload: NewActivity,
+  outing: Outing,
+): Promise<Activity> {
+  const { db, clock } = context;
+  const copies = await listCopies(db, upload.userId, outing);
+  for (const copy of copies) await erase(db, upload.userId, copy.activity, clock.nowMs());
+
+  const activity = await insertActivity(context, upload, outing);
+  const trackedCopy = !hasTrack(outing) && copies.find(hasTrack);
+  return trackedCopy ? takeTrack(context, upload.userId, activity, trackedCopy) : activity;
+}
+
+async function insertActivity(
+  context: ScoringContext,
+  upload: NewActivity,
+  { track, analysis }: Outing,
+): Promise<Activity> {
+  const { userId, id, source, timeZone, utcOffsetS, details } = upload;
+  const nowMs = context.clock.nowMs();
+  const day =
+    utcOffsetS === undefined
+      ? dayInZone(track.startAtMs, timeZone)
+      : utcDay(track.startAtMs + utcOffsetS * 1000);
+  const facts = { ...details, id, source, timeZone, day };
+  const write = writeOf(upload.stamp, nowMs);
+  const activity = await scoreActivity(context, { userId, facts, analysis, write, before: null });
+  await storeTrackBytes(context.db, id, upload.trackBytes);
+  await followChange(context.db, { userId, before: null, after: activity, nowMs });
+  return activity;
+}
+
+/** The activity keeps its id and what the athlete wrote. */
+async function takeTrack(
+  context: ScoringContext,
+  userId: string,
+  before: Activity,
+  duplicate: Duplicate,
+): Promise<Activity> {
+  const { source, sport, cuts } = duplicate.activity;
+  const facts = { ...before, source, sport, cuts };
+  const after = await scoreActivity(context, {
+    userId,
+    facts,
+    analysis: duplicate.analysis,
+    before,
+  });
+  await storeTrackBytes(context.db, before.id, duplicate.trackBytes);
+  await followChange(context.db, { userId, before, after, nowMs: context.clock.nowMs() });
+  return after;
+}
+
+async function erase(db: Db, userId: string, before: Activity, nowMs: number): Promise<void> {
+  await releaseCells(db, before.id, nowMs);
+  await removeActivity(db, { userId, id: before.id });
+  await followChange(db, { userId, before, after: null, nowMs });
 }
 
 async function applyEdit(

@@ -1,67 +1,69 @@
 import { randomUUID } from "node:crypto";
-import {
-  activityDetails,
-  MAX_TITLE_LENGTH,
-  type Activity,
-} from "@stomp/contract/activities/schemas";
+import { readFile } from "node:fs/promises";
+import type { ImportResult, Refusal } from "@stomp/contract/imports/schemas";
+import type { SkipCode } from "@stomp/rules/imports/importError";
+import { MAX_ARCHIVE_BYTES } from "@stomp/rules/imports/limits";
+import { sumOf } from "@stomp/rules/lists";
 import type { ServerContext } from "../../context";
-import type { Db } from "../../db/database";
-import type { Track } from "@stomp/rules/recording/track";
-import { decodeTrack } from "@stomp/rules/recording/trackFormat";
+import { checkArchive } from "../../features/imports/archive";
+import { insertArchive, listRunningArchives } from "../../features/imports/archiveQueries";
+import { refusalOf } from "../../features/imports/parseFile";
 import { parseInWorker } from "../../features/imports/parseInWorker";
+import { removeUpload, storeUpload, type Upload } from "../../features/imports/uploads";
+import { ApiError } from "../../http/errors";
 import { callerOf } from "../../http/procedures";
-import { limitBody, rawRoutes } from "../../http/rawRoutes";
-import { readLocale } from "../../records/preferences";
-import { saveActivity } from "../activities/saveActivity";
+import { rawRoutes } from "../../http/rawRoutes";
+import { saveParsed } from "./saveParsed";
 
-type ImportResult = { imported: Activity[]; skipped: { reason: string }[] };
+const PAST_A_SIZE_LIMIT: SkipCode[] = ["FILE_TOO_LARGE", "ARCHIVE_TOO_LARGE"];
 
-export const importRoutes = rawRoutes().post(
-  "/imports",
-  limitBody("An activity file", 64),
-  async (http) => {
-    const { context } = http.var;
-    const bytes = new Uint8Array(await http.req.arrayBuffer());
-    return http.json(await importFile(context, callerOf(context).userId, bytes));
-  },
-);
+type OwnUpload = Upload & { id: string; userId: string; filename: string };
+
+export const importRoutes = rawRoutes().post("/imports", async (http) => {
+  const { context } = http.var;
+  const { userId } = callerOf(context);
+  const id = randomUUID();
+  try {
+    const stored = await storeUpload(context.settings, id, http.req.raw);
+    const upload = { ...stored, id, userId, filename: http.req.query("filename") ?? "" };
+    if (!upload.isArchive) return http.json(await importFile(context, upload));
+    await queueArchive(context, upload);
+    return http.json({ id }, 202);
+  } catch (error) {
+    await removeUpload(context.settings, id);
+    throw refusalError(refusalOf(error));
+  }
+});
+
+export function refusalError({ code, reason }: Refusal): ApiError {
+  return new ApiError(PAST_A_SIZE_LIMIT.includes(code) ? 413 : 422, code, reason);
+}
 
 async function importFile(
   context: ServerContext,
-  userId: string,
-  bytes: Uint8Array,
+  { id, userId, path }: OwnUpload,
 ): Promise<ImportResult> {
-  const file = (await parseInWorker(bytes)).activities[0]!;
-  if (await isDuplicate(context.db, userId, decodeTrack(file.trackBytes))) {
-    return {
-      imported: [],
-      skipped: [{ reason: "It is a duplicate of an activity that you already have." }],
-    };
-  }
+  const parsed = await parseInWorker(context.logger, { bytes: await readFile(path) });
+  await removeUpload(context.settings, id);
+  const result = await saveParsed(context, { userId, source: "file", key: id }, parsed);
 
-  const { timeZone } = await readLocale(context.db, userId);
-  const title = activityDetails.shape.title
-    .catch(null)
-    .parse(file.title?.slice(0, MAX_TITLE_LENGTH));
-  const details = activityDetails.parse({ sport: file.sport, title });
-  const upload = { userId, id: randomUUID(), timeZone, details, trackBytes: file.trackBytes };
-  return { imported: [await saveActivity(context, { ...upload, source: "file" })], skipped: [] };
+  const fault = result.skipped.find(({ code }) => code !== "DUPLICATE");
+  if (result.imported.length === 0 && fault) throw refusalError(fault);
+  return result;
 }
 
-async function isDuplicate(
-  db: Db,
-  userId: string,
-  { startAtMs, endAtMs }: Track,
-): Promise<boolean> {
-  const touching = await db
-    .selectFrom("activity")
-    .select(["startAtMs", "endAtMs"])
-    .where("userId", "=", userId)
-    .where("startAtMs", "<", endAtMs)
-    .where("endAtMs", ">", startAtMs)
-    .execute();
-  return touching.some((other) => {
-    const overlapMs = Math.min(endAtMs, other.endAtMs) - Math.max(startAtMs, other.startAtMs);
-    return overlapMs > (endAtMs - startAtMs) / 2;
-  });
+async function queueArchive(
+  { db, clock }: ServerContext,
+  { id, userId, filename, path, sizeBytes }: OwnUpload,
+): Promise<void> {
+  const waitingBytes = sumOf(await listRunningArchives(db, userId), (archive) => archive.sizeBytes);
+  if (waitingBytes + sizeBytes > MAX_ARCHIVE_BYTES) {
+    throw new ApiError(
+      429,
+      "TOO_MANY_REQUESTS",
+      "At most 4 GB of your archives can wait at a time.",
+    );
+  }
+  await checkArchive(path);
+  await insertArchive(db, { id, userId, filename, sizeBytes, createdAtMs: clock.nowMs() });
 }

@@ -1,0 +1,66 @@
+import type { Activity } from "@stomp/contract/activities/schemas";
+import { SOURCES, type Source } from "@stomp/rules/activities/sport";
+import { isDuplicate, isImported, type Outing } from "@stomp/rules/imports/duplicates";
+import { analyseTrack } from "@stomp/rules/recording/analyser";
+import { decodeTrack } from "@stomp/rules/recording/trackFormat";
+import { DAY_MS } from "@stomp/rules/time";
+import type { Db } from "../../db/database";
+
+/** No track lasts longer, which keeps the search from reading the athlete's whole history. */
+const LONGEST_ACTIVITY_MS = 366 * DAY_MS;
+
+export type StoredOuting = Outing & { activity: Activity; trackBytes: Uint8Array };
+
+/** The activity of which an import is a duplicate. */
+export async function findOriginal(
+  db: Db,
+  userId: string,
+  imported: Outing,
+): Promise<StoredOuting | undefined> {
+  const overlapping = await listOverlapping(db, userId, imported, SOURCES);
+  return overlapping.find((existing) => isDuplicate(imported, existing));
+}
+
+/** The imports that would have been skipped, had this recording arrived before them. */
+export async function listCopies(
+  db: Db,
+  userId: string,
+  recording: Outing,
+): Promise<StoredOuting[]> {
+  const overlapping = await listOverlapping(db, userId, recording, SOURCES.filter(isImported));
+  return overlapping.filter((imported) => isDuplicate(imported, recording));
+}
+
+async function listOverlapping(
+  db: Db,
+  userId: string,
+  { analysis }: Outing,
+  sources: readonly Source[],
+): Promise<StoredOuting[]> {
+  const rows = await db
+    .selectFrom("activity")
+    .innerJoin("activityTrack", "activityTrack.activityId", "activity.id")
+    .innerJoin("record", (join) =>
+      join
+        .onRef("record.userId", "=", "activity.userId")
+        .on("record.kind", "=", "activity")
+        .onRef("record.id", "=", "activity.id"),
+    )
+    .select(["record.body", "activityTrack.bytes"])
+    .where("activity.userId", "=", userId)
+    .where("activity.startAtMs", ">=", analysis.startAtMs - LONGEST_ACTIVITY_MS)
+    .where("activity.startAtMs", "<", analysis.endAtMs)
+    .where("activity.endAtMs", ">", analysis.startAtMs)
+    .where("activity.source", "in", sources)
+    .execute();
+  return rows.map(({ body, bytes }) => {
+    const activity: Activity = JSON.parse(body!);
+    const track = decodeTrack(bytes);
+    return {
+      activity,
+      trackBytes: bytes,
+      track,
+      analysis: analyseTrack(track, activity.sport, activity.cuts),
+    };
+  });
+}
