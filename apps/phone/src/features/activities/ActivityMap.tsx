@@ -1,6 +1,7 @@
 import { boundsOf, type Position } from "@stomp/rules/geo";
 import { useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { boundsOfCamera, cameraShowing } from "../../ui/map/camera";
 import { MapView } from "../../ui/map/MapView";
 import { trackLines } from "../../ui/map/trackLines";
 import { useTheme } from "../../ui/theme";
@@ -9,6 +10,7 @@ import { cellShapes } from "../territory/cellShapes";
 import { useCells } from "../territory/useCells";
 
 const MARGIN_M = 350;
+const HEIGHT_FRACTION = 0.36;
 
 type ActivityMapProps = {
   /** At least one position. */
@@ -20,7 +22,9 @@ type ActivityMapProps = {
 export function ActivityMap({ lines, estimatedCells }: ActivityMapProps) {
   const { colours } = useTheme();
   const focus = useMemo(() => boundsOf(lines.flat(), MARGIN_M)!, [lines]);
-  const { cells } = useCells(focus);
+  const window = useWindowDimensions();
+  const size = { width: window.width, height: window.height * HEIGHT_FRACTION };
+  const { cells } = useCells(boundsOfCamera(cameraShowing(focus, size)));
   const content = useMemo(() => {
     const shown = new Map(cells);
     for (const cell of estimatedCells ?? []) shown.set(cell.key, cell);
@@ -32,10 +36,7 @@ export function ActivityMap({ lines, estimatedCells }: ActivityMapProps) {
   }, [cells, estimatedCells, lines, colours]);
 
   return (
-    <View
-      aria-hidden
-      style={{ height: useWindowDimensions().height * 0.36, pointerEvents: "none" }}
-    >
+    <View aria-hidden style={{ height: size.height, pointerEvents: "none" }}>
       <MapView focus={focus} {...content} />
     </View>
   );

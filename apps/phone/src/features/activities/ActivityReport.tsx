@@ -1,5 +1,6 @@
 import type { Activity } from "@stomp/contract/activities/schemas";
 import type { Analysis } from "@stomp/rules/recording/analyser";
+import type { TrackEvent } from "@stomp/rules/recording/track";
 import type { SyncState } from "../../data/records";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { Slot } from "../../navigation/slots";
@@ -10,41 +11,38 @@ import { Column, Row } from "../../ui/layout";
 import { Pill } from "../../ui/Pill";
 import { SyncBadge } from "../../ui/states";
 import { Text } from "../../ui/Text";
-import { SplitsCard } from "./SplitsCard";
+import { HeldRecordsCard } from "./records/HeldRecordsCard";
+import { ExertionCard } from "./report/ExertionCard";
+import { LapsCard } from "./report/LapsCard";
+import { LeftOutCard } from "./report/LeftOutCard";
+import { ProfileCharts } from "./report/ProfileCharts";
+import { SplitsCard } from "./report/SplitsCard";
+import { XpCard } from "./report/XpCard";
+import { ZonesCard } from "./report/ZonesCard";
+import { ShoeCard } from "./shoes/ShoeCard";
 import { useActivityTitle, useTempoLabel } from "./sports";
 import { activityTexts } from "./texts";
-import { XpCard } from "./XpCard";
 
 type ActivityReportProps = {
   activity: Activity;
   /** Missing until the track has been downloaded. */
   analysis?: Analysis;
+  /** The track's, for its laps. */
+  events?: TrackEvent[];
   /** Missing before the activity is saved. */
   syncState?: SyncState;
 };
 
 /** The body of a Summary, before and after saving. */
-export function ActivityReport({ activity, analysis, syncState }: ActivityReportProps) {
+export function ActivityReport({ activity, analysis, events, syncState }: ActivityReportProps) {
   const t = useTexts(activityTexts);
-  const format = useFormat();
-  const { sport, distanceM, movingS, pausedS, ascentM, xp, status, flags } = activity;
-  const title = useActivityTitle()(activity);
-  const tempoLabel = useTempoLabel(sport);
+  const { distanceM, status, flags, notes, shoeId } = activity;
+  const isSaved = syncState !== undefined;
 
   return (
     <>
-      <Row>
-        <Column gap={0} fills>
-          <Text variant="caption">
-            {title} · {format.dateTime(Date.parse(activity.startAt), activity.timeZone)}
-          </Text>
-          <BigFigure value={format.distanceFigure(distanceM)} unit={format.distanceUnit} />
-        </Column>
-        <Column gap={4} align="flex-end">
-          <Pill isStrong label={t("xp", { xp: xp.total })} />
-          {syncState && <SyncBadge state={syncState} />}
-        </Column>
-      </Row>
+      <Headline activity={activity} syncState={syncState} />
+      {notes ? <Text selectable>{notes}</Text> : null}
       {status === "flagged" && (
         <Banner
           tone="warning"
@@ -53,17 +51,69 @@ export function ActivityReport({ activity, analysis, syncState }: ActivityReport
         />
       )}
       {status === "rejected" && <Banner tone="danger" title={t("rejectedTitle")} />}
-      <Card>
-        <StatRow>
-          <Stat value={format.duration(movingS)} label={t("moving")} />
-          <Stat value={format.duration(pausedS)} label={t("paused")} />
-          <Stat value={format.tempoFigure(distanceM / movingS, sport)} label={tempoLabel} />
-          <Stat value={format.shortDistance(ascentM)} label={t("climb")} />
-        </StatRow>
-      </Card>
-      {status === "saved" && <XpCard activity={activity} isEstimate={syncState !== "synced"} />}
-      {analysis && <SplitsCard path={analysis.path} sport={sport} />}
-      <Slot name="activityCards" activity={activity} isSaved={syncState !== undefined} />
+      {distanceM > 0 && <MainFigures activity={activity} />}
+      {distanceM > 0 && status === "saved" && (
+        <XpCard activity={activity} isEstimate={syncState !== "synced"} />
+      )}
+      <HeldRecordsCard activity={activity} isSaved={isSaved} />
+      <Slot name="activityCards" activity={activity} isSaved={isSaved} />
+      <ExertionCard activity={activity} isSaved={isSaved} />
+      <TrackCards activity={activity} analysis={analysis} events={events} />
+      {shoeId && <ShoeCard id={shoeId} />}
+      {analysis && <LeftOutCard analysis={analysis} />}
+    </>
+  );
+}
+
+function Headline({ activity, syncState }: ActivityReportProps) {
+  const t = useTexts(activityTexts);
+  const format = useFormat();
+  const { distanceM, movingS, startAt, timeZone, xp } = activity;
+  return (
+    <Row>
+      <Column gap={0} fills>
+        <Text variant="caption">
+          {useActivityTitle()(activity)} · {format.dateTime(Date.parse(startAt), timeZone)}
+        </Text>
+        {distanceM > 0 ? (
+          <BigFigure value={format.distanceFigure(distanceM)} unit={format.distanceUnit} />
+        ) : (
+          <Text variant="numberHero">{format.duration(movingS)}</Text>
+        )}
+      </Column>
+      <Column gap={4} align="flex-end">
+        {xp.total > 0 && <Pill isStrong label={t("xp", { xp: xp.total })} />}
+        {syncState && <SyncBadge state={syncState} />}
+      </Column>
+    </Row>
+  );
+}
+
+function MainFigures({ activity }: ActivityReportProps) {
+  const t = useTexts(activityTexts);
+  const format = useFormat();
+  const { sport, distanceM, movingS, pausedS, ascentM } = activity;
+  return (
+    <Card>
+      <StatRow>
+        <Stat value={format.duration(movingS)} label={t("moving")} />
+        <Stat value={format.duration(pausedS)} label={t("paused")} />
+        <Stat value={format.tempoFigure(distanceM / movingS, sport)} label={useTempoLabel(sport)} />
+        <Stat value={format.shortDistance(ascentM)} label={t("climb")} />
+      </StatRow>
+    </Card>
+  );
+}
+
+function TrackCards({ activity: { sport, day }, analysis, events = [] }: ActivityReportProps) {
+  if (!analysis) return null;
+  const { path } = analysis;
+  return (
+    <>
+      <SplitsCard path={path} sport={sport} />
+      <LapsCard path={path} events={events} sport={sport} />
+      <ProfileCharts path={path} sport={sport} />
+      <ZonesCard path={path} day={day} />
     </>
   );
 }

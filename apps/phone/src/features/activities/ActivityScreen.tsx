@@ -5,6 +5,7 @@ import { linesOf } from "@stomp/rules/recording/path";
 import { useMutation } from "@tanstack/react-query";
 import Pencil from "lucide-react-native/icons/pencil";
 import Scissors from "lucide-react-native/icons/scissors";
+import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import { useMemo, type ComponentType } from "react";
 import { useRecord, useSession } from "../../data/hooks";
@@ -12,6 +13,7 @@ import { commonTexts } from "../../i18n/commonTexts";
 import { useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import { Slot } from "../../navigation/slots";
+import { IconButton } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { useConfirm } from "../../ui/feedback";
 import { ListRow } from "../../ui/ListRow";
@@ -23,12 +25,14 @@ import { ActivityReport } from "./ActivityReport";
 import { DetailsForm } from "./DetailsForm";
 import { deleteActivity, editActivity } from "./localActivities";
 import { SegmentEditor } from "./SegmentEditor";
+import { ShareSheet } from "./share/ShareSheet";
 import { activityTexts } from "./texts";
 import { useTrack, type ActivityRecord } from "./useActivities";
 
 export const ActivityScreen = screenOfActivity(SavedActivity);
 export const ActivityDetailsSheet = screenOfActivity(SavedDetails);
 export const ActivitySegmentsScreen = screenOfActivity(SavedSegments);
+export const ActivityShareSheet = screenOfActivity(ShareSheet);
 
 function screenOfActivity(Content: ComponentType<ActivityRecord>) {
   return function ScreenOfActivity({ route }: { route: { params: { id: string } } }) {
@@ -85,16 +89,28 @@ function SavedActivity({ id, body: activity, syncState }: ActivityRecord) {
     <Screen
       hero={hasLines && <ActivityMap lines={lines} />}
       actions={
-        hasLines && (
-          <Pill
-            icon={Scissors}
-            label={common("edit")}
-            onPress={() => navigation.navigate("ActivitySegments", { id })}
+        <>
+          {hasLines && (
+            <Pill
+              icon={Scissors}
+              label={common("edit")}
+              onPress={() => navigation.navigate("ActivitySegments", { id })}
+            />
+          )}
+          <IconButton
+            icon={Share}
+            label={common("share")}
+            onPress={() => navigation.navigate("ActivityShare", { id })}
           />
-        )
+        </>
       }
     >
-      <ActivityReport activity={activity} analysis={analysis} syncState={syncState} />
+      <ActivityReport
+        activity={activity}
+        analysis={analysis}
+        events={track.data?.events}
+        syncState={syncState}
+      />
       {!analysis && <QueryPlaceholder query={track} />}
       <Card isFlush>
         <ListRow

@@ -1,17 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { activityDetails, type ActivityDetails } from "@stomp/contract/activities/schemas";
-import { SPORTS } from "@stomp/rules/activities/sport";
-import { useMutation } from "@tanstack/react-query";
-import { Controller, useForm } from "react-hook-form";
-import { commonTexts } from "../../i18n/commonTexts";
+import { isOnFoot } from "@stomp/rules/activities/sport";
+import { useForm } from "react-hook-form";
+import { useSession } from "../../data/hooks";
 import { useTexts } from "../../i18n/wording";
-import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
-import { useDiscardGuard } from "../../ui/feedback";
 import { FormText } from "../../ui/formFields";
-import { Screen } from "../../ui/Screen";
+import { FormSheet, useField } from "../../ui/FormSheet";
 import { Select } from "../../ui/Select";
-import { SPORT_ICONS, sportTexts } from "./sports";
+import { EffortSelect } from "./EffortSelect";
+import { withDefaultShoe } from "./estimate";
+import { ShoeSelect } from "./shoes/ShoeSelect";
+import { sportTexts, useSportOptions } from "./sports";
 import { activityTexts } from "./texts";
 
 const formSchema = activityDetails.omit({ cuts: true });
@@ -23,51 +23,33 @@ export type DetailsEditorProps = {
 
 export function DetailsForm({ details, onSave }: DetailsEditorProps) {
   const t = useTexts(activityTexts);
-  const common = useTexts(commonTexts);
   const sportName = useTexts(sportTexts);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: formSchema.parse(details),
+    defaultValues: formSchema.parse(withDefaultShoe(useSession(), details)),
   });
-  const leave = useDiscardGuard(formState.isDirty);
-  const save = useMutation({ mutationFn: onSave, onSuccess: leave });
-  const sports = SPORTS.map((sport) => ({
-    value: sport,
-    label: sportName(sport),
-    icon: SPORT_ICONS[sport],
-  }));
+  const { control } = form;
+  const [sport, shoe] = [useField(control, "sport"), useField(control, "shoeId")];
+  const wearsShoes = isOnFoot(sport.value);
 
   return (
-    <Screen
+    <FormSheet
       title={t("details")}
-      footer={
-        <Button
-          label={common("save")}
-          isBusy={save.isPending}
-          onPress={handleSubmit((changes) => save.mutate(changes))}
-        />
-      }
+      form={form}
+      onSave={(changes) => onSave(wearsShoes ? changes : { ...changes, shoeId: null })}
     >
       <FormText
         control={control}
         name="title"
         label={t("name")}
-        placeholder={sportName(details.sport)}
+        placeholder={sportName(sport.value)}
       />
       <Card isFlush>
-        <Controller
-          control={control}
-          name="sport"
-          render={({ field }) => (
-            <Select
-              label={t("sport")}
-              options={sports}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <Select label={t("sport")} options={useSportOptions()} {...sport} />
+        <EffortSelect {...useField(control, "effort")} />
+        {wearsShoes && <ShoeSelect {...shoe} />}
       </Card>
-    </Screen>
+      <FormText control={control} name="notes" label={t("notes")} hint={t("notesHint")} multiline />
+    </FormSheet>
   );
 }

@@ -42,9 +42,10 @@ export async function editActivity(
   const changed = { ...activity, ...changes };
   // Renaming needs no track, so it works offline for an activity that was never opened here.
   const changesTotals = changes.cuts !== undefined || changed.sport !== activity.sport;
-  const edited = changesTotals
-    ? await estimateEdit(session, changed, await loadTrack(session, activity.id))
-    : changed;
+  const edited =
+    changesTotals || (await findStoredTrack(session, activity.id))
+      ? await estimateEdit(session, changed, await loadTrack(session, activity.id))
+      : changed;
   await session.write(["activity", OUTBOX], (sql) =>
     stageActivity(session, sql, activity.id, edited),
   );

@@ -1,5 +1,5 @@
 import type { Activity } from "@stomp/contract/activities/schemas";
-import { isRide, type Sport } from "@stomp/rules/activities/sport";
+import { isRide, SPORTS, type Sport } from "@stomp/rules/activities/sport";
 import ActivityIcon from "lucide-react-native/icons/activity";
 import Bike from "lucide-react-native/icons/bike";
 import Dumbbell from "lucide-react-native/icons/dumbbell";
@@ -11,6 +11,7 @@ import Zap from "lucide-react-native/icons/zap";
 import { defineTexts } from "../../i18n/texts";
 import { useFormat, useTexts } from "../../i18n/wording";
 import type { IconSource } from "../../ui/Icon";
+import type { Option } from "../../ui/Select";
 import { activityTexts } from "./texts";
 
 export const SPORT_ICONS: Record<Sport, IconSource> = {
@@ -36,6 +37,15 @@ export const sportTexts = defineTexts<Sport>("sports", {
   strength: { en: "Strength", pt: "Força", es: "Fuerza" },
   other: { en: "Workout", pt: "Treino", es: "Entrenamiento" },
 });
+
+export function useSportOptions(): Option<Sport>[] {
+  const sportName = useTexts(sportTexts);
+  return SPORTS.map((sport) => ({
+    value: sport,
+    label: sportName(sport),
+    icon: SPORT_ICONS[sport],
+  }));
+}
 
 export function useActivityTitle(): (activity: Pick<Activity, "title" | "sport">) => string {
   const sportName = useTexts(sportTexts);

@@ -8,6 +8,7 @@ import { useMemo } from "react";
 import { useLocalQuery } from "../../data/hooks";
 import { findRecord, listRecords, type LocalRecord } from "../../data/records";
 import type { Session } from "../../data/session";
+import { latestFirst, readLatestActivities } from "./activityQueries";
 import { loadTrack } from "./localActivities";
 
 export type ActivityRecord = LocalRecord<"activity">;
@@ -72,21 +73,4 @@ export function useUnsentXp(): number {
     return sumOf(records, (record) => (record?.syncState === "queued" ? record.body.xp.total : 0));
   }
   return useLocalQuery({ key: ["unsentXp"], topics: ["activity"], read }).data ?? 0;
-}
-
-async function readLatestActivities({ db }: Session, count: number): Promise<ActivityRecord[]> {
-  const latest = await listRecords(db, "activity", { limit: count });
-  const oldestDay = latest.at(-1)?.day;
-  if (!oldestDay) return latest;
-  // SQL orders by day alone, so the limit may have split the oldest day anywhere.
-  const ofOldestDay = await listRecords(db, "activity", {
-    days: { from: oldestDay, to: oldestDay },
-  });
-  return [...latest.filter(({ day }) => day !== oldestDay), ...ofOldestDay]
-    .sort(latestFirst)
-    .slice(0, count);
-}
-
-function latestFirst(a: ActivityRecord, b: ActivityRecord): number {
-  return Date.parse(b.body.startAt) - Date.parse(a.body.startAt);
 }

@@ -8,7 +8,7 @@ import {
 import type { Day } from "@stomp/rules/time";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useLocalQuery } from "../../../data/hooks";
-import { findRecord, listRecords } from "../../../data/records";
+import { findRecord, listRecords, saveRecords, type RecordChange } from "../../../data/records";
 import type { Session } from "../../../data/session";
 
 /** The weight is the latest that was logged. */
@@ -21,6 +21,25 @@ export function useBody(): UseQueryResult<Body> {
 export async function readPhysiology(session: Session, day: Day): Promise<Physiology> {
   const body = await readBody(session);
   return physiologyOn(day, body, body.weightKg);
+}
+
+export async function saveBody(
+  session: Session,
+  { weightKg: kg, ...body }: Body,
+  day: Day,
+): Promise<void> {
+  const changes: RecordChange[] = [{ kind: "bodyData", id: SOLE_ID, body }];
+  if (kg !== null && kg !== (await readBody(session)).weightKg) {
+    const [ofToday] = await listRecords(session.db, "weight", { days: { from: day, to: day } });
+    const id = ofToday?.id ?? session.device.newId();
+    changes.push({
+      kind: "weight",
+      id,
+      day,
+      body: { bodyFatPct: null, ...ofToday?.body, day, kg, source: "manual" },
+    });
+  }
+  await saveRecords(session, changes);
 }
 
 async function readBody({ db }: Session): Promise<Body> {

@@ -1,11 +1,11 @@
 import type { Activity } from "@stomp/contract/activities/schemas";
 import Flag from "lucide-react-native/icons/flag";
-import { useTexts } from "../../i18n/wording";
-import { Card } from "../../ui/Card";
-import { Icon } from "../../ui/Icon";
-import { Column, Row } from "../../ui/layout";
-import { Text } from "../../ui/Text";
-import { activityTexts } from "./texts";
+import { useTexts } from "../../../i18n/wording";
+import { Card } from "../../../ui/Card";
+import { Icon } from "../../../ui/Icon";
+import { Column, Row } from "../../../ui/layout";
+import { Text } from "../../../ui/Text";
+import { activityTexts } from "../texts";
 
 /** What became of each cell crossed, and where each point comes from. */
 export function XpCard({

@@ -1,11 +1,11 @@
 import type { Sport } from "@stomp/rules/activities/sport";
 import { splitsOf, type PathPoint } from "@stomp/rules/recording/path";
-import { useFormat, useTexts } from "../../i18n/wording";
-import { Card } from "../../ui/Card";
-import { ProgressBar } from "../../ui/figures";
-import { Column, Row } from "../../ui/layout";
-import { Text } from "../../ui/Text";
-import { activityTexts } from "./texts";
+import { useFormat, useTexts } from "../../../i18n/wording";
+import { Card } from "../../../ui/Card";
+import { ProgressBar } from "../../../ui/figures";
+import { Column, Row } from "../../../ui/layout";
+import { Text } from "../../../ui/Text";
+import { activityTexts } from "../texts";
 
 /** Beyond this many kilometres or miles, each split covers five or more of them. */
 const MAX_SPLITS = 50;
