@@ -1,5 +1,4 @@
-import { execFile } from "node:child_process";
-import { promisify } from "node:util";
+import { newInstallation } from "@stomp/dev/testing/serverProcess";
 import { startTestServer } from "@stomp/dev/testing/testServer";
 import { expect, test } from "vitest";
 import { grantRoleCommand, revokeRoleCommand } from "./workflows/admin/roleCommands";
@@ -8,21 +7,20 @@ const environmentOf = ({ context: { settings } }) => ({
   DATA_DIR: settings.dataDir,
   DATABASE_URL: settings.databaseUrl,
 });
-const admin = (words, env = {}) =>
-  promisify(execFile)(process.execPath, ["--import", "tsx", "apps/server/src/admin.ts", ...words], {
-    env,
-  });
 
 test("the operator grants a role while the server runs", async () => {
   const server = await startTestServer();
   const athlete = await server.signIn({ email: "coach@example.com" });
+  const { admin } = await newInstallation(environmentOf(server));
 
-  await admin(["grant-role", " Coach@Example.com", "organiser"], environmentOf(server));
+  await admin(["grant-role", " Coach@Example.com", "organiser"]);
 
   expect((await athlete.api.account.get()).roles).toEqual(["organiser"]);
 });
 
 test("a command with too few values prints the usage", async () => {
+  const { admin } = await newInstallation();
+
   await expect(admin(["grant-role"])).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringContaining("grant-role EMAIL ROLE"),

@@ -4,20 +4,18 @@ import AtSign from "lucide-react-native/icons/at-sign";
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
 import Trash from "lucide-react-native/icons/trash";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { refusalCodeOf } from "../../data/failure";
-import { commonTexts } from "../../i18n/commonTexts";
 import { useFailureText } from "../../i18n/failureText";
 import { useTexts } from "../../i18n/wording";
 import { Avatar } from "../../ui/Avatar";
-import { Button, IconButton } from "../../ui/Button";
+import { IconButton } from "../../ui/Button";
 import { Card } from "../../ui/Card";
-import { useDiscardGuard } from "../../ui/feedback";
 import { FormText } from "../../ui/formFields";
+import { FormSheet, useField } from "../../ui/FormSheet";
 import { Column, Row } from "../../ui/layout";
 import { photoTexts } from "../../ui/photoTexts";
 import { Pill } from "../../ui/Pill";
-import { Screen } from "../../ui/Screen";
 import { LoadingState } from "../../ui/states";
 import { Text } from "../../ui/Text";
 import { usePhotoPicker } from "../../ui/usePhotoPicker";
@@ -32,28 +30,20 @@ export function ProfileSheet() {
 
 function ProfileForm({ profile }: { profile: Profile }) {
   const t = useTexts(accountTexts);
-  const common = useTexts(commonTexts);
   const failureText = useFailureText();
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(profileDetails),
-    defaultValues: profile,
-  });
-  const leave = useDiscardGuard(formState.isDirty);
+  const form = useForm({ resolver: zodResolver(profileDetails), defaultValues: profile });
+  const { control } = form;
+  const avatar = useField(control, "avatarId");
+  const region = useField(control, "region");
   const update = useUpdateProfile();
-  const save = handleSubmit((details) => update.mutate(details, { onSuccess: leave }));
 
   return (
-    <Screen
+    <FormSheet
       title={t("editProfile")}
-      footer={<Button label={common("save")} isBusy={update.isPending} onPress={save} />}
+      form={form}
+      onSave={(details) => update.mutateAsync(details)}
     >
-      <Controller
-        control={control}
-        name="avatarId"
-        render={({ field }) => (
-          <AvatarField profile={{ ...profile, avatarId: field.value }} onChange={field.onChange} />
-        )}
-      />
+      <AvatarField profile={{ ...profile, avatarId: avatar.value }} onChange={avatar.onChange} />
       <FormText
         control={control}
         name="displayName"
@@ -77,21 +67,11 @@ function ProfileForm({ profile }: { profile: Profile }) {
       />
       <Column gap={4}>
         <Card isFlush>
-          <Controller
-            control={control}
-            name="region"
-            render={({ field }) => (
-              <RegionPicker
-                value={field.value}
-                onChange={field.onChange}
-                noneLabel={t("noRegion")}
-              />
-            )}
-          />
+          <RegionPicker {...region} noneLabel={t("noRegion")} />
         </Card>
         <Text variant="caption">{t("regionHint")}</Text>
       </Column>
-    </Screen>
+    </FormSheet>
   );
 }
 

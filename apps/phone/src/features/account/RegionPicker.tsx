@@ -52,11 +52,12 @@ export function RegionPicker({ value, onChange, noneLabel, look }: RegionPickerP
       }));
     const none = noneLabel ? [{ value: null, label: noneLabel }] : [];
     const others = all.filter((option) => option.value !== suggested);
-    return [
-      ...suggestion,
-      ...none,
-      ...sortedByName(others, ({ label, detail }) => `${detail} ${label}`),
-    ];
+    const homeCountry = findRegion(suggested ?? value)?.countryNames[language];
+    const homeCountryFirst = sortedByName(
+      others,
+      ({ label, detail }) => `${detail === homeCountry ? "" : detail} ${label}`,
+    );
+    return [...suggestion, ...none, ...homeCountryFirst];
   }
 
   return (

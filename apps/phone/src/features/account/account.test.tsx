@@ -17,6 +17,17 @@ test("an edited profile shows in the Menu", async () => {
   expect(await see("@morning · São Paulo")).toBeOnTheScreen();
 });
 
+test("a chosen photo becomes the avatar", async () => {
+  const { session } = await openApp();
+  await openFromMenu("Edit profile");
+
+  await press("Choose photo");
+  await see("Remove photo");
+  await press("Save");
+
+  await waitFor(async () => expect((await session.api.account.get()).avatarId).not.toBeNull());
+});
+
 test("a handle that is taken is explained", async () => {
   await (await signedInPhone()).session.api.account.update({ handle: "taken" });
   await openApp();

@@ -20,9 +20,12 @@ export type AccountTables = {
     createdAtMs: number;
   };
   userRole: { userId: string; role: Role };
+  /** The random ids under which deleted accounts' cell shares are fading. */
+  formerHolder: { id: string; leftAtMs: number };
 };
 
 export const accountExports: ExportRules<AccountTables> = {
   user: { ownedBy: ["id"] },
   userRole: { ownedBy: ["userId"] },
+  formerHolder: { notExported: "Its rows no longer belong to an account." },
 };

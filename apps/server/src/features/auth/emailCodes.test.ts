@@ -83,3 +83,15 @@ test("an address gets five codes an hour", async () => {
 
   await expect(api.auth.startEmail({ email })).rejects.toMatchObject({ status: 429 });
 });
+
+test.each([
+  ["en", "Your Stomp sign-in code"],
+  ["pt", "Seu código de acesso ao Stomp"],
+  ["es", "Tu código de acceso a Stomp"],
+])("the email is written in the app's language (%s)", async (language, subject) => {
+  const { api, mails } = await startTestServer();
+
+  await api.auth.startEmail({ email: "runner@example.com", language });
+
+  expect(mails).toMatchObject([{ subject }]);
+});

@@ -3,8 +3,8 @@ import { inTransaction } from "../../db/transaction";
 import { removeIdentities } from "../../features/auth/identities";
 import { removeMediaFiles } from "../../features/media/files";
 import { cancelUnshippedOrders } from "../../features/store/orderChanges";
-import { anonymiseShares } from "../../features/territory/anonymiseShares";
 import { recheckAthletes } from "../../realtime/publish";
+import { leaveSharesToFade } from "./formerHolders";
 
 /** Most rows cascade from the user. The steps before that see to what outlives the account. */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
@@ -12,7 +12,7 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
   await inTransaction(context.db, async (db) => {
     await cancelUnshippedOrders({ ...context, db }, userId);
     await removeIdentities(db, userId);
-    await anonymiseShares(db, userId, nowMs);
+    await leaveSharesToFade(db, userId, nowMs);
     await db.deleteFrom("user").where("id", "=", userId).execute();
     recheckAthletes(db, [userId]);
   });
