@@ -7,6 +7,9 @@ import { join } from "node:path";
 import { createInterface } from "node:readline";
 import { promisify } from "node:util";
 import type { SignedIn } from "@stomp/contract/auth/endpoints";
+import { openDatabase } from "@stomp/server/db/open";
+import { createLogger } from "@stomp/server/services/logger";
+import { readSettings } from "@stomp/server/settings";
 import { onTestFinished } from "vitest";
 import { createApiClient } from "../server/apiClient";
 import { startMailbox } from "../server/mailbox";
@@ -74,5 +77,11 @@ export async function newInstallation(settings: Record<string, string | undefine
     promisify(execFile)(process.execPath, [...argumentsOf("admin"), ...command], {
       env: { ...environment, ...changes },
     });
-  return { environment, start, admin };
+
+  async function openOwnDatabase() {
+    const db = await openDatabase(readSettings(environment), createLogger("silent"));
+    onTestFinished(() => db.destroy());
+    return db;
+  }
+  return { start, admin, openDatabase: openOwnDatabase };
 }
