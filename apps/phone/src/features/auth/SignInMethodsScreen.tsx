@@ -86,19 +86,18 @@ function MethodRow({
   const names = { ...PROVIDER_NAMES, email: useTexts(authTexts)("email"), passkey: t("passkey") };
   const removeLabel = t("remove", { name: names[method.kind] });
   const remove = useMutation({
-    mutationFn: () => api.auth.removeMethod({ id: method.id }),
-    onSuccess: onChanged,
+    async mutationFn() {
+      const question = {
+        title: removeLabel,
+        message: t("removeWarning"),
+        confirmLabel: common("remove"),
+        isDestructive: true,
+      };
+      if (!(await confirm(question))) return;
+      await api.auth.removeMethod({ id: method.id });
+      await onChanged();
+    },
   });
-
-  async function askToRemove(): Promise<void> {
-    const question = {
-      title: removeLabel,
-      message: t("removeWarning"),
-      confirmLabel: common("remove"),
-      isDestructive: true,
-    };
-    if (await confirm(question)) remove.mutate();
-  }
 
   return (
     <ListRow
@@ -112,7 +111,7 @@ function MethodRow({
             icon={Trash}
             label={removeLabel}
             isDisabled={remove.isPending}
-            onPress={askToRemove}
+            onPress={remove.mutate}
           />
         )
       }

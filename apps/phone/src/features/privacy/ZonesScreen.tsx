@@ -109,7 +109,7 @@ function ZoneRow({ zone, number, onShow }: { zone: ListedZone; number: number; o
           detail={zone.activityCount > 0 ? t("used", { count: zone.activityCount }) : t("unused")}
           isOn={change.isPending ? change.variables : zone.isActive}
           isDisabled={change.isPending}
-          onChange={switchTo}
+          onChange={(isActive) => void switchTo(isActive)}
         />
       </Column>
     </Row>

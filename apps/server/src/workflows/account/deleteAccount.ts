@@ -1,6 +1,7 @@
 import type { ServerContext } from "../../context";
 import { inTransaction } from "../../db/transaction";
 import { removeIdentities } from "../../features/auth/identities";
+import { leaveImports } from "../../features/imports/leaveImports";
 import { removeMediaFiles } from "../../features/media/files";
 import { cancelUnshippedOrders } from "../../features/store/orderChanges";
 import { recheckAthletes } from "../../realtime/publish";
@@ -8,6 +9,7 @@ import { leaveSharesToFade } from "./formerHolders";
 
 /** Most rows cascade from the user. The steps before that see to what outlives the account. */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
+  await leaveImports(context, userId);
   const nowMs = context.clock.nowMs();
   await inTransaction(context.db, async (db) => {
     await cancelUnshippedOrders({ ...context, db }, userId);
