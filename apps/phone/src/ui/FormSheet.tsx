@@ -66,7 +66,7 @@ export function FormSheet<Values extends FieldValues, Parsed>({
             icon={Trash}
             label={common("delete")}
             variant="danger"
-            onPress={askToDelete}
+            onPress={() => void askToDelete()}
           />
         )
       }

@@ -7,6 +7,8 @@ type MultiChoiceProps<Value> = {
   label: string;
   options: readonly Option<Value>[];
   value: Value[];
+  /** Shows only first letters, so that a week fits in one row. */
+  showsInitials?: boolean;
   onChange(value: Value[]): void;
 };
 
@@ -15,17 +17,24 @@ export function MultiChoice<Value>({
   label,
   options,
   value: chosen,
+  showsInitials,
   onChange,
 }: MultiChoiceProps<Value>) {
   const toggled = (value: Value) =>
     chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
   return (
     <Field label={label}>
-      <Row gap={8} wraps style={{ rowGap: 0 }}>
+      <Row
+        gap={showsInitials ? 2 : 8}
+        justify={showsInitials ? "space-between" : undefined}
+        wraps
+        style={{ rowGap: 0 }}
+      >
         {options.map(({ value, label }) => (
           <Pill
             key={label}
-            label={label}
+            label={showsInitials ? label.charAt(0).toUpperCase() : label}
+            spokenLabel={label}
             isSelected={chosen.includes(value)}
             onPress={() => onChange(toggled(value))}
           />

@@ -1,7 +1,7 @@
 import { SPORTS } from "@stomp/rules/activities/sport";
 import { MINUTES_PER_DAY } from "@stomp/rules/wallClock";
 import * as z from "zod";
-import { MAX_TITLE_LENGTH } from "../activities/schemas";
+import { activityDetails, MAX_TITLE_LENGTH } from "../activities/schemas";
 import { day, instantMs, text } from "../common";
 
 export const WORKOUT_RANGE_M = { min: 10, max: 1_000_000 };
@@ -28,6 +28,7 @@ export const workout = training.extend({
 export type Workout = z.infer<typeof workout>;
 
 export const manualActivity = training.extend({
+  ...activityDetails.pick({ effort: true, notes: true, shoeId: true }).shape,
   startAtMs: instantMs,
   durationS: z.int().min(MANUAL_RANGE_S.min).max(MANUAL_RANGE_S.max),
 });

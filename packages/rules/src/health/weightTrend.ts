@@ -1,28 +1,30 @@
 import { isInRange, type DayRange } from "../calendar";
 import { groupBy, sumOf } from "../lists";
-import { daysBetween, type Day } from "../time";
+import { daysBetween, utcDayNumber, type Day } from "../time";
 
-/** Each day the trend moves this share of the way to the scale's reading. */
-const TREND_SHARE_PER_DAY = 0.1;
+/** The trend is a mean of the readings around a day, which count for less until this many days off. */
+export const TREND_REACH_DAYS = 14;
 const RATE_WINDOW_DAYS = 28;
 const MIN_RATE_SPAN_DAYS = 7;
-/** Readings older than this move the trend by less than a fifth of a percent of their difference. */
-export const TREND_WARM_UP_DAYS = 60;
 
 export type WeightReading = { day: Day; kg: number };
 export type TrendPoint = WeightReading & { trendKg: number };
 
 /** One point for each day with a reading, the oldest first. */
 export function weightTrend(readings: readonly WeightReading[]): TrendPoint[] {
-  const days = [...groupBy(readings, ({ day }) => day)].sort(([a], [b]) => daysBetween(b, a));
-  const points: TrendPoint[] = [];
-  for (const [day, ofDay] of days) {
-    const kg = meanKg(ofDay);
-    const last = points.at(-1) ?? { day, trendKg: kg };
-    const keptShare = (1 - TREND_SHARE_PER_DAY) ** daysBetween(last.day, day);
-    points.push({ day, kg, trendKg: kg + (last.trendKg - kg) * keptShare });
-  }
-  return points;
+  const days = [...groupBy(readings, ({ day }) => day)]
+    .map(([day, ofDay]) => ({ day, kg: meanKg(ofDay), dayNumber: utcDayNumber(Date.parse(day)) }))
+    .sort((a, b) => a.dayNumber - b.dayNumber);
+  return days.map(({ day, kg, dayNumber }, index) => {
+    const nearby = days
+      .slice(Math.max(0, index - TREND_REACH_DAYS), index + TREND_REACH_DAYS)
+      .map((other) => ({
+        kg: other.kg,
+        pull: Math.max(0, TREND_REACH_DAYS - Math.abs(other.dayNumber - dayNumber)),
+      }));
+    const trendKg = sumOf(nearby, ({ kg, pull }) => kg * pull) / sumOf(nearby, ({ pull }) => pull);
+    return { day, kg, trendKg };
+  });
 }
 
 /** The slope of a straight line through the last four weeks. Null until they span a week. */

@@ -1,5 +1,5 @@
 import { addAgendaSource } from "../../features/schedule/agenda";
-import { LogActivitySheet } from "../../features/schedule/LogActivitySheet";
+import { EditLoggedActivityRow, LogActivitySheet } from "../../features/schedule/LogActivitySheet";
 import { NextWorkoutCard } from "../../features/schedule/NextWorkoutCard";
 import { keepRemindersPlanned } from "../../features/schedule/reminders";
 import { RemindersScreen } from "../../features/schedule/RemindersScreen";
@@ -15,5 +15,9 @@ export const schedule: Area = {
   },
   screens: { Schedule: ScheduleScreen, Reminders: RemindersScreen },
   sheets: { Workout: WorkoutSheet, LogActivity: LogActivitySheet },
-  slots: { menuTraining: ScheduleMenuRow, homeCards: NextWorkoutCard },
+  slots: {
+    menuTraining: ScheduleMenuRow,
+    homeCards: NextWorkoutCard,
+    activityActions: EditLoggedActivityRow,
+  },
 };

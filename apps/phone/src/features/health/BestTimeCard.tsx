@@ -1,12 +1,12 @@
-import { personalRecordsOf } from "@stomp/rules/activities/personalRecords";
 import Medal from "lucide-react-native/icons/medal";
-import { useRecords } from "../../data/hooks";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
 import { Row } from "../../ui/layout";
 import { Text } from "../../ui/Text";
+import { usePersonalRecords } from "../activities/records/personalRecords";
+import { useDistanceName } from "../activities/records/texts";
 import { healthTexts } from "./texts";
 
 const FEATURED_DISTANCE_M = 5000;
@@ -16,7 +16,8 @@ export function BestTimeCard() {
   const t = useTexts(healthTexts);
   const format = useFormat();
   const navigation = useAppNavigation();
-  const records = personalRecordsOf(useRecords("activity").data?.map(({ body }) => body) ?? []);
+  const distanceName = useDistanceName();
+  const records = usePersonalRecords().data ?? [];
   const record = records
     .filter(({ sport, distanceM }) => sport === "run" && distanceM <= FEATURED_DISTANCE_M)
     .at(-1);
@@ -33,11 +34,11 @@ export function BestTimeCard() {
 
   return (
     <Card
-      onPress={() => navigation.navigate("History")}
+      onPress={() => navigation.navigate("Records")}
       style={{ flex: 1, gap: 4, justifyContent: "flex-start" }}
     >
       <Text variant="caption">
-        {record ? t("best", { distance: `${record.distanceM / 1000} km` }) : t("records")}
+        {record ? t("best", { distance: distanceName(record.distanceM) }) : t("records")}
       </Text>
       <Text variant="number">{record ? format.duration(record.best.timeS) : "–"}</Text>
       <Row gap={8}>

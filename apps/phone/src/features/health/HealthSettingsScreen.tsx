@@ -3,6 +3,7 @@ import {
   cycleTrackingPreference,
   stepGoalPreference,
 } from "@stomp/contract/health/preferences";
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import Flame from "lucide-react-native/icons/flame";
 import Footprints from "lucide-react-native/icons/footprints";
@@ -14,6 +15,7 @@ import { Card } from "../../ui/Card";
 import { ListRow, SwitchRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { Select } from "../../ui/Select";
+import { reminderTexts } from "../schedule/texts";
 import { healthTexts } from "./texts";
 
 const STEP_GOALS = [3000, 5000, 6000, 7000, 8000, 10_000, 12_000, 15_000, 20_000];
@@ -51,6 +53,11 @@ export function HealthSettingsScreen({ navigation }: ScreenProps<"HealthSettings
         />
       </Card>
       <Card isFlush>
+        <ListRow
+          title={useTexts(reminderTexts)("reminders")}
+          icon={AlarmClock}
+          onPress={() => navigation.navigate("Reminders")}
+        />
         <SwitchRow
           title={t("trackCycle")}
           detail={t("trackCycleDetail")}

@@ -5,7 +5,7 @@ import { FITNESS_WARM_UP_DAYS, fitnessByDay, type FitnessDay } from "@stomp/rule
 import { movementByDay, type MovementDay } from "@stomp/rules/health/movement";
 import type { WeightGoal } from "@stomp/rules/health/weightGoal";
 import {
-  TREND_WARM_UP_DAYS,
+  TREND_REACH_DAYS,
   weeklyRateKg,
   weightTrend,
   type TrendPoint,
@@ -37,7 +37,7 @@ export async function readWeightSummary(db: LocalDb, today: Day): Promise<Weight
 
 export async function readWeightTrend(db: LocalDb, { from, to }: DayRange): Promise<TrendPoint[]> {
   const weighIns = await listEntries(db, "weight", {
-    from: addDays(from, -TREND_WARM_UP_DAYS),
+    from: addDays(from, -TREND_REACH_DAYS),
     to,
   });
   return weightTrend(weighIns).filter(({ day }) => day >= from);

@@ -69,7 +69,7 @@ function SavedMealRow({
       <Column fills>
         <DishRow dish={body} onPick={onPick} />
       </Column>
-      <IconButton icon={BookmarkX} label={title} variant="plain" onPress={forget} />
+      <IconButton icon={BookmarkX} label={title} variant="plain" onPress={() => void forget()} />
     </Row>
   );
 }

@@ -23,7 +23,12 @@ export function metricLooks(format: Format): Record<Metric, MetricLook> {
       convert: (metres) => metres / format.distanceUnitM,
       figure: tenths,
     },
-    movingS: { colour: "teal", unit: "h", convert: (seconds) => seconds / 3600, figure: tenths },
+    movingS: {
+      colour: "teal",
+      unit: "h",
+      convert: (seconds) => seconds / 3600,
+      figure: hoursAndMinutes,
+    },
     runSpeedMps: {
       colour: "blue",
       isLevel: true,
@@ -46,4 +51,10 @@ export function metricLooks(format: Format): Record<Metric, MetricLook> {
     steps: { colour: "accent", figure: whole },
     mood: { colour: "violet", isLevel: true, figure: tenths },
   };
+}
+
+/** 1.75 hours as "1:45". */
+function hoursAndMinutes(hours: number): string {
+  const minutes = Math.round(hours * 60);
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, "0")}`;
 }

@@ -58,7 +58,7 @@ function StartPill({ sport, start }: { sport: Sport; start: AgendaItem["start"] 
       <Pill
         isStrong
         label={t("log")}
-        onPress={() => navigation.navigate("LogActivity", { sport })}
+        onPress={() => navigation.navigate("LogActivity", { values: { sport } })}
       />
     );
   }

@@ -15,6 +15,8 @@ import { SwitchRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { Select } from "../../ui/Select";
 import { Text } from "../../ui/Text";
+import { AlertPermissionBanner } from "../notifications/AlertPermissionBanner";
+import { askToRemind } from "./reminders";
 import { reminderTexts, scheduleTexts } from "./texts";
 import { useWeekdayOptions } from "./useAgenda";
 
@@ -24,6 +26,7 @@ export function RemindersScreen() {
   const t = useTexts(reminderTexts);
   return (
     <Screen title={t("reminders")}>
+      <AlertPermissionBanner />
       <WaterReminders />
       <WeighInReminder />
       <Text variant="caption">{t("workoutsHaveOwn")}</Text>
@@ -109,12 +112,12 @@ function WeighInReminder() {
 function useReminderSetting<Setting extends { isOn: boolean }>(
   preference: Preference<Setting>,
 ): [Setting, (changes: Partial<Setting>) => void] {
-  const { device, preferences } = useSession();
+  const session = useSession();
   const [setting] = usePreference(preference);
   const { mutate } = useMutation({
     async mutationFn(changes: Partial<Setting>) {
-      if (changes.isOn) await device.notifier.requestPermission();
-      await preferences.set(preference, { ...setting, ...changes });
+      if (changes.isOn) await askToRemind(session);
+      await session.preferences.set(preference, { ...setting, ...changes });
     },
   });
   return [setting, mutate];

@@ -17,6 +17,7 @@ import { MonthCalendar, type DayMark } from "../../ui/MonthCalendar";
 import { Screen } from "../../ui/Screen";
 import { Loaded, SyncBadge } from "../../ui/states";
 import { useToday } from "../../ui/useNow";
+import { AlertPermissionBanner } from "../notifications/AlertPermissionBanner";
 import type { AgendaItem } from "./agenda";
 import { reminderTexts, scheduleTexts } from "./texts";
 import { useAgenda } from "./useAgenda";
@@ -60,6 +61,7 @@ export function ScheduleScreen({ navigation }: ScreenProps<"Schedule">) {
     >
       <AgendaCalendar day={day} onSelect={setDay} />
       <Loaded query={listed}>{(items) => <AgendaDays firstDay={day} items={items} />}</Loaded>
+      {Boolean(listed.data?.length) && <AlertPermissionBanner />}
     </Screen>
   );
 }

@@ -1,16 +1,11 @@
-import { SPORTS, type Sport } from "@stomp/rules/activities/sport";
+import type { Sport } from "@stomp/rules/activities/sport";
 import { useTexts } from "../../i18n/wording";
 import { Select } from "../../ui/Select";
-import { SPORT_ICONS, sportTexts } from "../activities/sports";
+import { SPORT_ICONS, useSportOptions } from "../activities/sports";
 import { scheduleTexts } from "./texts";
 
 export function SportSelect(field: { value: Sport; onChange(sport: Sport): void }) {
-  const sportName = useTexts(sportTexts);
-  const options = SPORTS.map((value) => ({
-    value,
-    label: sportName(value),
-    icon: SPORT_ICONS[value],
-  }));
+  const options = useSportOptions();
   return (
     <Select
       label={useTexts(scheduleTexts)("sport")}

@@ -17,6 +17,7 @@ import { MultiChoice } from "../../ui/MultiChoice";
 import { Segmented } from "../../ui/Segmented";
 import { Select } from "../../ui/Select";
 import { useToday } from "../../ui/useNow";
+import { askToRemind } from "./reminders";
 import { SportSelect } from "./SportSelect";
 import { reminderTexts, scheduleTexts } from "./texts";
 import { useWeekdayOptions } from "./useAgenda";
@@ -33,7 +34,7 @@ export function WorkoutSheet({ route: { params } }: ScreenProps<"Workout">) {
   const { control } = form;
 
   async function save(planned: Workout): Promise<void> {
-    if (planned.reminderMin !== null) await session.device.notifier.requestPermission();
+    if (planned.reminderMin !== null) await askToRemind(session);
     // A repeating reminder cannot wait for a later week, so a weekly workout starts by today.
     const startsToday = planned.weekdays.length > 0 && planned.day > today;
     await saveWorkout(session, id, startsToday ? { ...planned, day: today } : planned);
@@ -93,7 +94,9 @@ function WhenFields({ control }: { control: Control<Workout> }) {
           repeats !== isWeekly && weekdays.onChange(repeats ? [weekdayOf(day.value)] : [])
         }
       />
-      {isWeekly && <MultiChoice label={t("weekdays")} options={weekdayOptions} {...weekdays} />}
+      {isWeekly && (
+        <MultiChoice label={t("weekdays")} options={weekdayOptions} showsInitials {...weekdays} />
+      )}
       <Card isFlush>
         {!isWeekly && <DayField label={dayLabel} {...day} />}
         <TimeField label={t("time")} {...useField(control, "minuteOfDay")} />

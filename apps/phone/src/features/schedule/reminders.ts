@@ -52,6 +52,10 @@ export function keepRemindersPlanned(session: Session): Unsubscribe {
   };
 }
 
+export async function askToRemind({ device, queryClient }: Session): Promise<void> {
+  queryClient.setQueryData(["alertPermission"], await device.notifier.requestPermission());
+}
+
 async function planReminders(session: Session): Promise<Reminder[]> {
   const wording = wordingOf(session);
   const nowMs = session.device.clock.nowMs();

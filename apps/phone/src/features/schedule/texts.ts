@@ -31,6 +31,11 @@ export const scheduleTexts = defineTexts("schedule", {
   name: { en: "Name (optional)", pt: "Nome (opcional)", es: "Nombre (opcional)" },
   distance: { en: "Distance (optional)", pt: "Distância (opcional)", es: "Distancia (opcional)" },
   logActivity: { en: "Log activity", pt: "Registrar atividade", es: "Anotar actividad" },
+  editTotals: {
+    en: "Change time or distance",
+    pt: "Alterar tempo ou distância",
+    es: "Cambiar tiempo o distancia",
+  },
   started: { en: "Started", pt: "Início", es: "Inicio" },
   duration: { en: "Duration", pt: "Duração", es: "Duración" },
   notEnded: {

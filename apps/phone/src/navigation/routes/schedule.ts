@@ -5,5 +5,6 @@ export type ScheduleRoutes = {
   /** Starts from `body`, and adds a workout unless it is given the id of one. */
   Workout: { id?: string; body: Workout };
   Reminders: undefined;
-  LogActivity: Partial<ManualActivity> | undefined;
+  /** A saved track never changes, so an edit logs the activity again and deletes the one it replaces. */
+  LogActivity: { values: Partial<ManualActivity>; replacedId?: string } | undefined;
 };
