@@ -5,6 +5,7 @@ import { isHeldNextWeek, outcomeOf, type Contribution } from "../territory/share
 import { isPrivateCell, type Zone } from "../territory/zones";
 import { stepsOf, type Lines } from "./course";
 
+export const USUAL_CONQUEST_M = 5000;
 export const CONQUEST_RANGE_M = { min: 1000, max: 100_000 };
 /** A route is nearby when it passes this close to the athlete. */
 export const CONQUEST_REACH_M = 3000;

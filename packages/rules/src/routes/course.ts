@@ -1,4 +1,5 @@
 import { decodeSketch, encodeSketch } from "../activities/sketch";
+import { isGpsSport } from "../activities/sport";
 import {
   distanceM,
   METRES_PER_DEGREE,
@@ -8,6 +9,7 @@ import {
   type Position,
 } from "../geo";
 import { sumOf } from "../lists";
+import { isCompetitive, type Effort } from "../progress/effort";
 import { Climb } from "../recording/climb";
 import { clipLines, type Zone } from "../territory/zones";
 
@@ -21,6 +23,12 @@ export type CoursePoint = Position & { altitudeM?: number };
 
 /** A way to follow. `sketch` has one encoded polyline for each unbroken part. */
 export type Course = { sketch: string[]; distanceM: number; ascentM: number };
+
+export function canBecomeRoute(
+  activity: Pick<Effort, "sport" | "source" | "status"> & Course,
+): boolean {
+  return isCompetitive(activity) && isGpsSport(activity.sport) && activity.sketch.length > 0;
+}
 
 export function courseOf(lines: readonly CoursePoint[][]): Course {
   // A length of zero asks for the finest sketch, which is exact enough to follow.

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { boundsAround, distanceM, moveBy } from "../geo";
 import { HOME } from "../testing/tracks";
 import { CellMeter } from "./cellMeter";
-import { cellAt, cellBounds, isInRanges, keyRangesIn, KEYS_PER_ROW } from "./grid";
+import { cellAt, cellBounds, keysIn, KEYS_PER_ROW } from "./grid";
 import { outlinesOf } from "./outlines";
 
 test.each([0, -23.5, 38.7, 60, 70])("cells are about 150 m wide at latitude %d", (lat) => {
@@ -13,8 +13,8 @@ test.each([0, -23.5, 38.7, 60, 70])("cells are about 150 m wide at latitude %d",
 });
 
 test("a view across the antimeridian holds cells on both sides", () => {
-  const ranges = keyRangesIn(boundsAround({ lat: -16.8, lon: 180 }, 500));
-  const isInView = (lon) => isInRanges(cellAt({ lat: -16.8, lon }), ranges);
+  const keys = keysIn(boundsAround({ lat: -16.8, lon: 180 }, 500));
+  const isInView = (lon) => keys.includes(cellAt({ lat: -16.8, lon }));
 
   expect([179.999, -179.999, 0].map(isInView)).toEqual([true, true, false]);
 });
