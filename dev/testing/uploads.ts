@@ -1,35 +1,29 @@
-import type { ApiClient } from "@stomp/contract";
+import { randomUUID } from "node:crypto";
+import type { Position } from "@stomp/rules/geo";
+import { encodeTrack } from "@stomp/rules/recording/trackFormat";
 import { HOME, trackFrom } from "@stomp/rules/testing/tracks";
-import { HOUR_MS } from "@stomp/rules/time";
-import { uploadOf } from "./testServer";
+import { DAY_MS } from "@stomp/rules/time";
+import type { Phone } from "./phone";
 
-/** The same three kilometres each time, so that every athlete's runs meet in the same cells. */
-export function uploadRun({ activities }: ApiClient, hoursAgo = 1) {
-  return activities.save(
-    uploadOf(
-      trackFrom(HOME, Date.now() - hoursAgo * HOUR_MS)
-        .east(3000)
-        .build(),
-    ),
-  );
+const SPEED_MPS = 5;
+
+type Run = { from?: Position; distanceM: number; daysAgo?: number };
+
+/** Gives the server a run eastwards that has just ended, as the athlete's other phone would. */
+export function uploadRun(
+  { session, device }: Phone,
+  { from = HOME, distanceM, daysAgo = 0 }: Run,
+) {
+  const startAtMs = device.clock.nowMs() - daysAgo * DAY_MS - (distanceM / SPEED_MPS) * 1000;
+  const track = trackFrom(from, Math.round(startAtMs)).east(distanceM, SPEED_MPS).build();
+  return session.api.activities.save({
+    id: randomUUID(),
+    sport: "run",
+    track: Buffer.from(encodeTrack(track)).toString("base64"),
+  });
 }
 
-/** Each athlete uploads one run after another, until `stop` or their first failure. */
-export function keepUploading(athletes: { api: ApiClient }[]) {
-  const acknowledgedIds: string[] = [];
-  let isStopped = false;
-  const ended = Promise.allSettled(
-    athletes.map(async ({ api }) => {
-      for (let hoursAgo = 1; !isStopped; hoursAgo++)
-        acknowledgedIds.push((await uploadRun(api, hoursAgo)).id);
-    }),
-  );
-  return {
-    acknowledgedIds,
-    /** Gives the failures. */
-    async stop() {
-      isStopped = true;
-      return (await ended).filter(({ status }) => status === "rejected");
-    },
-  };
+/** Moves on to the next noon, so that no run straddles the end of a day or a week. */
+export function moveToNoon({ tools, device }: Phone) {
+  return tools.moveClockTo((Math.round(device.clock.nowMs() / DAY_MS) + 0.5) * DAY_MS);
 }

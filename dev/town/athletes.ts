@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { activityDetails } from "@stomp/contract/activities/schemas";
+import { isSkinUnlocked, SKINS } from "@stomp/rules/progress/skins";
 import { encodeTrack } from "@stomp/rules/recording/trackFormat";
 import { seededRandom } from "@stomp/rules/seededRandom";
 import type { Random } from "@stomp/rules/territory/zones";
-import { DAY_MS, HOUR_MS, utcDayNumber } from "@stomp/rules/time";
+import { DAY_MS, dayInZone, HOUR_MS, utcDayNumber } from "@stomp/rules/time";
 import { inTransaction } from "@stomp/server/db/transaction";
 import { findOrCreateUser } from "@stomp/server/features/account/users";
 import { startSession } from "@stomp/server/features/auth/sessions";
+import { checkIn } from "@stomp/server/features/progress/updateProgress";
 import type { RunningServer } from "@stomp/server/server";
 import { saveActivity } from "@stomp/server/workflows/activities/saveActivity";
 import { createStoppedClock } from "../movableClock";
@@ -18,9 +20,14 @@ import type { Town, TownAthlete } from "./town";
 const HANDLES = ["river", "hill", "early", "park", "night", "tempo"].flatMap((first) =>
   ["loop", "repeats", "miles", "strides", "laps", "trails"].map((second) => first + second),
 );
+const TOWN_REGION = "PT.14";
 const TOWN_RADIUS_BLOCKS = 36;
 const HISTORY_DAYS = 30;
+const MISSION_HISTORY_DAYS = 7;
+const FORMER_ROUTE_DAYS_AGO = 23;
 const RUNS_PER_DAY = 0.3;
+/** The first athlete has run on each of this many days before today. */
+const FIRST_STREAK_DAYS = 4;
 
 type PlannedRun = Outing & { athlete: TownAthlete; routeSeed: number };
 
@@ -34,7 +41,15 @@ export async function addAthletes(server: RunningServer): Promise<Town> {
   const nowMs = server.context.clock.nowMs();
   const runs = athletes.flatMap((athlete) => planRuns(athlete, nowMs, random));
   for (const run of runs.sort((a, b) => a.startAtMs - b.startAtMs)) await saveRun(server, run);
+  for (const athlete of athletes.filter((_, index) => index % 4 === 3))
+    await wearSomeSkin(athlete, random);
   return { server, athletes };
+}
+
+async function wearSomeSkin({ api }: TownAthlete, random: Random): Promise<void> {
+  const { level } = await api.account.get();
+  const unlocked = SKINS.filter((skin) => isSkinUnlocked(skin, level));
+  await api.progress.wearSkin({ skin: unlocked[Math.floor(random() * unlocked.length)]! });
 }
 
 async function signUp(
@@ -50,7 +65,7 @@ async function signUp(
   const url = `http://127.0.0.1:${port}`;
   const api = createApiClient(url, send);
 
-  await context.db.updateTable("user").set({ handle }).where("id", "=", id).execute();
+  await api.account.update({ handle, region: TOWN_REGION });
   const changes = { publicProfile: isNamed, social: isNamed, rankingVisible: isNamed };
   await api.account.setConsents({ changes, seenVersion: 0 });
   return {
@@ -63,24 +78,34 @@ async function signUp(
   };
 }
 
-/** Like real runners, each keeps to a few favourite routes. */
+/** Like real runners, each keeps to two favourite routes. A third was given up, so its cells fade. */
 function planRuns(athlete: TownAthlete, nowMs: number, random: Random): PlannedRun[] {
+  const isFirst = athlete.handle === HANDLES[0];
   const anyBlock = () => Math.round((2 * random() - 1) * TOWN_RADIUS_BLOCKS);
-  const home = { x: anyBlock(), y: anyBlock() };
+  const home = isFirst ? { x: 0, y: 0 } : { x: anyBlock(), y: anyBlock() };
   const speedMps = 2.5 + 1.3 * random();
-  const favourites = [3500, 6000].map((shortestM) => ({
+  const routeFrom = (shortestM: number) => ({
     lengthM: shortestM + 2000 * random(),
     routeSeed: Math.floor(random() * 1e6),
-  }));
+  });
+  const [short, long, former] = [
+    routeFrom(3500),
+    routeFrom(5000 + 4000 * random()),
+    routeFrom(4500),
+  ];
+  const routeOf = (daysAgo: number) => {
+    if (daysAgo >= FORMER_ROUTE_DAYS_AGO) return former;
+    return random() < 0.7 ? short : long;
+  };
 
-  return Array.from(
-    { length: HISTORY_DAYS },
-    (_, daysAgo) => (utcDayNumber(nowMs) - daysAgo) * DAY_MS,
-  )
-    .filter(() => random() < RUNS_PER_DAY)
-    .map((midnightMs) => {
+  return Array.from({ length: HISTORY_DAYS }, (_, daysAgo) => daysAgo)
+    .filter((daysAgo) =>
+      isFirst && daysAgo <= FIRST_STREAK_DAYS ? daysAgo > 0 : random() < RUNS_PER_DAY,
+    )
+    .map((daysAgo) => {
+      const midnightMs = (utcDayNumber(nowMs) - daysAgo) * DAY_MS;
       const startAtMs = midnightMs + Math.round((6 + 13 * random()) * HOUR_MS);
-      return { athlete, home, speedMps, startAtMs, ...favourites[random() < 0.7 ? 0 : 1]! };
+      return { athlete, home, speedMps, startAtMs, ...routeOf(daysAgo) };
     })
     .filter(({ startAtMs }) => startAtMs < nowMs - 2 * HOUR_MS);
 }
@@ -88,6 +113,12 @@ function planRuns(athlete: TownAthlete, nowMs: number, random: Random): PlannedR
 /** Each run is saved as of its own finish, so that its captures are those of that day. */
 async function saveRun({ context }: RunningServer, run: PlannedRun): Promise<void> {
   const track = streetTrack(run, seededRandom(run.routeSeed));
+  if (context.clock.nowMs() - run.startAtMs < MISSION_HISTORY_DAYS * DAY_MS) {
+    const day = dayInZone(run.startAtMs, TOWN_TIME_ZONE);
+    await inTransaction(context.db, (db) =>
+      checkIn(db, { userId: run.athlete.id, day, nowMs: run.startAtMs }),
+    );
+  }
   const activity = await saveActivity(
     { ...context, clock: createStoppedClock(track.endAtMs) },
     {

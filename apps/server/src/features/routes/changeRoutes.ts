@@ -1,15 +1,10 @@
 import type { Route } from "@stomp/contract/routes/schemas";
-import { isGpsSport } from "@stomp/rules/activities/sport";
-import { isCompetitive } from "@stomp/rules/progress/effort";
-import { analyseTrack } from "@stomp/rules/recording/analyser";
-import { linesOf } from "@stomp/rules/recording/path";
-import { decodeTrack } from "@stomp/rules/recording/trackFormat";
-import { clipLines } from "@stomp/rules/territory/zones";
+import { canBecomeRoute } from "@stomp/rules/routes/course";
 import type { ServerContext } from "../../context";
 import type { Db } from "../../db/database";
 import { ApiError, notFound } from "../../http/errors";
-import { readActivity, readTrackBytes } from "../activities/queries";
-import { hideEndpoints, readActiveZones } from "../territory/zones";
+import { readActivity } from "../activities/queries";
+import { shareActivity } from "../activities/sharedActivity";
 import { storeRoute } from "./createRoute";
 import { readRoute } from "./readRoutes";
 
@@ -17,27 +12,16 @@ type Publication = { userId: string; activityId: string; name: string };
 type Rating = { userId: string; routeId: string; stars: number };
 
 export async function publishRoute(
-  { db, clock, random }: Pick<ServerContext, "db" | "clock" | "random">,
+  context: Pick<ServerContext, "db" | "clock" | "random">,
   { userId, activityId, name }: Publication,
 ): Promise<Route> {
+  const { db, clock } = context;
   const own = { userId, id: activityId };
-  const activity = await readActivity(db, own);
-  if (!isCompetitive(activity) || !isGpsSport(activity.sport)) {
-    throw new ApiError(
-      422,
-      "NOT_A_ROUTE",
-      "Only an outdoor activity that counts can become a route.",
-    );
+  if (!canBecomeRoute(await readActivity(db, own))) {
+    throw new ApiError(422, "NOT_A_ROUTE", "Only an outdoor activity that counts makes a route.");
   }
-  const nowMs = clock.nowMs();
-  const { path, endpoints } = analyseTrack(
-    decodeTrack(await readTrackBytes(db, own)),
-    activity.sport,
-    activity.cuts,
-  );
-  await hideEndpoints(db, { userId, endpoints, random, nowMs });
-  const lines = clipLines(linesOf(path), await readActiveZones(db, userId));
-  const { id } = await storeRoute(db, { userId, name, lines, nowMs }, activityId);
+  const { lines } = await shareActivity(context, own);
+  const { id } = await storeRoute(db, { userId, name, lines, nowMs: clock.nowMs() }, activityId);
   return readRoute(db, userId, id);
 }
 
