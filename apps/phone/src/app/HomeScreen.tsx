@@ -2,6 +2,8 @@ import Menu from "lucide-react-native/icons/menu";
 import { useSession } from "../data/hooks";
 import { RecentActivities } from "../features/activities/RecentActivities";
 import { LevelCard } from "../features/progress/LevelCard";
+import { MissionsSection } from "../features/progress/MissionsSection";
+import { StreakPill } from "../features/progress/StreakPill";
 import { commonTexts } from "../i18n/commonTexts";
 import { useFormat, useTexts } from "../i18n/wording";
 import { useAppNavigation } from "../navigation/navigation";
@@ -19,6 +21,7 @@ export function HomeScreen() {
   const date = useFormat().day(useToday(), "long");
   const actions = (
     <>
+      <StreakPill />
       <Slot name="homeHeader" />
       <IconButton icon={Menu} label={t("menu")} onPress={() => navigation.navigate("Menu")} />
     </>
@@ -34,6 +37,7 @@ export function HomeScreen() {
       <Slot name="homeNotices" />
       <LevelCard />
       <Slot name="homeCards" />
+      <MissionsSection />
       <RecentActivities />
     </Screen>
   );

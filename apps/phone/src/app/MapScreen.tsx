@@ -1,19 +1,29 @@
-import { boundsAround, type Bounds, type Position } from "@stomp/rules/geo";
-import { emptyCell } from "@stomp/rules/territory/cellView";
-import { cellAt, type CellKey } from "@stomp/rules/territory/grid";
+import { useFocusEffect } from "@react-navigation/native";
+import { boundsAround, centreOf, type Position } from "@stomp/rules/geo";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import MapIcon from "lucide-react-native/icons/map";
-import { useMemo, useState } from "react";
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import Search from "lucide-react-native/icons/search";
+import { useCallback, useState } from "react";
+import { StyleSheet } from "react-native";
+import { useSession } from "../data/hooks";
 import { useLatestPlace } from "../features/activities/useActivities";
+import { placeTexts } from "../features/places/texts";
+import { useCanSearchPlaces } from "../features/places/usePlaces";
 import { useCurrentFix, useLocationAccess } from "../features/recording/useLocation";
-import { CellSheet } from "../features/territory/CellSheet";
-import { cellShapes, selectionShape } from "../features/territory/cellShapes";
+import { useRoutesLayer } from "../features/routes/useRoutesLayer";
 import { territoryTexts } from "../features/territory/texts";
-import { useCells } from "../features/territory/useCells";
+import { refetchCells } from "../features/territory/useCells";
+import { TERRITORY_LAYER, useTerritoryLayer } from "../features/territory/useTerritoryLayer";
 import { useTexts } from "../i18n/wording";
+import { useAppNavigation } from "../navigation/navigation";
 import type { TabRoutes } from "../navigation/routes/app";
 import { IconButton } from "../ui/Button";
-import { Column } from "../ui/layout";
+import { Column, Row } from "../ui/layout";
+import { scaledBounds } from "../ui/map/camera";
+import type { MapLayer, MapTabView } from "../ui/map/mapLayer";
+import { MapPanel } from "../ui/map/MapPanel";
 import { MapView } from "../ui/map/MapView";
 import { Pill } from "../ui/Pill";
 import { FloatingBar, Screen } from "../ui/Screen";
@@ -22,79 +32,136 @@ import { useTheme } from "../ui/theme";
 
 const VIEW_RADIUS_M = 1400;
 
+/** Layers are hooks rather than components, so that one map stays mounted under all of them. */
+function useLayers(view: MapTabView): MapLayer[] {
+  return [useTerritoryLayer(view), useRoutesLayer(view)];
+}
+
 export function MapScreen({ route }: { route: { params?: TabRoutes["Map"] } }) {
-  const t = useTexts(territoryTexts);
-  const location = useLocationAccess();
+  const session = useSession();
   const here = useCurrentFix();
   const latestPlace = useLatestPlace();
-  const centre = route.params?.centre ?? here ?? latestPlace;
+  const target = route.params?.centre;
+  const firstCentre = target ?? here ?? latestPlace;
+  useFocusEffect(useCallback(() => refetchCells(session), [session]));
 
   return (
     <Screen layout="bare">
-      {centre ? (
-        <TerritoryMap
-          key={JSON.stringify(route.params)}
-          firstCentre={centre}
-          here={here}
-          onLocate={location.request}
-        />
+      {firstCentre ? (
+        <LayeredMap firstCentre={firstCentre} target={target} here={here} />
       ) : (
-        <EmptyState
-          icon={MapIcon}
-          title={t(location.isGranted ? "findingYou" : "noPlace")}
-          body={t("noPlaceBody")}
-          action={
-            location.isGranted ? undefined : { label: t("locate"), onPress: location.request }
-          }
-        />
+        <NoPlace />
       )}
     </Screen>
   );
 }
 
-function TerritoryMap({
-  firstCentre,
-  here,
-  onLocate,
-}: {
-  firstCentre: Position;
-  here: Position | null;
-  onLocate(): void;
-}) {
-  const t = useTexts(territoryTexts);
-  const { colours } = useTheme();
-  const [focus, setFocus] = useState(() => boundsAround(firstCentre, VIEW_RADIUS_M));
-  const [bounds, setBounds] = useState<Bounds>(focus);
-  const [selectedKey, setSelectedKey] = useState<CellKey | null>(null);
-  const { cells, isStale } = useCells(bounds);
-  const shapes = useMemo(() => cellShapes(cells.values(), colours), [cells, colours]);
+type LayeredMapProps = { firstCentre: Position; target?: Position; here: Position | null };
 
+function LayeredMap({ firstCentre, target, here }: LayeredMapProps) {
+  const { colours } = useTheme();
+  const [focus, show] = useState(() => boundsAround(firstCentre, VIEW_RADIUS_M));
+  const [bounds, setBounds] = useState(focus);
+  const [layerName, setLayerName] = useState(TERRITORY_LAYER);
+  const [shownTarget, setShownTarget] = useState(target);
+  if (target && target !== shownTarget) {
+    setShownTarget(target);
+    show(boundsAround(target, VIEW_RADIUS_M));
+  }
+
+  const view = { layerName, bounds, show };
+  const layers = useLayers(view);
+  const {
+    shapes,
+    lines,
+    pins = [],
+    panel,
+    onPress,
+  } = layers.find(({ name }) => name === layerName)!;
   return (
     <>
       <Column fills>
         <MapView
           isInteractive
           focus={focus}
-          shapes={selectedKey === null ? shapes : [...shapes, selectionShape(selectedKey, colours)]}
-          pins={here ? [{ key: "here", position: here, colour: colours.blue }] : []}
+          shapes={shapes}
+          lines={lines}
+          pins={here ? [...pins, { key: "here", position: here, colour: colours.blue }] : pins}
           onBoundsChange={setBounds}
-          onPress={(position) => setSelectedKey(cellAt(position))}
+          onPress={onPress}
         />
       </Column>
       <FloatingBar>
-        <Pill isStrong={!isStale} label={t(isStale ? "cachedCells" : "territory")} />
-        <IconButton
-          icon={LocateFixed}
-          label={t("locate")}
-          onPress={() => (here ? setFocus(boundsAround(here, VIEW_RADIUS_M)) : onLocate())}
-        />
+        <Row gap={8} wraps fills style={styles.overMap}>
+          {layers.map(({ name, label }) => (
+            <Pill
+              key={name}
+              label={label}
+              isSelected={name === layerName}
+              onPress={() => setLayerName(name)}
+            />
+          ))}
+        </Row>
+        <MapControls view={view} here={here} />
       </FloatingBar>
-      {selectedKey !== null && (
-        <CellSheet
-          cell={cells.get(selectedKey) ?? emptyCell(selectedKey)}
-          onClose={() => setSelectedKey(null)}
-        />
-      )}
+      <MapPanel>{panel}</MapPanel>
     </>
   );
 }
+
+function MapControls({
+  view: { bounds, show },
+  here,
+}: {
+  view: MapTabView;
+  here: Position | null;
+}) {
+  const t = useTexts(territoryTexts);
+  const location = useLocationAccess();
+  const locate = () => (here ? show(boundsAround(here, VIEW_RADIUS_M)) : location.request());
+  return (
+    <Column gap={8} style={styles.overMap}>
+      <SearchButton near={centreOf(bounds)} />
+      <IconButton icon={LocateFixed} label={t("locate")} onPress={locate} />
+      <IconButton icon={Plus} label={t("zoomIn")} onPress={() => show(scaledBounds(bounds, 0.5))} />
+      <IconButton icon={Minus} label={t("zoomOut")} onPress={() => show(scaledBounds(bounds, 2))} />
+    </Column>
+  );
+}
+
+function SearchButton({ near }: { near?: Position }) {
+  const t = useTexts(placeTexts);
+  const navigation = useAppNavigation();
+  if (!useCanSearchPlaces()) return null;
+  return (
+    <IconButton
+      icon={Search}
+      label={t("search")}
+      onPress={() => navigation.navigate("MapSearch", { near })}
+    />
+  );
+}
+
+function NoPlace() {
+  const t = useTexts(territoryTexts);
+  const { isGranted, request } = useLocationAccess();
+  return (
+    <>
+      <EmptyState
+        icon={MapIcon}
+        title={t(isGranted ? "findingYou" : "noPlace")}
+        body={t("noPlaceBody")}
+        action={isGranted ? undefined : { label: t("locate"), onPress: request }}
+      />
+      <FloatingBar>
+        <Row fills justify="flex-end">
+          <SearchButton />
+        </Row>
+      </FloatingBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overMap: { pointerEvents: "box-none" },
+});

@@ -6,6 +6,7 @@ export type MapShape = {
   holes: Position[][];
   fill: string;
   stroke: string;
+  strokeWidth?: number;
   isDashed?: boolean;
 };
 export type MapLine = { key: string; points: Position[]; colour: string; width: number };

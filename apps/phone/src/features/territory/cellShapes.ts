@@ -1,71 +1,64 @@
-import type { Appearance } from "@stomp/contract/account/schemas";
 import { boundsAround, type Bounds } from "@stomp/rules/geo";
 import { groupBy } from "@stomp/rules/lists";
+import type { BlockLevel } from "@stomp/rules/territory/blocks";
 import { cellBounds, cellCentre, type CellKey } from "@stomp/rules/territory/grid";
-import { outlinesOf } from "@stomp/rules/territory/outlines";
 import { isPartialDomain } from "@stomp/rules/territory/shares";
 import type { MapShape } from "../../device/streetMap";
-import { withOpacity, type ColourName, type Colours } from "../../ui/theme";
+import type { Colours } from "../../ui/theme";
+import { areaShapes, MAX_SHAPES, type MapArea } from "./areaShapes";
 import type { Cell } from "./cellCache";
+import { ownPaint, plainPaint, rivalPaint, type Paint, type Palette } from "./paint";
 
-const RIVAL_COLOURS = ["violet", "blue", "orange", "pink", "teal", "gold"] as const;
 const PARTIAL_MARK_RADIUS_M = 30;
-
-type Look = { group: string; colour: ColourName; opacity: number; isDashed?: boolean };
-
-export function colourOfAthlete(athlete: Appearance): ColourName {
-  if (athlete.kind === "anonymous") return "grey";
-  return RIVAL_COLOURS[parseInt(athlete.id.slice(0, 6), 16) % RIVAL_COLOURS.length]!;
-}
+/** These are drawn last, in this order, so that they lie on top. */
+const OWN_AREAS = ["private", "you"];
 
 /** One outlined shape for each owner's neighbouring cells, and a mark where you have partial domain. */
-export function cellShapes(cells: Iterable<Cell>, colours: Colours): MapShape[] {
+export function cellShapes(
+  cells: Iterable<Cell>,
+  palette: Palette,
+  level: BlockLevel | null = null,
+): MapShape[] {
   const all = [...cells];
-  const areas = [...groupBy(all, (cell) => lookOf(cell).group).values()].flatMap((owned) => {
-    const { group, colour, opacity, isDashed } = lookOf(owned[0]!);
-    const paint = {
-      stroke: colours[colour],
-      fill: withOpacity(colours[colour], opacity),
-      isDashed,
-    };
-    return outlinesOf(owned.map(({ key }) => key)).map((outline) => ({
-      ...outline,
-      ...paint,
-      key: `${group}-${outline.key}`,
-    }));
-  });
-  const marks = all.filter(hasPartialDomain).map(({ key }) => ({
-    ...squareOf(boundsAround(cellCentre(key), PARTIAL_MARK_RADIUS_M)),
-    key: `partial-${key}`,
-    stroke: colours.accent,
-    fill: colours.accent,
-  }));
-  return [...areas, ...marks];
+  const areas = [...groupBy(all, areaNameOf)]
+    .map(([name, alike]): MapArea => ({
+      name,
+      keys: alike.map(({ key }) => key),
+      paint: paintOf(alike[0]!, palette),
+      isOwn: OWN_AREAS.includes(name),
+    }))
+    .sort((a, b) => OWN_AREAS.indexOf(a.name) - OWN_AREAS.indexOf(b.name));
+  const marks =
+    level === null ? all.filter(hasPartialDomain).map(({ key }) => partialMark(key, palette)) : [];
+  return [...areaShapes(areas, level), ...marks].slice(0, MAX_SHAPES);
 }
 
 export function selectionShape(key: CellKey, { text }: Colours): MapShape {
-  return {
-    ...squareOf(cellBounds(key)),
-    key: `selected-${key}`,
-    stroke: text,
-    fill: withOpacity(text, 0.25),
-  };
+  return { ...squareOf(cellBounds(key)), ...plainPaint(text, 0.25), key: `selected-${key}` };
 }
 
 export function hasPartialDomain({ owner, isPrivate, ownWeight, totalWeight }: Cell): boolean {
   return owner !== "you" && !isPrivate && ownWeight > 0 && isPartialDomain(ownWeight, totalWeight);
 }
 
-function lookOf({ owner, isPrivate, rivals: [strongest] }: Cell): Look {
-  if (isPrivate) return { group: "private", colour: "accent", opacity: 0.14, isDashed: true };
-  if (owner === "you") return { group: "you", colour: "accent", opacity: 0.38 };
-  if (owner === null || !strongest)
-    return { group: "open", colour: "grey", opacity: 0.08, isDashed: true };
-  const { athlete } = strongest;
+function areaNameOf({ owner, isPrivate, rivals: [strongest] }: Cell): string {
+  if (isPrivate) return "private";
+  if (owner !== "rival") return owner ?? "open";
+  return strongest?.athlete.kind === "named" ? strongest.athlete.id : "anonymous";
+}
+
+function paintOf({ owner, isPrivate, rivals: [strongest] }: Cell, palette: Palette): Paint {
+  if (isPrivate) return { ...plainPaint(ownPaint(palette).stroke, 0.14), isDashed: true };
+  if (owner === "you") return ownPaint(palette);
+  if (owner === "rival" && strongest) return rivalPaint(strongest.athlete, palette);
+  return { ...plainPaint(palette.grey, 0.08), isDashed: true };
+}
+
+function partialMark(key: CellKey, palette: Palette): MapShape {
   return {
-    group: athlete.kind === "named" ? athlete.id : "anonymous",
-    colour: colourOfAthlete(athlete),
-    opacity: 0.25,
+    ...squareOf(boundsAround(cellCentre(key), PARTIAL_MARK_RADIUS_M)),
+    ...plainPaint(ownPaint(palette).stroke, 1),
+    key: `partial-${key}`,
   };
 }
 

@@ -8,6 +8,18 @@ export const territoryTexts = defineTexts("territory", {
     es: "Mostrando celdas guardadas",
   },
   locate: { en: "Show where I am", pt: "Mostrar onde estou", es: "Mostrar dónde estoy" },
+  zoomIn: { en: "Zoom in", pt: "Aproximar", es: "Acercar" },
+  zoomOut: { en: "Zoom out", pt: "Afastar", es: "Alejar" },
+  tapCell: {
+    en: "Tap a cell to see who holds it.",
+    pt: "Toque em uma célula para ver o dono.",
+    es: "Toca una celda para ver de quién es.",
+  },
+  tapBlock: {
+    en: "Tap the map to come closer.",
+    pt: "Toque no mapa para aproximar.",
+    es: "Toca el mapa para acercarte.",
+  },
   findingYou: { en: "Finding you", pt: "Procurando você", es: "Buscándote" },
   noPlace: {
     en: "See who holds your streets",
@@ -45,10 +57,15 @@ export const territoryTexts = defineTexts("territory", {
     pt: "Sua parte é de {{share}}.",
     es: "Tu parte es del {{share}}.",
   },
-  toTake: {
-    en: "{{distance}} more would take it.",
-    pt: "Mais {{distance}} e ela é sua.",
-    es: "Con {{distance}} más sería tuya.",
+  toTake_one: {
+    en: "One more pass would take it.",
+    pt: "Mais uma passagem e ela é sua.",
+    es: "Con una pasada más sería tuya.",
+  },
+  toTake_other: {
+    en: "{{count}} more passes would take it.",
+    pt: "Mais {{count}} passagens e ela é sua.",
+    es: "Con {{count}} pasadas más sería tuya.",
   },
   fades: {
     en: "It fades over 30 days unless you come back.",

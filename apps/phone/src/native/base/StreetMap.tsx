@@ -1,17 +1,13 @@
-import {
-  centreOf,
-  widthDegrees,
-  wrapLongitude,
-  type Bounds,
-  type Position,
-} from "@stomp/rules/geo";
+import { centreOf, widthDegrees, type Bounds, type Position } from "@stomp/rules/geo";
 import { memo, useEffect, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Marker, Polygon, Polyline, type LatLng, type Region } from "react-native-maps";
 import type { MapShape, StreetMapProps } from "../../device/streetMap";
+import { boundsSpanning } from "../../ui/map/camera";
 
 const TILES_TIMEOUT_MS = 15_000;
 const MOVE_DURATION_MS = 300;
+const LAST_LONGITUDE = 179.999_999;
 const DASH_PATTERN = [4, 4];
 
 export function StreetMap(props: StreetMapProps) {
@@ -87,14 +83,15 @@ const Shape = memo(function Shape({ shape }: { shape: MapShape }) {
       holes={shape.holes.map((hole) => hole.map(latLngOf))}
       fillColor={shape.fill}
       strokeColor={shape.stroke}
-      strokeWidth={1.5}
+      strokeWidth={shape.strokeWidth ?? 1.5}
       lineDashPattern={shape.isDashed ? DASH_PATTERN : undefined}
     />
   );
 });
 
 function latLngOf({ lat, lon }: Position): LatLng {
-  return { latitude: lat, longitude: lon };
+  // 180 is also -180, so a shape that ends at the antimeridian stops just short of it.
+  return { latitude: lat, longitude: Math.min(lon, LAST_LONGITUDE) };
 }
 
 function regionOf(bounds: Bounds): Region {
@@ -107,16 +104,8 @@ function regionOf(bounds: Bounds): Region {
 
 function boundsOfRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Bounds {
   // Android reports a negative width across the antimeridian.
-  const halfWidth = Math.min(
-    179.9,
-    (longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta) / 2,
-  );
-  return {
-    west: wrapLongitude(longitude - halfWidth),
-    south: Math.max(-89, latitude - latitudeDelta / 2),
-    east: wrapLongitude(longitude + halfWidth),
-    north: Math.min(89, latitude + latitudeDelta / 2),
-  };
+  const eastDegrees = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
+  return boundsSpanning({ lat: latitude, lon: longitude }, eastDegrees, latitudeDelta);
 }
 
 const styles = StyleSheet.create({

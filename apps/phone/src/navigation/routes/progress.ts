@@ -1,1 +1,8 @@
-export type ProgressRoutes = Record<never, never>;
+export type ProgressRoutes = {
+  Progress: undefined;
+  Streak: undefined;
+  Missions: undefined;
+  Achievements: undefined;
+  Skins: undefined;
+  XpHistory: undefined;
+};

@@ -1,1 +1,1 @@
-export type TerritoryRoutes = Record<never, never>;
+export type TerritoryRoutes = { Territory: undefined };

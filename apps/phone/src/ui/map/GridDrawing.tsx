@@ -23,14 +23,14 @@ export function GridDrawing({ camera, shapes, lines, pins }: MapContent & { came
     <Svg width={camera.width} height={camera.height}>
       <Rect width={camera.width} height={camera.height} fill={colours.map} />
       <Path d={gridPath(camera)} stroke={colours.text} strokeOpacity={0.06} />
-      {shapes?.map(({ key, ring, holes, fill, stroke, isDashed }) => (
+      {shapes?.map(({ key, ring, holes, fill, stroke, strokeWidth = 1.5, isDashed }) => (
         <Path
           key={key}
           d={[ring, ...holes].map((each) => `${pathOf(each)}Z`).join("")}
           fill={fill}
           fillRule="evenodd"
           stroke={stroke}
-          strokeWidth={1.5}
+          strokeWidth={strokeWidth}
           strokeLinejoin="round"
           strokeDasharray={isDashed ? "4 4" : undefined}
         />

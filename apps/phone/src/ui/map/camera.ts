@@ -67,3 +67,26 @@ export function zoomed(camera: Camera, factor: number): Camera {
     metresPerPoint: Math.max(closest, Math.min(widest, camera.metresPerPoint / factor)),
   };
 }
+
+/** The same middle, with sides this many times as long, as far as the world allows. */
+export function scaledBounds(bounds: Bounds, factor: number): Bounds {
+  return boundsSpanning(
+    centreOf(bounds),
+    widthDegrees(bounds) * factor,
+    (bounds.north - bounds.south) * factor,
+  );
+}
+
+export function boundsSpanning(
+  { lat, lon }: Position,
+  eastDegrees: number,
+  northDegrees: number,
+): Bounds {
+  const halfWidth = Math.min(179.9, eastDegrees / 2);
+  return {
+    west: wrapLongitude(lon - halfWidth),
+    south: Math.max(-89, lat - northDegrees / 2),
+    east: wrapLongitude(lon + halfWidth),
+    north: Math.min(89, lat + northDegrees / 2),
+  };
+}
