@@ -18,7 +18,7 @@ export function see(name: string | RegExp) {
 /** Presses the last thing on screen with this text or label. */
 export async function press(name: string | RegExp) {
   const element = await see(name);
-  await act(async () => fireEvent.press(element));
+  await act(async () => void fireEvent.press(element));
 }
 
 export async function openTab(name: string) {
