@@ -18,6 +18,8 @@ export function createImportsStandIns({ clock, controls }: StandInTools) {
     fakeZepp.record(await http.req.json());
     return http.json({});
   });
+  // The archive benchmark asks for this.
+  controls.get("/peak-memory", (http) => http.text(String(process.resourceUsage().maxRSS)));
 
   const services: ImportsServices = {
     activityProviders: { garmin: fakeGarmin.adapter, zepp: fakeZepp.adapter },

@@ -1,7 +1,21 @@
+import type { Sport } from "@stomp/rules/activities/sport";
 import { SKIP_CODES } from "@stomp/rules/imports/importError";
 import * as z from "zod";
-import type { Activity } from "../activities/schemas";
+import {
+  activityDetails,
+  MAX_TITLE_LENGTH,
+  type Activity,
+  type ActivityDetails,
+} from "../activities/schemas";
 import { id } from "../common";
+
+/** A title from elsewhere is shortened or dropped, and never costs the activity. */
+export function importedDetails(sport: Sport, title: string | null): ActivityDetails {
+  const shortTitle = title?.slice(0, MAX_TITLE_LENGTH) || null;
+  return (
+    activityDetails.safeParse({ sport, title: shortTitle }).data ?? activityDetails.parse({ sport })
+  );
+}
 
 const refusal = z.object({ code: z.enum(SKIP_CODES), reason: z.string() });
 export type Refusal = z.infer<typeof refusal>;

@@ -1,5 +1,5 @@
 import type { Sport } from "../activities/sport";
-import { checkTrack, type Fix, type Track, type TrackEvent } from "../recording/track";
+import { checkTrack, hasPosition, type Fix, type Track, type TrackEvent } from "../recording/track";
 import { HOUR_MS } from "../time";
 import { ImportError } from "./importError";
 
@@ -42,13 +42,20 @@ export function plainTrackOf(workout: Workout): Track {
     startAtMs,
     endAtMs,
     autoPause: true,
-    fixes: samples.length > 0 ? samples : [{ atMs: startAtMs }, { atMs: endAtMs }],
+    fixes: samples.some(hasPosition) ? samples : spanning(samples, startAtMs, endAtMs),
     events: events
       .filter(({ atMs }) => startAtMs <= atMs && atMs <= endAtMs)
       .sort((a, b) => a.atMs - b.atMs),
   };
   checkTrack(track);
   return track;
+}
+
+/** Without positions a total is spread over the samples, so they must reach from start to end. */
+function spanning(samples: Sample[], startAtMs: number, endAtMs: number): Sample[] {
+  const start = samples[0]?.atMs === startAtMs ? [] : [{ atMs: startAtMs }];
+  const end = samples.at(-1)?.atMs === endAtMs ? [] : [{ atMs: endAtMs }];
+  return [...start, ...samples, ...end];
 }
 
 function believableMs(unsampledMs: number): number {

@@ -1,1 +1,6 @@
-export type ImportsRoutes = Record<never, never>;
+export type ImportsRoutes = {
+  Integrations: undefined;
+  FileImports: undefined;
+  ArchiveImport: { id: string };
+  ExportHelp: undefined;
+};

@@ -100,7 +100,7 @@ async function readIndex(entries: ZipEntry[]): Promise<IndexRow[]> {
 function activityFiles(entries: ZipEntry[], index: IndexRow[]): ArchiveFile[] {
   const listings = new Map(index.map(({ file, ...listing }) => [file, listing]));
   const typedIn = new ImportError(
-    "NOT_A_RECORDING",
+    "TYPED_IN",
     "It was typed in, so the archive has no file for it.",
   );
   return [

@@ -1,11 +1,7 @@
 import { createHash } from "node:crypto";
 import { setImmediate as yieldToRequests } from "node:timers/promises";
-import {
-  activityDetails,
-  MAX_TITLE_LENGTH,
-  type Activity,
-} from "@stomp/contract/activities/schemas";
-import type { ImportResult, Refusal } from "@stomp/contract/imports/schemas";
+import type { Activity } from "@stomp/contract/activities/schemas";
+import { importedDetails, type ImportResult, type Refusal } from "@stomp/contract/imports/schemas";
 import type { Source } from "@stomp/rules/activities/sport";
 import type { ServerContext } from "../../context";
 import { refusalOf, type ParsedActivity, type ParsedFile } from "../../features/imports/parseFile";
@@ -48,10 +44,7 @@ async function saveOnce(
   if (saved) throw new DuplicateError();
 
   const { timeZone } = await readLocale(context.db, userId);
-  const shortTitle = activityDetails.shape.title
-    .catch(null)
-    .parse(title?.slice(0, MAX_TITLE_LENGTH));
-  const details = activityDetails.parse({ sport, title: shortTitle });
+  const details = importedDetails(sport, title);
   return saveActivity(context, { userId, id, source, timeZone, utcOffsetS, details, trackBytes });
 }
 
