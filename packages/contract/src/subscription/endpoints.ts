@@ -21,6 +21,14 @@ export const subscriptionEndpoints = {
   get: oc.route({ method: "GET", path: "/subscription" }).output(subscription),
   redeem: oc
     .route({ method: "POST", path: "/subscription/receipts" })
-    .input(z.object({ store: billingStoreName, receipt: z.string().min(1).max(20_000) }))
+    .input(
+      z.object({
+        store: billingStoreName,
+        receipt: z
+          .string()
+          .max(20_000)
+          .regex(/^[!-~]+$/, "Not a receipt"),
+      }),
+    )
     .output(subscription),
 };

@@ -5,9 +5,9 @@ export const paymentTexts = defineTexts("payments", {
   pay: { en: "Pay {{amount}}", pt: "Pagar {{amount}}", es: "Pagar {{amount}}" },
   failed: { en: "Payment failed", pt: "O pagamento falhou", es: "El pago falló" },
   failedDetail: {
-    en: "Nothing was charged. Try again, or pay another way.",
-    pt: "Nada foi cobrado. Tente de novo ou pague de outra forma.",
-    es: "No se cobró nada. Reinténtalo o paga de otra forma.",
+    en: "Nothing was charged.",
+    pt: "Nada foi cobrado.",
+    es: "No se cobró nada.",
   },
   processing: {
     en: "Waiting for your bank",

@@ -106,7 +106,7 @@ export function AddressSheet({ route }: ScreenProps<"EditAddress">) {
           variant="danger"
           label={common("delete")}
           isBusy={remove.isPending}
-          onPress={() => askToDelete(address.id)}
+          onPress={() => void askToDelete(address.id)}
         />
       )}
     </Screen>

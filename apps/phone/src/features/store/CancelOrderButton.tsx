@@ -20,5 +20,5 @@ export function CancelOrderButton({ label, isBusy, onConfirm }: CancelOrderButto
     if (await confirm(question)) onConfirm();
   }
 
-  return <Button variant="danger" label={label} isBusy={isBusy} onPress={ask} />;
+  return <Button variant="danger" label={label} isBusy={isBusy} onPress={() => void ask()} />;
 }

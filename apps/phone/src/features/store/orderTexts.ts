@@ -15,8 +15,8 @@ export const orderTexts = defineTexts("storeOrders", {
   delivered: { en: "Delivered", pt: "Entregue", es: "Entregado" },
   cancelled: { en: "Cancelled", pt: "Cancelado", es: "Cancelado" },
   createdStep: { en: "Placed", pt: "Pedido", es: "Pedido" },
-  paidStep: { en: "Payment", pt: "Pagamento", es: "Pago" },
-  shippedStep: { en: "On its way", pt: "A caminho", es: "En camino" },
+  paidStep: { en: "Payment", pt: "Pago", es: "Pago" },
+  shippedStep: { en: "Dispatch", pt: "Envio", es: "Envío" },
   deliveredStep: { en: "Delivery", pt: "Entrega", es: "Entrega" },
   reservedUntil: {
     en: "Reserved until {{time}}",

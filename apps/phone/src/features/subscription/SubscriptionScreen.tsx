@@ -97,7 +97,7 @@ function StateCard({
   return (
     <Card style={{ alignItems: "center", paddingVertical: 24 }}>
       <IconDisc icon={Crown} colour={state === "grace" ? "orange" : "accent"} size={64} />
-      <Text variant="number" isCentred>
+      <Text variant="title" isCentred>
         {t(state)}
       </Text>
       <Text colour="muted" isCentred>

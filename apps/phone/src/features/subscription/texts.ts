@@ -52,7 +52,7 @@ export const subscriptionTexts = defineTexts("subscription", {
   },
   plans: { en: "Running plans", pt: "Planos de corrida", es: "Planes de carrera" },
   plansDetail: {
-    en: "Training that adapts, up to the marathon",
+    en: "Adaptive, up to the marathon",
     pt: "Treinos que se adaptam, até a maratona",
     es: "Entrenos que se adaptan, hasta el maratón",
   },

@@ -14,6 +14,16 @@ test("adding stock does not undo a sale made meanwhile", async () => {
   expect(await shop.readStock()).toBe(14);
 });
 
+test("a repeated save adds its stock once", async () => {
+  const { operator, product, readStock } = await startStore({ stock: 5 });
+  const variants = product.variants.map((variant) => ({ ...variant, stock: 15 }));
+
+  await operator.saveProduct({ ...product, variants });
+  await operator.saveProduct({ ...product, variants });
+
+  expect(await readStock()).toBe(15);
+});
+
 test.each([
   ["listed", true, 200],
   ["hidden", false, 404],

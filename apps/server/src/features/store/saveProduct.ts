@@ -21,16 +21,16 @@ export async function saveProduct(
   await replacePhotos(db, operatorId, draft);
 }
 
-/** Stock moves by as much as the operator changed it, so that an edit cannot undo a sale. */
 async function replaceVariants(db: Db, { id: productId, variants }: ProductDraft): Promise<void> {
   const removed = await db
     .deleteFrom("productVariant")
     .where("productId", "=", productId)
     .returning(["id", "stock"])
     .execute();
-  const rows = variants.map(({ id, size, stock, seenStock }, position) => {
-    const presentStock = removed.find((variant) => variant.id === id)?.stock ?? seenStock;
-    return { id, productId, position, size, stock: Math.max(0, presentStock + stock - seenStock) };
+  const rows = variants.map((variant, position) => {
+    const present = removed.find(({ id }) => id === variant.id);
+    const stock = present ? stockAfterEdit(present.stock, variant) : variant.stock;
+    return { id: variant.id, productId, position, size: variant.size, stock };
   });
   const added = await db
     .insertInto("productVariant")
@@ -39,6 +39,15 @@ async function replaceVariants(db: Db, { id: productId, variants }: ProductDraft
     .returning("id")
     .execute();
   if (added.length < rows.length) throw notFound("size of this product");
+}
+
+/** Moving by the difference keeps sales made meanwhile, and the cap keeps a repeated save from adding twice. */
+function stockAfterEdit(
+  presentStock: number,
+  { stock, seenStock }: ProductDraft["variants"][number],
+): number {
+  if (stock === seenStock) return presentStock;
+  return Math.max(0, Math.min(stock, presentStock + stock - seenStock));
 }
 
 async function replacePhotos(

@@ -48,7 +48,7 @@ test("a receipt that the store does not know is refused", async () => {
   const { athlete } = await athleteAfter(0);
 
   await expect(
-    athlete.api.subscription.redeem({ store: "appStore", receipt: "made up" }),
+    athlete.api.subscription.redeem({ store: "appStore", receipt: "made-up" }),
   ).rejects.toMatchObject({ code: "BAD_RECEIPT" });
 });
 

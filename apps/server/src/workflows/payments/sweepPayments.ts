@@ -6,7 +6,7 @@ import { confirmPayment } from "./confirmPayment";
 /** Settles the payments whose webhook never came, and sends the refunds that are due. */
 export const sweepPayments: Job = {
   name: "sweepPayments",
-  everyMs: 5 * MINUTE_MS,
+  everyMs: MINUTE_MS,
   async run(context) {
     const waiting = await context.db
       .selectFrom("payment")
