@@ -16,7 +16,30 @@ export const recordingNeeds: NativeNeeds = {
         isAndroidForegroundServiceEnabled: true,
       },
     ],
+    [
+      "expo-sensors",
+      {
+        motionPermission:
+          "Stomp counts your steps for cadence, treadmill distance and your daily total.",
+      },
+    ],
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      "react-native-ble-plx",
+      {
+        modes: ["central"],
+        neverForLocation: true,
+        bluetoothAlwaysPermission: "Stomp reads your heart rate from a strap.",
+      },
+    ],
   ],
+  // For voice cues on a locked iPhone. expo-audio's own switch would add a media service on Android.
+  ios: { infoPlist: { UIBackgroundModes: ["audio"] } },
   // The task manager's jobs are persisted, which takes the boot permission.
-  android: { permissions: ["RECEIVE_BOOT_COMPLETED", "POST_NOTIFICATIONS"] },
+  android: {
+    permissions: ["RECEIVE_BOOT_COMPLETED", "POST_NOTIFICATIONS", "ACTIVITY_RECOGNITION"],
+  },
 };

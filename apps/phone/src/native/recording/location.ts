@@ -60,9 +60,10 @@ export const location: Location = {
 };
 
 async function readAccess(): Promise<LocationAccess> {
-  const { granted, status } = await ExpoLocation.getForegroundPermissionsAsync();
+  const { granted, status, ios, android } = await ExpoLocation.getForegroundPermissionsAsync();
   if (!granted)
     return status === ExpoLocation.PermissionStatus.UNDETERMINED ? "undecided" : "denied";
+  if (ios?.accuracy === "reduced" || android?.accuracy === "coarse") return "approximate";
   return (await ExpoLocation.getBackgroundPermissionsAsync()).granted ? "always" : "foreground";
 }
 
