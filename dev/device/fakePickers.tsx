@@ -1,6 +1,7 @@
 import { day } from "@stomp/contract/common";
 import type { DayLimits, PickerProps } from "@stomp/phone/src/device/health";
 import { MINUTE_MS, type Day } from "@stomp/rules/time";
+import type { WallClock } from "@stomp/rules/wallClock";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Button, Text, TextInput } from "react-native";
 import type { StandInTools } from "./standInTools";
@@ -36,7 +37,24 @@ export function createFakePickers({ present }: StandInTools) {
     return <PresentedPicker {...props} text={text} parse={parseTime} />;
   }
 
-  return { DayPicker, TimePicker };
+  function DayAndTimePicker({ value, onClose, ...props }: PickerProps<WallClock> & DayLimits) {
+    const [day, setDay] = useState<Day | null>(null);
+    return day ? (
+      <TimePicker
+        title={props.title}
+        value={value.minuteOfDay}
+        onClose={(minuteOfDay) => onClose(minuteOfDay === null ? null : { day, minuteOfDay })}
+      />
+    ) : (
+      <DayPicker
+        {...props}
+        value={value.day}
+        onClose={(picked) => (picked ? setDay(picked) : onClose(null))}
+      />
+    );
+  }
+
+  return { DayPicker, TimePicker, DayAndTimePicker };
 }
 
 function parseTime(text: string): number | null {

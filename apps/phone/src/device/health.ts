@@ -1,4 +1,5 @@
 import type { Day } from "@stomp/rules/time";
+import type { WallClock } from "@stomp/rules/wallClock";
 import type { ComponentType, ReactNode } from "react";
 import type { BaseDevice } from "./base";
 
@@ -24,6 +25,7 @@ export type HealthDevice = {
   DayPicker: ComponentType<PickerProps<Day> & DayLimits>;
   /** Picks the minutes since midnight. */
   TimePicker: ComponentType<PickerProps<number>>;
+  DayAndTimePicker: ComponentType<PickerProps<WallClock> & DayLimits>;
   /** Asks for the camera when it is mounted. */
   BarcodeCamera: ComponentType<BarcodeCameraProps>;
   /** The rows of the bundled food table, which stay out of memory until this is called. */

@@ -1,5 +1,5 @@
 import { MINUTE_MS, type Day } from "@stomp/rules/time";
-import { instantOf, wallClockAt } from "@stomp/rules/wallClock";
+import { instantOf, wallClockAt, type WallClock } from "@stomp/rules/wallClock";
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
@@ -64,7 +64,7 @@ export function TimeField({ value, onChange, ...row }: PickedFieldProps<number>)
   );
 }
 
-/** Its value is an instant in milliseconds, picked as a day and then a time in the athlete's zone. */
+/** Its value is an instant in milliseconds, picked in the athlete's zone. */
 export function DateTimeField({
   value,
   min,
@@ -72,42 +72,24 @@ export function DateTimeField({
   onChange,
   ...row
 }: PickedFieldProps<number> & DayLimits) {
-  const { DayPicker, TimePicker } = useDevice();
+  const { DayAndTimePicker } = useDevice();
   const format = useFormat();
   const nowMs = useNowMs();
-  const [isPickingDay, setIsPickingDay] = useState(false);
-  const [pickedDay, setPickedDay] = useState<Day | null>(null);
-  const first = wallClockAt(value ?? nowMs, format.timeZone);
+  const [isOpen, setIsOpen] = useState(false);
 
-  function closeDay(day: Day | null): void {
-    setIsPickingDay(false);
-    setPickedDay(day);
-  }
-
-  function closeTime(day: Day, minuteOfDay: number | null): void {
-    setPickedDay(null);
-    if (minuteOfDay !== null) onChange(instantOf({ day, minuteOfDay }, format.timeZone));
+  function close(picked: WallClock | null): void {
+    setIsOpen(false);
+    if (picked) onChange(instantOf(picked, format.timeZone));
   }
 
   const text = value === null ? null : format.dateTime(value);
+  const { day, minuteOfDay } = wallClockAt(value ?? nowMs, format.timeZone);
+  const first = { day: withinLimits(day, { min, max }), minuteOfDay };
   return (
     <>
-      <FieldRow {...row} icon={Calendar} text={text} onPress={() => setIsPickingDay(true)} />
-      {isPickingDay && (
-        <DayPicker
-          title={row.label}
-          value={withinLimits(first.day, { min, max })}
-          min={min}
-          max={max}
-          onClose={closeDay}
-        />
-      )}
-      {pickedDay !== null && (
-        <TimePicker
-          title={format.day(pickedDay, "long")}
-          value={first.minuteOfDay}
-          onClose={(minuteOfDay) => closeTime(pickedDay, minuteOfDay)}
-        />
+      <FieldRow {...row} icon={Calendar} text={text} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <DayAndTimePicker title={row.label} value={first} min={min} max={max} onClose={close} />
       )}
     </>
   );

@@ -7,11 +7,11 @@ export const moodTexts = defineTexts("mood", {
   emotions: { en: "Emotions", pt: "Emoções", es: "Emociones" },
   question: { en: "How do you feel?", pt: "Como você está?", es: "¿Cómo te sientes?" },
   calendar: { en: "Calendar", pt: "Calendário", es: "Calendario" },
-  mood1: { en: "Awful", pt: "Muito mal", es: "Muy mal" },
+  mood1: { en: "Awful", pt: "Péssimo", es: "Muy mal" },
   mood2: { en: "Low", pt: "Mal", es: "Mal" },
   mood3: { en: "Okay", pt: "Normal", es: "Normal" },
   mood4: { en: "Good", pt: "Bem", es: "Bien" },
-  mood5: { en: "Great", pt: "Muito bem", es: "Genial" },
+  mood5: { en: "Great", pt: "Ótimo", es: "Genial" },
   note: { en: "Note (optional)", pt: "Nota (opcional)", es: "Nota (opcional)" },
   empty: {
     en: "Tap a day to note how you felt.",

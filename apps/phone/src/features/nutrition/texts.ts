@@ -2,7 +2,7 @@ import { defineTexts } from "../../i18n/texts";
 
 export const mealTexts = defineTexts("meals", {
   food: { en: "Food", pt: "Alimentação", es: "Comida" },
-  diary: { en: "Food diary", pt: "Diário alimentar", es: "Diario de comidas" },
+  diary: { en: "Food diary", pt: "Refeições", es: "Comidas" },
   breakfast: { en: "Breakfast", pt: "Café da manhã", es: "Desayuno" },
   lunch: { en: "Lunch", pt: "Almoço", es: "Almuerzo" },
   snack: { en: "Snack", pt: "Lanche", es: "Merienda" },

@@ -1,6 +1,7 @@
 import { reportCsv } from "@stomp/rules/reports/csv";
 import { PERIOD_KINDS, periodOf, stepPeriod, type Period } from "@stomp/rules/reports/periods";
 import { BODY_METRICS, TRAINING_METRICS } from "@stomp/rules/reports/totals";
+import type { Day } from "@stomp/rules/time";
 import { useMutation } from "@tanstack/react-query";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import Share from "lucide-react-native/icons/share";
@@ -66,7 +67,7 @@ function Reports({ firstTopic }: { firstTopic: ReportTopic }) {
         onChange={setTopic}
       />
       <Pager
-        title={periodName(period, format)}
+        title={periodName(period, today, format)}
         hasLater={period.to < today}
         onStep={(step) => setPeriod(stepPeriod(period, step))}
       />
@@ -81,10 +82,11 @@ function Reports({ firstTopic }: { firstTopic: ReportTopic }) {
   );
 }
 
-function periodName({ kind, from, to }: Period, format: Format): string {
+function periodName({ kind, from, to }: Period, today: Day, format: Format): string {
   if (kind === "year") return from.slice(0, 4);
   if (kind === "month") return format.day(from, "month");
-  return `${format.day(from, "short")} – ${format.day(to, "withYear")}`;
+  const isThisYear = to >= periodOf("year", today).from;
+  return `${format.day(from, "short")} – ${format.day(to, isThisYear ? "short" : "withYear")}`;
 }
 
 function ExportButton({ period }: { period: Period }) {

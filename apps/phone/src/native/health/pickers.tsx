@@ -1,5 +1,6 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
-import { HOUR_MS, MINUTE_MS, utcDay, type Day } from "@stomp/rules/time";
+import type { Day } from "@stomp/rules/time";
+import { instantOf, MINUTES_PER_DAY, wallClockAt, type WallClock } from "@stomp/rules/wallClock";
 import { useState } from "react";
 import { Platform } from "react-native";
 import type { DayLimits, PickerProps } from "../../device/health";
@@ -12,52 +13,70 @@ import { useTheme } from "../../ui/theme";
 
 /** Days and clock times belong to no zone, so the pickers run in one whose clocks never change. */
 const PICKER_ZONE = "UTC";
-const ANY_MIDNIGHT_MS = Date.UTC(2020, 0, 1);
+const ANY_DAY = "2020-01-01";
 
-type SystemPickerProps = PickerProps<Date> & {
-  mode: "date" | "time";
-  minimumDate?: Date;
-  maximumDate?: Date;
-};
+type DayAndTimeProps = PickerProps<WallClock> & DayLimits;
+type SystemPickerProps<Mode> = DayAndTimeProps & { mode: Mode };
 
 const SystemPicker = Platform.OS === "ios" ? IosPicker : AndroidPicker;
 
-export function DayPicker({ title, value, min, max, onClose }: PickerProps<Day> & DayLimits) {
-  const noonOf = (day: Day) => new Date(Date.parse(day) + 12 * HOUR_MS);
+export function DayPicker({ value, onClose, ...props }: PickerProps<Day> & DayLimits) {
+  const noon = { day: value, minuteOfDay: MINUTES_PER_DAY / 2 };
   return (
     <SystemPicker
+      {...props}
       mode="date"
-      title={title}
-      value={noonOf(value)}
-      minimumDate={min ? noonOf(min) : undefined}
-      maximumDate={max ? noonOf(max) : undefined}
-      onClose={(date) => onClose(date && utcDay(date.getTime()))}
+      value={noon}
+      onClose={(picked) => onClose(picked && picked.day)}
     />
   );
 }
 
 export function TimePicker({ title, value, onClose }: PickerProps<number>) {
+  const time = { day: ANY_DAY, minuteOfDay: value };
   return (
     <SystemPicker
-      mode="time"
       title={title}
-      value={new Date(ANY_MIDNIGHT_MS + value * MINUTE_MS)}
-      onClose={(date) => onClose(date && date.getUTCHours() * 60 + date.getUTCMinutes())}
+      mode="time"
+      value={time}
+      onClose={(picked) => onClose(picked && picked.minuteOfDay)}
     />
   );
 }
 
-function AndroidPicker(props: SystemPickerProps) {
-  // The library opens its dialog afresh whenever a callback changes, which would undo a choice in progress.
-  const [{ onClose, ...picker }] = useState(props);
-  const [handlers] = useState({
-    onValueChange: (_: unknown, date: Date) => onClose(date),
-    onDismiss: () => onClose(null),
-  });
-  return <DateTimePicker {...picker} {...handlers} timeZoneName={PICKER_ZONE} />;
+/** Android has no picker for both, so it asks for the day and then for the time. */
+export function DayAndTimePicker(props: DayAndTimeProps) {
+  const { title, value, onClose } = props;
+  const [day, setDay] = useState<Day | null>(null);
+  if (Platform.OS === "ios") return <IosPicker {...props} mode="datetime" />;
+  if (day)
+    return <AndroidPicker title={title} mode="time" value={{ ...value, day }} onClose={onClose} />;
+  return (
+    <DayPicker
+      {...props}
+      value={value.day}
+      onClose={(picked) => (picked ? setDay(picked) : onClose(null))}
+    />
+  );
 }
 
-function IosPicker({ title, value, onClose, ...picker }: SystemPickerProps) {
+function AndroidPicker({ mode, value, onClose, ...props }: SystemPickerProps<"date" | "time">) {
+  // The library opens its dialog afresh when the value or a callback changes, undoing a choice in progress.
+  const [opened] = useState({
+    value: dateOf(value),
+    onValueChange: (_: unknown, date: Date) => onClose(wallClockOf(date)),
+    onDismiss: () => onClose(null),
+  });
+  return <DateTimePicker {...opened} {...limitsOf(props)} mode={mode} timeZoneName={PICKER_ZONE} />;
+}
+
+function IosPicker({
+  title,
+  mode,
+  value,
+  onClose,
+  ...limits
+}: SystemPickerProps<"date" | "time" | "datetime">) {
   const common = useTexts(commonTexts);
   const { localeTag } = useFormat();
   const { colours, isDark } = useTheme();
@@ -66,10 +85,11 @@ function IosPicker({ title, value, onClose, ...picker }: SystemPickerProps) {
     <BottomSheet title={title} onClose={() => onClose(null)}>
       <Column style={{ paddingHorizontal: 16 }}>
         <DateTimePicker
-          {...picker}
-          value={picked}
-          onValueChange={(_, date) => setPicked(date)}
-          display={picker.mode === "date" ? "inline" : "spinner"}
+          {...limitsOf(limits)}
+          mode={mode}
+          value={dateOf(picked)}
+          onValueChange={(_, date) => setPicked(wallClockOf(date))}
+          display={mode === "date" ? "inline" : "spinner"}
           timeZoneName={PICKER_ZONE}
           locale={localeTag}
           accentColor={colours.accent}
@@ -80,4 +100,19 @@ function IosPicker({ title, value, onClose, ...picker }: SystemPickerProps) {
       </Column>
     </BottomSheet>
   );
+}
+
+function limitsOf({ min, max }: DayLimits) {
+  return {
+    minimumDate: min ? dateOf({ day: min, minuteOfDay: 0 }) : undefined,
+    maximumDate: max ? dateOf({ day: max, minuteOfDay: MINUTES_PER_DAY - 1 }) : undefined,
+  };
+}
+
+function dateOf(wallClock: WallClock): Date {
+  return new Date(instantOf(wallClock, PICKER_ZONE));
+}
+
+function wallClockOf(date: Date): WallClock {
+  return wallClockAt(date.getTime(), PICKER_ZONE);
 }
