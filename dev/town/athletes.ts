@@ -25,7 +25,10 @@ const TOWN_RADIUS_BLOCKS = 36;
 const HISTORY_DAYS = 30;
 const MISSION_HISTORY_DAYS = 7;
 const FORMER_ROUTE_DAYS_AGO = 23;
-const RUNS_PER_DAY = 0.3;
+const KEEN_ATHLETE_COUNT = 6;
+const RUNS_PER_DAY = { keen: 0.3, casual: 0.12 };
+/** Fewer fixes build the town sooner. */
+const SECONDS_PER_FIX = 4;
 /** The first athlete has run on each of this many days before today. */
 const FIRST_STREAK_DAYS = 4;
 
@@ -81,6 +84,8 @@ async function signUp(
 /** Like real runners, each keeps to two favourite routes. A third was given up, so its cells fade. */
 function planRuns(athlete: TownAthlete, nowMs: number, random: Random): PlannedRun[] {
   const isFirst = athlete.handle === HANDLES[0];
+  const isKeen = HANDLES.indexOf(athlete.handle) < KEEN_ATHLETE_COUNT;
+  const runsPerDay = RUNS_PER_DAY[isKeen ? "keen" : "casual"];
   const anyBlock = () => Math.round((2 * random() - 1) * TOWN_RADIUS_BLOCKS);
   const home = isFirst ? { x: 0, y: 0 } : { x: anyBlock(), y: anyBlock() };
   const speedMps = 2.5 + 1.3 * random();
@@ -97,11 +102,13 @@ function planRuns(athlete: TownAthlete, nowMs: number, random: Random): PlannedR
     if (daysAgo >= FORMER_ROUTE_DAYS_AGO) return former;
     return random() < 0.7 ? short : long;
   };
+  const hasRun = (daysAgo: number) => {
+    if (isFirst && daysAgo <= FIRST_STREAK_DAYS) return daysAgo > 0;
+    return random() < runsPerDay || daysAgo === FORMER_ROUTE_DAYS_AGO;
+  };
 
   return Array.from({ length: HISTORY_DAYS }, (_, daysAgo) => daysAgo)
-    .filter((daysAgo) =>
-      isFirst && daysAgo <= FIRST_STREAK_DAYS ? daysAgo > 0 : random() < RUNS_PER_DAY,
-    )
+    .filter(hasRun)
     .map((daysAgo) => {
       const midnightMs = (utcDayNumber(nowMs) - daysAgo) * DAY_MS;
       const startAtMs = midnightMs + Math.round((6 + 13 * random()) * HOUR_MS);
@@ -113,6 +120,7 @@ function planRuns(athlete: TownAthlete, nowMs: number, random: Random): PlannedR
 /** Each run is saved as of its own finish, so that its captures are those of that day. */
 async function saveRun({ context }: RunningServer, run: PlannedRun): Promise<void> {
   const track = streetTrack(run, seededRandom(run.routeSeed));
+  const fixes = track.fixes.filter((_, second) => second % SECONDS_PER_FIX === 0);
   if (context.clock.nowMs() - run.startAtMs < MISSION_HISTORY_DAYS * DAY_MS) {
     const day = dayInZone(run.startAtMs, TOWN_TIME_ZONE);
     await inTransaction(context.db, (db) =>
@@ -127,7 +135,7 @@ async function saveRun({ context }: RunningServer, run: PlannedRun): Promise<voi
       source: "gps",
       timeZone: TOWN_TIME_ZONE,
       details: activityDetails.parse({ sport: "run" }),
-      trackBytes: encodeTrack(track),
+      trackBytes: encodeTrack({ ...track, fixes }),
     },
   );
   run.athlete.activities.push(activity);

@@ -71,15 +71,14 @@ async function readEverySummary(db: Db, keyRanges: KeyRange[]): Promise<Summary[
 
 /** One index probe a block, so a country costs the same however many cells are held in it. */
 async function readFirstSummaries(db: Db, zOrderRanges: KeyRange[]): Promise<Summary[]> {
-  const { rows } = await sql<Summary>`
+  const { rows } = await sql<{ key: number | null }>`
     ${withSpans(zOrderRanges)}
-    select ${summaryColumns} from "cellSummary" where "cellKey" in (
-      select (
-        select "cellKey" from "cellSummary" where "zOrder" between span."first" and span."last"
-        order by "zOrder", "cellKey" limit 1
-      ) from span
-    )`.execute(db);
-  return rows;
+    select (
+      select "cellKey" from "cellSummary" where "zOrder" between span."first" and span."last"
+      order by "zOrder", "cellKey" limit 1
+    ) as "key" from span`.execute(db);
+  const keyRanges = rows.flatMap(({ key }) => (key === null ? [] : { first: key, last: key }));
+  return keyRanges.length > 0 ? readEverySummary(db, keyRanges) : [];
 }
 
 async function readHeldSummaries(db: Db, { viewerId, bounds, nowMs }: View): Promise<Summary[]> {
