@@ -22,6 +22,7 @@ export function createFakeNotifier() {
     badgeCount: 0,
   }));
   const tapListeners = new Set<(tap: AlertTap) => void>();
+  const unheardTaps: AlertTap[] = [];
   const shownExcept = ({ id }: Alert) => state.getState().shown.filter((alert) => alert.id !== id);
 
   return {
@@ -44,13 +45,16 @@ export function createFakeNotifier() {
     clear: async () => state.setState({ shown: [], remindersByGroup: {}, badgeCount: 0 }),
     onTap(listener: (tap: AlertTap) => void) {
       tapListeners.add(listener);
+      for (const tap of unheardTaps.splice(0)) listener(tap);
       return () => void tapListeners.delete(listener);
     },
 
     listReminders: () => Object.values(state.getState().remindersByGroup).flat(),
     tap(alert: Alert | Reminder) {
       state.setState({ shown: shownExcept(alert) });
-      for (const listener of tapListeners) listener({ ...alert, isReminder: "when" in alert });
+      const tap = { ...alert, isReminder: "when" in alert };
+      if (tapListeners.size === 0) unheardTaps.push(tap);
+      for (const listener of tapListeners) listener(tap);
     },
   };
 }

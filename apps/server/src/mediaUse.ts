@@ -1,7 +1,7 @@
 import type { Db } from "./db/database";
 
-export type OwnedImages = { ownerId: string; mediaIds: string[] };
-export type ImageRequest = { mediaId: string; ownerId: string; viewerId: string };
+type OwnedImages = { ownerId: string; mediaIds: string[] };
+type ImageRequest = { mediaId: string; ownerId: string; viewerId: string };
 
 /** One way in which an area uses images, such as for avatars. Media knows nothing else of it. */
 export type MediaUse = {

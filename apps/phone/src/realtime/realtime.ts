@@ -20,7 +20,7 @@ export type ChannelListener<Event> = {
   onRefused?(): unknown;
 };
 
-export type Realtime = {
+type Realtime = {
   subscribe<Event>(
     channel: Channel<Event>,
     key: string,

@@ -15,7 +15,7 @@ const LONGEST_WAIT_MS = 30 * SECOND_MS;
 /** A mobile network can drop a connection without telling either end. */
 const LONGEST_SILENCE_MS = HEARTBEAT_EVERY_MS + 10 * SECOND_MS;
 
-export type SocketOwner = Pick<Session, "device" | "signIn" | "renewAccessToken">;
+type SocketOwner = Pick<Session, "device" | "signIn" | "renewAccessToken">;
 export type Socket = { send(message: ClientMessage): void; close(): void };
 
 type SocketEvents = { onOpen(): void; onMessage(message: ServerMessage): void; onDrop(): void };
@@ -37,9 +37,10 @@ export function keepSocketOpen(
       events.onOpen();
     };
     socket.onmessage = ({ data }) => {
-      failureCount = 0;
       setTimer(reconnectLater, LONGEST_SILENCE_MS);
       const message = parseMessage(serverMessage, String(data));
+      // Only a socket that has lasted counts as recovered, or one that keeps failing would never wait.
+      if (message?.type === "heartbeat") failureCount = 0;
       if (message) events.onMessage(message);
     };
     // A close follows every error.

@@ -11,7 +11,7 @@ import { findOpenSessions } from "./openSessions";
 
 const MAX_MESSAGE_BYTES = 4096;
 
-export type Realtime = {
+type Realtime = {
   beat(): Promise<void>;
   stop(): Promise<void>;
 };

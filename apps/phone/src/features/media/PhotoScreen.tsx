@@ -9,7 +9,11 @@ export function PhotoScreen({ route }: ScreenProps<"Photo">) {
   const t = useTexts(photoTexts);
   return (
     <Screen title={t("photo")}>
-      <Photo id={route.params.id} fit="contain" style={{ flex: 1 }} />
+      <Photo
+        id={route.params.id}
+        fit="contain"
+        style={{ flex: 1, backgroundColor: "transparent" }}
+      />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { Banner } from "../../ui/Banner";
 import { notificationTexts } from "./texts";
 
 /** Shows nothing once the system allows alerts. */
-export function AlertPermissionBanner() {
+export function AlertPermissionBanner({ hidesOnceDenied }: { hidesOnceDenied?: boolean }) {
   const t = useTexts(notificationTexts);
   const common = useTexts(commonTexts);
   const { notifier, openSystemSettings } = useDevice();
@@ -21,6 +21,7 @@ export function AlertPermissionBanner() {
     onSuccess: () => permission.refetch(),
   });
   if (!permission.data || permission.data === "granted") return null;
+  if (permission.data === "denied" && hidesOnceDenied) return null;
 
   // Once refused, the system no longer asks.
   const action =

@@ -18,6 +18,7 @@ import { Pill } from "../../ui/Pill";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { useTheme } from "../../ui/theme";
+import { AlertPermissionBanner } from "./AlertPermissionBanner";
 import { notificationTexts } from "./texts";
 import { useDescribeNotification, useMarkRead, useUnreadCount } from "./useNotifications";
 
@@ -58,10 +59,12 @@ export function NotificationsScreen({ navigation }: ScreenProps<"Notifications">
       <PagedList
         query={list}
         header={
-          newest &&
-          firstPage.unreadCount > 0 && (
-            <UnreadHeader count={firstPage.unreadCount} newestAtMs={newest.atMs} />
-          )
+          <>
+            <AlertPermissionBanner hidesOnceDenied />
+            {newest && firstPage.unreadCount > 0 && (
+              <UnreadHeader count={firstPage.unreadCount} newestAtMs={newest.atMs} />
+            )}
+          </>
         }
         keyOf={({ id }) => id}
         renderItem={(notification) => <NotificationRow notification={notification} />}

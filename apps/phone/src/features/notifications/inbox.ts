@@ -20,10 +20,12 @@ export function followInbox(
   const inTurn = oneAtATime();
   let known: Notification[] | null = null;
   let isWaiting = false;
+  let isStopped = false;
 
   async function fetchLatest(): Promise<void> {
     isWaiting = false;
     const { items, unreadCount } = await api.notifications.list({});
+    if (isStopped) return;
     if (known) onArrival(arrivedSince(known, items));
     known = items;
     unreadCountOf(session).setState(unreadCount);
@@ -46,7 +48,10 @@ export function followInbox(
     }),
   ];
   refresh();
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return () => {
+    isStopped = true;
+    for (const unsubscribe of subscriptions) unsubscribe();
+  };
 }
 
 /** A group that has grown has arrived again. */

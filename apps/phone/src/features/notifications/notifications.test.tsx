@@ -1,9 +1,10 @@
 import { quietHoursPreference } from "@stomp/contract/notifications/preferences";
 import { openApp, signedInPhone } from "@stomp/dev/testing/phone";
 import { openFromMenu, press, see, toggle } from "@stomp/dev/testing/screen";
-import { act, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 const ANSWER = "It is in History.";
+const REMINDER = { id: "water", title: "Drink", when: { hour: 9, minute: 0 } };
 
 async function awaitAnswerFromSupport() {
   const moderator = await signedInPhone({ role: "organiser" });
@@ -101,10 +102,28 @@ test("the settings ask the system for permission", async () => {
 
 test("signing out cancels the account's reminders", async () => {
   const { device, core } = await signedInPhone();
-  const reminder = { id: "water", title: "Drink", when: { hour: 9, minute: 0 } };
-  await device.notifier.setReminders("water", [{ ...reminder, opens: { name: "Tabs" } }]);
+  await device.notifier.setReminders("water", [{ ...REMINDER, opens: { name: "Tabs" } }]);
 
   await core.auth.signOut();
 
   expect(device.notifier.listReminders()).toEqual([]);
+});
+
+test("the tap that starts the app opens its screen", async () => {
+  const phone = await signedInPhone();
+  phone.device.notifier.tap({ ...REMINDER, opens: { name: "NotificationSettings" } });
+
+  await phone.show();
+
+  expect(await see("Quiet hours")).toBeOnTheScreen();
+});
+
+test("a tap that leads to a tab closes the screens above it", async () => {
+  const { device } = await openApp();
+  await openFromMenu("Notifications");
+
+  await act(async () => device.notifier.tap({ ...REMINDER, opens: { name: "Tabs" } }));
+
+  expect(await see("Today")).toBeOnTheScreen();
+  expect(screen.queryByText("Quiet hours", { includeHiddenElements: true })).toBeNull();
 });

@@ -6,6 +6,7 @@ import { useDevice } from "../../device/context";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useTexts } from "../../i18n/wording";
 import { IconButton } from "../../ui/Button";
+import { useDiscardGuard } from "../../ui/feedback";
 import { Column, Row } from "../../ui/layout";
 import { Input } from "../../ui/TextField";
 import { supportTexts } from "./texts";
@@ -21,6 +22,8 @@ export function ReplyBox({ ticketId, send }: ReplyBoxProps) {
   // Each wording has its own id: a retry adds nothing, and an edited text is not taken for one.
   const draftOf = (text: string) => ({ id: ticketId, messageId: device.newId(), text });
   const [draft, setDraft] = useState(() => draftOf(""));
+  const hasText = messageDraft.safeParse(draft).success;
+  useDiscardGuard(hasText);
   const sending = useMutation({
     mutationFn: (message: NewMessage) => send(message),
     onSuccess(_, sent) {
@@ -46,7 +49,7 @@ export function ReplyBox({ ticketId, send }: ReplyBoxProps) {
         variant="primary"
         icon={SendHorizontal}
         label={common("send")}
-        isDisabled={sending.isPending || !messageDraft.safeParse(draft).success}
+        isDisabled={sending.isPending || !hasText}
         onPress={() => sending.mutate(draft)}
       />
     </Row>

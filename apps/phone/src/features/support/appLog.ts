@@ -14,6 +14,9 @@ import type { Unsubscribe } from "../../device/base";
 
 // The log takes only names from the code: never a parameter, an input or an error's message.
 
+/** Even to have opened one of these says something about the athlete's health. */
+const PRIVATE_NAMES = /cycle|mood|emotion/i;
+
 const entriesOf = perSession(() => createStore<LogEntry[]>(() => []));
 
 /** Logs the connection, and each read or action that fails. */
@@ -69,6 +72,6 @@ function logFailure(session: Session, subject: string, error: unknown): void {
 
 function log(session: Session, event: string): void {
   const entry = logEntry.safeParse({ atMs: Math.round(session.device.clock.nowMs()), event });
-  if (!entry.success) return;
+  if (!entry.success || PRIVATE_NAMES.test(event)) return;
   entriesOf(session).setState((entries) => [...entries, entry.data].slice(-MAX_LOG_ENTRIES), true);
 }

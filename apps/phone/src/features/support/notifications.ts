@@ -9,6 +9,6 @@ export const supportAnsweredView = defineNotificationView({
   colour: "blue",
   texts: supportTexts,
   switchText: "answers",
-  describe: (t) => ({ title: t("hasAnswered") }),
+  describe: (t, { params }) => ({ title: t("hasAnswered"), body: t(`${params.kind}Ticket`) }),
   opens: ({ ticketId }) => ({ name: "Ticket", params: { id: ticketId } }),
 });

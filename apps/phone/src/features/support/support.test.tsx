@@ -1,6 +1,6 @@
 import { openApp, signedInPhone, type Phone } from "@stomp/dev/testing/phone";
 import { openFromMenu, press, see, toggle, type } from "@stomp/dev/testing/screen";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 async function writeBugReport() {
   const phone = await openApp();
@@ -29,6 +29,18 @@ test("attached logs name the screens that were opened", async () => {
 
   const { logs } = await sendAndRead(phone);
   expect(logs?.entries.map(({ event }) => event)).toContain("screen Menu");
+});
+
+test("attached logs leave out the screens about emotions", async () => {
+  const phone = await writeBugReport();
+  const alert = { id: "mood", title: "How do you feel?", opens: { name: "Emotions" } } as const;
+  await act(async () => phone.device.notifier.tap(alert));
+  await press("Back");
+
+  await toggle("Attach logs");
+
+  const { logs } = await sendAndRead(phone);
+  expect(logs?.entries.map(({ event }) => event)).not.toContain("screen Emotions");
 });
 
 test("a report that failed offline keeps its text and screenshot for the next try", async () => {

@@ -1,7 +1,8 @@
 import { IMAGE_SIDES_PX } from "@stomp/contract/media/sizes";
 import { Camera } from "expo-camera";
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { Platform } from "react-native";
 import { launchCamera, launchImageLibrary } from "react-native-image-picker";
 import type { PhotoPicker } from "../../device/media";
 
@@ -34,7 +35,12 @@ async function takeAsJpeg(pickedUri: string): Promise<Uint8Array> {
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   image.release();
   const bytes = await new File(saved.uri).bytes();
-  // Both are the app's own temporary copies.
-  for (const uri of [pickedUri, saved.uri]) new File(uri).delete();
+  new File(saved.uri).delete();
+  if (isOwnCopy(pickedUri)) new File(pickedUri).delete();
   return bytes;
+}
+
+/** The picker makes a temporary copy, except where an Android gallery hands over the original's path. */
+function isOwnCopy(pickedUri: string): boolean {
+  return Platform.OS === "ios" || pickedUri.startsWith(Paths.cache.uri);
 }

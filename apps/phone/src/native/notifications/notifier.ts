@@ -53,11 +53,13 @@ export function createNotifier(): Notifier {
 }
 
 function permissionOf({
+  status,
   granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): AlertPermission {
-  if (granted) return "granted";
-  return canAskAgain ? "undetermined" : "denied";
+  if (status === Notifications.PermissionStatus.GRANTED) return "granted";
+  // Android can hold the permission while alerts are switched off, and then asking does nothing.
+  return canAskAgain && !granted ? "undetermined" : "denied";
 }
 
 async function setReminders(group: string, reminders: Reminder[]): Promise<void> {

@@ -34,7 +34,7 @@ export async function addMessage(
   { messageId, text, isFromSupport }: NewMessage & { isFromSupport: boolean },
   nowMs: number,
 ): Promise<Ticket> {
-  const { id: ticketId, userId, messages } = ticket;
+  const { id: ticketId, userId, kind, messages } = ticket;
   if (messages.some(({ id }) => id === messageId)) return ticket;
   if (messages.length >= MAX_MESSAGES) {
     throw new ApiError(422, "TICKET_FULL", `A ticket can hold ${MAX_MESSAGES} messages.`);
@@ -51,13 +51,10 @@ export async function addMessage(
       createdAtMs: nowMs,
     })
     .execute();
-  if (isFromSupport)
-    await notify(db, supportAnswered, {
-      userIds: [userId],
-      params: { ticketId },
-      groupKey: ticketId,
-      nowMs,
-    });
+  if (isFromSupport) {
+    const params = { ticketId, kind };
+    await notify(db, supportAnswered, { userIds: [userId], params, groupKey: ticketId, nowMs });
+  }
   return setTicketState(db, ticketId, isFromSupport ? "answered" : "open", nowMs);
 }
 
