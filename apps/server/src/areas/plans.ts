@@ -1,3 +1,4 @@
+import { planHandlers } from "../features/plans/handlers";
 import type { Area } from "./area";
 
-export const plans = { handlers: {} } satisfies Area;
+export const plans = { handlers: planHandlers } satisfies Area;

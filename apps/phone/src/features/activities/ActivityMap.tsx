@@ -4,9 +4,9 @@ import { useWindowDimensions, View } from "react-native";
 import { boundsOfCamera, cameraShowing } from "../../ui/map/camera";
 import { MapView } from "../../ui/map/MapView";
 import { trackLines } from "../../ui/map/trackLines";
-import { useTheme } from "../../ui/theme";
 import type { Cell } from "../territory/cellCache";
 import { cellShapes } from "../territory/cellShapes";
+import { usePalette } from "../territory/paint";
 import { useCells } from "../territory/useCells";
 
 const MARGIN_M = 350;
@@ -20,7 +20,7 @@ type ActivityMapProps = {
 };
 
 export function ActivityMap({ lines, estimatedCells }: ActivityMapProps) {
-  const { colours } = useTheme();
+  const palette = usePalette();
   const focus = useMemo(() => boundsOf(lines.flat(), MARGIN_M)!, [lines]);
   const window = useWindowDimensions();
   const size = { width: window.width, height: window.height * HEIGHT_FRACTION };
@@ -29,11 +29,11 @@ export function ActivityMap({ lines, estimatedCells }: ActivityMapProps) {
     const shown = new Map(cells);
     for (const cell of estimatedCells ?? []) shown.set(cell.key, cell);
     return {
-      shapes: cellShapes(shown.values(), colours),
-      lines: trackLines("track", lines, colours.text),
-      pins: [{ key: "finish", position: lines.at(-1)!.at(-1)!, colour: colours.blue }],
+      shapes: cellShapes(shown.values(), palette),
+      lines: trackLines("track", lines, palette.text),
+      pins: [{ key: "finish", position: lines.at(-1)!.at(-1)!, colour: palette.blue }],
     };
-  }, [cells, estimatedCells, lines, colours]);
+  }, [cells, estimatedCells, lines, palette]);
 
   return (
     <View aria-hidden style={{ height: size.height, pointerEvents: "none" }}>

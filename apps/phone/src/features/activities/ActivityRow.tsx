@@ -1,4 +1,6 @@
+import { utcDay } from "@stomp/rules/time";
 import { memo } from "react";
+import { useDevice } from "../../device/context";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import { Column, Row } from "../../ui/layout";
@@ -16,6 +18,7 @@ export const ActivityRow = memo(function ActivityRow({ record }: { record: Activ
   const navigation = useAppNavigation();
   const title = useActivityTitle()(record.body);
   const { id, sport, sketch, day, distanceM, movingS, xp, status } = record.body;
+  const isThisYear = day.startsWith(utcDay(useDevice().clock.nowMs()).slice(0, 4));
 
   return (
     <Touchable onPress={() => navigation.navigate("Activity", { id })} style={{ padding: 12 }}>
@@ -31,7 +34,7 @@ export const ActivityRow = memo(function ActivityRow({ record }: { record: Activ
               {format.duration(movingS)}
             </Text>
           </Row>
-          <Text variant="caption">{format.day(day)}</Text>
+          <Text variant="caption">{format.day(day, isThisYear ? "medium" : "withYear")}</Text>
         </Column>
         <Column gap={4} align="flex-end">
           {status === "saved" ? (
