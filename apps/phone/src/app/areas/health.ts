@@ -1,3 +1,4 @@
+import { keepStepsCounted } from "../../features/health/countSteps";
 import { CycleDaySheet, CycleScreen } from "../../features/health/CycleScreen";
 import { EmotionsScreen, MoodSheet } from "../../features/health/EmotionsScreen";
 import { HealthMenuRow, HealthScreen } from "../../features/health/HealthScreen";
@@ -11,6 +12,7 @@ import { WeightScreen } from "../../features/health/WeightScreen";
 import type { Area } from "./area";
 
 export const health: Area = {
+  start: keepStepsCounted,
   screens: {
     Health: HealthScreen,
     HealthSettings: HealthSettingsScreen,

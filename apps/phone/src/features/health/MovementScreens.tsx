@@ -13,6 +13,7 @@ import { Segmented } from "../../ui/Segmented";
 import { Loaded } from "../../ui/states";
 import { Text } from "../../ui/Text";
 import { DailyChart } from "./DailyChart";
+import { StepAccessBanner } from "./StepAccessBanner";
 import { healthTexts } from "./texts";
 import { useMovement } from "./useHealth";
 
@@ -36,6 +37,7 @@ function MovementScreen({ measure }: { measure: Measure }) {
   const [dayCount, setDayCount] = useState(7);
   return (
     <Screen title={t(measure)}>
+      <StepAccessBanner />
       <Segmented
         options={DAY_COUNTS.map((count) => ({ value: count, label: t("days", { count }) }))}
         value={dayCount}

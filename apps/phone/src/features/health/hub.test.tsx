@@ -1,5 +1,6 @@
 import { weightUnitPreference } from "@stomp/contract/account/preferences";
 import { openApp, type Phone } from "@stomp/dev/testing/phone";
+import { pick } from "@stomp/dev/testing/pickers";
 import { openFromMenu, press, see, toggle, type } from "@stomp/dev/testing/screen";
 import { addDays, utcDay } from "@stomp/rules/time";
 import { screen } from "@testing-library/react-native";
@@ -109,4 +110,18 @@ test("a logged period gives an estimate of the next that says it is one", async 
 
   expect(await see("Next period, estimated")).toBeOnTheScreen();
   expect(await see(/: Medium, Cramps$/)).toBeOnTheScreen();
+});
+
+test("a drink can be moved to yesterday evening", async () => {
+  const { device } = await openHub();
+  await press("Add 250 ml of water");
+  await press("0.25 of 2.5 L");
+  await press("250 ml");
+
+  await pick("When", addDays(utcDay(device.clock.nowMs()), -1), "21:15");
+  await press("Save");
+  await see("0.0 of 2.5 L");
+  await press("Earlier");
+
+  expect(await see("21:15")).toBeOnTheScreen();
 });

@@ -40,6 +40,11 @@ export const healthTexts = defineTexts("health", {
     pt: "O Stomp precisa da sua permissão para ler o contador de passos do celular.",
     es: "Stomp necesita tu permiso para leer el contador de pasos del teléfono.",
   },
+  noStepCounter: {
+    en: "This phone has no step counter. Steps can still come from your health store.",
+    pt: "Este celular não tem contador de passos. Eles ainda podem vir do app de saúde.",
+    es: "Este teléfono no tiene contador de pasos. Aún pueden venir de tu app de salud.",
+  },
   allow: { en: "Allow", pt: "Permitir", es: "Permitir" },
   records: { en: "Personal records", pt: "Recordes pessoais", es: "Récords personales" },
   noRecords: {

@@ -36,7 +36,7 @@ test("a week is shown against the week before", async () => {
 
 test("a screen reader can step through a chart's values", async () => {
   await openWaterReport();
-  const chart = await screen.findByRole("slider", { name: "Water a day" });
+  const chart = await screen.findByRole("adjustable", { name: "Water a day" });
 
   for (let step = 0; step < 6; step++)
     fireEvent(chart, "accessibilityAction", { nativeEvent: { actionName: "decrement" } });

@@ -3,6 +3,7 @@ import type { Day } from "@stomp/rules/time";
 import { instantOf, MINUTES_PER_DAY, wallClockAt, type WallClock } from "@stomp/rules/wallClock";
 import { useState } from "react";
 import { Platform } from "react-native";
+import { useDevice } from "../../device/context";
 import type { DayLimits, PickerProps } from "../../device/health";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useFormat, useTexts } from "../../i18n/wording";
@@ -11,8 +12,6 @@ import { Button } from "../../ui/Button";
 import { Column } from "../../ui/layout";
 import { useTheme } from "../../ui/theme";
 
-/** Days and clock times belong to no zone, so the pickers run in one whose clocks never change. */
-const PICKER_ZONE = "UTC";
 const ANY_DAY = "2020-01-01";
 
 type DayAndTimeProps = PickerProps<WallClock> & DayLimits;
@@ -61,13 +60,16 @@ export function DayAndTimePicker(props: DayAndTimeProps) {
 }
 
 function AndroidPicker({ mode, value, onClose, ...props }: SystemPickerProps<"date" | "time">) {
+  const { timeZoneName, limitsOf, dateOf, wallClockOf } = usePickerZone();
   // The library opens its dialog afresh when the value or a callback changes, undoing a choice in progress.
   const [opened] = useState({
     value: dateOf(value),
     onValueChange: (_: unknown, date: Date) => onClose(wallClockOf(date)),
     onDismiss: () => onClose(null),
   });
-  return <DateTimePicker {...opened} {...limitsOf(props)} mode={mode} timeZoneName={PICKER_ZONE} />;
+  return (
+    <DateTimePicker {...opened} {...limitsOf(props)} mode={mode} timeZoneName={timeZoneName} />
+  );
 }
 
 function IosPicker({
@@ -80,6 +82,7 @@ function IosPicker({
   const common = useTexts(commonTexts);
   const { localeTag } = useFormat();
   const { colours, isDark } = useTheme();
+  const { timeZoneName, limitsOf, dateOf, wallClockOf } = usePickerZone();
   const [picked, setPicked] = useState(value);
   return (
     <BottomSheet title={title} onClose={() => onClose(null)}>
@@ -90,7 +93,7 @@ function IosPicker({
           value={dateOf(picked)}
           onValueChange={(_, date) => setPicked(wallClockOf(date))}
           display={mode === "date" ? "inline" : "spinner"}
-          timeZoneName={PICKER_ZONE}
+          timeZoneName={timeZoneName}
           locale={localeTag}
           accentColor={colours.accent}
           themeVariant={isDark ? "dark" : "light"}
@@ -102,17 +105,17 @@ function IosPicker({
   );
 }
 
-function limitsOf({ min, max }: DayLimits) {
+/** The pickers run in the phone's zone, since Android reads their limits in it whatever they are told. */
+function usePickerZone() {
+  const { timeZone } = useDevice().readLocale();
+  const dateOf = (wallClock: WallClock) => new Date(instantOf(wallClock, timeZone));
   return {
-    minimumDate: min ? dateOf({ day: min, minuteOfDay: 0 }) : undefined,
-    maximumDate: max ? dateOf({ day: max, minuteOfDay: MINUTES_PER_DAY - 1 }) : undefined,
+    timeZoneName: timeZone,
+    dateOf,
+    wallClockOf: (date: Date) => wallClockAt(date.getTime(), timeZone),
+    limitsOf: ({ min, max }: DayLimits) => ({
+      minimumDate: min ? dateOf({ day: min, minuteOfDay: 0 }) : undefined,
+      maximumDate: max ? dateOf({ day: max, minuteOfDay: MINUTES_PER_DAY - 1 }) : undefined,
+    }),
   };
-}
-
-function dateOf(wallClock: WallClock): Date {
-  return new Date(instantOf(wallClock, PICKER_ZONE));
-}
-
-function wallClockOf(date: Date): WallClock {
-  return wallClockAt(date.getTime(), PICKER_ZONE);
 }

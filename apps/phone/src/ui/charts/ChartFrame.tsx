@@ -63,7 +63,8 @@ export function ChartFrame({
   return (
     <View
       accessible
-      role="slider"
+      // The "slider" role would not make it adjustable on iOS.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={reading ?? stops.at(-1)?.describe()}
       accessibilityActions={ADJUST_ACTIONS}
