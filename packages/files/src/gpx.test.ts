@@ -27,12 +27,35 @@ test("a title with markup stays text", () => {
   });
 });
 
+test.each([
+  ["<![CDATA[Up <b> & down]]>", "Up <b> & down"],
+  ["S&#227;o Jo&#xE3;o", "São João"],
+])("a title written as %s is read", (written, title) => {
+  const gpx = plainGpx.replace("<trk>", `<trk><name>${written}</name>`);
+
+  expect(readGpxContent(gpx)).toMatchObject({ workouts: [{ title }] });
+});
+
+test.each([
+  [
+    "a point in a comment",
+    plainGpx.replace("<trkseg>", '<trkseg><!-- <trkpt lat="1" lon="2"> -->'),
+  ],
+  ["single quotes", plainGpx.replaceAll('"', "'")],
+  ["line breaks inside tags", plainGpx.replaceAll(" l", "\r\n\tl")],
+  ["empty elements", plainGpx.replaceAll("<time>", "<ele/><extensions /><time>")],
+  ["namespace prefixes", plainGpx.replace(/<(\/?)(?=\w)/g, "<$1g:")],
+])("a file with %s reads the same", (_, gpx) => {
+  expect(readGpx(gpx)).toEqual(readGpx(plainGpx));
+});
+
 test("times without a zone are UTC", () => {
   expect(readGpx(plainGpx.replaceAll("Z</time>", "</time>"))).toEqual(readGpx(plainGpx));
 });
 
 test.each([
   ["damaged", plainGpx.slice(0, plainGpx.lastIndexOf("<trkpt"))],
+  ["not well formed", plainGpx.replace("</trkpt>", "")],
   ["no times", plainGpx.replaceAll(/<time>.*?<\/time>/g, "")],
   ["no points", "<gpx><trk></trk></gpx>"],
   ["impossible coordinate", plainGpx.replace(/lat="[\d.]+"/, 'lat="123"')],

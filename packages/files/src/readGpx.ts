@@ -11,11 +11,11 @@ import { sumOf } from "@stomp/rules/lists";
 import type { Track } from "@stomp/rules/recording/track";
 import { HOUR_MS } from "@stomp/rules/time";
 import { blankSample, hasTime, routeOf, type FileContent } from "./fileContent";
+import { attribute } from "./scanXml";
 import {
   childOf,
   childrenOf,
-  localName,
-  numberOf,
+  optionalNumber,
   parseNumber,
   parseTimeMs,
   parseXml,
@@ -24,7 +24,7 @@ import {
 } from "./xml";
 
 /** Older Strava exports give the sport as a number. */
-const STRAVA_SPORTS = new Map<string | undefined, Sport>([
+const STRAVA_SPORTS = new Map<string | null, Sport>([
   ["1", "cycle"],
   ["4", "hike"],
   ["9", "run"],
@@ -32,6 +32,9 @@ const STRAVA_SPORTS = new Map<string | undefined, Sport>([
 ]);
 /** Handhelds keep many outings in one file, and some apps begin a track at every pause. */
 const NEW_OUTING_AFTER_MS = 3 * HOUR_MS;
+
+const readLat = attribute("lat");
+const readLon = attribute("lon");
 
 type GpxTrack = {
   title: string | null;
@@ -48,14 +51,14 @@ export function readGpx(text: string): { track: Track } {
 }
 
 export function readGpxContent(text: string): FileContent {
-  const gpx = parseXml(text, { root: "gpx", point: "(?:trkpt|rtept)" });
+  const gpx = parseXml(text, { names: ["trkpt", "rtept"], start: startPoint, read: readValue });
   const tracks = childrenOf(gpx, "trk").map(readTrack);
   const timed = tracks.map(withTimedPoints).filter(({ segments }) => segments.length > 0);
   if (timed.length > 0) return { workouts: groupIntoOutings(timed).map(workoutOf) };
 
   const planned = childOf(gpx, "rte");
   return planned
-    ? routeOf(textOf(childOf(planned, "name")) ?? null, childrenOf(planned, "rtept").map(readPoint))
+    ? routeOf(textOf(planned, "name"), planned.samples)
     : routeOf(
         tracks[0]?.title ?? null,
         tracks.flatMap(({ segments }) => segments.flat()),
@@ -63,15 +66,13 @@ export function readGpxContent(text: string): FileContent {
 }
 
 function readTrack(track: XmlElement): GpxTrack {
-  const type = textOf(childOf(track, "type"));
+  const type = textOf(track, "type");
   const statistics = childOf(childOf(track, "extensions"), "TrackStatsExtension");
   return {
-    title: textOf(childOf(track, "name")) ?? null,
+    title: textOf(track, "name"),
     sport: STRAVA_SPORTS.get(type) ?? sportNamed(type),
-    statedM: numberOf(childOf(statistics, "Distance")) ?? 0,
-    segments: childrenOf(track, "trkseg").map((segment) =>
-      childrenOf(segment, "trkpt").map(readPoint),
-    ),
+    statedM: optionalNumber(textOf(statistics, "Distance")) ?? 0,
+    segments: childrenOf(track, "trkseg").map((segment) => segment.samples),
   };
 }
 
@@ -110,47 +111,39 @@ function workoutOf(tracks: GpxTrack[]): Workout {
   };
 }
 
-function readPoint(point: XmlElement): Sample {
+function startPoint(attributes: string): Sample {
   const sample = blankSample();
-  const { lat, lon } = point.attributes;
+  const [lat, lon] = [readLat(attributes), readLon(attributes)];
   // Indoor exports have points with a heart rate and no place.
   if (lat || lon) {
     sample.lat = parseNumber(lat);
     sample.lon = parseNumber(lon);
   }
-  readValues(point, sample);
   return sample;
 }
 
-function readValues(parent: XmlElement, sample: Sample): void {
-  for (const element of parent.children) {
-    if (typeof element === "string") continue;
-    switch (localName(element)) {
-      case "time":
-        sample.atMs = parseTimeMs(textOf(element));
-        break;
-      case "ele":
-        sample.altitudeM = numberOf(element);
-        break;
-      case "hr":
-      case "heartrate":
-        sample.heartRateBpm = numberOf(element) || undefined;
-        break;
-      case "cad":
-      case "cadence":
-        sample.cadenceRpm = numberOf(element);
-        break;
-      case "speed":
-        sample.speedMps = numberOf(element);
-        break;
-      case "hAcc":
-      case "accuracy":
-      case "accuracy_horizontal":
-        sample.accuracyM = numberOf(element);
-        break;
-      case "extensions":
-      case "TrackPointExtension":
-        readValues(element, sample);
-    }
+function readValue(sample: Sample, name: string, text: string): void {
+  switch (name) {
+    case "time":
+      sample.atMs = parseTimeMs(text);
+      break;
+    case "ele":
+      sample.altitudeM = optionalNumber(text);
+      break;
+    case "hr":
+    case "heartrate":
+      sample.heartRateBpm = optionalNumber(text) || undefined;
+      break;
+    case "cad":
+    case "cadence":
+      sample.cadenceRpm = optionalNumber(text);
+      break;
+    case "speed":
+      sample.speedMps = optionalNumber(text);
+      break;
+    case "hAcc":
+    case "accuracy":
+    case "accuracy_horizontal":
+      sample.accuracyM = optionalNumber(text);
   }
 }

@@ -4,11 +4,11 @@ import { pausesBetween, type Sample, type Workout } from "@stomp/rules/imports/w
 import { sumOf } from "@stomp/rules/lists";
 import type { TrackEvent } from "@stomp/rules/recording/track";
 import { blankSample, hasTime, routeOf, type FileContent } from "./fileContent";
+import { attribute } from "./scanXml";
 import {
   childOf,
   childrenOf,
-  localName,
-  numberOf,
+  optionalNumber,
   parseNumber,
   parseTimeMs,
   parseXml,
@@ -22,36 +22,38 @@ const STOPPED_AFTER_MS = 20_000;
 const MAX_STOPPED_DISTANCE_M = 10;
 const MULTISPORT_WRAPPERS = ["MultiSportSession", "FirstSport", "NextSport"];
 
+const readSport = attribute("Sport");
+const readStartTime = attribute("StartTime");
+
 export function readTcxContent(text: string): FileContent {
-  const root = parseXml(text, { root: "TrainingCenterDatabase", point: "Trackpoint" });
+  const root = parseXml(text, { names: ["Trackpoint"], start: blankSample, read: readValue });
   const activities = childrenOf(root, "Activities").flatMap(activitiesIn);
   if (activities.length > 0) return { workouts: activities.map(readActivity) };
 
   const course = childOf(childOf(root, "Courses"), "Course");
-  if (course) return routeOf(textOf(childOf(course, "Name")) ?? null, readTracks(course).flat());
+  if (course) return routeOf(textOf(course, "Name"), readTracks(course).flat());
   throw new ImportError("NOT_A_RECORDING", "The file holds no recorded activity.");
 }
 
 function activitiesIn(parent: XmlElement): XmlElement[] {
-  return childrenOf(parent).flatMap((child) => {
-    const name = localName(child);
-    if (name === "Activity") return [child];
-    return MULTISPORT_WRAPPERS.includes(name) ? activitiesIn(child) : [];
+  return parent.children.flatMap((child) => {
+    if (child.name === "Activity") return [child];
+    return MULTISPORT_WRAPPERS.includes(child.name) ? activitiesIn(child) : [];
   });
 }
 
 function readActivity(activity: XmlElement): Workout {
   const laps = childrenOf(activity, "Lap").map((lap) => ({
-    startAtMs: parseTimeMs(lap.attributes.StartTime),
-    durationS: numberOf(childOf(lap, "TotalTimeSeconds")) ?? 0,
-    distanceM: numberOf(childOf(lap, "DistanceMeters")) ?? 0,
+    startAtMs: parseTimeMs(readStartTime(lap.attributes)),
+    durationS: optionalNumber(textOf(lap, "TotalTimeSeconds")) ?? 0,
+    distanceM: optionalNumber(textOf(lap, "DistanceMeters")) ?? 0,
     tracks: readTracks(lap).map((samples) => samples.filter(hasTime)),
   }));
   const samples = laps.flatMap(({ tracks }) => tracks.flat());
   const lastLap = laps.at(-1);
   return {
-    title: textOf(childOf(activity, "Notes")) ?? null,
-    sport: sportNamed(activity.attributes.Sport),
+    title: textOf(activity, "Notes"),
+    sport: sportNamed(readSport(activity.attributes)),
     samples,
     events: [
       ...laps.flatMap(({ tracks }) => pausesBetween(tracks)),
@@ -81,51 +83,39 @@ function unmarkedPauses(samples: Sample[]): TrackEvent[] {
 }
 
 function readTracks(parent: XmlElement): Sample[][] {
-  return childrenOf(parent, "Track").map((track) =>
-    childrenOf(track, "Trackpoint")
-      .filter(holdsMoreThanTime)
-      .map((point) => readValues(point, blankSample())),
-  );
+  return childrenOf(parent, "Track").map(({ samples }) => samples.filter(holdsMoreThanTime));
 }
 
-function holdsMoreThanTime(point: XmlElement): boolean {
-  return point.children.some((child) => typeof child !== "string" && localName(child) !== "Time");
+function holdsMoreThanTime({ lat, measuredM, heartRateBpm, cadenceRpm }: Sample): boolean {
+  return (lat ?? measuredM ?? heartRateBpm ?? cadenceRpm) !== undefined;
 }
 
-function readValues(parent: XmlElement, sample: Sample): Sample {
-  for (const element of parent.children) {
-    if (typeof element === "string") continue;
-    switch (localName(element)) {
-      case "Time":
-        sample.atMs = parseTimeMs(textOf(element));
-        break;
-      case "LatitudeDegrees":
-        sample.lat = parseNumber(textOf(element));
-        break;
-      case "LongitudeDegrees":
-        sample.lon = parseNumber(textOf(element));
-        break;
-      case "AltitudeMeters":
-        sample.altitudeM = numberOf(element);
-        break;
-      case "DistanceMeters":
-        sample.measuredM = numberOf(element);
-        break;
-      case "HeartRateBpm":
-        sample.heartRateBpm = numberOf(childOf(element, "Value")) || undefined;
-        break;
-      case "Cadence":
-      case "RunCadence":
-        sample.cadenceRpm = numberOf(element);
-        break;
-      case "Speed":
-        sample.speedMps = numberOf(element);
-        break;
-      case "Position":
-      case "Extensions":
-      case "TPX":
-        readValues(element, sample);
-    }
+function readValue(sample: Sample, name: string, text: string): void {
+  switch (name) {
+    case "Time":
+      sample.atMs = parseTimeMs(text);
+      break;
+    case "LatitudeDegrees":
+      sample.lat = parseNumber(text);
+      break;
+    case "LongitudeDegrees":
+      sample.lon = parseNumber(text);
+      break;
+    case "AltitudeMeters":
+      sample.altitudeM = optionalNumber(text);
+      break;
+    case "DistanceMeters":
+      sample.measuredM = optionalNumber(text);
+      break;
+    // The heart rate is the only reading that has its number in an element of this name.
+    case "Value":
+      sample.heartRateBpm = optionalNumber(text) || undefined;
+      break;
+    case "Cadence":
+    case "RunCadence":
+      sample.cadenceRpm = optionalNumber(text);
+      break;
+    case "Speed":
+      sample.speedMps = optionalNumber(text);
   }
-  return sample;
 }

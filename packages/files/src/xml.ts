@@ -1,52 +1,77 @@
 import { damagedFile } from "@stomp/rules/imports/importError";
 import { checkPointCount } from "@stomp/rules/imports/limits";
-import { parse, type TNode } from "txml/txml";
+import type { Sample } from "@stomp/rules/imports/workout";
+import { scanXml } from "./scanXml";
 
-export type XmlElement = TNode;
+/** Far more than the laps and waypoints of any real file come to. */
+const MAX_OUTER_ELEMENTS = 500_000;
 
-/** The root element. Its points are counted first, which costs far less than parsing too many. */
-export function parseXml(text: string, names: { root: string; point: string }): XmlElement {
-  checkPointCount(text.match(new RegExp(`<(?:\\w+:)?${names.point}[\\s>/]`, "g"))?.length ?? 0);
-  if (!new RegExp(`</(?:\\w+:)?${names.root}\\s*>`).test(text)) {
-    throw damagedFile("it ends too early");
-  }
-  const root = childOf(parseDocument(text), names.root);
-  if (!root) throw damagedFile("its XML is not well formed");
-  return root;
+/** An element outside the points. The points right inside it are its samples. */
+export type XmlElement = {
+  name: string;
+  attributes: string;
+  text: string;
+  children: XmlElement[];
+  samples: Sample[];
+};
+
+export type PointFormat = {
+  names: string[];
+  start(attributes: string): Sample;
+  /** Hears every element inside a point, however deep. */
+  read(sample: Sample, name: string, text: string): void;
+};
+
+/** The root element. */
+export function parseXml(xml: string, points: PointFormat): XmlElement {
+  const document = elementOf("", "");
+  const open = [document];
+  let sample: Sample | null = null;
+  let [pointCount, elementCount, depthInPoint] = [0, 0, 0];
+
+  scanXml(xml, {
+    open(name, attributes) {
+      if (sample) {
+        depthInPoint++;
+      } else if (points.names.includes(name)) {
+        checkPointCount(++pointCount);
+        sample = points.start(attributes);
+        open.at(-1)!.samples.push(sample);
+      } else {
+        if (++elementCount > MAX_OUTER_ELEMENTS) throw damagedFile("it has too many parts");
+        const element = elementOf(name, attributes);
+        open.at(-1)!.children.push(element);
+        open.push(element);
+      }
+    },
+    close(name, text) {
+      if (!sample) {
+        open.pop()!.text = text;
+      } else if (depthInPoint > 0) {
+        depthInPoint--;
+        points.read(sample, name, text);
+      } else {
+        sample = null;
+      }
+    },
+  });
+  return document.children[0] ?? document;
 }
 
-function parseDocument(text: string): XmlElement {
-  try {
-    const children = parse(text, {
-      selfClosingTags: [],
-      decodeEntities: true,
-      skipXmlDeclaration: true,
-    });
-    return { tagName: "", attributes: {}, children };
-  } catch {
-    throw damagedFile("its XML is not well formed");
-  }
+function elementOf(name: string, attributes: string): XmlElement {
+  return { name, attributes, text: "", children: [], samples: [] };
 }
 
-/** Exporters choose their own namespace prefixes, so elements are matched without them. */
-export function localName({ tagName }: XmlElement): string {
-  return tagName.slice(tagName.indexOf(":") + 1);
-}
-
-export function childrenOf(parent: XmlElement, name?: string): XmlElement[] {
-  return parent.children.filter(
-    (child): child is XmlElement =>
-      typeof child !== "string" && (name === undefined || localName(child) === name),
-  );
+export function childrenOf(parent: XmlElement, name: string): XmlElement[] {
+  return parent.children.filter((child) => child.name === name);
 }
 
 export function childOf(parent: XmlElement | undefined, name: string): XmlElement | undefined {
-  return parent && childrenOf(parent, name)[0];
+  return parent?.children.find((child) => child.name === name);
 }
 
-export function textOf(element: XmlElement | undefined): string | undefined {
-  const text = element?.children[0];
-  return typeof text === "string" ? text.trim() : undefined;
+export function textOf(parent: XmlElement | undefined, name: string): string | null {
+  return childOf(parent, name)?.text || null;
 }
 
 /** NaN for anything but a number. Some exporters write the decimal comma of their language. */
@@ -54,17 +79,17 @@ export function parseNumber(text: string | null | undefined): number {
   return text ? Number(text) || Number(text.replace(",", ".")) : NaN;
 }
 
-export function numberOf(element: XmlElement | undefined): number | undefined {
-  const value = parseNumber(textOf(element));
+export function optionalNumber(text: string | null): number | undefined {
+  const value = parseNumber(text);
   return Number.isFinite(value) ? value : undefined;
 }
 
 /** GPX and TCX times are UTC, also where the exporter left out the zone. NaN for no time. */
-export function parseTimeMs(text: string | null | undefined): number {
+export function parseTimeMs(text: string | undefined): number {
   if (!text) return NaN;
-  const zoned = /(z|[+-]\d\d:?\d\d)$/i.test(text) ? text : `${text}Z`;
+  const hasZone = text.endsWith("Z") || /(z|[+-]\d\d:?\d\d)$/.test(text);
   // Date.parse would guess at the order of day and month in anything else.
-  const atMs = text[4] === "-" ? Date.parse(zoned) : NaN;
+  const atMs = text[4] === "-" ? Date.parse(hasZone ? text : `${text}Z`) : NaN;
   if (Number.isNaN(atMs))
     throw damagedFile("a time in it is not written like 2026-03-02T08:00:00Z");
   return atMs;

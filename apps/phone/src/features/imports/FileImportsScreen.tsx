@@ -46,7 +46,9 @@ function Totals({ fileImports }: { fileImports: FileImport[] }) {
   const imported = fileImports.flatMap(({ outcome }) =>
     outcome.kind === "read" ? outcome.result.imported : [],
   );
-  if (imported.length === 0) return null;
+  // An archive has figures of its own, which these would seem to contradict.
+  const hasArchive = fileImports.some(({ outcome }) => outcome.kind === "archive");
+  if (imported.length === 0 || hasArchive) return null;
   return (
     <Card>
       <StatRow>

@@ -5,17 +5,14 @@ import { Piscina } from "piscina";
 import { refusedFile, type FileToParse, type ParsedFile } from "./parseFile";
 import type { ParsedPush } from "./parsePush";
 
-/** Two, so that one athlete's huge file does not keep everyone else's waiting. */
-export const WORKER_COUNT = 2;
-
 const workers = new Piscina({
   filename: new URL("./parseWorker.mjs", import.meta.url).href,
   name: "parseFile",
   minThreads: 0,
-  maxThreads: WORKER_COUNT,
+  maxThreads: 1,
   idleTimeout: MINUTE_MS,
   // Enough for the largest file allowed. The lower the limit, the sooner garbage is collected.
-  resourceLimits: { maxOldGenerationSizeMb: 1000 },
+  resourceLimits: { maxOldGenerationSizeMb: 512 },
 });
 
 /** A file that brings its worker down is refused like any other bad file. */

@@ -5,9 +5,11 @@ import { inTransaction } from "../../db/transaction";
 import { withArchiveFiles, type ArchiveFile } from "../../features/imports/archive";
 import { endArchive, recordProgress, type ArchiveRow } from "../../features/imports/archiveQueries";
 import { refusalOf, refusedFile, type ParsedFile } from "../../features/imports/parseFile";
-import { parseInWorker, WORKER_COUNT } from "../../features/imports/parseInWorker";
+import { parseInWorker } from "../../features/imports/parseInWorker";
 import { removeUpload, uploadPath } from "../../features/imports/uploads";
 import { saveParsed } from "./saveParsed";
+
+const FILES_AHEAD = 2;
 
 /** Goes on from the archive's last recorded file, until its end or the signal. */
 export async function importArchive(
@@ -51,11 +53,11 @@ async function importFiles(
   await finish(context, id, null);
 }
 
-/** The workers parse the next files while one is being saved. */
+/** The worker parses the next files while one is being saved. */
 function parseAhead({ logger }: ServerContext, files: ArchiveFile[]): AsyncIterable<ParsedFile> {
   const parse = ({ read, listing }: ArchiveFile) =>
     read().then((bytes) => parseInWorker(logger, { bytes, listing }), refusedFile);
-  return Readable.from(files).map(parse, { concurrency: WORKER_COUNT });
+  return Readable.from(files).map(parse, { concurrency: FILES_AHEAD });
 }
 
 async function finish(
