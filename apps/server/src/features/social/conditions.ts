@@ -1,0 +1,62 @@
+import { expressionBuilder, sql, type Expression, type SqlBool } from "kysely";
+import type { Tables } from "../../db/database";
+import type { TieKind } from "../../db/tables/social";
+
+// Conditions for any query. Each column is named with its table, such as "post.authorId".
+
+export type Condition = Expression<SqlBool>;
+
+const { and, exists, not, selectFrom } = expressionBuilder<Tables, never>();
+
+/** The athlete has opted in and is not suspended, and neither of the two has blocked the other. */
+export function isSeenBy(viewerId: string, athleteColumn: string): Condition {
+  const takingPart = selectFrom("user as seen")
+    .select("seen.id")
+    .where("seen.id", "=", sql.ref<string>(athleteColumn))
+    .where("seen.social", "=", 1)
+    .where("seen.suspensionReason", "is", null);
+  return and([exists(takingPart), hasNoBlockWith(viewerId, athleteColumn)]);
+}
+
+export function hasNoBlockWith(viewerId: string, athleteColumn: string): Condition {
+  const athlete = sql.ref<string>(athleteColumn);
+  const blocks = selectFrom("block").select("block.id");
+  return and([
+    not(exists(blocks.where("blockerId", "=", viewerId).where("blockedId", "=", athlete))),
+    not(exists(blocks.where("blockerId", "=", athlete).where("blockedId", "=", viewerId))),
+  ]);
+}
+
+export function hasTie(fromId: string, kinds: TieKind[], athleteColumn: string): Condition {
+  return exists(
+    selectFrom("tie as held")
+      .select("held.kind")
+      .where("held.fromId", "=", fromId)
+      .where("held.kind", "in", kinds)
+      .where("held.toId", "=", sql.ref<string>(athleteColumn)),
+  );
+}
+
+/** Only a friend who can still be seen counts. */
+export function isFriendOf(viewerId: string, athleteColumn: string): Condition {
+  return and([hasTie(viewerId, ["friend"], athleteColumn), isSeenBy(viewerId, athleteColumn)]);
+}
+
+export function hasMember(userId: string, groupColumn: string): Condition {
+  return exists(
+    selectFrom("groupMember as own")
+      .select("own.userId")
+      .where("own.groupId", "=", sql.ref<string>(groupColumn))
+      .where("own.userId", "=", userId)
+      .where("own.state", "=", "member"),
+  );
+}
+
+export function hasAttendee(userId: string, eventColumn: string): Condition {
+  return exists(
+    selectFrom("eventAttendee as own")
+      .select("own.userId")
+      .where("own.eventId", "=", sql.ref<string>(eventColumn))
+      .where("own.userId", "=", userId),
+  );
+}
