@@ -19,9 +19,10 @@ export function wrapLongitude(degrees: number): number {
 
 /** Treats the ground between the two as flat, which is exact enough up to about 100 km. */
 export function distanceM(from: Position, to: Position): number {
-  const northM = (to.lat - from.lat) * METRES_PER_DEGREE;
-  const eastM = wrapLongitude(to.lon - from.lon) * metresPerDegreeEast((from.lat + to.lat) / 2);
-  return Math.sqrt(northM * northM + eastM * eastM);
+  const north = to.lat - from.lat;
+  const east =
+    wrapLongitude(to.lon - from.lon) * Math.cos((from.lat + north / 2) * RADIANS_PER_DEGREE);
+  return METRES_PER_DEGREE * Math.sqrt(north * north + east * east);
 }
 
 export function moveBy(from: Position, eastM: number, northM: number): Position {

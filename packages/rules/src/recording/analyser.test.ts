@@ -165,6 +165,12 @@ describe("the filter", () => {
     expect(analyseWith(ahead)).toEqual({ distanceM: 500, reasons: ["time", "time"] });
   });
 
+  test("is not convinced by wrong stamps that agree with each other", () => {
+    const ahead = { 20: { atMs: START_MS + 170_000 }, 26: { atMs: START_MS + 176_000 } };
+
+    expect(analyseWith(ahead)).toEqual({ distanceM: 500, reasons: ["time", "time"] });
+  });
+
   test("passes an accuracy of exactly 30 m and no worse", () => {
     expect(analyseWith({ 10: { accuracyM: 30 }, 20: { accuracyM: 30.1 } }).reasons).toEqual([
       "accuracy",

@@ -1,12 +1,18 @@
 /** GPS altitude wobbles by several metres, so it is averaged over about this many fixes. */
 const SMOOTHING_FIXES = 8;
-/** A change of direction smaller than this is taken for noise. */
-const MIN_SWING_M = 5;
+/** A smaller change of direction is taken for noise. A barometer needs the least, raw GPS the most. */
+const SWING_RANGE_M = { least: 2, most: 5 };
+const SWING_PER_ROUGHNESS = 3;
+const ROUGHNESS_FIXES = 60;
 
 export class Climb {
   ascentM = 0;
   private fixCount = 0;
   private smoothM = 0;
+  private lastM = 0;
+  private lastStepM = 0;
+  /** How much one step differs from the next, on average. A steady slope has none. */
+  private roughnessM = SWING_RANGE_M.most / SWING_PER_ROUGHNESS;
   /** The highest altitude of the current climb, or the lowest of the current descent. */
   private extremeM = 0;
   private isClimbing = false;
@@ -18,14 +24,24 @@ export class Climb {
   }
 
   add(altitudeM: number): void {
+    const stepM = this.fixCount === 0 ? 0 : altitudeM - this.lastM;
+    this.roughnessM += (Math.abs(stepM - this.lastStepM) - this.roughnessM) / ROUGHNESS_FIXES;
+    this.lastM = altitudeM;
+    this.lastStepM = stepM;
+
     this.fixCount++;
     this.smoothM += (altitudeM - this.smoothM) / Math.min(this.fixCount, SMOOTHING_FIXES);
     if (this.fixCount <= SMOOTHING_FIXES / 2) this.extremeM = this.smoothM;
 
     const riseM = this.smoothM - this.extremeM;
-    if (Math.abs(riseM) >= MIN_SWING_M) this.isClimbing = riseM > 0;
-    if (this.isClimbing !== riseM > 0) return;
+    if (this.isClimbing !== riseM > 0 && !this.isRealSwing(Math.abs(riseM))) return;
+    this.isClimbing = riseM > 0;
     if (this.isClimbing) this.ascentM += riseM;
     this.extremeM = this.smoothM;
+  }
+
+  private isRealSwing(swingM: number): boolean {
+    const { least, most } = SWING_RANGE_M;
+    return swingM >= least && swingM >= Math.min(most, SWING_PER_ROUGHNESS * this.roughnessM);
   }
 }

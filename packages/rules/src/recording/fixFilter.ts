@@ -74,8 +74,7 @@ export class FixFilter {
 
   private judge(fix: LocatedFix, witnesses: LocatedFix[]): void {
     const { accepted } = this;
-    const lastWitness = witnesses.at(-1);
-    if (lastWitness && lastWitness.atMs < fix.atMs) return this.exclude(fix, "time");
+    if (witnesses.some((witness) => witness.atMs < fix.atMs)) return this.exclude(fix, "time");
     if (accepted && this.canReach(accepted, fix)) return this.accept(fix, distanceM(accepted, fix));
 
     const supportCount = witnesses.filter((witness) => this.canReach(fix, witness)).length;

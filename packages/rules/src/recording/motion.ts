@@ -1,4 +1,4 @@
-import { distanceM } from "../geo";
+import { distanceM, METRES_PER_DEGREE } from "../geo";
 import type { PathPoint } from "./path";
 import type { LocatedFix } from "./track";
 
@@ -8,8 +8,6 @@ const RESUME_ABOVE_MPS = 1;
 const RESUME_DISTANCE_M = 15;
 /** How far apart two fixes of a standing phone lie when it states no worse accuracy. */
 const JITTER_M = 10;
-/** A stop that ends within this time may have been a very slow walk, so its path is kept. */
-const CREEP_MS = 60_000;
 
 type Point = PathPoint<LocatedFix>;
 
@@ -91,7 +89,13 @@ export class Motion {
 
   private hasStoodSinceSettled(latest: LocatedFix): boolean {
     const stop = this.path[this.settledIndex]!.fix;
-    if (speedMps(stop, latest) >= PAUSE_BELOW_MPS) return false;
+    // The progress north or south alone usually settles it, and costs no trigonometry.
+    const slowM = (PAUSE_BELOW_MPS * (latest.atMs - stop.atMs)) / 1000;
+    if (
+      Math.abs(latest.lat - stop.lat) * METRES_PER_DEGREE >= slowM ||
+      distanceM(stop, latest) >= slowM
+    )
+      return false;
 
     const between = this.path.slice(this.settledIndex + 1, -1).map((point) => point.fix);
     const reachM = distanceM(stop, latest) + jitterM(latest);
@@ -138,7 +142,6 @@ function hasLeft(stop: LocatedFix, standing: LocatedFix[]): boolean {
 function creptM(fixes: LocatedFix[]): number {
   const [first, last] = [fixes[0]!, fixes.at(-1)!];
   const straightM = distanceM(first, last);
-  if (last.atMs - first.atMs > CREEP_MS) return straightM;
   const walkedM = fixes
     .slice(1)
     .reduce((sum, fix, index) => sum + distanceM(fixes[index]!, fix), 0);

@@ -15,9 +15,11 @@ export class CellMeter {
   private key: CellKey = 0;
   private bounds: Bounds = cellBounds(0);
   private uncountedM = 0;
+  private lastPosition: Position | null = null;
 
   addStep(from: Position, to: Position, stepM: number): void {
-    if (!this.holds(from)) this.enter(from);
+    if (from !== this.lastPosition && !this.holds(from)) this.enter(from);
+    this.lastPosition = to;
 
     let doneFraction = 0;
     while (doneFraction < 1 && !this.holds(to)) {
