@@ -58,7 +58,7 @@ export function RangeSlider({ max, step, from, to, colour = "accent" }: RangeSli
             <View
               key={handle.label}
               accessible
-              role="slider"
+              accessibilityRole="adjustable"
               aria-label={handle.label}
               aria-valuetext={handle.spokenValue}
               accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}

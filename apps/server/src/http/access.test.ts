@@ -8,7 +8,12 @@ import { START_MS } from "@stomp/rules/testing/tracks";
 import { expect, test } from "vitest";
 
 /** Opening a route to the public takes a line here. */
-const PUBLIC_ROUTES = [/^\w+ \/auth\//, /^GET \/\.well-known\//];
+const PUBLIC_ROUTES = [
+  /^\w+ \/auth\//,
+  /^GET \/\.well-known\//,
+  /^GET \/(payment-return|integrations\/callback)$/,
+  /^POST \/(webhooks|integrations\/garmin\/push)\//,
+];
 
 const PATHS_BY_ROLE = { organiser: "/organiser/", store: "/operator/", pro: "/pro/" };
 const MAX_TRIES = 200;

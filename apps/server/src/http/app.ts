@@ -45,8 +45,9 @@ export function createApp(parts: AppParts): RawRoutes {
   app.use(except("/activities", limitBody("A request", 1)), serveContract(parts));
 
   app.onError((thrown, http) => {
-    const { status, code, message } = report(context, thrown, http.var.requestId);
-    return Response.json({ code, message }, { status });
+    const error = report(context, thrown, http.var.requestId);
+    // The contract's client reads a refusal's code only from this whole form.
+    return Response.json(error.toJSON(), { status: error.status });
   });
   return app;
 }

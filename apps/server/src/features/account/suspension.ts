@@ -24,8 +24,7 @@ export async function setSuspension(db: Db, userId: string, reason: string | nul
 const refuseSuspended: MiddlewareHandler<HttpEnvironment> = async (http, next) => {
   const { db, caller } = http.var.context;
   if (!caller || !(await isSuspended(db, caller.userId))) return next();
-  // The contract's client reads a refusal's code only from this whole form.
-  return http.json(new ApiError(403, "SUSPENDED", "This account is suspended.").toJSON(), 403);
+  throw new ApiError(403, "SUSPENDED", "This account is suspended.");
 };
 
 /** Reading and deleting stay open. It guards the routes that are mounted after it. */
