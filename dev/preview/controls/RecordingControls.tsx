@@ -1,12 +1,64 @@
 import { readGpx } from "@stomp/files/readGpx";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { Choice, Panel, Toggle, type ControlsProps } from "./parts";
 
 const SPEEDS = [1, 5, 15, 30, 60];
-const ACCESS_LEVELS = ["undecided", "always", "foreground", "denied"] as const;
+const ACCESS_LEVELS = ["undecided", "always", "foreground", "approximate", "denied"] as const;
 
-export function RecordingControls({ device: { location, foreground }, replay }: ControlsProps) {
+const RUNNING_CADENCE = 168;
+const CADENCES = [0, 110, RUNNING_CADENCE, 185];
+const HEART_RATES_BPM = [70, 120, 150, 175];
+
+export function RecordingControls(props: ControlsProps) {
+  return (
+    <>
+      <GpsControls {...props} />
+      <SensorControls {...props} />
+    </>
+  );
+}
+
+function SensorControls({
+  device: { location, stepCounter, straps, voice },
+  replay,
+}: ControlsProps) {
+  const { cadence } = useStore(stepCounter.state);
+  const { isTracking } = useStore(location.state);
+  const isStanding = useStore(replay.state, (state) => state.isStanding || state.fraction === 1);
+  const lastCue = useStore(voice.spoken).at(-1);
+  const [bpm, setBpm] = useState(150);
+  const isRunning = isTracking && !isStanding;
+
+  useEffect(
+    () => stepCounter.setCadence(isRunning ? RUNNING_CADENCE : 0),
+    [stepCounter, isRunning],
+  );
+  useEffect(() => {
+    const timer = setInterval(() => straps.beat(bpm), 100);
+    return () => clearInterval(timer);
+  }, [straps, bpm]);
+
+  return (
+    <Panel title="Sensors and voice">
+      <Choice
+        label="Steps a minute"
+        options={CADENCES}
+        value={cadence}
+        onChange={stepCounter.setCadence}
+      />
+      <Choice
+        label="Strap's heart rate"
+        options={HEART_RATES_BPM}
+        value={bpm}
+        onChange={(value) => setBpm(value)}
+      />
+      <p>{lastCue ?? "Voice cues are written here."}</p>
+    </Panel>
+  );
+}
+
+function GpsControls({ device: { location, foreground }, replay }: ControlsProps) {
   const { speed, isStanding, fraction } = useStore(replay.state);
   const { access } = useStore(location.state);
   const [note, setNote] = useState("A built-in run plays when you press Start.");

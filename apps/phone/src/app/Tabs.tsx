@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useSession } from "../data/hooks";
 import { recorderOf } from "../features/recording/recorder";
+import { RecordingBar } from "../features/recording/RecordingBar";
 import { RecordScreen } from "../features/recording/RecordScreen";
 import type { TabRoutes } from "../navigation/routes/app";
 import { CompeteScreen } from "./CompeteScreen";
@@ -17,7 +18,12 @@ export function Tabs() {
     <Tab.Navigator
       initialRouteName={hasRecording ? "Record" : "Home"}
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          {props.state.routes[props.state.index]?.name !== "Record" && <RecordingBar />}
+          <TabBar {...props} />
+        </>
+      )}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Map" component={MapScreen} />

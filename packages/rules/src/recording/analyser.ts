@@ -2,6 +2,7 @@ import type { Sport } from "../activities/sport";
 import { CellMeter, type CellMetres } from "../territory/cellMeter";
 import { Climb } from "./climb";
 import { FixFilter, type Exclusion } from "./fixFilter";
+import { recentCadence, recentSpeedMps } from "./liveFigures";
 import { Motion } from "./motion";
 import { Odometer } from "./odometer";
 import type { PathPoint } from "./path";
@@ -10,7 +11,7 @@ import { hasPosition } from "./track";
 import type { Cut, Fix, LocatedFix, Track, TrackEvent } from "./track";
 
 /** The way across a longer gap is unknown, so it wins no cells. */
-const MAX_CELL_STEP_M = 300;
+export const MAX_CELL_STEP_M = 300;
 /** A device's own distance is believed when it is this close to what its positions give. */
 const MEASURED_TOLERANCE = 0.1;
 
@@ -79,14 +80,25 @@ export class TrackAnalyser {
   addFix(fix: Fix): void {
     // A phone's first fix is often an old one from its cache.
     if (fix.atMs < this.options.startAtMs) return;
-    if (fix.measuredM !== undefined || fix.steps !== undefined) {
+    const isLocated = hasPosition(fix);
+    if (!isLocated || fix.measuredM !== undefined || fix.steps !== undefined) {
       this.odometer.add(fix, this.stretchAt(fix.atMs));
     }
-    if (hasPosition(fix)) this.filter.add(fix);
+    if (isLocated) this.filter.add(fix);
   }
 
   get path(): readonly PathPoint<LocatedFix>[] {
     return this.motion.path;
+  }
+
+  /** How many of the path's points are final. Only those have been shared out among the cells. */
+  get settledCount(): number {
+    return this.motion.settledIndex + 1;
+  }
+
+  /** The path, or without positions the device's own measures. */
+  get measuredPath(): readonly PathPoint[] {
+    return this.motion.path.length > 0 ? this.motion.path : this.odometer.path;
   }
 
   get cellMetres(): CellMetres {
@@ -111,6 +123,13 @@ export class TrackAnalyser {
       pausedS: elapsedS - movingS,
       ascentM: this.climb.ascentM,
       steps: this.odometer.steps,
+    };
+  }
+
+  tempoAt(nowMs: number): { speedMps: number; cadence: number | null } {
+    return {
+      speedMps: recentSpeedMps(this.measuredPath, nowMs),
+      cadence: recentCadence(this.odometer.path, nowMs),
     };
   }
 

@@ -18,7 +18,7 @@ type Point = PathPoint<LocatedFix>;
 export class Motion {
   readonly path: Point[] = [];
   /** The points up to this index are final and have been passed to `onSettle`. */
-  private settledIndex = -1;
+  settledIndex = -1;
   /** The fixes since the stop, which is the path's last point. Null while moving. */
   private standing: LocatedFix[] | null = null;
 

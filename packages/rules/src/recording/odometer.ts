@@ -5,7 +5,7 @@ import type { Fix } from "./track";
 /** Adds up a device's own running counts, its distance and its steps, over the active stretches. */
 export class Odometer {
   /** The path by measured distance, for a track without positions. */
-  readonly path: PathPoint[] = [];
+  readonly path: (PathPoint & { steps: number })[] = [];
   distanceM = 0;
   steps = 0;
   private lastAtMs = -Infinity;
@@ -28,7 +28,8 @@ export class Odometer {
       }
       this.movingMs += fix.atMs - Math.max(this.lastAtMs, stretch.fromMs);
       const isJoined = stretch.fromMs === this.stretchFromMs;
-      this.path.push({ fix, distanceM: this.distanceM, movingMs: this.movingMs, isJoined });
+      const { distanceM, movingMs } = this;
+      this.path.push({ fix, distanceM, movingMs, isJoined, steps: this.steps });
       this.stretchFromMs = stretch.fromMs;
     }
     this.lastAtMs = fix.atMs;

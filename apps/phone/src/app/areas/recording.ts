@@ -1,16 +1,34 @@
+import { startCues } from "../../features/recording/cues";
 import { recorderOf } from "../../features/recording/recorder";
 import { recordingMigrations } from "../../features/recording/recordingStore";
-import { RunScreen } from "../../features/recording/RunScreen";
+import { CountdownScreen } from "../../features/recording/run/CountdownScreen";
+import { RunScreen } from "../../features/recording/run/RunScreen";
+import { RunMetricsScreen } from "../../features/recording/settings/RunMetricsScreen";
+import {
+  RunSettingsMenuRow,
+  RunSettingsScreen,
+} from "../../features/recording/settings/RunSettingsScreen";
+import { StrapScreen } from "../../features/recording/settings/StrapScreen";
+import { strapLinkOf } from "../../features/recording/strapLink";
 import {
   SummaryDetailsSheet,
-  SummaryScreen,
+  SummaryDistanceSheet,
   SummarySegmentsScreen,
-} from "../../features/recording/SummaryScreen";
+} from "../../features/recording/SummaryEditors";
+import { SummaryScreen } from "../../features/recording/SummaryScreen";
 import type { Area } from "./area";
 
 export const recording: Area = {
   migrations: recordingMigrations,
-  start: (session) => recorderOf(session).restore(),
+  async start(session) {
+    await strapLinkOf(session).restore();
+    await recorderOf(session).restore();
+    const stopCues = startCues(session);
+    return () => {
+      stopCues();
+      recorderOf(session).stopSensors();
+    };
+  },
   signOut: ({ device }) => device.location.stopTracking(),
   listen({ device, auth }) {
     device.location.deliverTo(async (fixes) => {
@@ -18,6 +36,15 @@ export const recording: Area = {
       if (session) await recorderOf(session).addFixes(fixes);
     });
   },
-  screens: { Recording: RunScreen, Summary: SummaryScreen, SummarySegments: SummarySegmentsScreen },
-  sheets: { SummaryDetails: SummaryDetailsSheet },
+  screens: {
+    Countdown: CountdownScreen,
+    Recording: RunScreen,
+    RunSettings: RunSettingsScreen,
+    RunMetrics: RunMetricsScreen,
+    HeartRateStrap: StrapScreen,
+    Summary: SummaryScreen,
+    SummarySegments: SummarySegmentsScreen,
+  },
+  sheets: { SummaryDetails: SummaryDetailsSheet, SummaryDistance: SummaryDistanceSheet },
+  slots: { menuTraining: RunSettingsMenuRow },
 };

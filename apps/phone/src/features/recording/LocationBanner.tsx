@@ -8,12 +8,12 @@ export function LocationBanner() {
   const t = useTexts(recordingTexts);
   const common = useTexts(commonTexts);
   const { access, request } = useLocationAccess();
-  if (access === "denied")
+  if (access === "denied" || access === "approximate")
     return (
       <Banner
         tone="warning"
-        title={t("denied")}
-        body={t("deniedBody")}
+        title={t(access)}
+        body={t(`${access}Body`)}
         action={{ label: common("openSettings"), onPress: request }}
       />
     );

@@ -1,16 +1,23 @@
-import { GPS_SPORTS, type Sport } from "@stomp/rules/activities/sport";
+import {
+  lastSportPreference,
+  RECORDED_SPORTS,
+  type RecordedSport,
+} from "@stomp/contract/recording/preferences";
 import { boundsAround } from "@stomp/rules/geo";
 import { cellAt, cellCentre, type CellKey } from "@stomp/rules/territory/grid";
+import { gpsQualityOf } from "@stomp/rules/recording/liveFigures";
 import type { LocatedFix } from "@stomp/rules/recording/track";
 import { useMutation } from "@tanstack/react-query";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Play from "lucide-react-native/icons/play";
-import { useMemo, useState } from "react";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import { useMemo } from "react";
 import { ScrollView } from "react-native";
+import { usePreference } from "../../data/hooks";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import { Slot } from "../../navigation/slots";
-import { Button } from "../../ui/Button";
+import { Button, IconButton } from "../../ui/Button";
 import { BigFigure } from "../../ui/figures";
 import { Column, Row } from "../../ui/layout";
 import { MapView } from "../../ui/map/MapView";
@@ -21,14 +28,15 @@ import { Text } from "../../ui/Text";
 import { useTheme } from "../../ui/theme";
 import { useNowMs } from "../../ui/useNow";
 import { SPORT_ICONS, sportTexts } from "../activities/sports";
-import { cellShapes } from "../territory/cellShapes";
-import { useCells } from "../territory/useCells";
+import { useTerritoryShapes } from "../territory/useCells";
 import { GpsPill } from "./GpsPill";
 import { LocationBanner } from "./LocationBanner";
-import type { Recording } from "./recorder";
+import { isUnderWay } from "./progress";
+import { StorageBanner } from "./StorageBanner";
 import { recordingTexts } from "./texts";
-import { isGranted, useCurrentFix, useLocationAccess } from "./useLocation";
-import { useRecorder, useRecording } from "./useRecording";
+import { isPrecise, useCurrentFix, useLocationAccess } from "./useLocation";
+import { useProgress, useRecorder, useRecording } from "./useRecording";
+import { useStartRecording } from "./useStartRecording";
 
 const VIEW_RADIUS_M = 800;
 /** Fetched before the start, so that a run without signal still knows its rivals. */
@@ -36,6 +44,7 @@ const CACHED_RADIUS_M = 4000;
 
 export function RecordScreen() {
   const t = useTexts(recordingTexts);
+  const navigation = useAppNavigation();
   const recording = useRecording();
   const fix = useCurrentFix();
   const location = useLocationAccess();
@@ -48,23 +57,30 @@ export function RecordScreen() {
           <EmptyState icon={MapPin} title={t("ready")} body={t("readyBody")} />
         )}
       </Column>
-      {location.isGranted && (
-        <FloatingBar>
-          <GpsPill fix={fix} />
-        </FloatingBar>
-      )}
+      <FloatingBar>
+        <Row>{isPrecise(location.access) && <GpsStatus fix={fix} />}</Row>
+        <IconButton
+          icon={SlidersHorizontal}
+          label={t("settings")}
+          onPress={() => navigation.navigate("RunSettings")}
+        />
+      </FloatingBar>
       <Column style={{ padding: 16, paddingBottom: 36 }}>
-        {recording ? <OpenRecording recording={recording} /> : <StartControls />}
+        {recording ? <OpenRecording /> : <StartControls />}
       </Column>
     </Screen>
   );
 }
 
+function GpsStatus({ fix }: { fix: LocatedFix | null }) {
+  const nowMs = useNowMs(5000);
+  return <GpsPill quality={gpsQualityOf(fix, fix ? nowMs - fix.atMs : 0)} />;
+}
+
 function NearbyMap({ fix, cellKey }: { fix: LocatedFix; cellKey: CellKey }) {
   const { colours } = useTheme();
   const focus = useMemo(() => boundsAround(cellCentre(cellKey), VIEW_RADIUS_M), [cellKey]);
-  const { cells } = useCells(boundsAround(cellCentre(cellKey), CACHED_RADIUS_M));
-  const shapes = useMemo(() => cellShapes(cells.values(), colours), [cells, colours]);
+  const { shapes } = useTerritoryShapes(boundsAround(cellCentre(cellKey), CACHED_RADIUS_M));
   return (
     <MapView
       focus={focus}
@@ -77,19 +93,12 @@ function NearbyMap({ fix, cellKey }: { fix: LocatedFix; cellKey: CellKey }) {
 function StartControls() {
   const t = useTexts(recordingTexts);
   const sportName = useTexts(sportTexts);
-  const navigation = useAppNavigation();
-  const recorder = useRecorder();
-  const location = useLocationAccess();
-  const [sport, setSport] = useState<Sport>("run");
-  const start = useMutation({
-    async mutationFn() {
-      if (!location.isGranted && !isGranted(await location.ask("foreground"))) return;
-      await recorder.start(sport);
-      navigation.navigate("Recording");
-    },
-  });
+  const start = useStartRecording();
+  const [lastSport, setSport] = usePreference(lastSportPreference);
+  const isIndoorsOnly = useLocationAccess().access === "denied";
+  const sports: readonly RecordedSport[] = isIndoorsOnly ? ["treadmill"] : RECORDED_SPORTS;
+  const sport = isIndoorsOnly ? "treadmill" : lastSport;
 
-  if (location.access === "denied") return <LocationBanner />;
   return (
     <>
       <LocationBanner />
@@ -99,7 +108,7 @@ function StartControls() {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ gap: 8 }}
       >
-        {GPS_SPORTS.map((each) => (
+        {sports.map((each) => (
           <Pill
             key={each}
             icon={SPORT_ICONS[each]}
@@ -109,27 +118,37 @@ function StartControls() {
           />
         ))}
       </ScrollView>
-      <Button icon={Play} label={t("start")} isBusy={start.isPending} onPress={start.mutate} />
+      <Button
+        icon={Play}
+        label={t("start")}
+        isBusy={start.isPending}
+        onPress={() => start.mutate({ sport })}
+      />
     </>
   );
 }
 
-function OpenRecording({ recording: { header, analyser } }: { recording: Recording }) {
+function OpenRecording() {
   const t = useTexts(recordingTexts);
   const format = useFormat();
   const navigation = useAppNavigation();
-  const recorder = useRecorder();
-  const { distanceM } = analyser.totalsAt(useNowMs(1000));
+  const [recorder, progress] = [useRecorder(), useProgress()];
   const finish = useMutation({
     mutationFn: () => recorder.finish(),
     onSuccess: () => navigation.navigate("Summary"),
   });
-  const isFinished = header.endAtMs !== null;
+  const resume = useMutation({
+    mutationFn: () => recorder.resume(),
+    onSuccess: () => navigation.navigate("Recording"),
+  });
+  if (!progress) return null;
 
+  const isFinished = !isUnderWay(progress);
   return (
     <>
+      <StorageBanner />
       <Text variant="heading">{t(isFinished ? "unsaved" : "inProgress")}</Text>
-      <BigFigure value={format.distanceFigure(distanceM)} unit={format.distanceUnit} />
+      <BigFigure value={format.distanceFigure(progress.distanceM)} unit={format.distanceUnit} />
       <Row>
         <Button
           flex={1}
@@ -137,9 +156,12 @@ function OpenRecording({ recording: { header, analyser } }: { recording: Recordi
           label={t("finish")}
           onPress={finish.mutate}
         />
-        {!isFinished && (
-          <Button flex={2} label={t("resume")} onPress={() => navigation.navigate("Recording")} />
-        )}
+        <Button
+          flex={1}
+          variant={isFinished ? "secondary" : "primary"}
+          label={t("resume")}
+          onPress={resume.mutate}
+        />
       </Row>
     </>
   );

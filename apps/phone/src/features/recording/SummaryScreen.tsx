@@ -1,6 +1,8 @@
 import { linesOf } from "@stomp/rules/recording/path";
 import { useMutation } from "@tanstack/react-query";
 import Pencil from "lucide-react-native/icons/pencil";
+import Play from "lucide-react-native/icons/play";
+import Ruler from "lucide-react-native/icons/ruler";
 import Scissors from "lucide-react-native/icons/scissors";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useMemo } from "react";
@@ -19,47 +21,21 @@ import { Screen } from "../../ui/Screen";
 import { Loaded } from "../../ui/states";
 import { ActivityMap } from "../activities/ActivityMap";
 import { ActivityReport } from "../activities/ActivityReport";
-import { DetailsForm } from "../activities/DetailsForm";
-import { estimateActivity } from "../activities/estimate";
-import { SegmentEditor } from "../activities/SegmentEditor";
+import { estimateActivity, type ActivityDraft } from "../activities/estimate";
 import { activityTexts } from "../activities/texts";
 import { CELLS } from "../territory/cellCache";
-import { draftOf, type Recording } from "./recorder";
+import type { Recording } from "./recording";
+import { StorageBanner } from "./StorageBanner";
 import { recordingTexts } from "./texts";
+import { useDraft } from "./useDraft";
 import { useRecorder, useRecording } from "./useRecording";
 
 export function SummaryScreen() {
-  const recording = useRecording();
-  return recording && <Summary recording={recording} />;
+  const [recording, draft] = [useRecording(), useDraft()];
+  return recording && draft && <Summary recording={recording} draft={draft} />;
 }
 
-export function SummaryDetailsSheet() {
-  const [recorder, recording] = [useRecorder(), useRecording()];
-  return (
-    recording && (
-      <DetailsForm
-        details={recording.header.details}
-        onSave={(changes) => recorder.edit(changes)}
-      />
-    )
-  );
-}
-
-export function SummarySegmentsScreen() {
-  const [recorder, recording] = [useRecorder(), useRecording()];
-  const draft = useMemo(() => recording && draftOf(recording), [recording]);
-  return (
-    draft && (
-      <SegmentEditor
-        track={draft.track}
-        details={draft.details}
-        onSave={(changes) => recorder.edit(changes)}
-      />
-    )
-  );
-}
-
-function Summary({ recording }: { recording: Recording }) {
+function Summary({ recording, draft }: { recording: Recording; draft: ActivityDraft }) {
   const t = useTexts(recordingTexts);
   const common = useTexts(commonTexts);
   const navigation = useAppNavigation();
@@ -67,7 +43,7 @@ function Summary({ recording }: { recording: Recording }) {
   const estimate = useLocalQuery({
     key: ["estimate", recording.header],
     topics: [CELLS],
-    read: (session) => estimateActivity(session, draftOf(recording)),
+    read: (session) => estimateActivity(session, draft),
     keepsLastResult: true,
   });
   const path = estimate.data?.analysis.path;
@@ -91,8 +67,23 @@ function Summary({ recording }: { recording: Recording }) {
       footer={<SaveOrDiscard canSave={!isEmpty} />}
     >
       {isEmpty && <Banner tone="warning" title={t("nothingRecorded")} />}
+      {recording.isFull && <Banner title={t("limitReached")} body={t("limitReachedBody")} />}
+      <StorageBanner />
+      {recording.isIndoors && (
+        <Card isFlush>
+          <ListRow
+            icon={Ruler}
+            iconColour="accent"
+            title={t("correctDistance")}
+            detail={t("correctDistanceHint")}
+            onPress={() => navigation.navigate("SummaryDistance")}
+          />
+        </Card>
+      )}
       <Loaded query={estimate}>
-        {({ activity, analysis }) => <ActivityReport activity={activity} analysis={analysis} />}
+        {({ activity, analysis }) => (
+          <ActivityReport activity={activity} analysis={analysis} events={draft.track.events} />
+        )}
       </Loaded>
       {isFirstSave && hasLines && (
         <Banner icon={ShieldCheck} title={t("zonesTitle")} body={t("zonesBody")} />
@@ -103,9 +94,21 @@ function Summary({ recording }: { recording: Recording }) {
           title={useTexts(activityTexts)("details")}
           onPress={() => navigation.navigate("SummaryDetails")}
         />
+        {!recording.isFull && <GoOnRow />}
       </Card>
     </Screen>
   );
+}
+
+function GoOnRow() {
+  const t = useTexts(recordingTexts);
+  const navigation = useAppNavigation();
+  const recorder = useRecorder();
+  const resume = useMutation({
+    mutationFn: () => recorder.resume(),
+    onSuccess: () => navigation.replace("Recording"),
+  });
+  return <ListRow icon={Play} title={t("goOn")} onPress={resume.mutate} />;
 }
 
 function SaveOrDiscard({ canSave }: { canSave: boolean }) {

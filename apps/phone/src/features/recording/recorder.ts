@@ -1,141 +1,235 @@
 import { activityDetails, type ActivityDetails } from "@stomp/contract/activities/schemas";
-import type { Sport } from "@stomp/rules/activities/sport";
-import { TrackAnalyser } from "@stomp/rules/recording/analyser";
+import { autoPausePreference, stridePreference } from "@stomp/contract/recording/preferences";
 import type { Fix, TrackEvent } from "@stomp/rules/recording/track";
-import { roundFix } from "@stomp/rules/recording/trackFormat";
+import { strideTaughtBy } from "@stomp/rules/recording/treadmill";
+import { MINUTE_MS } from "@stomp/rules/time";
 import { createStore } from "zustand";
 import { oneAtATime } from "../../data/oneAtATime";
 import { perSession, type Session } from "../../data/session";
+import type { Unsubscribe } from "../../device/base";
 import { wordingOf } from "../../i18n/wording";
-import type { ActivityDraft } from "../activities/estimate";
+import type { RecordingPlan } from "../../navigation/routes/recording";
 import { saveActivity } from "../activities/localActivities";
-import {
-  clearRecording,
-  readFixes,
-  storedHeader,
-  storeFixes,
-  type RecordingHeader,
-} from "./recordingStore";
+import { progressOf, type Progress } from "./progress";
+import { withReadings } from "./readings";
+import { draftOf, Recording } from "./recording";
+import { clearRecording, readFixes, storedHeader, type RecordingHeader } from "./recordingStore";
+import { strapLinkOf } from "./strapLink";
 import { recordingTexts } from "./texts";
 
-/** `fixes` and `analyser` grow in place, so a fix redraws nothing. Screens read them once a second. */
-export type Recording = { header: RecordingHeader; fixes: Fix[]; analyser: TrackAnalyser };
+const TICK_MS = 1000;
+/** A recording whose app was dead for longer comes back paused, so the way home is not added. */
+const ABANDONED_AFTER_MS = 60 * MINUTE_MS;
 
-/** Every change reaches the database before it counts, so a restart finds what the screen showed. */
+type RecorderState = {
+  recording: Recording | null;
+  /** The recording's header as a value of its own, since the recording changes in place. */
+  header: RecordingHeader | null;
+  progress: Progress | null;
+};
+
+const NOT_RECORDING: RecorderState = { recording: null, header: null, progress: null };
+
+/** Every change goes to the database before anyone hears of it, so a restart finds what they saw. */
 class Recorder {
-  readonly state = createStore<{ recording: Recording | null }>(() => ({ recording: null }));
+  readonly state = createStore(() => NOT_RECORDING);
   private readonly inTurn = oneAtATime();
+  private releaseSensors: Unsubscribe | null = null;
 
   constructor(private readonly session: Session) {}
+
+  /** Hears each fix, each command and each second. `before` is null for a recording's first news. */
+  follow(listener: (progress: Progress, before: Progress | null) => void): Unsubscribe {
+    return this.state.subscribe(
+      ({ progress }, earlier) => progress && listener(progress, earlier.progress),
+    );
+  }
 
   restore(): Promise<void> {
     return this.inTurn(async () => {
       const header = await storedHeader.read(this.session.db);
       if (!header) return;
-      this.load(header, await readFixes(this.session.db));
-      // Android refuses this in the background, where tracking is already under way.
-      if (header.endAtMs === null) this.startTracking().catch(() => {});
+      const recording = new Recording(header, await readFixes(this.session.db));
+      if (!recording.isFinished) {
+        const lastAliveMs = Math.max(
+          header.startAtMs,
+          recording.fixes.at(-1)?.atMs ?? 0,
+          header.events.at(-1)?.atMs ?? 0,
+        );
+        if (this.nowMs() - lastAliveMs > ABANDONED_AFTER_MS)
+          recording.addEvent("pause", lastAliveMs);
+        // Android refuses this in the background, where tracking is already under way.
+        this.startTracking(recording).catch(() => {});
+        this.startSensors();
+      }
+      await this.commit(recording);
     });
   }
 
-  start(sport: Sport): Promise<void> {
+  /** The permissions must have been given: screens start through `useStartRecording`. */
+  start(plan: RecordingPlan): Promise<void> {
     return this.inTurn(async () => {
       if (this.state.getState().recording) return;
-      await this.startTracking();
-      const header = {
-        id: this.session.device.newId(),
-        timeZone: wordingOf(this.session).format.timeZone,
-        details: activityDetails.parse({ sport }),
-        autoPause: true,
-        startAtMs: this.nowMs(),
-        endAtMs: null,
-        events: [],
-      };
-      await this.session.db.transaction((sql) => storedHeader.write(sql, header));
-      this.load(header, []);
+      const recording = new Recording(newHeader(this.session, plan, this.nowMs()), []);
+      await this.startTracking(recording);
+      try {
+        await this.session.db.transaction((sql) => storedHeader.write(sql, recording.header));
+      } catch (error) {
+        await this.session.device.location.stopTracking();
+        throw error;
+      }
+      this.startSensors();
+      await this.sample(recording, recording.header.startAtMs);
+      await this.commit(recording);
     });
   }
 
   addFixes(fixes: Fix[]): Promise<void> {
-    return this.change(async (recording) => {
-      if (recording.header.endAtMs !== null) return;
-      const rounded = fixes.map(roundFix);
-      await this.session.db.transaction((sql) => storeFixes(sql, rounded));
-      for (const fix of rounded) {
-        recording.fixes.push(fix);
-        recording.analyser.addFix(fix);
-      }
-    });
+    return this.changeUnderWay((recording) => this.record(recording, fixes));
   }
 
-  addEvent(kind: TrackEvent["kind"]): Promise<void> {
+  pause(): Promise<void> {
+    return this.changeUnderWay((recording) => this.mark(recording, "pause"));
+  }
+
+  lap(): Promise<void> {
+    return this.changeUnderWay((recording) => this.mark(recording, "lap"));
+  }
+
+  /** Ends a pause, or goes on with a finished recording. */
+  resume(): Promise<void> {
     return this.change(async (recording) => {
-      const event = { kind, atMs: this.nowMs() };
-      await this.updateHeader(recording, { events: [...recording.header.events, event] });
-      recording.analyser.addEvents([event]);
+      const { endAtMs, details } = recording.header;
+      if (endAtMs !== null) {
+        await this.startTracking(recording);
+        this.startSensors();
+        recording.addEvent("pause", endAtMs);
+        // A trimmed end or a corrected distance would be wrong for the longer track.
+        recording.update({
+          endAtMs: null,
+          correctedDistanceM: null,
+          details: { ...details, cuts: [] },
+        });
+      }
+      if (recording.analyser.statusAt(this.nowMs()) === "paused")
+        await this.mark(recording, "resume");
     });
   }
 
   finish(): Promise<void> {
-    return this.change(async (recording) => {
-      await this.updateHeader(recording, { endAtMs: recording.header.endAtMs ?? this.nowMs() });
-      await this.session.device.location.stopTracking();
+    return this.changeUnderWay(async (recording) => {
+      const nowMs = this.nowMs();
+      await this.sample(recording, nowMs);
+      // An athlete who paused first was already done by then.
+      const lastEvent = recording.header.events.at(-1);
+      await this.end(recording, lastEvent?.kind === "pause" ? lastEvent.atMs : nowMs);
     });
   }
 
   edit(changes: Partial<ActivityDetails>): Promise<void> {
     return this.change((recording) =>
-      this.updateHeader(recording, { details: { ...recording.header.details, ...changes } }),
+      recording.update({ details: { ...recording.header.details, ...changes } }),
     );
   }
 
-  save(): Promise<void> {
+  correctDistance(correctedDistanceM: number): Promise<void> {
     return this.change(async (recording) => {
-      await saveActivity(this.session, draftOf(recording), clearRecording);
-      this.state.setState({ recording: null });
+      const { steps } = recording.analyser.totalsAt(this.nowMs());
+      const strideM = strideTaughtBy(correctedDistanceM, steps);
+      if (strideM !== null) await this.session.preferences.set(stridePreference, strideM);
+      recording.update({ correctedDistanceM });
     });
+  }
+
+  save(): Promise<void> {
+    return this.close("saved", ({ header, fixes }) =>
+      saveActivity(this.session, draftOf(header, fixes), clearRecording),
+    );
   }
 
   discard(): Promise<void> {
-    return this.change(async () => {
-      await this.session.db.transaction(clearRecording);
-      this.state.setState({ recording: null });
-      await this.session.device.location.stopTracking();
-    });
+    return this.close("discarded", () => this.session.db.transaction(clearRecording));
   }
 
-  private change(work: (recording: Recording) => Promise<void>): Promise<void> {
-    return this.inTurn(async () => {
-      const { recording } = this.state.getState();
-      if (recording) await work(recording);
-    });
+  stopSensors(): void {
+    this.releaseSensors?.();
+    this.releaseSensors = null;
   }
 
-  private load(header: RecordingHeader, fixes: Fix[]): void {
-    const analyser = new TrackAnalyser({
-      sport: header.details.sport,
-      startAtMs: header.startAtMs,
-      autoPause: header.autoPause,
-    });
-    analyser.addEvents(header.events);
-    for (const fix of fixes) analyser.addFix(fix);
-    this.state.setState({ recording: { header, fixes, analyser } });
+  private startSensors(): void {
+    const tick = () => this.changeUnderWay((recording) => this.sample(recording, this.nowMs()));
+    const timer = setInterval(() => void tick(), TICK_MS);
+    const releaseStrap = strapLinkOf(this.session).keepConnected();
+    this.releaseSensors = () => {
+      clearInterval(timer);
+      releaseStrap();
+    };
   }
 
-  private async updateHeader(
-    recording: Recording,
-    changes: Partial<RecordingHeader>,
-  ): Promise<void> {
-    const header = { ...recording.header, ...changes };
-    await this.session.db.transaction((sql) => storedHeader.write(sql, header));
-    this.state.setState({ recording: { ...recording, header } });
-  }
-
-  private startTracking(): Promise<void> {
+  private async startTracking({ isIndoors }: Recording): Promise<void> {
+    if (isIndoors) return;
     const t = recordingTexts[wordingOf(this.session).language];
-    return this.session.device.location.startTracking({
+    await this.session.device.location.startTracking({
       title: t("noticeTitle"),
       body: t("noticeBody"),
+    });
+  }
+
+  private async mark(recording: Recording, kind: TrackEvent["kind"]): Promise<void> {
+    const atMs = this.nowMs();
+    recording.addEvent(kind, atMs);
+    await this.sample(recording, atMs);
+  }
+
+  /** No GPS delivers fixes indoors, so the recorder takes its own. */
+  private async sample(recording: Recording, atMs: number): Promise<void> {
+    if (recording.isIndoors) await this.record(recording, [{ atMs }]);
+  }
+
+  private async record(recording: Recording, fixes: Fix[]): Promise<void> {
+    recording.addFixes(await withReadings(this.session, recording.header, fixes));
+    if (recording.isFull) await this.end(recording, this.nowMs());
+  }
+
+  private async end(recording: Recording, endAtMs: number): Promise<void> {
+    await this.session.device.location.stopTracking();
+    this.stopSensors();
+    recording.update({ endAtMs });
+  }
+
+  private change(work: (recording: Recording) => Promise<void> | void): Promise<void> {
+    return this.inTurn(async () => {
+      const { recording } = this.state.getState();
+      if (!recording) return;
+      await work(recording);
+      await this.commit(recording);
+    });
+  }
+
+  private changeUnderWay(work: (recording: Recording) => Promise<void>): Promise<void> {
+    return this.change((recording) => (recording.isFinished ? undefined : work(recording)));
+  }
+
+  private async commit(recording: Recording): Promise<void> {
+    // On a full disk the recording goes on in memory, and `isStored` has the screens say so.
+    await recording.store(this.session.db).catch(() => {});
+    await recording.cells.update(this.session);
+    const nowMs = this.nowMs();
+    const progress = progressOf(recording, nowMs, strapLinkOf(this.session).heartRateAt(nowMs));
+    this.state.setState({ recording, header: recording.header, progress });
+  }
+
+  private close(
+    status: "saved" | "discarded",
+    write: (recording: Recording) => Promise<void>,
+  ): Promise<void> {
+    return this.inTurn(async () => {
+      const { recording, progress } = this.state.getState();
+      if (!recording || !progress) return;
+      if (!recording.isFinished) await this.end(recording, this.nowMs());
+      await write(recording);
+      this.state.setState({ progress: { ...progress, status } });
+      this.state.setState(NOT_RECORDING);
     });
   }
 
@@ -146,14 +240,20 @@ class Recorder {
 
 export const recorderOf = perSession((session) => new Recorder(session));
 
-export function draftOf({ header, fixes }: Recording): ActivityDraft {
-  const { id, timeZone, details, startAtMs, endAtMs, autoPause, events } = header;
-  if (endAtMs === null) throw new Error("The recording has not been finished.");
+function newHeader(session: Session, plan: RecordingPlan, startAtMs: number): RecordingHeader {
+  const { sport, guideSketch = [], attachments = {} } = plan;
   return {
-    id,
-    timeZone,
-    details,
-    source: "gps",
-    track: { startAtMs, endAtMs, autoPause, events, fixes },
+    id: session.device.newId(),
+    sport,
+    guideSketch,
+    attachments,
+    timeZone: wordingOf(session).format.timeZone,
+    details: activityDetails.parse({ sport }),
+    autoPause: session.preferences.get(autoPausePreference),
+    startAtMs,
+    endAtMs: null,
+    events: [],
+    strideM: session.preferences.get(stridePreference),
+    correctedDistanceM: null,
   };
 }

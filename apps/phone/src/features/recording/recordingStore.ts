@@ -3,13 +3,14 @@ import type { Fix, TrackEvent } from "@stomp/rules/recording/track";
 import { defineLocalValue } from "../../data/localValues";
 import type { Migrations } from "../../data/migrate";
 import type { LocalDb, Sql } from "../../device/localDb";
+import type { RecordingPlan } from "../../navigation/routes/recording";
 
 export const recordingMigrations: Migrations = {
   "recording-1": ["CREATE TABLE fix (sequence INTEGER PRIMARY KEY, json TEXT NOT NULL)"],
 };
 
 /** All there is to a recording besides its fixes. */
-export type RecordingHeader = {
+export type RecordingHeader = Required<RecordingPlan> & {
   id: string;
   timeZone: string;
   details: ActivityDetails;
@@ -18,6 +19,9 @@ export type RecordingHeader = {
   /** Set once it is finished and waits at the Summary. */
   endAtMs: number | null;
   events: TrackEvent[];
+  strideM: number;
+  /** What the treadmill's own display said. */
+  correctedDistanceM: number | null;
 };
 
 export const storedHeader = defineLocalValue<RecordingHeader | null>("recording", null);

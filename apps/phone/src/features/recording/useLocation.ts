@@ -7,7 +7,7 @@ import type { LocationAccess } from "../../device/recording";
 
 const ACCESS_KEY = ["locationAccess"];
 
-export function isGranted(access: LocationAccess | undefined): boolean {
+export function isPrecise(access: LocationAccess | undefined): boolean {
   return access === "foreground" || access === "always";
 }
 
@@ -34,7 +34,8 @@ export function useLocationAccess() {
       if (answer === access && answer !== "always") await openSystemSettings();
     },
   });
-  return { access, isGranted: isGranted(access), ask, request: () => widen.mutate() };
+  const isGranted = isPrecise(access) || access === "approximate";
+  return { access, isGranted, ask, request: () => widen.mutate() };
 }
 
 /** Where the athlete is, followed only while the screen is in front. */

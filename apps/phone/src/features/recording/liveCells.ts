@@ -1,0 +1,56 @@
+import { boundsOf } from "@stomp/rules/geo";
+import { MAX_CELL_STEP_M, type TrackAnalyser } from "@stomp/rules/recording/analyser";
+import { estimateCells } from "@stomp/rules/territory/cellView";
+import { keysIn, type CellKey } from "@stomp/rules/territory/grid";
+import type { Zone } from "@stomp/rules/territory/zones";
+import type { Session } from "../../data/session";
+import { readCellsByKey, type Cell } from "../territory/cellCache";
+import { readActiveZones, withExpectedZones } from "../territory/zones";
+
+/** What a recording has done to the cached cells so far. An update looks only at the newest steps. */
+export class LiveCells {
+  private readonly crossed = new Map<CellKey, Cell>();
+  private readonly captured = new Set<CellKey>();
+  private seenCount = 1;
+  private zones: Zone[] | null = null;
+
+  constructor(private readonly analyser: TrackAnalyser) {}
+
+  get capturedCount(): number {
+    return this.captured.size;
+  }
+
+  find(key: CellKey): Cell | undefined {
+    return this.crossed.get(key);
+  }
+
+  async update(session: Session): Promise<void> {
+    const { path, settledCount } = this.analyser;
+    if (settledCount <= this.seenCount) return;
+    this.zones ??= withExpectedZones(await readActiveZones(session), [path[0]!.fix]);
+
+    const cellMetres = this.changedCellMetres();
+    const known = { cells: await readCellsByKey(session, cellMetres.keys()), zones: this.zones };
+    const nowMs = session.device.clock.nowMs();
+    for (const { cell, outcome } of estimateCells({ cellMetres, endAtMs: nowMs }, known, nowMs)) {
+      this.crossed.set(cell.key, cell);
+      if (outcome === "captured") this.captured.add(cell.key);
+      else this.captured.delete(cell.key);
+    }
+    this.seenCount = settledCount;
+  }
+
+  private changedCellMetres(): Map<CellKey, number> {
+    const { path, settledCount, cellMetres } = this.analyser;
+    const changed = new Map<CellKey, number>();
+    for (let index = this.seenCount; index < settledCount; index++) {
+      const [from, to] = [path[index - 1]!, path[index]!];
+      if (!to.isJoined || to.distanceM - from.distanceM > MAX_CELL_STEP_M) continue;
+      for (const key of keysIn(boundsOf([from.fix, to.fix])!)) {
+        const metres = cellMetres.get(key);
+        if (metres) changed.set(key, metres);
+      }
+    }
+    return changed;
+  }
+}

@@ -1,0 +1,98 @@
+import { TrackAnalyser } from "@stomp/rules/recording/analyser";
+import {
+  hasPosition,
+  MAX_FIXES,
+  type Fix,
+  type LocatedFix,
+  type TrackEvent,
+} from "@stomp/rules/recording/track";
+import { roundFix } from "@stomp/rules/recording/trackFormat";
+import { withCorrectedDistance } from "@stomp/rules/recording/treadmill";
+import type { LocalDb } from "../../device/localDb";
+import type { ActivityDraft } from "../activities/estimate";
+import { LiveCells } from "./liveCells";
+import { storedHeader, storeFixes, type RecordingHeader } from "./recordingStore";
+
+/** A backlog is written in parts, so that each try on a disk that is still full costs the same. */
+const MAX_FIXES_PER_WRITE = 500;
+
+/** One recording in memory, which grows in place. It begins as what the database holds. */
+export class Recording {
+  readonly fixes: Fix[] = [];
+  readonly analyser: TrackAnalyser;
+  readonly cells: LiveCells;
+  latestFix: LocatedFix | null = null;
+  private stored: { header: RecordingHeader; fixCount: number };
+
+  constructor(
+    public header: RecordingHeader,
+    storedFixes: Fix[],
+  ) {
+    const { sport, startAtMs, autoPause, events } = header;
+    this.analyser = new TrackAnalyser({ sport, startAtMs, autoPause });
+    this.analyser.addEvents(events);
+    this.cells = new LiveCells(this.analyser);
+    this.addFixes(storedFixes);
+    this.stored = { header, fixCount: storedFixes.length };
+  }
+
+  get isFinished(): boolean {
+    return this.header.endAtMs !== null;
+  }
+
+  get isIndoors(): boolean {
+    return this.header.sport === "treadmill";
+  }
+
+  get isFull(): boolean {
+    return this.fixes.length >= MAX_FIXES;
+  }
+
+  get isStored(): boolean {
+    return this.stored.header === this.header && this.stored.fixCount === this.fixes.length;
+  }
+
+  addFixes(fixes: Fix[]): void {
+    for (const fix of fixes.slice(0, MAX_FIXES - this.fixes.length).map(roundFix)) {
+      this.fixes.push(fix);
+      this.analyser.addFix(fix);
+      if (hasPosition(fix)) this.latestFix = fix;
+    }
+  }
+
+  addEvent(kind: TrackEvent["kind"], atMs: number): void {
+    this.update({ events: [...this.header.events, { kind, atMs }] });
+    this.analyser.addEvents([{ kind, atMs }]);
+  }
+
+  update(changes: Partial<RecordingHeader>): void {
+    this.header = { ...this.header, ...changes };
+  }
+
+  /** Writes whatever the database lacks. After a failure, the next call takes up the rest. */
+  async store(db: LocalDb): Promise<void> {
+    while (!this.isStored) {
+      const { header, stored } = this;
+      const fixes = this.fixes.slice(stored.fixCount, stored.fixCount + MAX_FIXES_PER_WRITE);
+      await db.transaction(async (sql) => {
+        if (header !== stored.header) await storedHeader.write(sql, header);
+        await storeFixes(sql, fixes);
+      });
+      this.stored = { header, fixCount: stored.fixCount + fixes.length };
+    }
+  }
+}
+
+export function draftOf(header: RecordingHeader, fixes: Fix[]): ActivityDraft {
+  const { id, timeZone, details, startAtMs, endAtMs, autoPause, events, correctedDistanceM } =
+    header;
+  if (endAtMs === null) throw new Error("The recording has not been finished.");
+  const track = { startAtMs, endAtMs, autoPause, events, fixes };
+  return {
+    id,
+    timeZone,
+    details,
+    source: header.sport === "treadmill" ? "treadmill" : "gps",
+    track: correctedDistanceM === null ? track : withCorrectedDistance(track, correctedDistanceM),
+  };
+}
