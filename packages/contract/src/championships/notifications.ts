@@ -1,0 +1,29 @@
+import * as z from "zod";
+import { id } from "../common";
+import { defineNotification } from "../notifications/kind";
+import { DECISIONS } from "./reviews";
+
+const championship = z.object({ id, name: z.string() });
+
+const event = z.enum(["started", "ended", "closed", "cancelled", "won", "claimed"]);
+export type ChampionshipEvent = z.infer<typeof event>;
+
+export const championshipChanged = defineNotification(
+  "championshipChanged",
+  championship.extend({ event }),
+);
+
+export const championshipAnnounced = defineNotification(
+  "championshipAnnounced",
+  championship.extend({ text: z.string() }),
+);
+
+export const entryChecked = defineNotification(
+  "entryChecked",
+  championship.extend({ state: z.enum(["flagged", ...DECISIONS]) }),
+);
+
+export const activityReviewed = defineNotification(
+  "activityReviewed",
+  z.object({ id, decision: z.enum(DECISIONS) }),
+);
