@@ -20,7 +20,8 @@ export function FoodCard() {
   const meals = useMeals(today).data ?? [];
   const plan = useNutritionPlan();
   const eaten = nutrientsOfMeals(meals.map(({ body }) => body));
-  const latest = meals.at(-1);
+  // A meal that is still unsent is the one just logged, whatever its time of day.
+  const latest = meals.filter(({ syncState }) => syncState !== "synced").at(-1) ?? meals.at(-1);
   return (
     <Card isFlush>
       <Touchable

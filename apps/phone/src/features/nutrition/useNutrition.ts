@@ -31,7 +31,7 @@ export function useNutritionPlan(): ActivePlan {
   return assigned?.sort((a, b) => b.assignedAtMs - a.assignedAtMs)[0] ?? own ?? DEFAULT_PLAN;
 }
 
-/** From breakfast to dinner. */
+/** From breakfast to dinner, and within each in the order of saving. */
 export function useMeals(day: Day): UseQueryResult<MealRecord[]> {
   const placeOf = ({ body }: MealRecord) => MEAL_SLOTS.indexOf(body.slot);
   return useLocalQuery({
@@ -40,7 +40,7 @@ export function useMeals(day: Day): UseQueryResult<MealRecord[]> {
     keepsLastResult: true,
     async read({ db }) {
       const meals = await listRecords(db, "meal", { days: { from: day, to: day } });
-      return meals.sort((a, b) => placeOf(a) - placeOf(b));
+      return meals.reverse().sort((a, b) => placeOf(a) - placeOf(b));
     },
   });
 }

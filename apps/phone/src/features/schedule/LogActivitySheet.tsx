@@ -3,7 +3,6 @@ import { activityDetails, type Activity } from "@stomp/contract/activities/schem
 import {
   MANUAL_RANGE_S,
   manualActivity,
-  WORKOUT_RANGE_M,
   type ManualActivity,
 } from "@stomp/contract/schedule/schemas";
 import { trackOfTotals } from "@stomp/rules/activities/summary";
@@ -26,6 +25,7 @@ import { useToday } from "../../ui/useNow";
 import { EffortSelect } from "../activities/EffortSelect";
 import type { ActivityDraft } from "../activities/estimate";
 import { saveActivity } from "../activities/localActivities";
+import { DistanceField } from "./DistanceField";
 import { SportSelect } from "./SportSelect";
 import { scheduleTexts } from "./texts";
 
@@ -88,15 +88,7 @@ export function LogActivitySheet({ route }: ScreenProps<"LogActivity">) {
         range={MANUAL_RANGE_S}
         isWhole
       />
-      <FormNumber
-        control={control}
-        name="distanceM"
-        label={t("distance")}
-        unit={format.distanceUnit}
-        scale={format.distanceUnitM}
-        range={WORKOUT_RANGE_M}
-        isWhole
-      />
+      <DistanceField control={control} name="distanceM" />
       <FormText control={control} name="title" label={t("name")} />
       <Text variant="caption">{t("manualRule")}</Text>
     </FormSheet>

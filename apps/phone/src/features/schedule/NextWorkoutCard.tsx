@@ -1,4 +1,5 @@
-import { isGpsSport, type Sport } from "@stomp/rules/activities/sport";
+import { RECORDED_SPORTS } from "@stomp/contract/recording/preferences";
+import type { Sport } from "@stomp/rules/activities/sport";
 import { addDays } from "@stomp/rules/time";
 import Calendar from "lucide-react-native/icons/calendar";
 import { useFormat, useTexts } from "../../i18n/wording";
@@ -10,6 +11,7 @@ import { Column, Row } from "../../ui/layout";
 import { ListRow } from "../../ui/ListRow";
 import { Pill } from "../../ui/Pill";
 import { useToday } from "../../ui/useNow";
+import { useStartRecording } from "../recording/useStartRecording";
 import type { AgendaItem } from "./agenda";
 import { scheduleTexts } from "./texts";
 import { useAgenda } from "./useAgenda";
@@ -53,7 +55,9 @@ export function NextWorkoutCard() {
 function StartPill({ sport, start }: { sport: Sport; start: AgendaItem["start"] }) {
   const t = useTexts(scheduleTexts);
   const navigation = useAppNavigation();
-  if (!isGpsSport(sport) && sport !== "treadmill") {
+  const startRecording = useStartRecording();
+  const recordedSport = RECORDED_SPORTS.find((recorded) => recorded === sport);
+  if (!recordedSport) {
     return (
       <Pill
         isStrong
@@ -63,6 +67,6 @@ function StartPill({ sport, start }: { sport: Sport; start: AgendaItem["start"] 
     );
   }
   const record = () =>
-    start ? start(navigation) : navigation.navigate("Tabs", { screen: "Record" });
+    start ? start(navigation) : startRecording.mutate({ sport: recordedSport });
   return <Pill isStrong label={t("start")} onPress={record} />;
 }

@@ -1,23 +1,24 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { workout, WORKOUT_RANGE_M, type Workout } from "@stomp/contract/schedule/schemas";
+import { workout, type Workout } from "@stomp/contract/schedule/schemas";
 import { weekdayOf } from "@stomp/rules/calendar";
 import Bell from "lucide-react-native/icons/bell";
 import { useState } from "react";
 import { useForm, type Control } from "react-hook-form";
 import { useSession } from "../../data/hooks";
 import { useEntryEditor } from "../../data/useEntryEditor";
-import { useFormat, useTexts } from "../../i18n/wording";
+import { useTexts } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
 import { Card } from "../../ui/Card";
 import { DayField, TimeField } from "../../ui/dateFields";
 import { dayTexts } from "../../ui/DayPager";
-import { FormNumber, FormText } from "../../ui/formFields";
+import { FormText } from "../../ui/formFields";
 import { FormSheet, useField } from "../../ui/FormSheet";
 import { MultiChoice } from "../../ui/MultiChoice";
 import { Segmented } from "../../ui/Segmented";
 import { Select } from "../../ui/Select";
 import { useToday } from "../../ui/useNow";
 import { askToRemind } from "./reminders";
+import { DistanceField } from "./DistanceField";
 import { SportSelect } from "./SportSelect";
 import { reminderTexts, scheduleTexts } from "./texts";
 import { useWeekdayOptions } from "./useAgenda";
@@ -25,7 +26,6 @@ import { saveWorkout } from "./workouts";
 
 export function WorkoutSheet({ route: { params } }: ScreenProps<"Workout">) {
   const t = useTexts(scheduleTexts);
-  const format = useFormat();
   const session = useSession();
   const today = useToday();
   const [id] = useState(() => params.id ?? session.device.newId());
@@ -52,15 +52,7 @@ export function WorkoutSheet({ route: { params } }: ScreenProps<"Workout">) {
       </Card>
       <WhenFields control={control} />
       <FormText control={control} name="title" label={t("name")} />
-      <FormNumber
-        control={control}
-        name="distanceM"
-        label={t("distance")}
-        unit={format.distanceUnit}
-        scale={format.distanceUnitM}
-        range={WORKOUT_RANGE_M}
-        isWhole
-      />
+      <DistanceField control={control} name="distanceM" />
     </FormSheet>
   );
 }

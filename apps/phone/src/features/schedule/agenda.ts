@@ -24,7 +24,7 @@ export type AgendaItem = {
   isDone: boolean;
   syncState?: SyncState;
   open(navigation: AppNavigation): void;
-  /** What Home's Start button does, where that is more than opening the Record tab. */
+  /** What Home's Start button does, where that is more than recording its sport. */
   start?(navigation: AppNavigation): void;
 };
 

@@ -6,6 +6,7 @@ import { openFromMenu, press, see, toggle, type } from "@stomp/dev/testing/scree
 import { addDays, utcDay } from "@stomp/rules/time";
 import { waitFor } from "@testing-library/react-native";
 import { deleteEntry } from "../../data/entries";
+import { recorderOf } from "../recording/recorder";
 import { saveWorkout } from "./workouts";
 
 const dayIn = ({ device }: Phone, dayCount: number) =>
@@ -180,4 +181,16 @@ test("logging today's strength workout from Home completes it", async () => {
 
   expect(await see("Plan your next workout")).toBeOnTheScreen();
   expect(await see("45:00")).toBeOnTheScreen();
+});
+
+test("Start on Home records today's workout in its sport", async () => {
+  const phone = await signedInPhone();
+  await planRun(phone, { sport: "hike", day: dayIn(phone, 0) });
+  const recordedSports = new Set<string>();
+  recorderOf(phone.session).follow(({ sport }) => recordedSports.add(sport));
+  await phone.show();
+
+  await press("Start");
+
+  await waitFor(() => expect(recordedSports).toEqual(new Set(["hike"])));
 });
