@@ -26,7 +26,7 @@ export const recording: Area = {
     const stopCues = startCues(session);
     return () => {
       stopCues();
-      recorderOf(session).stopSensors();
+      recorderOf(session).stopListening();
     };
   },
   signOut: ({ device }) => device.location.stopTracking(),

@@ -11,8 +11,7 @@ import { useMutation } from "@tanstack/react-query";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Play from "lucide-react-native/icons/play";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import { useMemo } from "react";
-import { ScrollView } from "react-native";
+import { useMemo, useState } from "react";
 import { usePreference } from "../../data/hooks";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
@@ -21,17 +20,17 @@ import { Button, IconButton } from "../../ui/Button";
 import { BigFigure } from "../../ui/figures";
 import { Column, Row } from "../../ui/layout";
 import { MapView } from "../../ui/map/MapView";
-import { Pill } from "../../ui/Pill";
 import { FloatingBar, Screen } from "../../ui/Screen";
 import { EmptyState } from "../../ui/states";
 import { Text } from "../../ui/Text";
 import { useTheme } from "../../ui/theme";
 import { useNowMs } from "../../ui/useNow";
-import { SPORT_ICONS, sportTexts } from "../activities/sports";
+import { SPORT_ICONS } from "../activities/sports";
 import { useTerritoryShapes } from "../territory/useCells";
 import { GpsPill } from "./GpsPill";
 import { LocationBanner } from "./LocationBanner";
 import { isUnderWay } from "./progress";
+import { SportPicker } from "./SportPicker";
 import { StorageBanner } from "./StorageBanner";
 import { recordingTexts } from "./texts";
 import { isPrecise, useCurrentFix, useLocationAccess } from "./useLocation";
@@ -46,15 +45,20 @@ export function RecordScreen() {
   const t = useTexts(recordingTexts);
   const navigation = useAppNavigation();
   const recording = useRecording();
-  const fix = useCurrentFix();
+  const fix = useCurrentFix() ?? recording?.latestFix ?? null;
   const location = useLocationAccess();
+  const isIndoors = recording ? recording.isIndoors : location.access === "denied";
   return (
     <Screen layout="bare">
       <Column fills>
         {fix ? (
           <NearbyMap fix={fix} cellKey={cellAt(fix)} />
         ) : (
-          <EmptyState icon={MapPin} title={t("ready")} body={t("readyBody")} />
+          <EmptyState
+            icon={isIndoors ? SPORT_ICONS.treadmill : MapPin}
+            title={t("ready")}
+            body={t(isIndoors ? "carryPhone" : "readyBody")}
+          />
         )}
       </Column>
       <FloatingBar>
@@ -92,38 +96,24 @@ function NearbyMap({ fix, cellKey }: { fix: LocatedFix; cellKey: CellKey }) {
 
 function StartControls() {
   const t = useTexts(recordingTexts);
-  const sportName = useTexts(sportTexts);
   const start = useStartRecording();
-  const [lastSport, setSport] = usePreference(lastSportPreference);
+  const [lastSport, rememberSport] = usePreference(lastSportPreference);
+  const [chosenSport, setChosenSport] = useState(lastSport);
   const isIndoorsOnly = useLocationAccess().access === "denied";
   const sports: readonly RecordedSport[] = isIndoorsOnly ? ["treadmill"] : RECORDED_SPORTS;
-  const sport = isIndoorsOnly ? "treadmill" : lastSport;
+  const sport = isIndoorsOnly ? "treadmill" : chosenSport;
+
+  function begin(): void {
+    if (chosenSport !== lastSport) rememberSport(chosenSport);
+    start.mutate({ sport });
+  }
 
   return (
     <>
       <LocationBanner />
       <Slot name="startCards" />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ gap: 8 }}
-      >
-        {sports.map((each) => (
-          <Pill
-            key={each}
-            icon={SPORT_ICONS[each]}
-            label={sportName(each)}
-            isSelected={each === sport}
-            onPress={() => setSport(each)}
-          />
-        ))}
-      </ScrollView>
-      <Button
-        icon={Play}
-        label={t("start")}
-        isBusy={start.isPending}
-        onPress={() => start.mutate({ sport })}
-      />
+      <SportPicker sports={sports} value={sport} onChange={setChosenSport} />
+      <Button icon={Play} label={t("start")} isBusy={start.isPending} onPress={begin} />
     </>
   );
 }

@@ -12,6 +12,7 @@ export class LiveCells {
   private readonly crossed = new Map<CellKey, Cell>();
   private readonly captured = new Set<CellKey>();
   private seenCount = 1;
+  private isStale = false;
   private zones: Zone[] | null = null;
 
   constructor(private readonly analyser: TrackAnalyser) {}
@@ -24,12 +25,18 @@ export class LiveCells {
     return this.crossed.get(key);
   }
 
+  /** The cache has news, so the next update looks at every crossed cell again. */
+  markStale(): void {
+    this.isStale = this.crossed.size > 0;
+  }
+
   async update(session: Session): Promise<void> {
     const { path, settledCount } = this.analyser;
-    if (settledCount <= this.seenCount) return;
+    if (settledCount <= this.seenCount && !this.isStale) return;
     this.zones ??= withExpectedZones(await readActiveZones(session), [path[0]!.fix]);
 
-    const cellMetres = this.changedCellMetres();
+    const cellMetres = this.isStale ? this.analyser.cellMetres : this.changedCellMetres();
+    this.isStale = false;
     const known = { cells: await readCellsByKey(session, cellMetres.keys()), zones: this.zones };
     const nowMs = session.device.clock.nowMs();
     for (const { cell, outcome } of estimateCells({ cellMetres, endAtMs: nowMs }, known, nowMs)) {

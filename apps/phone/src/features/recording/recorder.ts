@@ -1,8 +1,7 @@
-import { activityDetails, type ActivityDetails } from "@stomp/contract/activities/schemas";
-import { autoPausePreference, stridePreference } from "@stomp/contract/recording/preferences";
+import type { ActivityDetails } from "@stomp/contract/activities/schemas";
+import { stridePreference } from "@stomp/contract/recording/preferences";
 import type { Fix, TrackEvent } from "@stomp/rules/recording/track";
 import { strideTaughtBy } from "@stomp/rules/recording/treadmill";
-import { MINUTE_MS } from "@stomp/rules/time";
 import { createStore } from "zustand";
 import { oneAtATime } from "../../data/oneAtATime";
 import { perSession, type Session } from "../../data/session";
@@ -10,6 +9,8 @@ import type { Unsubscribe } from "../../device/base";
 import { wordingOf } from "../../i18n/wording";
 import type { RecordingPlan } from "../../navigation/routes/recording";
 import { saveActivity } from "../activities/localActivities";
+import { CELLS } from "../territory/cellCache";
+import { newHeader } from "./newHeader";
 import { progressOf, type Progress } from "./progress";
 import { withReadings } from "./readings";
 import { draftOf, Recording } from "./recording";
@@ -18,8 +19,6 @@ import { strapLinkOf } from "./strapLink";
 import { recordingTexts } from "./texts";
 
 const TICK_MS = 1000;
-/** A recording whose app was dead for longer comes back paused, so the way home is not added. */
-const ABANDONED_AFTER_MS = 60 * MINUTE_MS;
 
 type RecorderState = {
   recording: Recording | null;
@@ -34,7 +33,7 @@ const NOT_RECORDING: RecorderState = { recording: null, header: null, progress: 
 class Recorder {
   readonly state = createStore(() => NOT_RECORDING);
   private readonly inTurn = oneAtATime();
-  private releaseSensors: Unsubscribe | null = null;
+  private unsubscribe: Unsubscribe | null = null;
 
   constructor(private readonly session: Session) {}
 
@@ -51,16 +50,10 @@ class Recorder {
       if (!header) return;
       const recording = new Recording(header, await readFixes(this.session.db));
       if (!recording.isFinished) {
-        const lastAliveMs = Math.max(
-          header.startAtMs,
-          recording.fixes.at(-1)?.atMs ?? 0,
-          header.events.at(-1)?.atMs ?? 0,
-        );
-        if (this.nowMs() - lastAliveMs > ABANDONED_AFTER_MS)
-          recording.addEvent("pause", lastAliveMs);
+        recording.pauseIfAbandoned(this.nowMs());
         // Android refuses this in the background, where tracking is already under way.
         this.startTracking(recording).catch(() => {});
-        this.startSensors();
+        this.startListening();
       }
       await this.commit(recording);
     });
@@ -78,7 +71,7 @@ class Recorder {
         await this.session.device.location.stopTracking();
         throw error;
       }
-      this.startSensors();
+      this.startListening();
       await this.sample(recording, recording.header.startAtMs);
       await this.commit(recording);
     });
@@ -102,7 +95,7 @@ class Recorder {
       const { endAtMs, details } = recording.header;
       if (endAtMs !== null) {
         await this.startTracking(recording);
-        this.startSensors();
+        this.startListening();
         recording.addEvent("pause", endAtMs);
         // A trimmed end or a corrected distance would be wrong for the longer track.
         recording.update({
@@ -118,7 +111,7 @@ class Recorder {
 
   finish(): Promise<void> {
     return this.changeUnderWay(async (recording) => {
-      const nowMs = this.nowMs();
+      const nowMs = recording.commandTimeMs(this.nowMs());
       await this.sample(recording, nowMs);
       // An athlete who paused first was already done by then.
       const lastEvent = recording.header.events.at(-1);
@@ -151,16 +144,20 @@ class Recorder {
     return this.close("discarded", () => this.session.db.transaction(clearRecording));
   }
 
-  stopSensors(): void {
-    this.releaseSensors?.();
-    this.releaseSensors = null;
+  stopListening(): void {
+    this.unsubscribe?.();
+    this.unsubscribe = null;
   }
 
-  private startSensors(): void {
+  private startListening(): void {
     const tick = () => this.changeUnderWay((recording) => this.sample(recording, this.nowMs()));
     const timer = setInterval(() => void tick(), TICK_MS);
     const releaseStrap = strapLinkOf(this.session).keepConnected();
-    this.releaseSensors = () => {
+    const stopFollowingCells = this.session.onChange((topics) => {
+      if (topics.includes(CELLS)) this.state.getState().recording?.cells.markStale();
+    });
+    this.unsubscribe = () => {
+      stopFollowingCells();
       clearInterval(timer);
       releaseStrap();
     };
@@ -176,7 +173,7 @@ class Recorder {
   }
 
   private async mark(recording: Recording, kind: TrackEvent["kind"]): Promise<void> {
-    const atMs = this.nowMs();
+    const atMs = recording.commandTimeMs(this.nowMs());
     recording.addEvent(kind, atMs);
     await this.sample(recording, atMs);
   }
@@ -193,7 +190,7 @@ class Recorder {
 
   private async end(recording: Recording, endAtMs: number): Promise<void> {
     await this.session.device.location.stopTracking();
-    this.stopSensors();
+    this.stopListening();
     recording.update({ endAtMs });
   }
 
@@ -219,14 +216,14 @@ class Recorder {
     this.state.setState({ recording, header: recording.header, progress });
   }
 
-  private close(
+  private async close(
     status: "saved" | "discarded",
     write: (recording: Recording) => Promise<void>,
   ): Promise<void> {
-    return this.inTurn(async () => {
+    await this.finish();
+    await this.inTurn(async () => {
       const { recording, progress } = this.state.getState();
       if (!recording || !progress) return;
-      if (!recording.isFinished) await this.end(recording, this.nowMs());
       await write(recording);
       this.state.setState({ progress: { ...progress, status } });
       this.state.setState(NOT_RECORDING);
@@ -239,21 +236,3 @@ class Recorder {
 }
 
 export const recorderOf = perSession((session) => new Recorder(session));
-
-function newHeader(session: Session, plan: RecordingPlan, startAtMs: number): RecordingHeader {
-  const { sport, guideSketch = [], attachments = {} } = plan;
-  return {
-    id: session.device.newId(),
-    sport,
-    guideSketch,
-    attachments,
-    timeZone: wordingOf(session).format.timeZone,
-    details: activityDetails.parse({ sport }),
-    autoPause: session.preferences.get(autoPausePreference),
-    startAtMs,
-    endAtMs: null,
-    events: [],
-    strideM: session.preferences.get(stridePreference),
-    correctedDistanceM: null,
-  };
-}

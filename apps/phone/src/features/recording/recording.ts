@@ -8,6 +8,7 @@ import {
 } from "@stomp/rules/recording/track";
 import { roundFix } from "@stomp/rules/recording/trackFormat";
 import { withCorrectedDistance } from "@stomp/rules/recording/treadmill";
+import { MINUTE_MS } from "@stomp/rules/time";
 import type { LocalDb } from "../../device/localDb";
 import type { ActivityDraft } from "../activities/estimate";
 import { LiveCells } from "./liveCells";
@@ -15,6 +16,10 @@ import { storedHeader, storeFixes, type RecordingHeader } from "./recordingStore
 
 /** A backlog is written in parts, so that each try on a disk that is still full costs the same. */
 const MAX_FIXES_PER_WRITE = 500;
+/** A fix that is further ahead of the phone's clock has a wrong time. */
+const MAX_GPS_LEAD_MS = 5000;
+/** A recording whose app was dead for longer comes back paused, so the way home is not added. */
+const ABANDONED_AFTER_MS = 60 * MINUTE_MS;
 
 /** One recording in memory, which grows in place. It begins as what the database holds. */
 export class Recording {
@@ -52,6 +57,15 @@ export class Recording {
     return this.stored.header === this.header && this.stored.fixCount === this.fixes.length;
   }
 
+  /**
+   * When a command given now counts. GPS time can be ahead of the phone's, and an event dated
+   * before a fix that is already analysed would give other totals after a restart.
+   */
+  commandTimeMs(nowMs: number): number {
+    const afterFixMs = (this.latestFix?.atMs ?? 0) + 1;
+    return afterFixMs - nowMs <= MAX_GPS_LEAD_MS ? Math.max(nowMs, afterFixMs) : nowMs;
+  }
+
   addFixes(fixes: Fix[]): void {
     for (const fix of fixes.slice(0, MAX_FIXES - this.fixes.length).map(roundFix)) {
       this.fixes.push(fix);
@@ -63,6 +77,14 @@ export class Recording {
   addEvent(kind: TrackEvent["kind"], atMs: number): void {
     this.update({ events: [...this.header.events, { kind, atMs }] });
     this.analyser.addEvents([{ kind, atMs }]);
+  }
+
+  /** Indoors a long silence means nothing: the app sleeps while the steps are counted. */
+  pauseIfAbandoned(nowMs: number): void {
+    const { startAtMs, events } = this.header;
+    const lastAliveMs = Math.max(startAtMs, this.latestFix?.atMs ?? 0, events.at(-1)?.atMs ?? 0);
+    if (!this.isIndoors && nowMs - lastAliveMs > ABANDONED_AFTER_MS)
+      this.addEvent("pause", lastAliveMs);
   }
 
   update(changes: Partial<RecordingHeader>): void {

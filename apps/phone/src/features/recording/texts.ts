@@ -11,6 +11,11 @@ export const recordingTexts = defineTexts("recording", {
     pt: "O Stomp usa sua localização para medir o percurso e conquistar células.",
     es: "Stomp usa tu ubicación para medir tu ruta y conquistar sus celdas.",
   },
+  carryPhone: {
+    en: "Keep the phone on you, so that it can count your steps.",
+    pt: "Leve o celular com você para que ele conte seus passos.",
+    es: "Lleva el teléfono encima para que cuente tus pasos.",
+  },
   start: { en: "Start", pt: "Iniciar", es: "Empezar" },
   pause: { en: "Pause", pt: "Pausar", es: "Pausar" },
   resume: { en: "Resume", pt: "Retomar", es: "Reanudar" },

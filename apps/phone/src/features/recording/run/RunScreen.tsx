@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { keepAwakePreference } from "@stomp/contract/recording/preferences";
 import Flag from "lucide-react-native/icons/flag";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
@@ -25,21 +26,21 @@ import { RunControls } from "./RunControls";
 import { RunFigures } from "./RunFigures";
 import { RunMap } from "./RunMap";
 import { RunWarning } from "./RunWarning";
-import { runTexts } from "./texts";
 
 export function RunScreen({ navigation }: ScreenProps<"Recording">) {
   const [recording, progress] = [useRecording(), useProgress()];
   const { keepAwake } = useDevice();
   const [staysAwake] = usePreference(keepAwakePreference);
   const [isLocked, setIsLocked] = useState(false);
+  const isFocused = useIsFocused();
   const isFinished = progress?.status === "finished";
 
   useEffect(() => (staysAwake ? keepAwake() : undefined), [staysAwake, keepAwake]);
   useEffect(() => navigation.setOptions({ gestureEnabled: !isLocked }), [navigation, isLocked]);
   // The watch and the limit on points can finish a recording too.
   useEffect(() => {
-    if (isFinished) navigation.replace("Summary");
-  }, [navigation, isFinished]);
+    if (isFinished && isFocused) navigation.replace("Summary");
+  }, [navigation, isFinished, isFocused]);
 
   if (!recording || !progress) return null;
   return (
@@ -92,7 +93,7 @@ function TopBar({ progress: { gps, sport, capturedCount } }: { progress: Progres
 }
 
 function TreadmillPicture() {
-  const t = useTexts(runTexts);
+  const t = useTexts(recordingTexts);
   return (
     <Column fills align="center" justify="center" style={styles.treadmill}>
       <IconDisc icon={SPORT_ICONS.treadmill} colour="accent" size={72} />

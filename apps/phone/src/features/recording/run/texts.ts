@@ -18,11 +18,6 @@ export const runTexts = defineTexts("runScreen", {
     pt: "Mais {{distance}} e esta célula é sua",
     es: "{{distance}} más y esta celda es tuya",
   },
-  carryPhone: {
-    en: "Keep the phone on you, so that it can count your steps.",
-    pt: "Leve o celular com você para que ele conte seus passos.",
-    es: "Lleva el teléfono encima para que cuente tus pasos.",
-  },
   gpsSilent: {
     en: "The GPS has gone silent",
     pt: "O GPS parou de responder",
