@@ -18,7 +18,7 @@ export function HomeScreen() {
   const t = useTexts(appTexts);
   const common = useTexts(commonTexts);
   const navigation = useAppNavigation();
-  const date = useFormat().day(useToday(), "long");
+  const date = useFormat().day(useToday());
   const actions = (
     <>
       <StreakPill />

@@ -15,7 +15,7 @@ export function ConquestChoice({ conquest, isChosen, onPress }: ConquestChoicePr
   const routeText = useTexts(routeTexts);
   const format = useFormat();
   const { colours } = useTheme();
-  const name = useConquestName()(conquest);
+  const name = useConquestName(conquest);
   const { capturedKeys, savedKeys, distanceM, awayM, xp } = conquest;
   return (
     <Touchable
@@ -51,13 +51,12 @@ export function ConquestChoice({ conquest, isChosen, onPress }: ConquestChoicePr
   );
 }
 
-export function useConquestName(): (conquest: Conquest) => string {
+function useConquestName({ source }: Conquest): string {
   const t = useTexts(conquestTexts);
   const format = useFormat();
-  return ({ source }) =>
-    source.kind === "route"
-      ? source.name
-      : source.name || t("pastRoute", { day: format.day(source.day, "short") });
+  return source.kind === "route"
+    ? source.name
+    : source.name || t("pastRoute", { day: format.day(source.day, "short") });
 }
 
 const styles = StyleSheet.create({

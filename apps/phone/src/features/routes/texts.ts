@@ -73,6 +73,14 @@ export const routeTexts = defineTexts("routes", {
   stars_one: { en: "{{count}} star", pt: "{{count}} estrela", es: "{{count}} estrella" },
   stars_other: { en: "{{count}} stars", pt: "{{count}} estrelas", es: "{{count}} estrellas" },
   start: { en: "Start this route", pt: "Começar esta rota", es: "Empezar esta ruta" },
+  sport: { en: "Sport", pt: "Esporte", es: "Deporte" },
+  offCourse: { en: "You're off course", pt: "Você saiu da rota", es: "Te has salido de la ruta" },
+  backOnCourse: { en: "Back on course", pt: "De volta à rota", es: "De vuelta en la ruta" },
+  gap: {
+    en: "The route is {{distance}} away.",
+    pt: "A rota está a {{distance}}.",
+    es: "La ruta está a {{distance}}.",
+  },
   delete: { en: "Delete route", pt: "Excluir rota", es: "Eliminar ruta" },
   deleteQuestion: {
     en: "Delete this route and its ratings?",
