@@ -13,6 +13,7 @@ import * as z from "zod";
 import { appearance } from "../account/schemas";
 import { BODY_RANGES } from "../activities/schemas";
 import { day, id, instantMs, text } from "../common";
+import { WEIGHT_RANGE_KG } from "../health/schemas";
 import { payment } from "../payments/endpoints";
 import { MAX_TEAM_MEMBERS } from "./teams";
 
@@ -25,7 +26,6 @@ export const TERM_RANGES = {
   prizePlaces: { min: 1, max: 20 },
   countedMembers: { min: 1, max: MAX_TEAM_MEMBERS },
 };
-export const WEIGH_IN_KG = { min: 30, max: 400 };
 
 type Range = { min: number; max: number };
 const numberIn = ({ min, max }: Range) => z.number().min(min).max(max);
@@ -145,12 +145,12 @@ export type ChampionshipDetail = z.infer<typeof championshipDetail>;
 export const eligibility = z.object({
   birthDay: day,
   heightCm: numberIn(BODY_RANGES.heightCm),
-  kg: numberIn(WEIGH_IN_KG),
+  kg: numberIn(WEIGHT_RANGE_KG),
 });
 export type Eligibility = z.infer<typeof eligibility>;
 
 export const result = z.object({ photoId: id.nullable() });
-export const weighIn = result.extend({ kg: numberIn(WEIGH_IN_KG) });
+export const weighIn = result.extend({ kg: numberIn(WEIGHT_RANGE_KG) });
 export const proofCode = z.object({ code: z.string().max(8), expiresAtMs: instantMs });
 export type ProofCode = z.infer<typeof proofCode>;
 

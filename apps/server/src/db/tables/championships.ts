@@ -35,7 +35,7 @@ export type ChampionshipsTables = {
     proofCode: string | null;
     proofCodeExpiresAtMs: Generated<number>;
   };
-  submission: Submission & { entryId: string; isPhotoReused: Flag };
+  submission: Submission & { entryId: string; photoDigest: string | null; isPhotoReused: Flag };
   /** The standings as closing froze them. A row is an athlete's or a team's, and outlives both. */
   championshipResult: {
     championshipId: string;

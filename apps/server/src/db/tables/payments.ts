@@ -2,7 +2,7 @@ import type { PaymentState } from "@stomp/rules/payments/payment";
 import type { ExportRules } from "../exportRule";
 
 /** What can be paid for. workflows/payments/confirmPayment.ts says what paying does for each. */
-export type PaymentPurpose = "order";
+export type PaymentPurpose = "order" | "entry";
 
 export type PaymentsTables = {
   /** One attempt to pay for an item. It outlives its payer's account, so that a refund can finish. */

@@ -2,6 +2,7 @@ import { isUnsettled, RESERVATION_MS, type ChargeStatus } from "@stomp/rules/pay
 import type { ServerContext } from "../../context";
 import type { PaymentPurpose } from "../../db/tables/payments";
 import { inTransaction } from "../../db/transaction";
+import { honourEntry } from "../../features/championships/joining";
 import {
   readPayment,
   requirePaymentProvider,
@@ -15,6 +16,7 @@ type Honour = (context: ServerContext, itemId: string) => Promise<boolean>;
 
 const HONOUR_BY_PURPOSE: Record<PaymentPurpose, Honour> = {
   order: honourOrder,
+  entry: honourEntry,
 };
 
 /** Only the provider's own answer counts, so it is safe to call at any time and any number of times. */
