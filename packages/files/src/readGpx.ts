@@ -11,13 +11,13 @@ import { sumOf } from "@stomp/rules/lists";
 import type { Track } from "@stomp/rules/recording/track";
 import { HOUR_MS } from "@stomp/rules/time";
 import { blankSample, hasTime, routeOf, type FileContent } from "./fileContent";
+import { readPointValue } from "./pointValues";
 import { attribute } from "./scanXml";
 import {
   childOf,
   childrenOf,
   optionalNumber,
   parseNumber,
-  parseTimeMs,
   parseXml,
   textOf,
   type XmlElement,
@@ -51,7 +51,11 @@ export function readGpx(text: string): { track: Track } {
 }
 
 export function readGpxContent(text: string): FileContent {
-  const gpx = parseXml(text, { names: ["trkpt", "rtept"], start: startPoint, read: readValue });
+  const gpx = parseXml(text, {
+    names: ["trkpt", "rtept"],
+    start: startPoint,
+    read: readPointValue,
+  });
   const tracks = childrenOf(gpx, "trk").map(readTrack);
   const timed = tracks.map(withTimedPoints).filter(({ segments }) => segments.length > 0);
   if (timed.length > 0) return { workouts: groupIntoOutings(timed).map(workoutOf) };
@@ -120,30 +124,4 @@ function startPoint(attributes: string): Sample {
     sample.lon = parseNumber(lon);
   }
   return sample;
-}
-
-function readValue(sample: Sample, name: string, text: string): void {
-  switch (name) {
-    case "time":
-      sample.atMs = parseTimeMs(text);
-      break;
-    case "ele":
-      sample.altitudeM = optionalNumber(text);
-      break;
-    case "hr":
-    case "heartrate":
-      sample.heartRateBpm = optionalNumber(text) || undefined;
-      break;
-    case "cad":
-    case "cadence":
-      sample.cadenceRpm = optionalNumber(text);
-      break;
-    case "speed":
-      sample.speedMps = optionalNumber(text);
-      break;
-    case "hAcc":
-    case "accuracy":
-    case "accuracy_horizontal":
-      sample.accuracyM = optionalNumber(text);
-  }
 }

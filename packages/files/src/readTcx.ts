@@ -4,12 +4,12 @@ import { pausesBetween, type Sample, type Workout } from "@stomp/rules/imports/w
 import { sumOf } from "@stomp/rules/lists";
 import type { TrackEvent } from "@stomp/rules/recording/track";
 import { blankSample, hasTime, routeOf, type FileContent } from "./fileContent";
+import { readPointValue } from "./pointValues";
 import { attribute } from "./scanXml";
 import {
   childOf,
   childrenOf,
   optionalNumber,
-  parseNumber,
   parseTimeMs,
   parseXml,
   textOf,
@@ -26,7 +26,7 @@ const readSport = attribute("Sport");
 const readStartTime = attribute("StartTime");
 
 export function readTcxContent(text: string): FileContent {
-  const root = parseXml(text, { names: ["Trackpoint"], start: blankSample, read: readValue });
+  const root = parseXml(text, { names: ["Trackpoint"], start: blankSample, read: readPointValue });
   const activities = childrenOf(root, "Activities").flatMap(activitiesIn);
   if (activities.length > 0) return { workouts: activities.map(readActivity) };
 
@@ -88,34 +88,4 @@ function readTracks(parent: XmlElement): Sample[][] {
 
 function holdsMoreThanTime({ lat, measuredM, heartRateBpm, cadenceRpm }: Sample): boolean {
   return (lat ?? measuredM ?? heartRateBpm ?? cadenceRpm) !== undefined;
-}
-
-function readValue(sample: Sample, name: string, text: string): void {
-  switch (name) {
-    case "Time":
-      sample.atMs = parseTimeMs(text);
-      break;
-    case "LatitudeDegrees":
-      sample.lat = parseNumber(text);
-      break;
-    case "LongitudeDegrees":
-      sample.lon = parseNumber(text);
-      break;
-    case "AltitudeMeters":
-      sample.altitudeM = optionalNumber(text);
-      break;
-    case "DistanceMeters":
-      sample.measuredM = optionalNumber(text);
-      break;
-    // The heart rate is the only reading that has its number in an element of this name.
-    case "Value":
-      sample.heartRateBpm = optionalNumber(text) || undefined;
-      break;
-    case "Cadence":
-    case "RunCadence":
-      sample.cadenceRpm = optionalNumber(text);
-      break;
-    case "Speed":
-      sample.speedMps = optionalNumber(text);
-  }
 }
