@@ -75,7 +75,7 @@ function distanceCue(progress: Progress, before: Progress, wording: Wording): Cu
 }
 
 /** In words, because a voice would read "5:24" as a time of day. */
-function spokenDuration(seconds: number, { language }: Wording): string {
+export function spokenDuration(seconds: number, { language }: Wording): string {
   const t = cueTexts[language];
   const wholeS = Math.round(seconds);
   const parts = [

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { signedInPhone } from "@stomp/dev/testing/phone";
 import { analyseTrack } from "@stomp/rules/recording/analyser";
 import { MAX_FIXES } from "@stomp/rules/recording/track";
@@ -38,6 +39,8 @@ async function testPhone() {
     async restart() {
       world.writesLeft = Infinity;
       await phone.restart();
+      // Offline nothing else yields, and Node would miss the server closing its idle connections.
+      await setImmediate();
     },
     deliver(fixes) {
       world.nowMs = fixes.at(-1).atMs;

@@ -3,6 +3,7 @@ import { startRecording, travel } from "@stomp/dev/testing/recording";
 import { openTab, press, see, toggle } from "@stomp/dev/testing/screen";
 import { moveBy } from "@stomp/rules/geo";
 import { HOME, trackFrom } from "@stomp/rules/testing/tracks";
+import { DAY_MS, utcDayNumber } from "@stomp/rules/time";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { recorderOf } from "../recorder";
 
@@ -178,6 +179,8 @@ test("locking the phone during the countdown starts the recording", async () => 
 test("a rival's cell says how much more takes it", async () => {
   const start = moveBy(HOME, 0, 30_000);
   const rival = await signedInPhone();
+  // Both runs fall on one day, so the rival's share has not begun to fade.
+  await rival.tools.moveClockTo((utcDayNumber(rival.device.clock.nowMs()) + 1) * DAY_MS);
   await recorderOf(rival.session).start({ sport: "run" });
   await rival.device.location.travel(trackFrom(start).north(3000).build());
   await recorderOf(rival.session).save();
