@@ -1,7 +1,7 @@
 import { activityXp, type ActivityXp } from "../progress/xp";
 import type { Analysis } from "../recording/analyser";
 import { linesOf } from "../recording/path";
-import type { Track } from "../recording/track";
+import type { Cut, Track } from "../recording/track";
 import type { CellMetres } from "../territory/cellMeter";
 import type { OutcomeCounts } from "../territory/shares";
 import { bestEffortsOf, type BestEffort } from "./bestEfforts";
@@ -51,6 +51,17 @@ export function measuresOf(analysis: Analysis, sport: Sport): Measures {
 }
 
 type Scorable = { status: ActivityStatus; sport: Sport; source: Source };
+
+type Reviewable = Scorable & { cuts: readonly Cut[] };
+
+/** No edit undoes a moderator's rejection. A clearing lasts until the sport, source or cuts change. */
+export function statusAfterEdit(before: Reviewable, measured: Reviewable): ActivityStatus {
+  const isSameEffort =
+    before.sport === measured.sport &&
+    before.source === measured.source &&
+    JSON.stringify(before.cuts) === JSON.stringify(measured.cuts);
+  return before.status === "rejected" || isSameEffort ? before.status : measured.status;
+}
 
 /** The metres that an activity puts on the map. */
 export function territoryMetresOf(

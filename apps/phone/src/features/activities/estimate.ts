@@ -2,7 +2,12 @@ import { defaultShoePreference } from "@stomp/contract/activities/preferences";
 import type { Activity, ActivityDetails } from "@stomp/contract/activities/schemas";
 import { exertionOf } from "@stomp/rules/activities/exertion";
 import { isRun } from "@stomp/rules/activities/sport";
-import { measuresOf, territoryMetresOf, xpOf } from "@stomp/rules/activities/summary";
+import {
+  measuresOf,
+  statusAfterEdit,
+  territoryMetresOf,
+  xpOf,
+} from "@stomp/rules/activities/summary";
 import { analyseTrack, type Analysis } from "@stomp/rules/recording/analyser";
 import type { Track } from "@stomp/rules/recording/track";
 import { estimateCells } from "@stomp/rules/territory/cellView";
@@ -56,11 +61,12 @@ export async function estimateActivity(
 /** Only the server knows which captures an edit keeps, so the cells stand until it has answered. */
 export async function estimateEdit(
   session: Session,
-  activity: Activity,
+  { before, changed: activity }: { before: Activity; changed: Activity },
   track: Track,
 ): Promise<Activity> {
   const analysis = analyseTrack(track, activity.sport, activity.cuts);
   const measures = measuresOf(analysis, activity.sport);
+  measures.status = statusAfterEdit(before, { ...activity, ...measures });
   const exertion = exertionOf(analysis, activity, await readPhysiology(session, activity.day));
   return { ...activity, ...measures, ...exertion, xp: xpOf(measures, activity.cells) };
 }

@@ -44,7 +44,11 @@ export async function editActivity(
   const changesTotals = changes.cuts !== undefined || changed.sport !== activity.sport;
   const edited =
     changesTotals || (await findStoredTrack(session, activity.id))
-      ? await estimateEdit(session, changed, await loadTrack(session, activity.id))
+      ? await estimateEdit(
+          session,
+          { before: activity, changed },
+          await loadTrack(session, activity.id),
+        )
       : changed;
   await session.write(["activity", OUTBOX], (sql) =>
     stageActivity(session, sql, activity.id, edited),

@@ -29,8 +29,7 @@ export async function scoreActivity(
   const { endpoints, endAtMs } = analysis;
   const exertion = exertionOf(analysis, facts, await readPhysiology(db, userId, facts.day));
   const measured = { ...facts, ...measuresOf(analysis, facts.sport), ...exertion };
-  // No edit undoes a moderator's rejection.
-  if (before?.status === "rejected") measured.status = "rejected";
+  if (before) measured.status = statusAfterEdit(before, measured);
 
   if (endAtMs >= fadedBeforeMs(nowMs))
     await hideEndpoints(db, { userId, endpoints, random, nowMs });
