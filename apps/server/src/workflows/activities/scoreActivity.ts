@@ -1,6 +1,11 @@
 import type { Activity, ActivityDetails } from "@stomp/contract/activities/schemas";
 import { exertionOf } from "@stomp/rules/activities/exertion";
-import { measuresOf, territoryMetresOf, xpOf } from "@stomp/rules/activities/summary";
+import {
+  measuresOf,
+  statusAfterEdit,
+  territoryMetresOf,
+  xpOf,
+} from "@stomp/rules/activities/summary";
 import type { Analysis } from "@stomp/rules/recording/analyser";
 import { fadedBeforeMs } from "@stomp/rules/territory/shares";
 import type { ServerContext } from "../../context";
