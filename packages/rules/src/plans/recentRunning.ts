@@ -63,8 +63,8 @@ export function presentRunningOf(
   const vdot = currentVdotOf(activities, today, null);
   const predictedS = vdot === null ? Infinity : predictedTimeS(vdot, 5000);
   return {
-    longestM,
-    weeklyM: Math.round(distanceM / PRESENT_WEEKS),
+    longestM: toWholeHundredsM(longestM),
+    weeklyM: toWholeHundredsM(distanceM / PRESENT_WEEKS),
     fiveKilometreS: FIVE_KILOMETRE_TIMES_S.find((timeS) => timeS >= predictedS) ?? null,
   };
 }
@@ -85,4 +85,8 @@ export function currentVdotOf(
   if (fiveKilometreS !== null) efforts.push({ distanceM: 5000, timeS: fiveKilometreS });
   const vdot = Math.max(...efforts.map(vdotOf));
   return vdot >= MIN_RUNNING_VDOT ? vdot : null;
+}
+
+function toWholeHundredsM(metres: number): number {
+  return Math.floor(metres / 100) * 100;
 }

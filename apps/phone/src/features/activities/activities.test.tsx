@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { ActivityDetails } from "@stomp/contract/activities/schemas";
 import { signedInPhone } from "@stomp/dev/testing/phone";
+import { startRecording, travel } from "@stomp/dev/testing/recording";
 import { answer, openFromMenu, press, see, type } from "@stomp/dev/testing/screen";
 import type { Track } from "@stomp/rules/recording/track";
 import { HOME, trackFrom } from "@stomp/rules/testing/tracks";
@@ -137,4 +138,27 @@ test("the picture's distance leaves out the private zones", async () => {
   await press("Share");
 
   expect(await see(/^distance: [12]\.\d\d km$/)).toBeOnTheScreen();
+});
+
+test("History adds up each week", async () => {
+  const weekAgoMs = Date.now() - 7 * DAY_MS;
+  await openAppWith(
+    { track: trackFrom(HOME, weekAgoMs).east(500).build() },
+    { track: trackFrom(HOME, weekAgoMs).north(700).build() },
+  );
+  await openFromMenu("History");
+
+  await press("Earlier");
+
+  expect(await see("distance: 1.2 km")).toBeOnTheScreen();
+});
+
+test("the Summary announces a new record before it is saved", async () => {
+  const phone = await openAppWith({ track: daysAgo(2).east(1200, 2.5).build() });
+  await startRecording();
+
+  await travel(phone, trackFrom().east(1200, 4).build());
+  await press("Finish");
+
+  expect(await see("2:30 faster")).toBeOnTheScreen();
 });

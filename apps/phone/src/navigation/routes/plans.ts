@@ -1,1 +1,6 @@
-export type PlansRoutes = Record<never, never>;
+export type PlansRoutes = {
+  Plan: undefined;
+  Insights: undefined;
+  NewPlan: undefined;
+  PlanSession: { key: string };
+};

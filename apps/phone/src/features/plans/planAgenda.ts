@@ -1,0 +1,34 @@
+import { isInRange } from "@stomp/rules/calendar";
+import type { AppNavigation } from "../../navigation/navigation";
+import { distanceNameOf } from "../activities/records/texts";
+import type { AgendaItem, AgendaSource } from "../schedule/agenda";
+import { PLAN_TOPICS, readActivePlan } from "./activePlan";
+import { SESSION_LOOKS, sessionTitleOf, weekNameOf } from "./session/describe";
+
+export const planAgenda: AgendaSource = {
+  topics: PLAN_TOPICS,
+  async read(session, days, wording) {
+    const plan = await readActivePlan(session);
+    if (!plan) return [];
+    return plan.sessions
+      .filter(({ day, status }) => isInRange(day, days) && status !== "missed")
+      .map((planned): AgendaItem => {
+        const { key, day, kind, status } = planned;
+        const week = plan.weeks.find((each) => isInRange(day, each))!;
+        const open = (navigation: AppNavigation) => navigation.navigate("PlanSession", { key });
+        return {
+          key: `plan-${key}`,
+          day,
+          startAtMs: null,
+          remindAtMs: null,
+          title: sessionTitleOf(planned, wording),
+          detail: `${distanceNameOf(plan.goalM, wording)} · ${weekNameOf(week, wording)}`,
+          icon: SESSION_LOOKS[kind].icon,
+          sport: "run",
+          isDone: status !== "todo",
+          open,
+          start: open,
+        };
+      });
+  },
+};
