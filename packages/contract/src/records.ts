@@ -7,6 +7,7 @@ import { plansRecords } from "./plans/records";
 import { professionalsRecords } from "./professionals/records";
 import { progressRecords } from "./progress/records";
 import { scheduleRecords } from "./schedule/records";
+import { socialRecords } from "./social/records";
 import { subscriptionRecords } from "./subscription/records";
 import { territoryRecords } from "./territory/records";
 
@@ -20,6 +21,7 @@ export const recordKinds = {
   ...professionalsRecords,
   ...progressRecords,
   ...scheduleRecords,
+  ...socialRecords,
   ...subscriptionRecords,
   ...territoryRecords,
 };

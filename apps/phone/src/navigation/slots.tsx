@@ -1,4 +1,6 @@
+import type { NamedAthlete } from "@stomp/contract/account/schemas";
 import type { Activity } from "@stomp/contract/activities/schemas";
+import type { Analysis } from "@stomp/rules/recording/analyser";
 import { createContext, use, type ComponentType } from "react";
 
 /** The places where an area can add to a screen that another area owns, and what it is told there. */
@@ -18,14 +20,24 @@ export type SlotProps = {
   menuWork: object;
   /** Cards of the Integrations screen. */
   integrations: object;
+  /** Cards of the weight hub. */
+  weightCards: object;
   /** Cards of the Privacy screen. */
   privacy: object;
   /** Cards of a Summary. Before saving, the activity is an estimate that the server has not seen. */
-  activityCards: { activity: Activity; isSaved: boolean };
+  activityCards: { activity: Activity; analysis?: Analysis; isSaved: boolean };
   /** Rows under a saved activity. */
   activityActions: { activity: Activity };
   /** Rows under someone else's route. */
   routeActions: { routeId: string };
+  /** Round buttons in the title rows of the Social tab, of another's profile and, for its members, of a group. */
+  socialHeader: object;
+  athleteActions: { athlete: NamedAthlete };
+  groupActions: { groupId: string; name: string };
+  /** Above the feed's posts. */
+  feedHeader: object;
+  /** Buttons for an event's attendees. */
+  eventActions: { eventId: string; title: string };
   /** Round controls of the run screen. */
   runControls: { activityId: string };
   /** Cards above the run screen's figures. */

@@ -8,20 +8,37 @@ export type Page<Item> = { items: Item[]; nextCursor: string | null };
 type OrderColumns = { time: string; id: string };
 
 /** One page of a query, newest first, after the row that the cursor names. */
-export async function newestFirstPage<Schema, Table extends keyof Schema, Row>(
+export function newestFirstPage<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   columns: OrderColumns,
   cursor: string | undefined,
 ): Promise<Page<Row>> {
+  return readPage(query, { ...columns, direction: "desc" }, cursor);
+}
+
+export function oldestFirstPage<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  columns: OrderColumns,
+  cursor: string | undefined,
+): Promise<Page<Row>> {
+  return readPage(query, { ...columns, direction: "asc" }, cursor);
+}
+
+async function readPage<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  { direction, ...columns }: OrderColumns & { direction: "asc" | "desc" },
+  cursor: string | undefined,
+): Promise<Page<Row>> {
   const [time, id] = [sql.ref<number>(columns.time), sql.ref<string>(columns.id)];
   const [, afterMs, afterId] = cursor?.match(/^(\d+)_(.+)$/) ?? [];
+  const isPast = direction === "asc" ? sql`>` : sql`<`;
   const rest = cursor
-    ? query.where(sql<SqlBool>`(${time}, ${id}) < (${Number(afterMs)}, ${afterId})`)
+    ? query.where(sql<SqlBool>`(${time}, ${id}) ${isPast} (${Number(afterMs)}, ${afterId})`)
     : query;
   const rows = await rest
     .select([time.as("cursorMs"), id.as("cursorId")])
-    .orderBy(time, "desc")
-    .orderBy(id, "desc")
+    .orderBy(time, direction)
+    .orderBy(id, direction)
     .limit(PAGE_SIZE + 1)
     .execute();
 

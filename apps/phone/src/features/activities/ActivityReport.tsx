@@ -56,7 +56,7 @@ export function ActivityReport({ activity, analysis, events, syncState }: Activi
         <XpCard activity={activity} isEstimate={syncState !== "synced"} />
       )}
       <HeldRecordsCard activity={activity} isSaved={isSaved} />
-      <Slot name="activityCards" activity={activity} isSaved={isSaved} />
+      <Slot name="activityCards" activity={activity} analysis={analysis} isSaved={isSaved} />
       <ExertionCard activity={activity} isSaved={isSaved} />
       <TrackCards activity={activity} analysis={analysis} events={events} />
       {shoeId && <ShoeCard id={shoeId} />}

@@ -4,6 +4,7 @@ import type {
   ReportKind,
   ReportReason,
 } from "@stomp/contract/social/kinds";
+import type { ReportState } from "@stomp/contract/social/moderation";
 import type { Flag } from "../columns";
 import type { ExportRules } from "../exportRule";
 
@@ -84,7 +85,7 @@ export type SocialTables = {
     reason: ReportReason;
     note: string;
     text: string;
-    state: "open" | "dismissed" | "upheld";
+    state: ReportState;
     createdAtMs: number;
   };
   reportedPhoto: { reportId: string; mediaId: string };

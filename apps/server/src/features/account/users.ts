@@ -18,10 +18,14 @@ export async function findUserByEmail(db: Db, email: string): Promise<string | n
 export async function createUser(db: Db, email: string | null, nowMs: number): Promise<string> {
   const id = randomUUID();
   // The first handle is random, so that it gives nothing of the address away.
-  const handle = `athlete_${randomBytes(6).toString("hex")}`;
+  const handle = randomHandle();
   await db.insertInto("user").values({ id, email, handle, createdAtMs: nowMs }).execute();
   await publishProfile(db, id);
   return id;
+}
+
+export function randomHandle(): string {
+  return `athlete_${randomBytes(6).toString("hex")}`;
 }
 
 export async function setEmail(db: Db, userId: string, email: string | null): Promise<void> {

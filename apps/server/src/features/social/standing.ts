@@ -1,18 +1,10 @@
+import type { Standing } from "@stomp/contract/social/athletes";
 import type { Db } from "../../db/database";
 import type { TieKind } from "../../db/tables/social";
 import { ApiError, notFound } from "../../http/errors";
 import { isSeenBy } from "./conditions";
 
 export type Pair = { viewerId: string; athleteId: string };
-
-/** How an athlete stands to the viewer. */
-export type Standing = {
-  friendship: "none" | "sent" | "received" | "friends";
-  /** Whether the viewer follows the athlete. */
-  following: "none" | "requested" | "approved";
-  /** Whether the athlete follows the viewer. */
-  followedBy: "none" | "requested" | "approved";
-};
 
 export async function hasOptedIn(db: Db, userId: string): Promise<boolean> {
   const user = await db

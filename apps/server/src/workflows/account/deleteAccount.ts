@@ -1,10 +1,12 @@
 import type { ServerContext } from "../../context";
 import { inTransaction } from "../../db/transaction";
 import { removeIdentities } from "../../features/auth/identities";
+import { leaveChampionships } from "../../features/championships/joining";
 import { leaveImports } from "../../features/imports/leaveImports";
 import { removeMediaFiles } from "../../features/media/files";
 import { cancelUnshippedOrders } from "../../features/store/orderChanges";
 import { recheckAthletes } from "../../realtime/publish";
+import { leaveSocial } from "../social/leaveSocial";
 import { leaveSharesToFade } from "./formerHolders";
 
 /** Most rows cascade from the user. The steps before that see to what outlives the account. */
@@ -13,7 +15,9 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
   const nowMs = context.clock.nowMs();
   await inTransaction(context.db, async (db) => {
     await cancelUnshippedOrders({ ...context, db }, userId);
+    await leaveChampionships({ ...context, db }, userId);
     await removeIdentities(db, userId);
+    await leaveSocial(db, userId, nowMs);
     await leaveSharesToFade(db, userId, nowMs);
     await db.deleteFrom("user").where("id", "=", userId).execute();
     recheckAthletes(db, [userId]);

@@ -1,0 +1,99 @@
+import type { NamedAthlete } from "@stomp/contract/account/schemas";
+import type { SocialEvent } from "@stomp/contract/social/events";
+import { HOUR_MS } from "@stomp/rules/time";
+import type { InferResult } from "kysely";
+import type { Db } from "../../db/database";
+import { oldestFirstPage, type Page } from "../../db/paging";
+import { notFound } from "../../http/errors";
+import { readAppearances } from "../account/appearance";
+import { namedPageOf, selectSeenAthletes } from "../social/athletes";
+import { hasAttendee, hasMember, hasTie, isSeenBy } from "../social/conditions";
+import type { Actor } from "../social/procedures";
+
+const OVER_AFTER_MS = 12 * HOUR_MS;
+
+type EventRow = InferResult<ReturnType<typeof selectVisibleEvents>>[number];
+
+export async function listEvents(
+  db: Db,
+  viewer: Actor,
+  { groupId, cursor }: { groupId?: string; cursor?: string },
+): Promise<Page<SocialEvent>> {
+  const coming = selectVisibleEvents(db, viewer.userId).where(
+    "startAtMs",
+    ">",
+    viewer.nowMs - OVER_AFTER_MS,
+  );
+  const events = groupId ? coming.where("groupId", "=", groupId) : coming;
+  const page = await oldestFirstPage(events, { time: "startAtMs", id: "socialEvent.id" }, cursor);
+  return { ...page, items: await showEvents(db, viewer, page.items) };
+}
+
+export async function readEvent(db: Db, viewer: Actor, id: string): Promise<SocialEvent> {
+  const [event] = await showEvents(db, viewer, [await readVisibleEvent(db, viewer.userId, id)]);
+  return event!;
+}
+
+export function readVisibleEvent(db: Db, viewerId: string, id: string): Promise<EventRow> {
+  return selectVisibleEvents(db, viewerId)
+    .where("socialEvent.id", "=", id)
+    .executeTakeFirstOrThrow(() => notFound("event"));
+}
+
+export async function listAttendees(
+  db: Db,
+  viewerId: string,
+  { id, cursor }: { id: string; cursor?: string },
+): Promise<Page<NamedAthlete>> {
+  await readVisibleEvent(db, viewerId, id);
+  const attendees = selectSeenAthletes(db, viewerId)
+    .innerJoin("eventAttendee", "eventAttendee.userId", "user.id")
+    .where("eventId", "=", id);
+  return namedPageOf(await oldestFirstPage(attendees, { time: "sinceMs", id: "user.id" }, cursor));
+}
+
+function selectVisibleEvents(db: Db, viewerId: string) {
+  return db
+    .selectFrom("socialEvent")
+    .leftJoin("socialGroup", "socialGroup.id", "socialEvent.groupId")
+    .selectAll("socialEvent")
+    .select("socialGroup.name as groupName")
+    .select(({ selectFrom, fn }) => {
+      const attendees = selectFrom("eventAttendee")
+        .select(fn.countAll<number>().as("count"))
+        .whereRef("eventId", "=", "socialEvent.id");
+      return [
+        attendees.where(isSeenBy(viewerId, "eventAttendee.userId")).as("attendeeCount"),
+        attendees.where("userId", "=", viewerId).as("ownCount"),
+      ];
+    })
+    .where((event) => {
+      const isInAudience = event.or([
+        event("audience", "=", "everyone"),
+        event("audience", "=", "friends").and(hasTie(viewerId, ["friend"], "socialEvent.hostId")),
+        event("audience", "=", "group").and(hasMember(viewerId, "socialEvent.groupId")),
+      ]);
+      return event.or([
+        hasAttendee(viewerId, "socialEvent.id"),
+        isInAudience.and(isSeenBy(viewerId, "socialEvent.hostId")),
+      ]);
+    });
+}
+
+async function showEvents(
+  db: Db,
+  { userId, nowMs }: Actor,
+  rows: EventRow[],
+): Promise<SocialEvent[]> {
+  const athleteIds = rows.map(({ hostId }) => hostId);
+  const appearanceOf = await readAppearances(db, { viewerId: userId, athleteIds, place: "social" });
+  return rows.map(({ hostId, lat, lon, ...row }) => ({
+    ...row,
+    host: appearanceOf(hostId),
+    position: lat === null || lon === null ? null : { lat, lon },
+    isMine: hostId === userId,
+    isAttending: row.ownCount === 1,
+    isOver: row.startAtMs <= nowMs - OVER_AFTER_MS,
+    attendeeCount: row.attendeeCount ?? 0,
+  }));
+}
