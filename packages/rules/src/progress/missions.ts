@@ -4,10 +4,10 @@ import { isCompetitive, type Effort } from "./effort";
 import { dayLogOf, isActiveDay } from "./streak";
 
 export const MISSION_KINDS = ["distance", "time", "climb", "days", "capture", "explore"] as const;
-export type MissionKind = (typeof MISSION_KINDS)[number];
+type MissionKind = (typeof MISSION_KINDS)[number];
 
 export const MISSION_PERIODS = ["day", "week"] as const;
-export type MissionPeriod = (typeof MISSION_PERIODS)[number];
+type MissionPeriod = (typeof MISSION_PERIODS)[number];
 
 export type Mission = {
   kind: MissionKind;

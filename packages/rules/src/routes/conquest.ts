@@ -14,7 +14,7 @@ const SUGGESTION_COUNT = 3;
 /** Two routes with more of their cells in common than this are the same outing. */
 const MAX_SHARED_FRACTION = 0.7;
 
-export type Forecast = {
+type Forecast = {
   crossedKeys: CellKey[];
   capturedKeys: CellKey[];
   /** The athlete's cells that would be lost within a week, and that this keeps. */

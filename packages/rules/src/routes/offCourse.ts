@@ -6,8 +6,8 @@ const STRAY_M = 60;
 const REJOIN_M = 30;
 
 /** `free` is before reaching the line and after running off its end, as on the way home. */
-export type CourseStatus = "free" | "onCourse" | "offCourse";
-export type CourseCheck = { status: CourseStatus; gapM: number };
+type CourseStatus = "free" | "onCourse" | "offCourse";
+type CourseCheck = { status: CourseStatus; gapM: number };
 
 export const NOT_ON_A_COURSE: CourseCheck = { status: "free", gapM: 0 };
 

@@ -11,7 +11,7 @@ export const KEYS_PER_ROW = 2 ** 19;
 export const ROWS_PER_BAND = 512;
 const ROW_HEIGHT_DEGREES = CELL_SIZE_M / METRES_PER_DEGREE;
 
-export function rowAt(lat: number): number {
+function rowAt(lat: number): number {
   return Math.floor((lat + 90) / ROW_HEIGHT_DEGREES);
 }
 

@@ -63,8 +63,14 @@ test("leaving a started route gives one cue, and coming back another", async () 
   const phone = await openHighStreet();
   await press("Start this route");
   await see("Pause");
+  await travel(phone, trackFrom(TOWN_CENTRE).east(100).build());
 
-  await travel(phone, trackFrom(TOWN_CENTRE).east(100).north(100).build());
+  await travel(
+    phone,
+    trackFrom(moveBy(TOWN_CENTRE, 100, 0))
+      .north(100)
+      .build(),
+  );
   expect(await see("You're off course")).toBeOnTheScreen();
   await travel(
     phone,

@@ -13,7 +13,7 @@ import { listRecords, publishRecord } from "../../records/records";
 import { readMissionEfforts } from "./efforts";
 
 /** Missions that have just been completed, and those that no longer are. */
-export type Verdicts = { done: Mission[]; undone: Mission[] };
+type Verdicts = { done: Mission[]; undone: Mission[] };
 
 export async function dealMissingMissions(db: Db, userId: string, day: Day): Promise<void> {
   const dealt = await readMissionsOn(db, userId, day);

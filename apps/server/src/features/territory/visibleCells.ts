@@ -43,7 +43,7 @@ export async function readVisibleCells(db: Db, view: View): Promise<VisibleCells
   return readBlocks(db, view, ownShares);
 }
 
-/** A block shows one of the viewer's own cells if it has any, so those never vanish from afar. */
+/** A block shows a cell that the viewer holds if it has one, so those never vanish from afar. */
 async function readBlocks(db: Db, view: View, ownShares: OwnShare[]): Promise<VisibleCells> {
   const blockLevel = blockLevelFor(view.bounds);
   const blocks = blocksIn(view.bounds, blockLevel).map((block) => zOrderRangeOf(block, blockLevel));
