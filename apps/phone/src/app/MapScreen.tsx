@@ -9,6 +9,7 @@ import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSession } from "../data/hooks";
 import { useLatestPlace } from "../features/activities/useActivities";
+import { useLiveLayer } from "../features/live/useLiveLayer";
 import { placeTexts } from "../features/places/texts";
 import { useCanSearchPlaces } from "../features/places/usePlaces";
 import { useCurrentFix, useLocationAccess } from "../features/recording/useLocation";
@@ -34,7 +35,7 @@ const VIEW_RADIUS_M = 1400;
 
 /** Layers are hooks rather than components, so that one map stays mounted under all of them. */
 function useLayers(view: MapTabView): MapLayer[] {
-  return [useTerritoryLayer(view), useRoutesLayer(view)];
+  return [useTerritoryLayer(view), useRoutesLayer(view), useLiveLayer(view)];
 }
 
 export function MapScreen({ route }: { route: { params?: TabRoutes["Map"] } }) {

@@ -15,7 +15,7 @@ import { SyncBadge } from "../ui/states";
 import { Text } from "../ui/Text";
 import { appTexts } from "./texts";
 
-const NAMED_KINDS = ["activity", "media", "preference"] as const;
+const NAMED_KINDS = ["activity", "liveShareEnd", "media", "message", "preference"] as const;
 
 export function UnsentScreen() {
   const t = useTexts(appTexts);

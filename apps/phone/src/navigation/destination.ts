@@ -1,4 +1,10 @@
-import { CommonActions, StackActions } from "@react-navigation/native";
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+  StackActions,
+} from "@react-navigation/native";
+import { hashKey } from "@tanstack/react-query";
+import { use } from "react";
 import { useAppNavigation } from "./navigation";
 import type { RouteList } from "./routeList";
 
@@ -18,4 +24,12 @@ export function useOpenDestination(): (destination: Destination) => void {
         ? CommonActions.navigate(name, params, { pop: true })
         : StackActions.push(name, params),
     );
+}
+
+export function useIsOnScreen(): (destination: Destination) => boolean {
+  const container = use(NavigationContainerRefContext);
+  return ({ name, params }) => {
+    const route = container?.getCurrentRoute();
+    return hashKey([route?.name, route?.params]) === hashKey([name, params]);
+  };
 }

@@ -1,3 +1,9 @@
+import { liveChannels, liveHandlers } from "../features/live/handlers";
+import { forgetExpiredShares } from "../features/live/shares";
 import type { Area } from "./area";
 
-export const live = { handlers: {} } satisfies Area;
+export const live = {
+  handlers: liveHandlers,
+  channels: liveChannels,
+  jobs: [forgetExpiredShares],
+} satisfies Area;

@@ -4,7 +4,15 @@ export type PostAudience = (typeof POST_AUDIENCES)[number];
 export const EVENT_AUDIENCES = ["everyone", "friends", "group"] as const;
 export type EventAudience = (typeof EVENT_AUDIENCES)[number];
 
-export const REPORT_KINDS = ["profile", "post", "comment", "route", "group", "event"] as const;
+export const REPORT_KINDS = [
+  "profile",
+  "post",
+  "comment",
+  "message",
+  "route",
+  "group",
+  "event",
+] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
 export const REPORT_REASONS = ["spam", "harassment", "hate", "sexual", "danger", "other"] as const;

@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useSession } from "../../data/hooks";
 import type { AlertTap } from "../../device/notifications";
 import { useFormat } from "../../i18n/wording";
-import { useOpenDestination } from "../../navigation/destination";
+import { useIsOnScreen, useOpenDestination } from "../../navigation/destination";
 import { followInbox } from "./inbox";
 import { useDescribeNotification, useMarkRead } from "./useNotifications";
 
@@ -20,12 +20,15 @@ export function NotificationAlerts() {
   const { timeZone } = useFormat();
   const describe = useDescribeNotification();
   const open = useOpenDestination();
+  const isOnScreen = useIsOnScreen();
   const { markRead } = useMarkRead();
 
   const announce = useEffectEvent((arrived: Notification[]) => {
     const { minuteOfDay } = wallClockAt(clock.nowMs(), timeZone);
     if (isQuietAt(session.preferences.get(quietHoursPreference), minuteOfDay)) return;
-    const alerts = arrived.flatMap((notification) => describe(notification) ?? []);
+    const alerts = arrived
+      .flatMap((notification) => describe(notification) ?? [])
+      .filter(({ opens }) => !isOnScreen(opens));
     // Where the system refuses an alert, the list still has it.
     void Promise.allSettled(alerts.slice(0, MAX_ALERTS_AT_ONCE).map(notifier.show));
   });

@@ -1,1 +1,7 @@
-export type LiveRoutes = Record<never, never>;
+import type { Gathering } from "@stomp/contract/live/schemas";
+
+export type LiveRoutes = {
+  ShareLive: undefined;
+  LiveRun: { activityId: string };
+  LiveMap: Gathering;
+};

@@ -1,1 +1,7 @@
-export type MessagesRoutes = Record<never, never>;
+import type { Chat } from "@stomp/contract/messages/schemas";
+
+export type MessagesRoutes = {
+  Inbox: undefined;
+  NewChat: undefined;
+  Chat: Chat;
+};

@@ -1,5 +1,27 @@
 import type { ExportRules } from "../exportRule";
 
-export type MessagesTables = Record<never, never>;
+export type MessagesTables = {
+  /** Of a group, or else of two athletes. */
+  thread: {
+    id: string;
+    groupId: string | null;
+    firstUserId: string | null;
+    secondUserId: string | null;
+    lastSequence: number;
+  };
+  message: {
+    id: string;
+    threadId: string;
+    sequence: number;
+    senderId: string;
+    text: string;
+    sentAtMs: number;
+  };
+  readMark: { threadId: string; userId: string; sequence: number };
+};
 
-export const messagesExports: ExportRules<MessagesTables> = {};
+export const messagesExports: ExportRules<MessagesTables> = {
+  thread: { ownedBy: ["firstUserId", "secondUserId"] },
+  message: { ownedBy: ["senderId"] },
+  readMark: { ownedBy: ["userId"] },
+};

@@ -9,6 +9,7 @@ import { readVisibleComment, removeComment } from "../../features/feed/comments"
 import { selectVisiblePosts } from "../../features/feed/visiblePosts";
 import { removeGroup } from "../../features/groups/changeGroups";
 import { readGroup } from "../../features/groups/readGroups";
+import { readReportedMessage, removeMessage } from "../../features/messages/changeMessages";
 import { removeRoute } from "../../features/routes/changeRoutes";
 import { readAthlete } from "../../features/social/athletes";
 import { notFound } from "../../http/errors";
@@ -54,6 +55,8 @@ export const REPORTABLES: Record<ReportKind, Reportable> = {
     read: (db, { viewerId, id }) => readVisibleComment(db, viewerId, id),
     remove: removeComment,
   },
+
+  message: { read: readReportedMessage, remove: removeMessage },
 
   route: {
     read: (db, { id }) =>

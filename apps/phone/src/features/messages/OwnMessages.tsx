@@ -1,0 +1,62 @@
+import type { Message } from "@stomp/contract/messages/schemas";
+import { useMutation } from "@tanstack/react-query";
+import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
+import { useIsOnline, useSession } from "../../data/hooks";
+import { commonTexts } from "../../i18n/commonTexts";
+import { useFormat, useTexts } from "../../i18n/wording";
+import { useAppNavigation } from "../../navigation/navigation";
+import { BottomSheet } from "../../ui/BottomSheet";
+import { ListRow } from "../../ui/ListRow";
+import { Bubble } from "./Bubble";
+import { messageTexts } from "./texts";
+import type { UnsentMessage } from "./unsentMessages";
+
+export function OwnMessage({ message: { id, text, sentAtMs } }: { message: Message }) {
+  const t = useTexts(messageTexts);
+  const format = useFormat();
+  const { queries, queryClient } = useSession();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const removal = useMutation(
+    queries.messages.remove.mutationOptions({
+      onMutate: () => setIsMenuOpen(false),
+      onSuccess: () => queryClient.invalidateQueries({ queryKey: queries.messages.key() }),
+    }),
+  );
+  return (
+    <>
+      <Bubble
+        look="own"
+        text={text}
+        note={format.time(sentAtMs)}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen && (
+        <BottomSheet title={t("options")} onClose={() => setIsMenuOpen(false)}>
+          <ListRow
+            isDestructive
+            icon={Trash}
+            title={t("deleteForAll")}
+            onPress={() => removal.mutate({ id })}
+          />
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+/** It leads to the outbox, where a refused message has its reason and can be retried or discarded. */
+export function UnsentBubble({ message: { text, refusal } }: { message: UnsentMessage }) {
+  const t = useTexts(messageTexts);
+  const common = useTexts(commonTexts);
+  const navigation = useAppNavigation();
+  const waitingNote = useIsOnline() ? t("sending") : common("queued");
+  return (
+    <Bubble
+      look={refusal === null ? "own" : "refused"}
+      text={text}
+      note={refusal === null ? waitingNote : common("refused")}
+      onPress={() => navigation.navigate("Unsent")}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { groupMessageReceived, messageReceived } from "@stomp/contract/messages/notifications";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import Users from "lucide-react-native/icons/users";
+import { defineNotificationView } from "../../navigation/notificationViews";
+import { messageTexts } from "./texts";
+
+export const messageViews = [
+  defineNotificationView({
+    kind: messageReceived,
+    icon: MessageCircle,
+    colour: "blue",
+    texts: messageTexts,
+    switchText: "directMessages",
+    describe: (t, { actorName, count }) => ({
+      title: actorName,
+      body: t("newMessages", { count }),
+    }),
+    opens: ({ chatId }) => ({ name: "Chat", params: { kind: "athlete", id: chatId } }),
+  }),
+  defineNotificationView({
+    kind: groupMessageReceived,
+    icon: Users,
+    colour: "violet",
+    texts: messageTexts,
+    switchText: "groupChat",
+    describe: (t, { params, count }) => ({
+      title: params.groupName,
+      body: t("newMessages", { count }),
+    }),
+    opens: ({ groupId }) => ({ name: "Chat", params: { kind: "group", id: groupId } }),
+  }),
+];

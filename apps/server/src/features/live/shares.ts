@@ -1,0 +1,100 @@
+import { liveChannel } from "@stomp/contract/live/channels";
+import type { NewShare } from "@stomp/contract/live/schemas";
+import { SHARE_LASTS_MS } from "@stomp/rules/live/timing";
+import { HOUR_MS } from "@stomp/rules/time";
+import type { Db } from "../../db/database";
+import type { LiveShare } from "../../db/tables/live";
+import { notFound } from "../../http/errors";
+import { inBatches, type Job } from "../../jobs/job";
+import { recheckChannel } from "../../realtime/publish";
+import { announceMapChange, mayShareTo, type Asker } from "./audiences";
+
+const SHARES_FORGOTTEN_AT_ONCE = 10;
+
+/** An athlete shares one activity with one audience, so this ends any earlier share. */
+export async function startShare(
+  db: Db,
+  asker: Asker,
+  { id, sport, audience, phoneNowMs }: NewShare,
+): Promise<void> {
+  const { userId, nowMs } = asker;
+  const share: LiveShare = {
+    id,
+    userId,
+    sport,
+    audienceKind: audience.kind,
+    audienceId: audience.kind === "friends" ? userId : audience.id,
+    state: "hidden",
+    clockOffsetMs: nowMs - phoneNowMs,
+    receivedUntilMs: 0,
+    pointCount: 0,
+    announcedAtMs: 0,
+    expiresAtMs: nowMs + SHARE_LASTS_MS,
+  };
+  if (!(await mayShareTo(db, asker, share))) throw notFound("audience");
+
+  for (const earlier of await selectOwnShares(db, asker).execute()) await endShare(db, earlier);
+  await db.deleteFrom("liveShare").where("id", "=", id).where("userId", "=", userId).execute();
+  const added = await db
+    .insertInto("liveShare")
+    .values(share)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  if (!added) throw notFound("activity");
+}
+
+/** Stopping twice is no fault. */
+export async function stopShare(db: Db, asker: Asker, id: string): Promise<void> {
+  const share = await selectOwnShares(db, asker).where("id", "=", id).executeTakeFirst();
+  if (share) await endShare(db, share);
+}
+
+export function readOwnShare(db: Db, asker: Asker, id: string): Promise<LiveShare> {
+  return selectOwnShares(db, asker)
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(() => notFound("live run"));
+}
+
+/**
+ * What viewers get both at the end and at the edge of a private zone. If they could tell the two
+ * apart, the time between them would measure the way from that edge to the door.
+ */
+export async function leaveSight(db: Db, share: LiveShare): Promise<void> {
+  recheckChannel(db, liveChannel, share.id);
+  await announceMapChange(db, share);
+}
+
+export const forgetExpiredShares: Job = {
+  name: "forgetExpiredShares",
+  everyMs: HOUR_MS,
+  run: ({ db, clock }) =>
+    inBatches(db, async (db) => {
+      const expiredIds = db
+        .selectFrom("liveShare")
+        .select("id")
+        .where("expiresAtMs", "<=", clock.nowMs())
+        .limit(SHARES_FORGOTTEN_AT_ONCE);
+      const forgotten = await db
+        .deleteFrom("liveShare")
+        .where("id", "in", expiredIds)
+        .returning("id")
+        .execute();
+      return forgotten.length;
+    }),
+};
+
+async function endShare(db: Db, share: LiveShare): Promise<void> {
+  await db.updateTable("liveShare").set({ state: "ended" }).where("id", "=", share.id).execute();
+  await db.deleteFrom("livePoint").where("shareId", "=", share.id).execute();
+  if (share.state === "visible") await leaveSight(db, share);
+}
+
+function selectOwnShares(db: Db, { userId, nowMs }: Asker) {
+  return db
+    .selectFrom("liveShare")
+    .selectAll()
+    .where("userId", "=", userId)
+    .where("state", "!=", "ended")
+    .where("expiresAtMs", ">", nowMs);
+}
