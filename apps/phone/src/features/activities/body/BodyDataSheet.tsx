@@ -12,9 +12,7 @@ import { Select } from "../../../ui/Select";
 import { Loaded } from "../../../ui/states";
 import { Text } from "../../../ui/Text";
 import { useToday } from "../../../ui/useNow";
-import { saveBody, useBody, type Body } from "./bodyData";
-
-const CENTIMETRES_PER_INCH = 2.54;
+import { saveBody, useBody, useHeightUnit, type Body } from "./bodyData";
 
 export const bodyTexts = defineTexts("bodyData", {
   title: { en: "Body data", pt: "Dados corporais", es: "Datos corporales" },
@@ -62,8 +60,7 @@ function BodyForm({ body }: { body: Body }) {
     value,
     label: t(value ?? "unsaid"),
   }));
-  const heightUnit =
-    format.distanceUnit === "km" ? { unit: "cm" } : { unit: "in", scale: CENTIMETRES_PER_INCH };
+  const heightUnit = useHeightUnit();
   const years = { ...BODY_RANGES.birthYear, max: new Date(today).getUTCFullYear() };
 
   return (

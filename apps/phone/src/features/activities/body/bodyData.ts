@@ -10,12 +10,22 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { useLocalQuery } from "../../../data/hooks";
 import { findRecord, listRecords, saveRecords, type RecordChange } from "../../../data/records";
 import type { Session } from "../../../data/session";
+import { useFormat } from "../../../i18n/wording";
+
+const CENTIMETRES_PER_INCH = 2.54;
 
 /** The weight is the latest that was logged. */
 export type Body = BodyData & { weightKg: number | null };
 
 export function useBody(): UseQueryResult<Body> {
   return useLocalQuery({ key: ["body"], topics: ["bodyData", "weight"], read: readBody });
+}
+
+/** For a `FormNumber` that holds centimetres. */
+export function useHeightUnit(): { unit: string; scale?: number } {
+  return useFormat().distanceUnit === "km"
+    ? { unit: "cm" }
+    : { unit: "in", scale: CENTIMETRES_PER_INCH };
 }
 
 export async function readPhysiology(session: Session, day: Day): Promise<Physiology> {
