@@ -33,7 +33,7 @@ export type SlotProps = {
   /** Round buttons in the title rows of the Social tab, of another's profile and, for its members, of a group. */
   socialHeader: object;
   athleteActions: { athlete: NamedAthlete };
-  groupActions: { groupId: string; name: string };
+  groupActions: { groupId: string };
   /** Above the feed's posts. */
   feedHeader: object;
   /** Buttons for an event's attendees. */

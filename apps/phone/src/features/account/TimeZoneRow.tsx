@@ -1,6 +1,4 @@
 import { timeZonePreference } from "@stomp/contract/account/preferences";
-import { TIME_ZONES } from "@stomp/rules/account/regions";
-import { isTimeZone } from "@stomp/rules/time";
 import Globe from "lucide-react-native/icons/globe";
 import { usePreference } from "../../data/hooks";
 import { useDevice } from "../../device/context";
@@ -8,7 +6,7 @@ import { useTexts, useWording } from "../../i18n/wording";
 import { SearchSelect } from "../../ui/SearchSelect";
 import type { Option } from "../../ui/Select";
 import { settingsTexts } from "./settingsTexts";
-import { sortedByName } from "./sortedByName";
+import { cityOf, listTimeZones } from "./timeZones";
 
 export function TimeZoneRow() {
   const t = useTexts(settingsTexts);
@@ -17,16 +15,9 @@ export function TimeZoneRow() {
   const [timeZone, setTimeZone] = usePreference(timeZonePreference);
 
   function listOptions(): Option<string | null>[] {
-    // An older phone does not know the newest zones.
-    const known = TIME_ZONES.filter(({ name }) => isTimeZone(name));
-    const options = known.map(({ name, countryNames }) => ({
-      value: name,
-      label: cityOf(name),
-      detail: countryNames[language],
-    }));
     return [
       { value: null, label: t("system"), detail: cityOf(readLocale().timeZone) },
-      ...sortedByName(options, ({ label }) => label),
+      ...listTimeZones(language),
     ];
   }
 
@@ -41,8 +32,4 @@ export function TimeZoneRow() {
       onChange={setTimeZone}
     />
   );
-}
-
-function cityOf(timeZone: string): string {
-  return timeZone.split("/").at(-1)!.replaceAll("_", " ");
 }

@@ -82,7 +82,9 @@ export async function inviteToGroup(
     .select("state")
     .where((row) => row.and(place))
     .executeTakeFirst();
-  if (before && before.state !== "removed") return;
+  if (before?.state === "invited") return;
+  if (before?.state === "member")
+    throw new ApiError(409, "ALREADY_IN_GROUP", "They are in the group already.");
   if (before && membership !== "owner") throw removedFromGroup();
   await storeMember(db, { ...place, state: "invited", sinceMs: actor.nowMs });
   await tellAthletes(db, actor, invitationNotice, {
