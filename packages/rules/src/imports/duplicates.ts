@@ -6,6 +6,8 @@ import { hasPosition, type Track } from "../recording/track";
 import { HOUR_MS } from "../time";
 
 const MAX_OVERLAP = 0.5;
+/** Two devices are never started and stopped at quite the same moment. */
+const WHOLE_OVERLAP = 0.95;
 /** A ride resumed weeks later must not swallow those weeks. */
 const MAX_GAP_MS = HOUR_MS;
 const OWN_SOURCES: Source[] = ["gps", "treadmill", "manual"];
@@ -26,12 +28,20 @@ export function isDuplicate(imported: Outing, existing: Outing): boolean {
   // The very same recording stays a duplicate however much the athlete has trimmed from it.
   const { startAtMs, endAtMs } = imported.track;
   if (startAtMs === existing.track.startAtMs && endAtMs === existing.track.endAtMs) return true;
+  return overlapOf(imported, existing) > MAX_OVERLAP;
+}
 
+/** Whether the import holds nothing of the outing that the recording lacks. */
+export function isCoveredBy(imported: Outing, recording: Outing): boolean {
+  return overlapOf(imported, recording) >= WHOLE_OVERLAP;
+}
+
+function overlapOf(imported: Outing, existing: Outing): number {
   const hasMoved = hasTrack(imported) && imported.analysis.movingS > 0;
   const moving = hasMoved ? movingStretches(imported.analysis) : occupiedStretches(imported);
   const occupied = occupiedStretches(existing);
   const insideMs = sumOf(moving, (stretch) => sumOf(occupied, (other) => sharedMs(stretch, other)));
-  return insideMs > MAX_OVERLAP * sumOf(moving, ({ fromMs, toMs }) => toMs - fromMs);
+  return insideMs / sumOf(moving, ({ fromMs, toMs }) => toMs - fromMs);
 }
 
 function movingStretches({ path }: Analysis): Stretch[] {

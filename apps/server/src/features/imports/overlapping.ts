@@ -1,6 +1,6 @@
 import type { Activity } from "@stomp/contract/activities/schemas";
 import { SOURCES, type Source } from "@stomp/rules/activities/sport";
-import { isDuplicate, isImported, type Outing } from "@stomp/rules/imports/duplicates";
+import { isCoveredBy, isDuplicate, isImported, type Outing } from "@stomp/rules/imports/duplicates";
 import { analyseTrack } from "@stomp/rules/recording/analyser";
 import { decodeTrack } from "@stomp/rules/recording/trackFormat";
 import { DAY_MS } from "@stomp/rules/time";
@@ -21,14 +21,14 @@ export async function findOriginal(
   return overlapping.find((existing) => isDuplicate(imported, existing));
 }
 
-/** The imports that would have been skipped, had this recording arrived before them. */
+/** The imports that a recording can replace. One that went on after the phone died stays. */
 export async function listCopies(
   db: Db,
   userId: string,
   recording: Outing,
 ): Promise<StoredOuting[]> {
   const overlapping = await listOverlapping(db, userId, recording, SOURCES.filter(isImported));
-  return overlapping.filter((imported) => isDuplicate(imported, recording));
+  return overlapping.filter((imported) => isCoveredBy(imported, recording));
 }
 
 async function listOverlapping(

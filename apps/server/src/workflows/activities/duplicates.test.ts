@@ -90,6 +90,14 @@ test("the phone's own recording replaces a copy that arrived before it", async (
   expect(await athlete.api.account.get()).toMatchObject({ xp });
 });
 
+test("a watch's longer recording survives the upload of a phone that died midway", async () => {
+  const athlete = await athleteWith(hourFrom(START_MS), { source: "watch" });
+
+  await athlete.upload(trackFrom().east(6000).build());
+
+  expect(await athlete.listActivities()).toContainEqual(athlete.first);
+});
+
 test("the phone's own recording is kept even where it overlaps another", async () => {
   const athlete = await athleteWith(hourFrom(START_MS));
 
