@@ -60,3 +60,20 @@ export function hasAttendee(userId: string, eventColumn: string): Condition {
       .where("own.userId", "=", userId),
   );
 }
+
+/**
+ * The viewer has not reported the route, nor is there a block with its author. A block hides only
+ * a named author's routes, or their vanishing would tell whose they are.
+ */
+export function isRouteWelcomeTo(viewerId: string): Condition {
+  const report = selectFrom("abuseReport")
+    .select("abuseReport.id")
+    .where("reporterId", "=", viewerId)
+    .where("targetId", "=", sql.ref<string>("route.id"));
+  const blockedAuthor = selectFrom("user as author")
+    .select("author.id")
+    .where("author.id", "=", sql.ref<string>("route.authorId"))
+    .where("author.rankingVisible", "=", 1)
+    .where(not(hasNoBlockWith(viewerId, "author.id")));
+  return and([not(exists(report)), not(exists(blockedAuthor))]);
+}
