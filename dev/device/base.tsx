@@ -43,6 +43,7 @@ export function createBaseStandIns(tools: StandInTools) {
           <Button title="OK" onPress={() => close()} />
         </>
       )),
+    legalDocuments: [],
     StreetMap: null,
   };
   return standIns satisfies BaseDevice;

@@ -18,5 +18,10 @@ export const baseNeeds: NativeNeeds = {
     ["react-native-maps", { androidGoogleMapsApiKey }],
   ],
   android: { blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"] },
-  extra: { serverUrl: process.env.STOMP_SERVER_URL, androidGoogleMapsApiKey },
+  extra: {
+    serverUrl: process.env.STOMP_SERVER_URL,
+    privacyPolicyUrl: process.env.PRIVACY_POLICY_URL,
+    termsUrl: process.env.TERMS_URL,
+    androidGoogleMapsApiKey,
+  },
 };

@@ -7,6 +7,7 @@ import { useTexts } from "../i18n/wording";
 import type { ScreenProps } from "../navigation/navigation";
 import { Slot } from "../navigation/slots";
 import { Card, Section } from "../ui/Card";
+import { LegalLinks } from "../ui/LegalLinks";
 import { ListRow } from "../ui/ListRow";
 import { Screen } from "../ui/Screen";
 import { appTexts } from "./texts";
@@ -38,6 +39,7 @@ export function MenuScreen({ navigation }: ScreenProps<"Menu">) {
         />
         <SignOutRow unsentCount={queuedCount + (hasRecording ? 1 : 0)} />
       </Card>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -55,6 +55,8 @@ export type BaseDevice = {
   dialogs: Dialogs;
   haptics: Haptics;
   openSystemSettings(): Promise<void>;
+  /** Those whose address the build was given. */
+  legalDocuments: { name: "privacyPolicy" | "terms"; open(): void }[];
   /** Null where no street map can be had. The blank grid is shown instead. */
   StreetMap: ComponentType<StreetMapProps> | null;
 };

@@ -4,6 +4,7 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTexts } from "../../i18n/wording";
 import { Icon } from "../../ui/Icon";
 import { Row } from "../../ui/layout";
+import { LegalLinks } from "../../ui/LegalLinks";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { SignInButtons } from "./SignInButtons";
@@ -29,6 +30,7 @@ export function WelcomeScreen() {
           <Text>{t(name)}</Text>
         </Row>
       ))}
+      <LegalLinks />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { Card } from "../../ui/Card";
 import { BigFigure, ProgressBar } from "../../ui/figures";
 import { Icon, IconDisc } from "../../ui/Icon";
 import { Column } from "../../ui/layout";
+import { LegalLinks } from "../../ui/LegalLinks";
 import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
@@ -66,6 +67,7 @@ export function SubscriptionScreen() {
       <Text variant="caption" isCentred>
         {t("alwaysFree")}
       </Text>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -103,6 +103,10 @@ export function createBaseDevice(serverUrl: string): BaseDevice {
     dialogs,
     haptics,
     openSystemSettings: () => Linking.openSettings(),
+    legalDocuments: (["privacyPolicy", "terms"] as const).flatMap((name) => {
+      const url = buildSetting(`${name}Url`);
+      return url ? { name, open: () => Linking.openURL(url) } : [];
+    }),
     StreetMap: hasStreetMap ? StreetMap : null,
   };
 }
