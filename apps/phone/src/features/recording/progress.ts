@@ -6,7 +6,7 @@ import type { LocatedFix } from "@stomp/rules/recording/track";
 import type { Attachments } from "./attachments";
 import type { Recording } from "./recording";
 
-export type Lap = Split & { number: number };
+type Lap = Split & { number: number };
 
 /** A recording at one moment. Making it costs the same however long the recording is. */
 export type Progress = Totals & {
