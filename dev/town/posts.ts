@@ -5,6 +5,7 @@ import { inTransaction } from "@stomp/server/db/transaction";
 import { savePost, setCheer } from "@stomp/server/features/feed/changePosts";
 import { saveComment } from "@stomp/server/features/feed/comments";
 import { createStoppedClock } from "../movableClock";
+import { uploadPhoto } from "../testing/photos";
 import type { Town, TownAthlete } from "./town";
 
 /** Each is a post's text, followed by its comments. */
@@ -55,12 +56,14 @@ export async function addPosts(town: Town, circle: TownAthlete[], groupId: strin
     });
   }
   for (const [index, texts] of GROUP_THREADS.entries()) {
-    const atMs = town.server.context.clock.nowMs() - (index + 1) * 30 * HOUR_MS;
+    const atMs = town.server.context.clock.nowMs() - (index + 1) * 20 * HOUR_MS;
+    const author = circle[index + 1]!;
+    const photoIds = index === 0 ? [await uploadPhoto(author)] : [];
     await addThread(town, circle.slice(3), {
-      author: circle[index + 1]!,
+      author,
       atMs,
       texts,
-      draft: { audience: "group", groupId },
+      draft: { audience: "group", groupId, photoIds },
     });
   }
 }

@@ -52,7 +52,7 @@ export async function addSocial(town: Town): Promise<void> {
   const groupId = await addGroups(athletes);
   await addEvents(town, circle, groupId);
   await addPosts(town, circle, groupId);
-  await addReport(athletes.at(-1)!, athletes.at(-2)!);
+  await addReport(athletes.at(-2)!, athletes.at(-1)!);
 }
 
 async function addTies(athletes: TownAthlete[]): Promise<void> {

@@ -41,7 +41,7 @@ export function EventScreen({ route }: ScreenProps<"Event">) {
   return (
     <Screen
       title={t("event")}
-      hero={event?.position && <PlaceMap position={event.position} />}
+      hero={event?.position && <PlaceMap position={event.position} label={event.placeName} />}
       actions={event && <EventMenu event={event} />}
       footer={event && !event.isMine && !event.isOver && <AttendanceButton event={event} />}
       onRefresh={query.refetch}
@@ -51,10 +51,10 @@ export function EventScreen({ route }: ScreenProps<"Event">) {
   );
 }
 
-function PlaceMap({ position }: { position: Position }) {
+function PlaceMap({ position, label }: { position: Position; label: string }) {
   const colour = useTheme().colours.accent;
   const focus = useMemo(() => boundsAround(position, MAP_RADIUS_M), [position]);
-  return <HeroMap focus={focus} pins={[{ key: "place", position, colour }]} />;
+  return <HeroMap focus={focus} pins={[{ key: "place", position, colour, label }]} />;
 }
 
 function EventDetails({ event }: { event: SocialEvent }) {

@@ -78,7 +78,7 @@ export type SocialTables = {
   /** `text` is the content as it was reported, so that an edit cannot hide it. */
   abuseReport: {
     id: string;
-    reporterId: string;
+    reporterId: string | null;
     authorId: string;
     kind: ReportKind;
     targetId: string;
@@ -93,7 +93,7 @@ export type SocialTables = {
 
 export const socialExports: ExportRules<SocialTables> = {
   tie: { ownedBy: ["fromId", "toId"] },
-  block: { ownedBy: ["blockerId"] },
+  block: { ownedBy: ["blockerId"], omit: ["blockedId"] },
   partnerTag: { ownedBy: ["userId", "partnerId"] },
   socialGroup: { ownedBy: ["ownerId"] },
   groupMember: { ownedBy: ["userId"] },

@@ -1,13 +1,13 @@
 import type { NamedAthlete } from "@stomp/contract/account/schemas";
 import type { SocialEvent } from "@stomp/contract/social/events";
 import { HOUR_MS } from "@stomp/rules/time";
-import type { InferResult } from "kysely";
-import type { Db } from "../../db/database";
+import { expressionBuilder, type InferResult } from "kysely";
+import type { Db, Tables } from "../../db/database";
 import { oldestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { readAppearances } from "../account/appearance";
 import { namedPageOf, selectSeenAthletes } from "../social/athletes";
-import { hasAttendee, hasMember, hasTie, isSeenBy } from "../social/conditions";
+import { hasAttendee, hasMember, hasTie, isSeenBy, type Condition } from "../social/conditions";
 import type { Actor } from "../social/procedures";
 
 const OVER_AFTER_MS = 12 * HOUR_MS;
@@ -24,7 +24,9 @@ export async function listEvents(
     ">",
     viewer.nowMs - OVER_AFTER_MS,
   );
-  const events = groupId ? coming.where("groupId", "=", groupId) : coming;
+  const events = groupId
+    ? coming.where("groupId", "=", groupId)
+    : coming.where(concerns(viewer.userId));
   const page = await oldestFirstPage(events, { time: "startAtMs", id: "socialEvent.id" }, cursor);
   return { ...page, items: await showEvents(db, viewer, page.items) };
 }
@@ -78,6 +80,22 @@ function selectVisibleEvents(db: Db, viewerId: string) {
         isInAudience.and(isSeenBy(viewerId, "socialEvent.hostId")),
       ]);
     });
+}
+
+/** A stranger's event for everyone is listed only in their region. Those who have chosen none count as one. */
+function concerns(viewerId: string): Condition {
+  const event = expressionBuilder<Tables, "socialEvent">();
+  const regions = event.selectFrom("user").select("region");
+  return event.or([
+    event("audience", "!=", "everyone"),
+    hasAttendee(viewerId, "socialEvent.id"),
+    hasTie(viewerId, ["follow", "friend"], "socialEvent.hostId"),
+    event(
+      regions.whereRef("user.id", "=", "socialEvent.hostId"),
+      "is not distinct from",
+      regions.where("user.id", "=", viewerId),
+    ),
+  ]);
 }
 
 async function showEvents(
