@@ -28,10 +28,12 @@ import type { Recording } from "./recording";
 import { StorageBanner } from "./StorageBanner";
 import { recordingTexts } from "./texts";
 import { useDraft } from "./useDraft";
+import { useHomeWhenGone } from "./useHomeWhenGone";
 import { useRecorder, useRecording } from "./useRecording";
 
 export function SummaryScreen() {
   const [recording, draft] = [useRecording(), useDraft()];
+  useHomeWhenGone();
   return recording && draft && <Summary recording={recording} draft={draft} />;
 }
 
@@ -114,11 +116,9 @@ function GoOnRow() {
 function SaveOrDiscard({ canSave }: { canSave: boolean }) {
   const t = useTexts(recordingTexts);
   const common = useTexts(commonTexts);
-  const navigation = useAppNavigation();
   const recorder = useRecorder();
   const confirm = useConfirm();
-  const goHome = () => navigation.popTo("Tabs", { screen: "Home" });
-  const save = useMutation({ mutationFn: () => recorder.save().then(goHome) });
+  const save = useMutation({ mutationFn: () => recorder.save() });
   const discard = useMutation({
     async mutationFn() {
       if (
@@ -128,7 +128,7 @@ function SaveOrDiscard({ canSave }: { canSave: boolean }) {
           isDestructive: true,
         })
       )
-        await recorder.discard().then(goHome);
+        await recorder.discard();
     },
   });
   return (

@@ -15,6 +15,7 @@ type LinkState = { strap: Strap | null; reading: { bpm: number; atMs: number } |
 /** The paired strap. It is connected only while it is in use, which spares both batteries. */
 class StrapLink {
   readonly state = createStore<LinkState>(() => ({ strap: null, reading: null }));
+  private wristReading: LinkState["reading"] = null;
   private userCount = 0;
   private disconnect: Unsubscribe | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -40,9 +41,16 @@ class StrapLink {
     };
   }
 
+  /** A watch counts only while no strap gives a reading. */
+  hearWrist(bpm: number): void {
+    this.wristReading = { bpm, atMs: this.session.device.clock.nowMs() };
+  }
+
   heartRateAt(atMs: number): number | null {
-    const { reading } = this.state.getState();
-    return reading && Math.abs(atMs - reading.atMs) <= READING_FRESH_FOR_MS ? reading.bpm : null;
+    const fresh = [this.state.getState().reading, this.wristReading].find(
+      (reading) => reading && Math.abs(atMs - reading.atMs) <= READING_FRESH_FOR_MS,
+    );
+    return fresh?.bpm ?? null;
   }
 
   private reconnect(): void {

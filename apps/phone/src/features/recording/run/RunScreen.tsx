@@ -21,6 +21,7 @@ import { SPORT_ICONS } from "../../activities/sports";
 import { GpsPill } from "../GpsPill";
 import type { Progress } from "../progress";
 import { recordingTexts } from "../texts";
+import { useHomeWhenGone } from "../useHomeWhenGone";
 import { useProgress, useRecording } from "../useRecording";
 import { RunControls } from "./RunControls";
 import { RunFigures } from "./RunFigures";
@@ -35,6 +36,7 @@ export function RunScreen({ navigation }: ScreenProps<"Recording">) {
   const isFocused = useIsFocused();
   const isFinished = progress?.status === "finished";
 
+  useHomeWhenGone();
   useEffect(() => (staysAwake ? keepAwake() : undefined), [staysAwake, keepAwake]);
   useEffect(() => navigation.setOptions({ gestureEnabled: !isLocked }), [navigation, isLocked]);
   // The watch and the limit on points can finish a recording too.

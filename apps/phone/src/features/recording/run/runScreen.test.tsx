@@ -47,6 +47,16 @@ test("a recording goes on from the Summary without the way between", async () =>
   expect(await see("kilometres: 0.80")).toBeOnTheScreen();
 });
 
+test("a recording saved from elsewhere closes the run screen", async () => {
+  const phone = await openApp();
+  await startRecording();
+  await travel(phone, trackFrom().east(100).build());
+
+  await act(() => recorderOf(phone.session).save());
+
+  expect(await see("Today")).toBeOnTheScreen();
+});
+
 test("a GPS that has gone silent is shown", async () => {
   const phone = await openApp();
   await startRecording();
