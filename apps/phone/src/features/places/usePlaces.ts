@@ -2,10 +2,8 @@ import { MIN_PLACE_QUERY_LENGTH, type Place } from "@stomp/contract/routes/place
 import type { Position } from "@stomp/rules/geo";
 import { HOUR_MS } from "@stomp/rules/time";
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
 import { useApi } from "../../data/hooks";
-
-const TYPING_PAUSE_MS = 300;
+import { useSettledText } from "../../ui/useSettledText";
 
 /** False where the operator has set up no geocoder. */
 export function useCanSearchPlaces(): boolean {
@@ -15,12 +13,7 @@ export function useCanSearchPlaces(): boolean {
 
 /** Searches once the typing pauses. Null while the text is too short to search for. */
 export function usePlaces(typed: string, near?: Position): UseQueryResult<Place[]> | null {
-  const [query, setQuery] = useState("");
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(typed.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
-
+  const query = useSettledText(typed);
   const isLongEnough = Math.min(typed.length, query.length) >= MIN_PLACE_QUERY_LENGTH;
   const places = useQuery(
     useApi().routes.searchPlaces.queryOptions({

@@ -13,6 +13,7 @@ import type { Db } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { readAppearances } from "../account/appearance";
+import { isRouteWelcomeTo } from "../social/conditions";
 
 const SEARCH_RADIUS_M = 25_000;
 const NEARBY_COUNT = 30;
@@ -76,7 +77,8 @@ function selectVisibleRoutes(db: Db, viewerId: string) {
         ratings.select("stars").where("userId", "=", viewerId).as("myStars"),
       ];
     })
-    .where((route) => route("isPublic", "=", 1).or("authorId", "=", viewerId));
+    .where((route) => route("isPublic", "=", 1).or("authorId", "=", viewerId))
+    .where(isRouteWelcomeTo(viewerId));
 }
 
 /** Public routes are clipped again on each read, since zones also apply to what came before them. */

@@ -6,6 +6,7 @@ import {
   createEvent,
   createGroup,
   createPost,
+  setConsents,
 } from "@stomp/dev/testing/social";
 import { NOT_FOUND, startWithAthletes } from "@stomp/dev/testing/socialServer";
 import { trackFrom } from "@stomp/rules/testing/tracks";
@@ -142,4 +143,35 @@ test("a route's anonymous author stays anonymous to the moderator", async () => 
   await scene.report({ kind: "route", id: await publishRoute(scene) });
 
   expect((await scene.listOpen())[0]!.author).toEqual({ kind: "anonymous", name: "Athlete" });
+});
+
+test("a reported route is hidden from its reporter alone", async () => {
+  const scene = await startScene();
+  const id = await publishRoute(scene);
+
+  await scene.report({ kind: "route", id });
+
+  await expect(scene.reader.api.routes.get({ id })).rejects.toMatchObject(NOT_FOUND);
+  expect(await scene.stranger.api.routes.get({ id })).toMatchObject({ id });
+});
+
+test("a block hides a route only where it carries its author's name", async () => {
+  const scene = await startScene();
+  const { author, reader } = scene;
+  const id = await publishRoute(scene);
+  await reader.api.social.blocks.add({ id: author.id });
+  expect(await reader.api.routes.get({ id })).toMatchObject({ id });
+
+  await setConsents(author, { rankingVisible: true });
+
+  await expect(reader.api.routes.get({ id })).rejects.toMatchObject(NOT_FOUND);
+});
+
+test("a report stays in the queue after its reporter deletes their account", async () => {
+  const { author, reader, report, listOpen } = await startScene();
+  await report({ kind: "profile", id: author.id });
+
+  await reader.api.account.delete();
+
+  expect(await listOpen()).toHaveLength(1);
 });
