@@ -42,7 +42,10 @@ export function measuresOf(analysis: Analysis, sport: Sport): Measures {
     movingS,
     pausedS,
     ascentM: Math.round(analysis.ascentM),
-    avgCadence: steps > 0 && movingS > 0 ? Math.round((steps * 60) / movingS) : null,
+    avgCadence:
+      steps > 0 && movingS > 0
+        ? Math.round((steps * 60) / Math.max(movingS, analysis.steppingS))
+        : null,
     pointCount: analysis.acceptedCount + exclusions.length,
     excludedCount: exclusions.length,
     sketch: encodeSketch(linesOf(analysis.path), distanceM),

@@ -36,6 +36,8 @@ export type Analysis = Totals & {
   endAtMs: number;
   path: PathPoint[];
   cellMetres: CellMetres;
+  /** On a steep climb, steps go on while the way made is too little to count as moving. */
+  steppingS: number;
   acceptedCount: number;
   exclusions: Exclusion[];
   hasMockedFixes: boolean;
@@ -149,6 +151,7 @@ export class TrackAnalyser {
       endAtMs: Math.min(kept.at(-1)?.toMs ?? endAtMs, endAtMs),
       path: this.finalPath(),
       cellMetres: this.cellMetres,
+      steppingS: this.odometer.steppingMs / 1000,
       acceptedCount: this.acceptedCount,
       exclusions: [...this.filter.exclusions.values()],
       hasMockedFixes: this.hasMockedFixes,
