@@ -9,7 +9,7 @@ const RIDE_DISTANCES_M = [5000, 10_000, 20_000, 40_000, 100_000];
 /** An activity that rounds to the distance has covered it. */
 const ROUNDING_M = 0.5;
 
-export const RECORD_DISTANCES_M: Partial<Record<Sport, number[]>> = {
+const RECORD_DISTANCES_M: Partial<Record<Sport, number[]>> = {
   run: FOOT_DISTANCES_M,
   walk: FOOT_DISTANCES_M,
   hike: FOOT_DISTANCES_M,

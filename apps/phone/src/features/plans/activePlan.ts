@@ -67,7 +67,7 @@ export function undoMark(session: Session, sessionKey: string): Promise<void> {
   return saveRecords(session, [sessionKey, movedKeyOf(sessionKey)].map(removalOfMark));
 }
 
-export function todayOf(session: Session): Day {
+function todayOf(session: Session): Day {
   return dayInZone(session.device.clock.nowMs(), wordingOf(session).format.timeZone);
 }
 

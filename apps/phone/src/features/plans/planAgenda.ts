@@ -4,6 +4,7 @@ import { distanceNameOf } from "../activities/records/texts";
 import type { AgendaItem, AgendaSource } from "../schedule/agenda";
 import { PLAN_TOPICS, readActivePlan } from "./activePlan";
 import { SESSION_LOOKS, sessionTitleOf, weekNameOf } from "./session/describe";
+import { planTexts } from "./texts";
 
 export const planAgenda: AgendaSource = {
   topics: PLAN_TOPICS,
@@ -22,7 +23,10 @@ export const planAgenda: AgendaSource = {
           startAtMs: null,
           remindAtMs: null,
           title: sessionTitleOf(planned, wording),
-          detail: `${distanceNameOf(plan.goalM, wording)} · ${weekNameOf(week, wording)}`,
+          detail: planTexts[wording.language]("agendaDetail", {
+            goal: distanceNameOf(plan.goalM, wording),
+            week: weekNameOf(week, wording),
+          }),
           icon: SESSION_LOOKS[kind].icon,
           sport: "run",
           isDone: status !== "todo",

@@ -8,6 +8,11 @@ export const planTexts = defineTexts("plans", {
     pt: "Dos primeiros 5 km à maratona, a partir do que você corre hoje.",
     es: "De los primeros 5 km al maratón, a partir de lo que corres ahora.",
   },
+  agendaDetail: {
+    en: "{{goal}} plan · {{week}}",
+    pt: "Plano: {{goal}} · {{week}}",
+    es: "Plan: {{goal}} · {{week}}",
+  },
   make: { en: "Make a plan", pt: "Criar um plano", es: "Crear un plan" },
   end: { en: "End plan", pt: "Encerrar plano", es: "Terminar plan" },
   endQuestion: { en: "End this plan?", pt: "Encerrar este plano?", es: "¿Terminar este plan?" },

@@ -50,7 +50,7 @@ export const activityRoutes = rawRoutes().get("/activities/:id/gpx", async (http
   });
 });
 
-export async function readActivityGpx(db: Db, own: OwnActivity): Promise<string> {
+async function readActivityGpx(db: Db, own: OwnActivity): Promise<string> {
   const { activity, analysis } = await readAnalysedActivity(db, own);
   return writeGpx({ title: activity.title, sport: activity.sport, lines: linesOf(analysis.path) });
 }
