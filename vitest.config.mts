@@ -4,7 +4,10 @@ const SERVER_TESTS = "apps/server/**/*.test.ts";
 const MINUTE_MS = 60_000;
 
 function project(name: string, include: string[], timeoutMs: number, env = {}) {
-  return { test: { name, include, env, testTimeout: timeoutMs, hookTimeout: timeoutMs } };
+  // Every test makes its own server and database, so files can share the loaded modules.
+  return {
+    test: { name, include, env, isolate: false, testTimeout: timeoutMs, hookTimeout: timeoutMs },
+  };
 }
 
 export default defineConfig({

@@ -1,6 +1,6 @@
 import { newInstallation } from "@stomp/dev/testing/serverProcess";
 import { createTestDatabaseUrl } from "@stomp/dev/testing/testDatabase";
-import { keepUploading } from "@stomp/dev/testing/uploads";
+import { keepUploading } from "@stomp/dev/testing/steadyUploads";
 import { freshCalculation, maintainedTotals } from "@stomp/dev/testing/freshCalculation";
 import { expect, test, vi } from "vitest";
 

@@ -1,7 +1,7 @@
 import { freshCalculation, maintainedTotals } from "@stomp/dev/testing/freshCalculation";
 import { newInstallation } from "@stomp/dev/testing/serverProcess";
 import { createTestDatabaseUrl } from "@stomp/dev/testing/testDatabase";
-import { keepUploading, uploadRun } from "@stomp/dev/testing/uploads";
+import { keepUploading, uploadRun } from "@stomp/dev/testing/steadyUploads";
 import { sql } from "kysely";
 import { describe, expect, test, vi } from "vitest";
 

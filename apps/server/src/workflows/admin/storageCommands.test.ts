@@ -1,7 +1,7 @@
 import { uploadPhoto } from "@stomp/dev/testing/photos";
 import { newInstallation, temporaryFolder } from "@stomp/dev/testing/serverProcess";
 import { createTestDatabaseUrl } from "@stomp/dev/testing/testDatabase";
-import { keepUploading, uploadRun } from "@stomp/dev/testing/uploads";
+import { keepUploading, uploadRun } from "@stomp/dev/testing/steadyUploads";
 import { expect, test, vi } from "vitest";
 
 test("a backup taken under load restores every run and photo acknowledged before it", async () => {
