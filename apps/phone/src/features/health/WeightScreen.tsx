@@ -6,6 +6,7 @@ import { useLocalQuery, useRecords } from "../../data/hooks";
 import type { LocalRecord } from "../../data/records";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
+import { Slot } from "../../navigation/slots";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { useDayName } from "../../ui/DayPager";
@@ -45,6 +46,7 @@ export function WeightScreen() {
       <HistoryCard summary={summary} days={days} />
       <GoalCard summary={summary} />
       <WeekCard points={summary.points} />
+      <Slot name="weightCards" />
       <Text variant="heading">{t("weighIns")}</Text>
     </>
   );
