@@ -52,7 +52,14 @@ export const nutritionPlan = z.object({
 });
 export type NutritionPlan = z.infer<typeof nutritionPlan>;
 
-export const assignedNutritionPlan = nutritionPlan.extend({
+/** Targets, and what to eat at each meal of the day. A blank dish is left to the athlete. */
+export const mealPlan = nutritionPlan.extend({
+  name: text(80).min(1),
+  meals: z.record(z.enum(MEAL_SLOTS), dish),
+});
+export type MealPlan = z.infer<typeof mealPlan>;
+
+export const assignedNutritionPlan = mealPlan.extend({
   professionalName: z.string(),
   assignedAtMs: instantMs,
 });

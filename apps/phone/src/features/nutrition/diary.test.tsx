@@ -1,5 +1,6 @@
 import { openApp, type Phone } from "@stomp/dev/testing/phone";
 import { pick } from "@stomp/dev/testing/pickers";
+import { MEAL_PLAN } from "@stomp/dev/testing/professionals";
 import { answer, openFromMenu, press, see, toggle, type } from "@stomp/dev/testing/screen";
 import { addDays, utcDay } from "@stomp/rules/time";
 import { storeRecord } from "../../data/records";
@@ -134,12 +135,7 @@ test("the athlete's own plan sets the diary's targets", async () => {
 test("a plan that a professional assigned sets the diary's targets", async () => {
   const { session } = await openDiary();
   const body = {
-    kcal: 1800,
-    proteinG: 120,
-    carbG: null,
-    fatG: null,
-    waterMl: 2000,
-    notes: "",
+    ...MEAL_PLAN,
     professionalName: "@greenplate",
     assignedAtMs: 1,
   };

@@ -1,0 +1,82 @@
+import type { Replies } from "@stomp/contract";
+import { professionalDecided } from "@stomp/contract/professionals/notifications";
+import type { Application, Professional } from "@stomp/contract/professionals/schemas";
+import { toFlag } from "../../db/columns";
+import { newestFirstPage, type Page } from "../../db/paging";
+import { ApiError, notFound } from "../../http/errors";
+import { notify } from "../../notifications/notify";
+import { grantRole, hasRole, requireRole } from "../account/roles";
+import type { Call } from "./call";
+import { NEWEST_PROFESSIONALS, selectProfessionals } from "./directory";
+
+type OwnApplication = Replies["professionals"]["applications"]["getOwn"]["application"];
+
+export async function findOwnApplication({ db, userId }: Call): Promise<OwnApplication> {
+  const row = await selectProfessionals(db)
+    .select("isWaiting")
+    .where("user.id", "=", userId)
+    .executeTakeFirst();
+  if (!row) return null;
+  if (await hasRole(db, userId, "pro")) return { ...row, state: "approved" };
+  return { ...row, state: row.isWaiting ? "waiting" : "declined" };
+}
+
+/** Only a declined application can be replaced, so an organiser decides on the text that they read. */
+export async function apply(call: Call, application: Application): Promise<void> {
+  const { db, userId, nowMs } = call;
+  const earlier = await findOwnApplication(call);
+  if (earlier && earlier.state !== "declined")
+    throw new ApiError(409, "ALREADY_APPLIED", "You have already applied.");
+
+  const values = {
+    ...application,
+    userId,
+    // Whoever was given the role by the operator needs no approval.
+    isWaiting: toFlag(!(await hasRole(db, userId, "pro"))),
+    appliedAtMs: nowMs,
+  };
+  await db
+    .insertInto("professional")
+    .values(values)
+    .onConflict((conflict) => conflict.column("userId").doUpdateSet(values))
+    .execute();
+}
+
+export async function updatePresentation(
+  { db, userId }: Call,
+  changes: Pick<Application, "region" | "bio">,
+): Promise<void> {
+  await db
+    .updateTable("professional")
+    .set(changes)
+    .where("userId", "=", userId)
+    .returning("userId")
+    .executeTakeFirstOrThrow(() => notFound("profile"));
+}
+
+export async function listWaiting(
+  { db, userId }: Call,
+  cursor?: string,
+): Promise<Page<Professional>> {
+  await requireRole(db, userId, "organiser");
+  const waiting = selectProfessionals(db).where("isWaiting", "=", 1).where("user.id", "!=", userId);
+  return newestFirstPage(waiting, NEWEST_PROFESSIONALS, cursor);
+}
+
+export async function decide(
+  { db, userId, nowMs }: Call,
+  { id, isApproved }: { id: string; isApproved: boolean },
+): Promise<void> {
+  await requireRole(db, userId, "organiser");
+  if (id === userId)
+    throw new ApiError(403, "FORBIDDEN", "Nobody decides on their own application.");
+  await db
+    .updateTable("professional")
+    .set({ isWaiting: 0 })
+    .where("userId", "=", id)
+    .where("isWaiting", "=", 1)
+    .returning("userId")
+    .executeTakeFirstOrThrow(() => notFound("application"));
+  if (isApproved) await grantRole(db, id, "pro");
+  await notify(db, professionalDecided, { userIds: [id], params: { isApproved }, nowMs });
+}

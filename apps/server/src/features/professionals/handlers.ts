@@ -1,0 +1,31 @@
+import { signedIn } from "../../http/procedures";
+import { apply, decide, findOwnApplication, listWaiting } from "./applications";
+import { asChange, callOf } from "./call";
+import { clientHandlers } from "./clientHandlers";
+import { readListedProfessional, searchDirectory } from "./directory";
+import { proHandlers } from "./proHandlers";
+
+const { applications, directory } = signedIn.professionals;
+
+export const professionalsHandlers = {
+  directory: {
+    search: directory.search.handler(({ context, input }) =>
+      searchDirectory(callOf(context), input),
+    ),
+    get: directory.get.handler(({ context, input }) =>
+      readListedProfessional(callOf(context), input.id),
+    ),
+  },
+  applications: {
+    getOwn: applications.getOwn.handler(async ({ context }) => ({
+      application: await findOwnApplication(callOf(context)),
+    })),
+    apply: applications.apply.handler(asChange(apply)),
+    listWaiting: applications.listWaiting.handler(({ context, input }) =>
+      listWaiting(callOf(context), input.cursor),
+    ),
+    decide: applications.decide.handler(asChange(decide)),
+  },
+  client: clientHandlers,
+  pro: proHandlers,
+};
