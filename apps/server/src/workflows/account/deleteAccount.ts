@@ -4,6 +4,7 @@ import { removeIdentities } from "../../features/auth/identities";
 import { leaveChampionships } from "../../features/championships/joining";
 import { leaveImports } from "../../features/imports/leaveImports";
 import { removeMediaFiles } from "../../features/media/files";
+import { leaveClients } from "../../features/professionals/links";
 import { cancelUnshippedOrders } from "../../features/store/orderChanges";
 import { recheckAthletes } from "../../realtime/publish";
 import { leaveSocial } from "../social/leaveSocial";
@@ -17,6 +18,7 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     await cancelUnshippedOrders({ ...context, db }, userId);
     await leaveChampionships({ ...context, db }, userId);
     await removeIdentities(db, userId);
+    await leaveClients({ db, userId, nowMs });
     await leaveSocial(db, userId, nowMs);
     await leaveSharesToFade(db, userId, nowMs);
     await db.deleteFrom("user").where("id", "=", userId).execute();
