@@ -1,6 +1,10 @@
 import { useState, type ComponentType } from "react";
+import { Championships } from "../features/championships/Championships";
+import { championshipTexts } from "../features/championships/texts";
 import { Rankings } from "../features/rankings/Rankings";
 import { rankingTexts } from "../features/rankings/texts";
+import { Teams } from "../features/teams/Teams";
+import { teamTexts } from "../features/teams/texts";
 import type { Texts } from "../i18n/texts";
 import { useTexts, useWording } from "../i18n/wording";
 import { Column } from "../ui/layout";
@@ -12,7 +16,11 @@ import { appTexts } from "./texts";
 /** `Content` fills the screen below the switch and scrolls by itself. */
 type Section = { texts: Texts<"title">; Content: ComponentType };
 
-const SECTIONS: Section[] = [{ texts: rankingTexts, Content: Rankings }];
+const SECTIONS: Section[] = [
+  { texts: rankingTexts, Content: Rankings },
+  { texts: championshipTexts, Content: Championships },
+  { texts: teamTexts, Content: Teams },
+];
 
 export function CompeteScreen() {
   const t = useTexts(appTexts);

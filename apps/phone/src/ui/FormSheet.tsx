@@ -27,6 +27,7 @@ const formSheetTexts = defineTexts("formSheet", {
 type FormSheetProps<Values extends FieldValues, Parsed> = {
   title: string;
   overline?: string;
+  saveLabel?: string;
   form: UseFormReturn<Values, unknown, Parsed>;
   onSave(values: Parsed): Promise<unknown>;
   /** Left out for an entry that is new. */
@@ -36,6 +37,7 @@ type FormSheetProps<Values extends FieldValues, Parsed> = {
 
 /** A sheet that adds or edits one entry. It closes after saving, and asks before anything is lost. */
 export function FormSheet<Values extends FieldValues, Parsed>({
+  saveLabel,
   form,
   onSave,
   onDelete,
@@ -72,7 +74,7 @@ export function FormSheet<Values extends FieldValues, Parsed>({
       }
       footer={
         <Button
-          label={common("save")}
+          label={saveLabel ?? common("save")}
           isBusy={save.isPending || save.isSuccess}
           onPress={form.handleSubmit((values) => save.mutate(values))}
         />

@@ -110,6 +110,7 @@ const ownEntry = z.object({
   teamId: id.nullable(),
   reasons: flagReasons,
   review: reviewStatus,
+  canSubmit: z.boolean(),
   submissions: z.array(submission),
   payment: payment.nullable(),
   prize: z.enum(["unclaimed", "claimed"]).nullable(),

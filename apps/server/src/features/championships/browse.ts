@@ -4,7 +4,7 @@ import type {
   ChampionshipSummary,
   OwnEntry,
 } from "@stomp/contract/championships/schemas";
-import { RUNNING_STATES } from "@stomp/rules/championships/championship";
+import { isCompeting, RUNNING_STATES, takesResults } from "@stomp/rules/championships/championship";
 import { reasonsOf } from "@stomp/rules/championships/fraud";
 import type { Db } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
@@ -85,14 +85,14 @@ export async function readDetail(context: CallerContext, id: string): Promise<Ch
     entryState,
     canManage,
     canEdit: canManage && (await canEditTerms(db, championship)),
-    entry: entry && (await showOwnEntry(db, { championship, entry }, lines)),
+    entry: entry && (await showOwnEntry(context, { championship, entry }, lines)),
     leaders: await showLines(db, entry ?? { userId, teamId: null }, lines.slice(0, LEADER_COUNT)),
     announcements: entry || canManage ? await listAnnouncements(db, id) : [],
   };
 }
 
 async function showOwnEntry(
-  db: Db,
+  { db, clock }: CallerContext,
   { championship, entry }: Participation,
   lines: Line[],
 ): Promise<OwnEntry> {
@@ -103,6 +103,7 @@ async function showOwnEntry(
     place: line?.place ?? null,
     reasons: entry.state === "valid" ? [] : reasonsOf(reviews.slice(-1).flatMap(flagsIn)),
     review: statusOf(reviews),
+    canSubmit: isCompeting(entry.state) && takesResults(championship, clock.nowMs()),
     submissions: await listSubmissions(db, entry.id),
     payment: await findLatestPayment(db, { purpose: "entry", itemId: entry.id }),
     prize: line && hasWon(championship, line) ? await readPrizeState(db, entry.id) : null,

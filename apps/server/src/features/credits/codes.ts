@@ -1,11 +1,9 @@
-import { randomInt } from "node:crypto";
 import type { CodeReport } from "@stomp/contract/credits/endpoints";
 import type { ServerContext } from "../../context";
 import type { Db, Tables } from "../../db/database";
+import { codeOfTyped, newReadableCode } from "../../readableCode";
 import { sumCredits } from "./ledger";
 
-/** Without the characters that are mistaken for each other. */
-const CODE_ALPHABET = "ABCDEFGHJKMNPQRSTUVWXYZ23456789";
 const CODE_LENGTH = 8;
 
 type Code = Tables["referralCode"];
@@ -13,10 +11,7 @@ type Code = Tables["referralCode"];
 export async function findOrAddCode(db: Db, terms: Omit<Code, "code">): Promise<Code> {
   const existing = await findOwnCode(db, terms);
   if (existing) return existing;
-  const code = Array.from(
-    { length: CODE_LENGTH },
-    () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
-  ).join("");
+  const code = newReadableCode(CODE_LENGTH);
   return db
     .insertInto("referralCode")
     .values({ ...terms, code })
@@ -36,12 +31,11 @@ export function findOwnCode(
     .executeTakeFirst();
 }
 
-/** Letter case, spaces and hyphens make no difference. */
 export function findCode(db: Db, typed: string): Promise<Code | undefined> {
   return db
     .selectFrom("referralCode")
     .selectAll()
-    .where("code", "=", typed.replace(/[\s-]/g, "").toUpperCase())
+    .where("code", "=", codeOfTyped(typed))
     .executeTakeFirst();
 }
 

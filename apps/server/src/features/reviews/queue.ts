@@ -2,7 +2,7 @@ import type { Appearance } from "@stomp/contract/account/schemas";
 import type { QueuedReview } from "@stomp/contract/championships/reviews";
 import { reasonsOf } from "@stomp/rules/championships/fraud";
 import type { Db } from "../../db/database";
-import { newestFirstPage, type Page } from "../../db/paging";
+import { oldestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { readAppearances } from "../account/appearance";
 import { flagsIn, type ReviewRow } from "./reviews";
@@ -16,7 +16,7 @@ export async function listQueue(
 ): Promise<Page<QueuedReview>> {
   const waiting = selectWaiting(db, moderatorId);
   const query = championshipId ? waiting.where("championship.id", "=", championshipId) : waiting;
-  const page = await newestFirstPage(query, { time: "review.openedAtMs", id: "review.id" }, cursor);
+  const page = await oldestFirstPage(query, { time: "review.openedAtMs", id: "review.id" }, cursor);
   const athleteIds = page.items.map(({ userId }) => userId);
   const appearanceOf = await readAppearances(db, {
     viewerId: moderatorId,

@@ -1,0 +1,59 @@
+import type { ChampionshipDetail } from "@stomp/contract/championships/schemas";
+import { isRunning } from "@stomp/rules/championships/championship";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import Trophy from "lucide-react-native/icons/trophy";
+import { useFormat, useTexts } from "../../i18n/wording";
+import { useAppNavigation } from "../../navigation/navigation";
+import { Banner } from "../../ui/Banner";
+import { reasonTexts } from "../reviews/reasons";
+import { reviewTexts } from "../reviews/texts";
+import { entryTexts } from "./entryTexts";
+
+/** What the entrant most needs to know about their entry. */
+export function EntryNotice({
+  championship: { id, kind, state, prize, feeCents, entry },
+}: {
+  championship: ChampionshipDetail;
+}) {
+  const t = useTexts(entryTexts);
+  const reviewText = useTexts(reviewTexts);
+  const reasonText = useTexts(reasonTexts);
+  const format = useFormat();
+  const { navigate } = useAppNavigation();
+  if (!entry) return null;
+  if (state === "cancelled") return feeCents === null ? null : <Banner title={t("refunded")} />;
+
+  const { review, reasons } = entry;
+  if (entry.prize) return <Banner icon={Trophy} title={t(entry.prize)} body={prize} />;
+  if (entry.state === "withdrawn") return <Banner title={t("withdrawn")} />;
+  if (entry.state === "pending")
+    return <Banner icon={Hourglass} title={t("pending")} body={t("pendingBody")} />;
+  if (entry.state === "flagged") {
+    const sentences = [...reasons.map((reason) => reasonText(`${reason}Why`)), t("flaggedBody")];
+    return <Banner tone="warning" title={t("flagged")} body={sentences.join(" ")} />;
+  }
+  if (entry.state === "rejected") {
+    const appeal = { label: reviewText("appeal"), onPress: () => navigate("AppealEntry", { id }) };
+    return (
+      <Banner
+        tone="danger"
+        title={t("rejected")}
+        body={review.note ?? undefined}
+        action={review.canAppeal && isRunning(state) ? appeal : undefined}
+      />
+    );
+  }
+  if (review.note)
+    return <Banner icon={CircleCheck} title={reviewText("cleared")} body={review.note} />;
+
+  const submission = entry.submissions.at(-1);
+  if (!submission || kind === "weightLoss") return null;
+  return (
+    <Banner
+      icon={CircleCheck}
+      title={t("submitted")}
+      body={t("submittedBody", { time: format.dateTime(submission.atMs) })}
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import { defineTexts } from "../../i18n/texts";
+
+export const entryTexts = defineTexts("championshipEntry", {
+  pending: { en: "Awaiting payment", pt: "Aguardando pagamento", es: "Pendiente de pago" },
+  valid: { en: "Entered", pt: "Inscrito", es: "Inscrito" },
+  flagged: { en: "Entry flagged", pt: "Inscrição sinalizada", es: "Inscripción marcada" },
+  rejected: { en: "Entry rejected", pt: "Inscrição rejeitada", es: "Inscripción rechazada" },
+  withdrawn: { en: "You withdrew", pt: "Você desistiu", es: "Te retiraste" },
+  pendingBody: {
+    en: "You are in once the payment is confirmed. A place is held for 30 minutes.",
+    pt: "Você entra quando o pagamento for confirmado. A vaga fica reservada por 30 minutos.",
+    es: "Entras cuando se confirme el pago. La plaza se reserva 30 minutos.",
+  },
+  flaggedBody: {
+    en: "You keep your place until a moderator decides.",
+    pt: "Você mantém sua posição até um moderador decidir.",
+    es: "Conservas tu puesto hasta que decida un moderador.",
+  },
+  refunded: {
+    en: "Every fee is refunded in full",
+    pt: "Toda taxa é reembolsada integralmente",
+    es: "Cada inscripción se reembolsa por completo",
+  },
+  join: { en: "Join", pt: "Participar", es: "Apuntarme" },
+  joinFor: { en: "Join for {{fee}}", pt: "Participar por {{fee}}", es: "Apuntarme por {{fee}}" },
+  full: { en: "Every place is taken", pt: "Todas as vagas estão ocupadas", es: "No quedan plazas" },
+  findTeam: {
+    en: "Get a team to join",
+    pt: "Tenha uma equipe para participar",
+    es: "Busca equipo para apuntarte",
+  },
+  withdraw: { en: "Withdraw", pt: "Desistir", es: "Retirarme" },
+  withdrawQuestion: {
+    en: "Withdraw from this championship?",
+    pt: "Desistir deste campeonato?",
+    es: "¿Retirarte de este campeonato?",
+  },
+  withdrawEarly: {
+    en: "Any fee that you paid is refunded in full.",
+    pt: "Qualquer taxa paga é reembolsada integralmente.",
+    es: "Si pagaste, se te reembolsa todo.",
+  },
+  withdrawLate: {
+    en: "It has started, so you can't join again and no fee is refunded.",
+    pt: "Ele já começou: você não poderá voltar e não há reembolso.",
+    es: "Ya ha empezado: no podrás volver y no hay reembolso.",
+  },
+  activities: { en: "Your activities", pt: "Suas atividades", es: "Tus actividades" },
+  activitiesDetail: {
+    en: "What counted, and why",
+    pt: "O que contou e por quê",
+    es: "Qué contó y por qué",
+  },
+  noActivities: { en: "Nothing yet", pt: "Nada ainda", es: "Todavía nada" },
+  noActivitiesBody: {
+    en: "What you record during the championship appears here.",
+    pt: "O que você gravar durante o campeonato aparece aqui.",
+    es: "Lo que grabes durante el campeonato aparece aquí.",
+  },
+  record: { en: "Record", pt: "Gravar", es: "Grabar" },
+  yourTeam: { en: "Your team", pt: "Sua equipe", es: "Tu equipo" },
+  liveMap: { en: "Live map", pt: "Mapa ao vivo", es: "Mapa en directo" },
+  liveMapDetail: {
+    en: "Entrants who are sharing now",
+    pt: "Inscritos compartilhando agora",
+    es: "Inscritos que comparten ahora",
+  },
+  submitResult: { en: "Submit result", pt: "Enviar resultado", es: "Enviar resultado" },
+  submitAgain: { en: "Submit again", pt: "Enviar de novo", es: "Volver a enviar" },
+  yourResult: { en: "Your result", pt: "Seu resultado", es: "Tu resultado" },
+  submit: { en: "Submit", pt: "Enviar", es: "Enviar" },
+  proofPhoto: { en: "Proof photo", pt: "Foto de prova", es: "Foto de prueba" },
+  photoNeeded: {
+    en: "This championship asks for a photo",
+    pt: "Este campeonato pede uma foto",
+    es: "Este campeonato pide una foto",
+  },
+  photoNeededBody: {
+    en: "Without a photo, your entry is flagged for a moderator.",
+    pt: "Sem foto, sua inscrição é sinalizada para um moderador.",
+    es: "Sin foto, tu inscripción se marca para un moderador.",
+  },
+  submitNote: {
+    en: "Your activities are checked now and again at the end. Only moderators can see the photo.",
+    pt: "Suas atividades são verificadas agora e de novo no fim. Só moderadores podem ver a foto.",
+    es: "Tus actividades se comprueban ahora y otra vez al final. Solo los moderadores pueden ver la foto.",
+  },
+  submitted: { en: "Result submitted", pt: "Resultado enviado", es: "Resultado enviado" },
+  submittedBody: {
+    en: "Sent {{time}}. Activities count up to the end.",
+    pt: "Enviado {{time}}. As atividades contam até o fim.",
+    es: "Enviado el {{time}}. Las actividades cuentan hasta el final.",
+  },
+  weighIn: { en: "Weigh in", pt: "Fazer pesagem", es: "Pesarme" },
+  weighIns: { en: "Your weigh-ins", pt: "Suas pesagens", es: "Tus pesajes" },
+  unclaimed: { en: "You won a prize", pt: "Você ganhou um prêmio", es: "Has ganado un premio" },
+  claimed: {
+    en: "The organiser has your claim",
+    pt: "O organizador recebeu seu pedido",
+    es: "El organizador tiene tu solicitud",
+  },
+  claim: { en: "Claim your prize", pt: "Resgatar seu prêmio", es: "Reclamar tu premio" },
+  claimLabel: {
+    en: "How can the prize reach you?",
+    pt: "Como o prêmio pode chegar até você?",
+    es: "¿Cómo te hacemos llegar el premio?",
+  },
+  claimHint: {
+    en: "An email address, a phone number or a place to collect it. Only the organiser sees this.",
+    pt: "Um e-mail, um telefone ou um local de retirada. Só o organizador vê isto.",
+    es: "Un correo, un teléfono o un lugar de recogida. Solo lo ve el organizador.",
+  },
+});
