@@ -2,6 +2,7 @@ import type { RunningServer } from "@stomp/server/server";
 import { addAthletes } from "./athletes";
 import { addChampionships } from "./championships";
 import { addHealth } from "./health";
+import { addMessages } from "./messages";
 import { addProfessionals } from "./professionals";
 import { addRoutes } from "./routes";
 import { addSocial } from "./social";
@@ -13,6 +14,7 @@ export async function buildTown(server: RunningServer): Promise<void> {
   await addHealth(town);
   await addRoutes(town);
   await addSocial(town);
+  await addMessages(town);
   await addStore(town);
   await addChampionships(town);
   await addProfessionals(town);

@@ -1,11 +1,11 @@
 import { boundsOf, type Bounds } from "@stomp/rules/geo";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import Radio from "lucide-react-native/icons/radio";
 import { useMemo, useState, type ReactNode } from "react";
 import type { MapProps } from "../../device/streetMap";
 import { useTexts } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
-import { Card } from "../../ui/Card";
 import { Column } from "../../ui/layout";
 import { MapPanel } from "../../ui/map/MapPanel";
 import { MapView } from "../../ui/map/MapView";
@@ -22,11 +22,13 @@ import { useLiveView } from "./useLiveView";
 export function LiveMapScreen({ route }: ScreenProps<"LiveMap">) {
   const t = useTexts(liveTexts);
   const [focus, show] = useState<Bounds>();
-  const { count, panel, ...content } = useLiveView(route.params, { isOn: true, show });
+  const { map, count, panel, ...content } = useLiveView(route.params, { isOn: true, show });
   if (!focus) {
     return (
       <Screen title={t("liveMap")}>
-        <Card>{panel}</Card>
+        <Loaded query={map}>
+          {() => <EmptyState icon={Radio} title={t("nobody")} body={t("nobodyBody")} />}
+        </Loaded>
       </Screen>
     );
   }

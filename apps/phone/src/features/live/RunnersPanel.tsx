@@ -41,7 +41,9 @@ export function RunnersPanel({
       ) : (
         <Text variant="heading">{t("runnerCount", { count })}</Text>
       )}
-      <RunnerPills runners={runners} selected={selected} onSelect={onSelect} />
+      {(!run || runners.length > 1) && (
+        <RunnerPills runners={runners} selected={selected} onSelect={onSelect} />
+      )}
       {anonymous.length > 0 && (
         <Text variant="caption">{t("anonymousCount", { count: anonymous.length })}</Text>
       )}

@@ -1,15 +1,15 @@
-import type { Gathering, NamedRunner } from "@stomp/contract/live/schemas";
+import type { Gathering, LiveMap, NamedRunner } from "@stomp/contract/live/schemas";
 import { boundsOf, type Bounds } from "@stomp/rules/geo";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import type { MapLayer } from "../../ui/map/mapLayer";
-import { Loaded, shownData } from "../../ui/states";
+import { Loaded, shownData, type QueryLike } from "../../ui/states";
 import { useTheme } from "../../ui/theme";
 import { drawRun, drawRunners, nearestRunner, VIEW_MARGIN_M, viewAround } from "./liveDrawing";
 import { RunnersPanel } from "./RunnersPanel";
 import { useLiveMap } from "./useLiveMap";
 import { useLiveRun } from "./useLiveRun";
 
-type LiveView = Omit<MapLayer, "name" | "label"> & { count: number };
+type LiveView = Omit<MapLayer, "name" | "label"> & { map: QueryLike<LiveMap>; count: number };
 type Frame = { isOn: boolean; show(bounds: Bounds): void };
 
 /** What a live map draws and says. Only the selected runner's track is fetched and followed. */
@@ -37,6 +37,7 @@ export function useLiveView(gathering: Gathering | null, { isOn, show }: Frame):
 
   const others = run ? runners.filter((runner) => runner !== selected) : runners;
   return {
+    map,
     count: positions.length,
     lines: watched.lines,
     pins: [...drawRunners({ runners: others, anonymous }, colours), ...watched.pins],

@@ -34,8 +34,7 @@ export function MessageList({ chat, messages, isLoadingOlder, onOldestReached }:
     ({ id }) => !messages.some((message) => message.id === id),
   );
   const rows = [...unsent, ...messages];
-  if (rows.length === 0)
-    return <EmptyState icon={MessageCircle} title={t("noMessages")} body={t("sayHello")} />;
+  if (rows.length === 0) return <EmptyState icon={MessageCircle} title={t("noMessages")} />;
 
   function renderRow({ item, index }: { item: Message | UnsentMessage; index: number }) {
     if (!("sender" in item)) return <UnsentBubble message={item} />;

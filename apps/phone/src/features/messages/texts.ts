@@ -32,7 +32,6 @@ export const messageTexts = defineTexts("messages", {
     pt: "Escreva para um amigo e combine a próxima corrida. As conversas dos seus grupos também aparecem aqui.",
     es: "Escribe a un amigo para planear la próxima carrera. Los chats de tus grupos también salen aquí.",
   },
-  sayHello: { en: "Write the first one.", pt: "Escreva a primeira.", es: "Escribe el primero." },
   write: { en: "Write a message", pt: "Escreva uma mensagem", es: "Escribe un mensaje" },
   sending: { en: "Sending…", pt: "Enviando…", es: "Enviando…" },
   options: { en: "Message options", pt: "Opções da mensagem", es: "Opciones del mensaje" },

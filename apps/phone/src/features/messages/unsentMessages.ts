@@ -1,4 +1,4 @@
-import type { Chat, NewMessage } from "@stomp/contract/messages/schemas";
+import type { Chat } from "@stomp/contract/messages/schemas";
 import type { Upload } from "../../data/exchange";
 import { useLocalQuery } from "../../data/hooks";
 import type { Migrations } from "../../data/migrate";
@@ -30,14 +30,16 @@ export function queueMessage(session: Session, chat: Chat, text: string): Promis
 }
 
 export async function sendQueuedMessage(session: Session, { id }: Upload): Promise<void> {
-  const [message] = await session.db.read<NewMessage>(
-    "SELECT messageId, chatKind AS kind, chatId AS id, text FROM unsentMessage WHERE messageId = ?",
+  const [row] = await session.db.read<Chat & { text: string }>(
+    "SELECT chatKind AS kind, chatId AS id, text FROM unsentMessage WHERE messageId = ?",
     [id],
   );
-  if (!message) return;
-  const waiting = (await listUnsent(session, message)).filter(({ refusal }) => refusal === null);
+  if (!row) return;
+  const { text, ...chat } = row;
+  const waiting = (await listUnsent(session, chat)).filter(({ refusal }) => refusal === null);
   if (waiting.at(-1)?.id !== id) throw new Error("An earlier message has to be sent first.");
-  await addToHistory(session, message, await session.api.messages.send(message));
+  const message = await session.api.messages.send({ ...chat, messageId: id, text });
+  await addToHistory(session, chat, message);
 }
 
 export function useUnsentMessages(chat: Chat): UnsentMessage[] {

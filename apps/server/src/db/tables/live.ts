@@ -40,5 +40,5 @@ export type LiveTables = {
 export const liveExports: ExportRules<LiveTables> = {
   liveShare: { ownedBy: ["userId"] },
   livePoint: { through: { column: "shareId", table: "liveShare" } },
-  liveWatcher: { notExported: "It would tell whether another athlete's share has ended." },
+  liveWatcher: { ownedBy: ["userId"], omit: ["shareId"] },
 };

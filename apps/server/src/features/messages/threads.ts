@@ -1,5 +1,4 @@
-import type { ChatEvent } from "@stomp/contract/messages/channels";
-import { messagesChannel } from "@stomp/contract/messages/channels";
+import { messagesChannel, type ChatEvent } from "@stomp/contract/messages/channels";
 import { allowedSendersPreference } from "@stomp/contract/messages/preferences";
 import type { Chat } from "@stomp/contract/messages/schemas";
 import type { Db, Tables } from "../../db/database";
