@@ -1,4 +1,11 @@
-import type { WatchDevice } from "@stomp/phone/src/device/watch";
+import { createFakeWatch } from "./fakeWatch";
+import { createFakeLockScreen, createFakeWidgets } from "./fakeWidgets";
 import type { StandInTools } from "./standInTools";
 
-export const createWatchStandIns: (tools: StandInTools) => WatchDevice = () => ({});
+export function createWatchStandIns(tools: StandInTools) {
+  return {
+    watch: createFakeWatch(tools),
+    widgets: createFakeWidgets(),
+    lockScreen: createFakeLockScreen(),
+  };
+}

@@ -21,10 +21,10 @@ async function bodiesOf({ session }: Phone, kind) {
   return (await listRecords(session.db, kind)).map(({ body }) => body);
 }
 
-async function save({ session, device }: Phone, source, track) {
+async function saveRecording({ session, device }: Phone, track) {
   const details = activityDetails.parse({ sport: "run" });
   const id = device.newId();
-  await saveActivity(session, { id, source, timeZone: "UTC", details, track });
+  await saveActivity(session, { id, source: "gps", timeZone: "UTC", details, track });
   await session.sync.run();
   return id;
 }
@@ -102,9 +102,15 @@ describe("the health store", () => {
 
   test("the copy of a watch activity is skipped as a duplicate", async () => {
     const phone = await signedInPhone({ consents: { healthSync: true } });
-    const track = recentRun(phone);
-    await save(phone, "watch", track);
-    phone.device.healthStore.addWorkout(track);
+    const { watch, healthStore, clock } = phone.device;
+    const track = trackFrom(HOME, clock.nowMs()).east(2000).build();
+    await watch.setPairing("installed");
+    await watch.app.start("run");
+    await watch.app.travel(track);
+    await watch.setPairing("connected");
+    await watch.app.press("finish");
+    await phone.session.sync.run();
+    healthStore.addWorkout(track);
     await phone.show();
 
     await openFromMenu("Integrations");
@@ -181,7 +187,7 @@ describe("the health store", () => {
     const phone = await connectedPhone();
     const track = trackFrom(HOME, phone.device.clock.nowMs()).east(500).build();
     await phone.tools.moveClockTo(track.endAtMs);
-    const id = await save(phone, "gps", track);
+    const id = await saveRecording(phone, track);
     await deleteActivity(phone.session, id);
 
     await syncHealthStore(phone.session);

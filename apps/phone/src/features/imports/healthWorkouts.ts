@@ -59,7 +59,7 @@ export async function unlockRoutes(session: Session): Promise<void> {
   }
 }
 
-/** Writes what was recorded on this phone since the store was connected. */
+/** Writes what was recorded on this phone or its watch since the store was connected. */
 export async function writeRecordings(session: Session): Promise<void> {
   const { db, device } = session;
   const connectedAtMs = (await healthLink.read(db))?.connectedAtMs ?? Infinity;
@@ -67,7 +67,7 @@ export async function writeRecordings(session: Session): Promise<void> {
   const days = { from: addDays(today, -WRITE_BACK_DAYS), to: addDays(today, 1) };
 
   for (const { id, body } of await listRecords(db, "activity", { days })) {
-    const isRecording = body.source === "gps" || body.source === "treadmill";
+    const isRecording = ["gps", "treadmill", "watch"].includes(body.source);
     if (!isRecording || Date.parse(body.endAt) < connectedAtMs) continue;
     const [written] = await db.read("SELECT 1 FROM healthWrite WHERE activityId = ?", [id]);
     const stored = !written && (await findStoredTrack(session, id));

@@ -5,9 +5,10 @@ import { MEAL_SLOTS, mealSlotAt } from "@stomp/rules/nutrition/nutrients";
 import type { Day } from "@stomp/rules/time";
 import { wallClockAt } from "@stomp/rules/wallClock";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useLocalQuery, useRecord, useRecords } from "../../data/hooks";
-import { listRecords, type LocalRecord, type SyncState } from "../../data/records";
+import { useLocalQuery, useRecords } from "../../data/hooks";
+import { findRecord, listRecords, type LocalRecord, type SyncState } from "../../data/records";
 import { useDevice } from "../../device/context";
+import type { LocalDb } from "../../device/localDb";
 import { useFormat } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 
@@ -24,11 +25,22 @@ const RECENT_MEAL_COUNT = 40;
 export type MealRecord = LocalRecord<"meal">;
 export type ActivePlan = NutritionPlan & { professionalName?: string };
 
+export const NUTRITION_PLAN_TOPICS = ["nutritionPlan", "assignedNutritionPlan"];
+
 /** The latest assigned plan, or else the athlete's own. */
+export async function readNutritionPlan(db: LocalDb): Promise<ActivePlan> {
+  const own = (await findRecord(db, "nutritionPlan", SOLE_ID))?.body;
+  const assigned = (await listRecords(db, "assignedNutritionPlan")).map(({ body }) => body);
+  return assigned.sort((a, b) => b.assignedAtMs - a.assignedAtMs)[0] ?? own ?? DEFAULT_PLAN;
+}
+
 export function useNutritionPlan(): ActivePlan {
-  const own = useRecord("nutritionPlan", SOLE_ID).data?.body;
-  const assigned = useRecords("assignedNutritionPlan").data?.map(({ body }) => body);
-  return assigned?.sort((a, b) => b.assignedAtMs - a.assignedAtMs)[0] ?? own ?? DEFAULT_PLAN;
+  const plan = useLocalQuery({
+    key: ["activeNutritionPlan"],
+    topics: NUTRITION_PLAN_TOPICS,
+    read: ({ db }) => readNutritionPlan(db),
+  });
+  return plan.data ?? DEFAULT_PLAN;
 }
 
 /** From breakfast to dinner, and within each in the order of saving. */

@@ -6,7 +6,7 @@ import type { Session } from "../../data/session";
 import type { QueryLike } from "../../ui/states";
 import { CELLS } from "./cellCache";
 
-const lastKnown = defineLocalValue<OwnTerritory | null>("ownTerritory", null);
+export const lastKnownTerritory = defineLocalValue<OwnTerritory | null>("ownTerritory", null);
 
 /** Offline, it is what the server last said. */
 export function useOwnTerritory(): QueryLike<OwnTerritory> {
@@ -17,15 +17,15 @@ export function useOwnTerritory(): QueryLike<OwnTerritory> {
     meta: { topics: ["progress", "zone"] },
   });
   const stored = useLocalQuery({
-    key: [lastKnown.name],
-    topics: [lastKnown.name],
-    read: ({ db }) => lastKnown.read(db),
+    key: [lastKnownTerritory.name],
+    topics: [lastKnownTerritory.name],
+    read: ({ db }) => lastKnownTerritory.read(db),
   });
   return { data: stored.data ?? undefined, error, isPaused, refetch };
 }
 
 async function fetchOwnTerritory({ api, write }: Session): Promise<OwnTerritory> {
   const territory = await api.territory.getOwn();
-  await write([lastKnown.name], (sql) => lastKnown.write(sql, territory));
+  await write([lastKnownTerritory.name], (sql) => lastKnownTerritory.write(sql, territory));
   return territory;
 }

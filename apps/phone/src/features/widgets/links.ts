@@ -1,0 +1,5 @@
+export const LINKS = {
+  today: "stomp://today",
+  territory: "stomp://territory",
+  recording: "stomp://recording",
+};

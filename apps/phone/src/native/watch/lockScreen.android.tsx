@@ -1,0 +1,52 @@
+import {
+  AndroidOngoingNotification,
+  requestAndroidNotificationPermission,
+  stopAndroidOngoingNotification,
+  upsertAndroidOngoingNotification,
+} from "@use-voltra/android-client";
+import { AndroidImportance, setNotificationChannelAsync } from "expo-notifications";
+import { AppState } from "react-native";
+import type { LockScreen } from "../../device/watch";
+
+const NOTIFICATION_ID = "recording";
+const CHANNEL_ID = "recording";
+
+let isPrepared = false;
+
+export const lockScreen: LockScreen = {
+  async show({ url, title, time, countsFromMs, distance, tempo, cells }) {
+    if (!isPrepared) await prepare();
+    const isCounting = countsFromMs !== null;
+    await upsertAndroidOngoingNotification(
+      <AndroidOngoingNotification.BigText
+        title={isCounting ? title : `${title} · ${time}`}
+        text={[distance, tempo, cells].join(" · ")}
+        chronometer={isCounting}
+        when={countsFromMs ?? undefined}
+      />,
+      {
+        notificationId: NOTIFICATION_ID,
+        channelId: CHANNEL_ID,
+        deepLinkUrl: url,
+        requestPromotedOngoing: true,
+      },
+    );
+  },
+
+  async hide() {
+    await stopAndroidOngoingNotification(NOTIFICATION_ID);
+  },
+};
+
+async function prepare(): Promise<void> {
+  // Many phones keep a channel of low importance off the lock screen.
+  await setNotificationChannelAsync(CHANNEL_ID, {
+    name: "Stomp Live",
+    importance: AndroidImportance.DEFAULT,
+    sound: null,
+    enableVibrate: false,
+    showBadge: false,
+  });
+  isPrepared = true;
+  if (AppState.currentState === "active") await requestAndroidNotificationPermission();
+}
