@@ -1,0 +1,30 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import swift from "@ast-grep/lang-swift";
+import { parse, registerDynamicLanguage, type SgNode } from "@ast-grep/napi";
+import { expect, test } from "vitest";
+
+const FOLDER = "apps/phone/targets/watch";
+const FILES = readdirSync(FOLDER).filter((name) => name.endsWith(".swift"));
+
+registerDynamicLanguage({ swift });
+
+/** The parser marks what it cannot place, and puts in an empty token where one is missing. */
+function faultsIn(node: SgNode): string[] {
+  const { start, end } = node.range();
+  const isFault = node.kind() === "ERROR" || start.index === end.index;
+  return isFault ? [`line ${start.line + 1}: ${node.kind()}`] : node.children().flatMap(faultsIn);
+}
+
+const syntaxErrorsOf = (source: string) => faultsIn(parse("swift", source).root());
+
+test.each(FILES)("%s is valid Swift syntax", (name) => {
+  expect(syntaxErrorsOf(readFileSync(join(FOLDER, name), "utf8"))).toEqual([]);
+});
+
+test.each(["struct Run { func start() {", "let pace = = 3", "func stop() { end(1 }"])(
+  "the check refuses %s",
+  (source) => {
+    expect(syntaxErrorsOf(source)).not.toEqual([]);
+  },
+);
