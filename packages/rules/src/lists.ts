@@ -24,3 +24,9 @@ export function chunksOf<Item>(items: readonly Item[], size: number): Item[][] {
     items.slice(index * size, (index + 1) * size),
   );
 }
+
+/** The items with one put in or taken out, as a switch does. */
+export function withPresence<Item>(items: readonly Item[], item: Item, isPresent: boolean): Item[] {
+  const others = items.filter((other) => other !== item);
+  return isPresent ? [...others, item] : others;
+}

@@ -49,6 +49,13 @@ export async function uploadPhotos(
   }
 }
 
+/** Drops this phone's copies of photos that have been uploaded. */
+export async function forgetPhotos({ write }: Session, ids: string[]): Promise<void> {
+  await write([MEDIA], async (sql) => {
+    for (const id of ids) await sql.run("DELETE FROM photo WHERE id = ?", [id]);
+  });
+}
+
 /** A data URI of the phone's own copy, or else of the server's. */
 export async function loadPhoto(session: Session, id: string, size: ImageSize): Promise<string> {
   const bytes = (await findKeptPhoto(session, id)) ?? (await downloadPhoto(session, id, size));

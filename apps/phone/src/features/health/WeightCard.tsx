@@ -49,12 +49,26 @@ export function WeightCard() {
 export function WeightHeadline({ summary: { latest, rateKg, goal } }: { summary: WeightSummary }) {
   const t = useTexts(weightTexts);
   const format = useFormat();
+  const caption = goal
+    ? t("goalBy", {
+        weight: format.weight(goal.targetKg),
+        day: format.day(goal.targetDay, "short"),
+      })
+    : t("noGoal");
+  return <TrendHeadline trendKg={latest.trendKg} rateKg={rateKg} caption={caption} />;
+}
+
+type TrendHeadlineProps = { trendKg: number; rateKg: number | null; caption: string };
+
+export function TrendHeadline({ trendKg, rateKg, caption }: TrendHeadlineProps) {
+  const t = useTexts(weightTexts);
+  const format = useFormat();
   return (
     <Row gap={4} justify="space-between" wraps>
       <Column gap={0}>
         <Text variant="caption">{t("weightTrend")}</Text>
         <BigFigure
-          value={format.weightFigure(latest.trendKg)}
+          value={format.weightFigure(trendKg)}
           unit={format.weightUnit}
           variant="numberLarge"
         />
@@ -65,14 +79,7 @@ export function WeightHeadline({ summary: { latest, rateKg, goal } }: { summary:
             {t("perWeek", { change: signed(rateKg, format.weight) })}
           </Text>
         )}
-        <Text variant="caption">
-          {goal
-            ? t("goalBy", {
-                weight: format.weight(goal.targetKg),
-                day: format.day(goal.targetDay, "short"),
-              })
-            : t("noGoal")}
-        </Text>
+        <Text variant="caption">{caption}</Text>
       </Column>
     </Row>
   );

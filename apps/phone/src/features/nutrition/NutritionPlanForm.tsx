@@ -7,7 +7,7 @@ import {
   type NutritionPlan,
 } from "@stomp/contract/nutrition/schemas";
 import { MACROS } from "@stomp/rules/nutrition/nutrients";
-import { useForm } from "react-hook-form";
+import { FormProvider, useForm, useFormContext } from "react-hook-form";
 import { useTexts } from "../../i18n/wording";
 import { FormNumber, FormText } from "../../ui/formFields";
 import { FormSheet } from "../../ui/FormSheet";
@@ -18,16 +18,26 @@ import { mealTexts, nutritionPlanTexts, waterTexts } from "./texts";
 type NutritionPlanFormProps = {
   plan: NutritionPlan;
   onSave(plan: NutritionPlan): Promise<unknown>;
-  onDelete?(): Promise<unknown>;
 };
 
-export function NutritionPlanForm({ plan, ...editor }: NutritionPlanFormProps) {
+export function NutritionPlanForm({ plan, onSave }: NutritionPlanFormProps) {
+  const form = useForm({ resolver: zodResolver(nutritionPlan), defaultValues: plan });
+  return (
+    <FormSheet title={useTexts(nutritionPlanTexts)("dailyTargets")} form={form} onSave={onSave}>
+      <FormProvider {...form}>
+        <TargetFields />
+      </FormProvider>
+    </FormSheet>
+  );
+}
+
+/** For any form whose values include a nutrition plan's. */
+export function TargetFields() {
   const t = useTexts(nutritionPlanTexts);
   const nutrientName = useTexts(mealTexts);
-  const form = useForm({ resolver: zodResolver(nutritionPlan), defaultValues: plan });
-  const { control } = form;
+  const { control } = useFormContext<NutritionPlan>();
   return (
-    <FormSheet title={t("dailyTargets")} form={form} {...editor}>
+    <>
       <FormNumber
         control={control}
         name="kcal"
@@ -61,6 +71,6 @@ export function NutritionPlanForm({ plan, ...editor }: NutritionPlanFormProps) {
         isWhole
       />
       <FormText control={control} name="notes" label={t("notes")} multiline />
-    </FormSheet>
+    </>
   );
 }

@@ -14,6 +14,7 @@ import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { NutrientStats } from "./NutrientStats";
 import { NutritionPlanForm } from "./NutritionPlanForm";
+import { PlannedMeals } from "./PlannedMeals";
 import { nutritionPlanTexts, waterTexts } from "./texts";
 import { useNutritionPlan } from "./useNutrition";
 import { litresFigure } from "./WaterCard";
@@ -21,7 +22,7 @@ import { litresFigure } from "./WaterCard";
 export function NutritionPlanScreen({ navigation }: ScreenProps<"NutritionPlan">) {
   const t = useTexts(nutritionPlanTexts);
   const water = useTexts(waterTexts);
-  const { professionalName, ...plan } = useNutritionPlan();
+  const { professionalName, meals, ...plan } = useNutritionPlan();
   const litres = litresFigure(useFormat(), plan.waterMl);
   const edit = () => navigation.navigate("OwnNutritionPlan", { body: plan });
   return (
@@ -44,6 +45,7 @@ export function NutritionPlanScreen({ navigation }: ScreenProps<"NutritionPlan">
         />
         {plan.notes ? <ListRow title={t("notes")} icon={NotebookText} detail={plan.notes} /> : null}
       </Card>
+      {meals && <PlannedMeals meals={meals} />}
     </Screen>
   );
 }

@@ -10,16 +10,18 @@ import { Card, Section } from "../../ui/Card";
 import { useConfirm } from "../../ui/feedback";
 import { Column, Row } from "../../ui/layout";
 import { ListRow } from "../../ui/ListRow";
-import { mealTexts } from "./texts";
-import { dishName, useRecentMeals } from "./useNutrition";
+import { mealTexts, nutritionPlanTexts } from "./texts";
+import { dishName, useNutritionPlan, useRecentMeals } from "./useNutrition";
 
 const SHOWN_RECENT_COUNT = 5;
 
 type Picks = { onPick(dish: Dish): void };
 
-/** Saved meals, then recent ones with those of the same time of day first. */
+/** The assigned plan's meal, saved meals, then recent ones with those of the same time of day first. */
 export function RepeatMeals({ slot, onPick }: Picks & { slot: MealSlot }) {
   const t = useTexts(mealTexts);
+  const planTitle = useTexts(nutritionPlanTexts)("fromPlan");
+  const planned = useNutritionPlan().meals?.[slot];
   const saved = useRecords("savedMeal").data ?? [];
   const savedNames = new Set(saved.map(({ body }) => dishName(body)));
   const recent = useRecentMeals()
@@ -28,6 +30,13 @@ export function RepeatMeals({ slot, onPick }: Picks & { slot: MealSlot }) {
     .slice(0, SHOWN_RECENT_COUNT);
   return (
     <>
+      {planned && dishName(planned) !== "" && (
+        <Section title={planTitle}>
+          <Card isFlush>
+            <DishRow dish={planned} onPick={onPick} />
+          </Card>
+        </Section>
+      )}
       {saved.length > 0 && (
         <Section title={t("savedMeals")}>
           <Card isFlush>

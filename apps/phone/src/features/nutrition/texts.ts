@@ -161,6 +161,8 @@ export const waterTexts = defineTexts("water", {
 
 export const nutritionPlanTexts = defineTexts("nutritionPlan", {
   plan: { en: "Nutrition plan", pt: "Plano alimentar", es: "Plan de nutrición" },
+  meals: { en: "Meals", pt: "Refeições", es: "Comidas" },
+  fromPlan: { en: "From your plan", pt: "Do seu plano", es: "De tu plan" },
   dailyTargets: { en: "Daily targets", pt: "Metas diárias", es: "Objetivos diarios" },
   editTargets: { en: "Edit targets", pt: "Editar metas", es: "Editar objetivos" },
   macroHint: {

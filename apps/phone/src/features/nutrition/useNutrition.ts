@@ -1,4 +1,4 @@
-import type { Dish, NutritionPlan } from "@stomp/contract/nutrition/schemas";
+import type { Dish, MealPlan, NutritionPlan } from "@stomp/contract/nutrition/schemas";
 import { SOLE_ID } from "@stomp/contract/sync/recordKind";
 import { groupBy, sumOf } from "@stomp/rules/lists";
 import { MEAL_SLOTS, mealSlotAt } from "@stomp/rules/nutrition/nutrients";
@@ -12,7 +12,7 @@ import type { LocalDb } from "../../device/localDb";
 import { useFormat } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 
-const DEFAULT_PLAN = {
+export const DEFAULT_PLAN: NutritionPlan = {
   kcal: 2000,
   proteinG: null,
   carbG: null,
@@ -23,7 +23,7 @@ const DEFAULT_PLAN = {
 const RECENT_MEAL_COUNT = 40;
 
 export type MealRecord = LocalRecord<"meal">;
-export type ActivePlan = NutritionPlan & { professionalName?: string };
+export type ActivePlan = NutritionPlan & { professionalName?: string; meals?: MealPlan["meals"] };
 
 export const NUTRITION_PLAN_TOPICS = ["nutritionPlan", "assignedNutritionPlan"];
 
@@ -43,16 +43,19 @@ export function useNutritionPlan(): ActivePlan {
   return plan.data ?? DEFAULT_PLAN;
 }
 
+export function inMealOrder(meals: MealRecord[]): MealRecord[] {
+  return MEAL_SLOTS.flatMap((slot) => meals.filter(({ body }) => body.slot === slot));
+}
+
 /** From breakfast to dinner, and within each in the order of saving. */
 export function useMeals(day: Day): UseQueryResult<MealRecord[]> {
-  const placeOf = ({ body }: MealRecord) => MEAL_SLOTS.indexOf(body.slot);
   return useLocalQuery({
     key: ["meals", day],
     topics: ["meal"],
     keepsLastResult: true,
     async read({ db }) {
       const meals = await listRecords(db, "meal", { days: { from: day, to: day } });
-      return meals.reverse().sort((a, b) => placeOf(a) - placeOf(b));
+      return inMealOrder(meals.reverse());
     },
   });
 }

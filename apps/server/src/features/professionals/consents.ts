@@ -1,4 +1,5 @@
 import type { EntryConsent, JournalEntry } from "@stomp/contract/professionals/sharedData";
+import { withPresence } from "@stomp/rules/lists";
 import {
   CATEGORIES,
   ENTRY_KINDS,
@@ -19,8 +20,7 @@ export async function shareCategory(
   { linkId, category, isShared }: ByLink & { category: Category; isShared: boolean },
 ): Promise<void> {
   const { shared } = await readLink(call, "client", linkId);
-  const others = shared.filter((other) => other !== category);
-  await storeCategories(call.db, linkId, isShared ? [...others, category] : others);
+  await storeCategories(call.db, linkId, withPresence(shared, category, isShared));
 }
 
 export async function storeCategories(db: Db, linkId: string, chosen: Category[]): Promise<void> {

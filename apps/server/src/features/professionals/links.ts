@@ -18,6 +18,7 @@ import {
   type Link,
   type Pair,
 } from "./access";
+import { findOwnApplication } from "./applications";
 import { releaseAppointments } from "./appointments";
 import type { Call } from "./call";
 import { storeCategories, withdrawConsents } from "./consents";
@@ -46,7 +47,8 @@ export async function askProfessional(
 
 export async function inviteClient(call: Call, handle: string): Promise<ByLink> {
   const { db, userId } = call;
-  await readListedProfessional(call, userId);
+  if (!(await findOwnApplication(call)))
+    throw new ApiError(409, "PROFILE_NEEDED", "Fill in your professional profile first.");
   const athlete = await db
     .selectFrom("user")
     .select("id")

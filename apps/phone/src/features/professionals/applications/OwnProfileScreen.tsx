@@ -1,0 +1,57 @@
+import { useQuery } from "@tanstack/react-query";
+import Briefcase from "lucide-react-native/icons/briefcase";
+import { useApi } from "../../../data/hooks";
+import { commonTexts } from "../../../i18n/commonTexts";
+import { useTexts } from "../../../i18n/wording";
+import type { ScreenProps } from "../../../navigation/navigation";
+import { Banner } from "../../../ui/Banner";
+import { Button } from "../../../ui/Button";
+import { Screen } from "../../../ui/Screen";
+import { EmptyState, Loaded } from "../../../ui/states";
+import { useRefreshOnNotice } from "../hooks";
+import { ProfessionalCard } from "../ProfessionalCard";
+import { applicationTexts } from "../texts/applications";
+
+export function OwnProfileScreen({ navigation }: ScreenProps<"ProfessionalProfile">) {
+  const t = useTexts(applicationTexts);
+  const common = useTexts(commonTexts);
+  const own = useQuery(useApi().professionals.applications.getOwn.queryOptions());
+  useRefreshOnNotice();
+  const professional = own.data?.application;
+  const apply = {
+    label: t("apply"),
+    onPress: () =>
+      navigation.navigate("ApplyAsProfessional", { earlier: professional ?? undefined }),
+  };
+
+  if (!professional) {
+    return (
+      <Screen title={t("profile")}>
+        <Loaded query={own}>
+          {() => (
+            <EmptyState icon={Briefcase} title={t("offer")} body={t("offerBody")} action={apply} />
+          )}
+        </Loaded>
+      </Screen>
+    );
+  }
+  const footers = {
+    waiting: null,
+    declined: <Button {...apply} />,
+    approved: (
+      <Button
+        label={common("edit")}
+        onPress={() => navigation.navigate("EditPresentation", { professional })}
+      />
+    ),
+  };
+  return (
+    <Screen title={t("profile")} footer={footers[professional.state]} onRefresh={own.refetch}>
+      <Banner
+        title={t(professional.state)}
+        tone={professional.state === "declined" ? "warning" : "info"}
+      />
+      <ProfessionalCard professional={professional} />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import ListTodo from "lucide-react-native/icons/list-todo";
+import { useSaveRecord } from "../../../data/hooks";
+import { useDevice } from "../../../device/context";
+import { useTexts } from "../../../i18n/wording";
+import type { ScreenProps } from "../../../navigation/navigation";
+import { Button } from "../../../ui/Button";
+import { Card } from "../../../ui/Card";
+import { ListRow } from "../../../ui/ListRow";
+import { Screen } from "../../../ui/Screen";
+import { EmptyState, Loaded, SyncBadge } from "../../../ui/states";
+import { Text } from "../../../ui/Text";
+import { TaskDisc, useDueText } from "../taskStatus";
+import { careTexts } from "../texts/care";
+import { useAssignedTasks } from "./assignments";
+
+export function AssignedTaskSheet({ route, navigation }: ScreenProps<"AssignedTask">) {
+  const { id } = route.params;
+  const t = useTexts(careTexts);
+  const dueText = useDueText();
+  const { clock } = useDevice();
+  const save = useSaveRecord();
+  const tasks = useAssignedTasks();
+  const task = tasks.data?.find((task) => task.id === id);
+  if (!task) {
+    return (
+      <Screen title={t("task")}>
+        <Loaded query={tasks}>
+          {() => <EmptyState icon={ListTodo} title={t("taskRemoved")} />}
+        </Loaded>
+      </Screen>
+    );
+  }
+
+  const toggle = () =>
+    save.mutate(
+      { kind: "taskMark", id, body: task.isDone ? null : { doneAtMs: clock.nowMs() } },
+      { onSuccess: navigation.goBack },
+    );
+  return (
+    <Screen
+      overline={task.professionalName}
+      title={t("task")}
+      footer={
+        <Button
+          variant={task.isDone ? "secondary" : "primary"}
+          label={t(task.isDone ? "markOpen" : "markDone")}
+          onPress={toggle}
+        />
+      }
+    >
+      <Card isFlush>
+        <ListRow
+          leading={<TaskDisc task={task} />}
+          title={task.title}
+          detail={dueText(task)}
+          trailing={<SyncBadge state={task.syncState} />}
+        />
+      </Card>
+      {task.notes ? (
+        <Card>
+          <Text selectable>{task.notes}</Text>
+        </Card>
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { JournalEntry } from "@stomp/contract/professionals/sharedData";
+import Droplet from "lucide-react-native/icons/droplet";
+import { useTexts } from "../../../i18n/wording";
+import { useDayName } from "../../../ui/DayPager";
+import type { IconSource } from "../../../ui/Icon";
+import type { ColourName } from "../../../ui/theme";
+import { cycleTexts, moodTexts } from "../../health/journalTexts";
+import { MOOD_LOOKS } from "../../health/MoodCard";
+
+type EntryRow = { title: string; detail: string; icon: IconSource; iconColour: ColourName };
+
+/** Words an emotion or cycle entry in full, the same for the client and the professional. */
+export function useEntryRow(): (entry: JournalEntry) => EntryRow {
+  const mood = useTexts(moodTexts);
+  const cycle = useTexts(cycleTexts);
+  const dayName = useDayName();
+  return ({ kind, body }) => {
+    const day = dayName(body.day, "withYear");
+    if (kind === "mood") {
+      const { icon, colour } = MOOD_LOOKS[body.mood];
+      return {
+        title: `${day} · ${mood(`mood${body.mood}`)}`,
+        detail: body.note,
+        icon,
+        iconColour: colour,
+      };
+    }
+    return {
+      title: `${day} · ${cycle("flow")}: ${cycle(body.flow)}`,
+      detail: body.symptoms.map((symptom) => cycle(symptom)).join(", "),
+      icon: Droplet,
+      iconColour: "pink",
+    };
+  };
+}

@@ -1,0 +1,66 @@
+import {
+  appointmentChanged,
+  linkChanged,
+  mealPlanAssigned,
+  professionalDecided,
+  taskAssigned,
+} from "@stomp/contract/professionals/notifications";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import ListTodo from "lucide-react-native/icons/list-todo";
+import Salad from "lucide-react-native/icons/salad";
+import Stethoscope from "lucide-react-native/icons/stethoscope";
+import { defineNotificationView } from "../../navigation/notificationViews";
+import { applicationTexts } from "./texts/applications";
+import { noticeTexts } from "./texts/notices";
+
+export const professionalsNotifications = [
+  defineNotificationView({
+    kind: linkChanged,
+    icon: Stethoscope,
+    texts: noticeTexts,
+    switchText: "links",
+    describe: (t, { params }) => ({ title: t(`${params.recipient}_${params.state}`) }),
+    opens: ({ recipient }) =>
+      recipient === "pro" ? { name: "Clients" } : { name: "Professionals" },
+  }),
+  defineNotificationView({
+    kind: taskAssigned,
+    icon: ListTodo,
+    texts: noticeTexts,
+    switchText: "tasks",
+    describe: (t, { params, count, format }) => ({
+      title: t("newTasks", { count }),
+      body: count === 1 ? format.dateTime(params.dueAtMs) : undefined,
+    }),
+    opens: ({ linkId }) => ({ name: "ProfessionalLink", params: { linkId } }),
+  }),
+  defineNotificationView({
+    kind: appointmentChanged,
+    icon: CalendarClock,
+    texts: noticeTexts,
+    switchText: "appointments",
+    describe: (t, { params, format }) => ({
+      title: t(params.change),
+      body: format.dateTime(params.startAtMs),
+    }),
+    opens: ({ recipient, linkId }) =>
+      recipient === "pro" ? { name: "Agenda" } : { name: "ProfessionalLink", params: { linkId } },
+  }),
+  defineNotificationView({
+    kind: mealPlanAssigned,
+    icon: Salad,
+    texts: noticeTexts,
+    switchText: "mealPlans",
+    describe: (t) => ({ title: t("newMealPlan") }),
+    opens: () => ({ name: "NutritionPlan" }),
+  }),
+  defineNotificationView({
+    kind: professionalDecided,
+    icon: BadgeCheck,
+    texts: applicationTexts,
+    switchText: "profile",
+    describe: (t, { params }) => ({ title: t(params.isApproved ? "approved" : "declined") }),
+    opens: () => ({ name: "ProfessionalProfile" }),
+  }),
+];

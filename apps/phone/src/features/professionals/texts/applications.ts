@@ -1,0 +1,52 @@
+import { defineTexts } from "../../../i18n/texts";
+
+export const applicationTexts = defineTexts("professionalApplications", {
+  iAmOne: { en: "I am a professional", pt: "Sou profissional", es: "Soy profesional" },
+  profile: { en: "Professional profile", pt: "Perfil profissional", es: "Perfil profesional" },
+  offer: {
+    en: "Look after your clients in Stomp",
+    pt: "Acompanhe seus clientes no Stomp",
+    es: "Atiende a tus clientes en Stomp",
+  },
+  offerBody: {
+    en: "Trainers, nutritionists, gyms and schools get a page in the directory, an agenda and care files.",
+    pt: "Treinadores, nutricionistas, academias e escolas ganham página no diretório, agenda e prontuários.",
+    es: "Entrenadores, nutricionistas, gimnasios y escuelas tienen página en el directorio, agenda y fichas.",
+  },
+  apply: { en: "Apply", pt: "Candidatar-se", es: "Solicitar" },
+  application: { en: "Application", pt: "Candidatura", es: "Solicitud" },
+  name: { en: "Name in the directory", pt: "Nome no diretório", es: "Nombre en el directorio" },
+  credentialsHint: {
+    en: "Your qualification, and its registration number if it has one.",
+    pt: "Sua formação e o número de registro, se houver.",
+    es: "Tu titulación y el número de registro, si lo hay.",
+  },
+  where: { en: "Where you work", pt: "Onde você atende", es: "Dónde trabajas" },
+  regionNeeded: { en: "Choose a region.", pt: "Escolha uma região.", es: "Elige una región." },
+  bio: { en: "What you offer", pt: "O que você oferece", es: "Qué ofreces" },
+  waiting: {
+    en: "An organiser will read your application",
+    pt: "Um organizador vai analisar sua candidatura",
+    es: "Un organizador revisará tu solicitud",
+  },
+  approved: {
+    en: "You are listed in the directory",
+    pt: "Você está no diretório",
+    es: "Apareces en el directorio",
+  },
+  declined: {
+    en: "Your application as a professional was declined",
+    pt: "Sua candidatura como profissional foi recusada",
+    es: "Tu solicitud como profesional fue rechazada",
+  },
+  applications: {
+    en: "Professional applications",
+    pt: "Candidaturas de profissionais",
+    es: "Solicitudes de profesionales",
+  },
+  noApplications: {
+    en: "No applications are waiting",
+    pt: "Nenhuma candidatura pendente",
+    es: "No hay solicitudes pendientes",
+  },
+});
