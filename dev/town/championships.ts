@@ -31,6 +31,8 @@ import type { Town, TownAthlete } from "./town";
 const ORGANISER_HANDLE = "hillloop";
 const TEAM_NAMES = ["River Rats", "Hill Goats", "Early Birds"];
 const TEAM_SIZE = 6;
+/** The stand-in camera counts its seeds up from zero, and a picture that matched would be flagged. */
+const PROOF_PICTURE_SEED = -1;
 
 /** Its days count from today. */
 type Plan = Partial<ChampionshipDraft> & { fromDay: number; toDay: number };
@@ -81,7 +83,10 @@ async function addTerritory(town: Town): Promise<void> {
   const suspect = entrants[4]!;
   const then = actingOn(town, suspect, -3);
   await saveTramRide(then);
-  await submitResult(then, { id, photoId: await uploadPhoto(suspect) });
+  await submitResult(then, {
+    id,
+    photoId: await uploadPhoto(suspect, drawPicture(PROOF_PICTURE_SEED)),
+  });
 }
 
 async function addTeams(town: Town): Promise<void> {

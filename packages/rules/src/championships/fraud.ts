@@ -18,7 +18,7 @@ export const FLAG_REASONS = [
   "reusedPhoto",
   "crashDiet",
 ] as const;
-export type FlagReason = (typeof FLAG_REASONS)[number];
+type FlagReason = (typeof FLAG_REASONS)[number];
 
 /** `subjectId` is the activity or submission that raised it, so a moderator clears no later one. */
 export type EntryFlag = { reason: FlagReason; subjectId: string | null };

@@ -7,7 +7,7 @@ import { notFound } from "../../http/errors";
 import { readAppearances } from "../account/appearance";
 import { flagsIn, type ReviewRow } from "./reviews";
 
-export type WaitingReview = ReviewRow & { championshipName: string | null };
+type WaitingReview = ReviewRow & { championshipName: string | null };
 
 export async function listQueue(
   db: Db,
