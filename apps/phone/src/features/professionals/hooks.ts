@@ -3,6 +3,7 @@ import { notificationsChannel } from "@stomp/contract/notifications/channels";
 import type { Side } from "@stomp/contract/professionals/schemas";
 import { useMutation } from "@tanstack/react-query";
 import { useSession } from "../../data/hooks";
+import { useRefresh } from "../../data/useRefresh";
 import { useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import { useChannel } from "../../realtime/useChannel";
@@ -10,17 +11,18 @@ import { useConfirm } from "../../ui/feedback";
 import { linkTexts } from "./texts/links";
 
 /** Fetches again what a change may have touched: open screens, and the records that hold assignments. */
-function useRefresh(): () => Promise<void> {
-  const { queryClient, queries, sync } = useSession();
+function useCatchUp(): () => Promise<void> {
+  const { sync } = useSession();
+  const refresh = useRefresh("professionals");
   return () => {
     void sync.run();
-    return queryClient.invalidateQueries({ queryKey: queries.professionals.key() });
+    return refresh();
   };
 }
 
 /** What the other side of a link does arrives as a notification. */
 export function useRefreshOnNotice(): void {
-  const refresh = useRefresh();
+  const refresh = useCatchUp();
   useChannel(notificationsChannel, useSession().userId, { onEvent: refresh, catchUp: refresh });
 }
 
@@ -29,7 +31,7 @@ type Request = (api: ApiClient["professionals"]) => Promise<unknown>;
 /** Sends a change. It refreshes after a refusal too, which mostly means that the screen was out of date. */
 export function useSend(): (request: Request) => Promise<unknown> {
   const { api } = useSession();
-  const refresh = useRefresh();
+  const refresh = useCatchUp();
   return (request) => request(api.professionals).finally(refresh);
 }
 

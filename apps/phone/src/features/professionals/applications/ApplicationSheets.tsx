@@ -7,6 +7,7 @@ import {
 } from "@stomp/contract/professionals/schemas";
 import Briefcase from "lucide-react-native/icons/briefcase";
 import { FormProvider, useForm, useFormContext } from "react-hook-form";
+import { commonTexts } from "../../../i18n/commonTexts";
 import { useTexts } from "../../../i18n/wording";
 import type { ScreenProps } from "../../../navigation/navigation";
 import { Card } from "../../../ui/Card";
@@ -40,6 +41,7 @@ export function ApplicationSheet({ route }: ScreenProps<"ApplyAsProfessional">) 
   return (
     <FormSheet
       title={t("application")}
+      saveLabel={useTexts(commonTexts)("send")}
       form={form}
       onSave={(values) => send((api) => api.applications.apply(values))}
     >

@@ -7,6 +7,7 @@ import UserPlus from "lucide-react-native/icons/user-plus";
 import { useForm } from "react-hook-form";
 import { useApi } from "../../../data/hooks";
 import { BY_CURSOR } from "../../../data/paging";
+import { commonTexts } from "../../../i18n/commonTexts";
 import { useTexts } from "../../../i18n/wording";
 import { Avatar } from "../../../ui/Avatar";
 import { Button } from "../../../ui/Button";
@@ -79,7 +80,12 @@ export function InviteSheet() {
   }
 
   return (
-    <FormSheet title={t("invite")} form={form} onSave={invite}>
+    <FormSheet
+      title={t("invite")}
+      saveLabel={useTexts(commonTexts)("send")}
+      form={form}
+      onSave={invite}
+    >
       <FormText
         control={form.control}
         name="handle"

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { MAX_SLOTS_IN_A_ROW, newSlots } from "@stomp/contract/professionals/schemas";
-import { addDays } from "@stomp/rules/time";
+import { addDays, HOUR_MS } from "@stomp/rules/time";
 import { instantOf } from "@stomp/rules/wallClock";
 import Copy from "lucide-react-native/icons/copy";
 import Hourglass from "lucide-react-native/icons/hourglass";
@@ -16,7 +16,7 @@ import { ListRow } from "../../../ui/ListRow";
 import { SearchSelect } from "../../../ui/SearchSelect";
 import { Select } from "../../../ui/Select";
 import { Text } from "../../../ui/Text";
-import { useToday } from "../../../ui/useNow";
+import { useNowMs, useToday } from "../../../ui/useNow";
 import { useSend } from "../hooks";
 import { agendaTexts } from "../texts/agenda";
 import { useClientOptions } from "./useClients";
@@ -31,7 +31,9 @@ export function SlotSheet({ route }: ScreenProps<"AgendaSlot">) {
   const t = useTexts(agendaTexts);
   const format = useFormat();
   const send = useSend();
-  const startAtMs = instantOf({ day, minuteOfDay: USUAL_START_MINUTE }, format.timeZone);
+  const morningMs = instantOf({ day, minuteOfDay: USUAL_START_MINUTE }, format.timeZone);
+  const nextHourMs = Math.ceil(useNowMs() / HOUR_MS) * HOUR_MS;
+  const startAtMs = Math.max(morningMs, nextHourMs);
   const form = useForm({
     resolver: zodResolver(newSlots),
     defaultValues: { ...USUAL_SLOT, startAtMs, linkId, ...slot },

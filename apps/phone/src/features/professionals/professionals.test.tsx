@@ -1,0 +1,188 @@
+import { signedInPhone } from "@stomp/dev/testing/phone";
+import { pick } from "@stomp/dev/testing/pickers";
+import { pickUp, practicePhones } from "@stomp/dev/testing/practicePhones";
+import { APPLICATION, linkUp, pushRecord } from "@stomp/dev/testing/professionals";
+import { answer, openFromMenu, press, see, toggle, type } from "@stomp/dev/testing/screen";
+import { firstOfMonth } from "@stomp/rules/calendar";
+import { utcDay } from "@stomp/rules/time";
+import { screen, waitFor } from "@testing-library/react-native";
+
+async function openClients() {
+  const phones = await practicePhones();
+  const linkId = await linkUp(phones.pro.session, phones.client.session);
+  await pickUp(phones.pro);
+  await openFromMenu("Clients");
+  await see(phones.clientName);
+  return { ...phones, linkId, today: utcDay(phones.pro.device.clock.nowMs()) };
+}
+
+test("an approved applicant gets the Clients screen", async () => {
+  const applicant = await signedInPhone();
+  await applicant.session.api.account.update({ region: "PT.14" });
+  await pickUp(applicant);
+  await openFromMenu("Professionals");
+  await press("I am a professional");
+  await press("Apply");
+  await type("Name in the directory", "Hill Coaching");
+  await type("Credentials", "Level 2 coach");
+  await type("What you offer", "Hill repeats");
+  await press("Send");
+  await see("An organiser will read your application");
+
+  await pickUp(await signedInPhone({ role: "organiser" }));
+  await openFromMenu("Professional applications");
+  await press("Hill Coaching");
+  await press("Approve");
+  await see("No applications are waiting");
+
+  await pickUp(applicant);
+  await openFromMenu("Clients");
+  expect(await see("No clients yet")).toBeOnTheScreen();
+});
+
+test("a professional found in the directory sees what the athlete chose", async () => {
+  const { pro, client, clientName } = await practicePhones();
+  const day = utcDay(client.device.clock.nowMs());
+  await pushRecord(client.session, {
+    kind: "weight",
+    id: day,
+    day,
+    body: { day, kg: 71.5, bodyFatPct: null, source: "manual" },
+  });
+  await pro.session.api.account.update({ handle: "greenplate" });
+  await pickUp(client);
+  await openFromMenu("Professionals");
+  await press("Find a professional");
+  await type("Search by name", "nobody");
+  await see("No professionals found");
+  await type("Search by name", "@greenplate");
+  await press(APPLICATION.name);
+  await press("Ask to be a client");
+  await toggle("Weight");
+  await press("Send request");
+  await see(/Waiting for an answer/);
+
+  await pickUp(pro);
+  await openFromMenu("Clients");
+  await press("Requests · 1");
+  await press("Approve");
+  await see("No open requests");
+  await press("Back");
+  await press(clientName);
+
+  expect(await see("71.5")).toBeOnTheScreen();
+  expect(screen.getAllByText("Not shared")).toHaveLength(2);
+});
+
+test("an assigned task is in the client's Schedule with a reminder, and can be done offline", async () => {
+  const { client } = await openClients();
+  await press("Assign a task");
+  await type("What to do", "Log every dinner");
+  await toggle("All clients");
+  await press("Save");
+  await see("Search clients");
+
+  await pickUp(client);
+  await openFromMenu("Schedule");
+  await waitFor(() =>
+    expect(client.device.notifier.listReminders()).toMatchObject([{ title: "Log every dinner" }]),
+  );
+  await client.setOnline(false);
+  await press("Log every dinner");
+  await press("Mark as done");
+
+  expect(await see("Queued")).toBeOnTheScreen();
+  await waitFor(() => expect(client.device.notifier.listReminders()).toEqual([]));
+});
+
+test("a plan assigned from a template sets the diary's targets", async () => {
+  const { client, clientName } = await openClients();
+  await press("Templates");
+  await press("Add a template");
+  await type("Plan name", "Race week");
+  await type("Calories", "2600");
+  await press("Save");
+  await see("2,600 kcal");
+  await press("Back");
+
+  await press(clientName);
+  await press("Food");
+  await press("Assign a nutrition plan");
+  await press("Template");
+  await press("Race week");
+  await press("Save");
+  await see("Plan: Race week");
+
+  await pickUp(client);
+  await openFromMenu("Health");
+  await press("Food");
+  expect(await see("2,600 left of 2,600")).toBeOnTheScreen();
+});
+
+test("a client books an open slot in their own time zone", async () => {
+  const { client, today } = await openClients();
+  await pushRecord(client.session, {
+    kind: "preference",
+    id: "timeZone",
+    day: null,
+    body: { value: "Asia/Tokyo" },
+  });
+  await press("Agenda");
+  await press("Later");
+  await press("Add slots");
+  await pick("Starts", firstOfMonth(today, 1), "10:00");
+  await press("Save");
+  await see("10:00 – 10:45");
+
+  await pickUp(client);
+  await openFromMenu("Professionals");
+  await press(APPLICATION.name);
+  await press("Book an appointment");
+  await press("Later");
+  await press("19:00 – 19:45");
+  await answer("Book");
+  await press("Appointment");
+
+  expect(await see("19:00 – 19:45")).toBeOnTheScreen();
+});
+
+test("the client reads the note and attachment that the professional added", async () => {
+  const { client, clientName } = await openClients();
+  await press(clientName);
+  await press("Care file");
+  await press("Add a note");
+  await type("Note", "Low iron");
+  await press("Choose photo");
+  await see("Remove photo");
+  await press("Save");
+  await see("Open photo");
+
+  await pickUp(client);
+  await openFromMenu("Professionals");
+  await press(APPLICATION.name);
+  await press("As they see it");
+  await press("Care file");
+
+  expect(await see("Low iron")).toBeOnTheScreen();
+  expect(await see("Open photo")).toBeOnTheScreen();
+});
+
+test("an emotion entry shows in the preview once it is switched on", async () => {
+  const { client, today: day } = await openClients();
+  await pushRecord(client.session, {
+    kind: "mood",
+    id: day,
+    day,
+    body: { day, mood: 2, note: "Slept badly" },
+  });
+  await pickUp(client);
+  await openFromMenu("Professionals");
+  await press(APPLICATION.name);
+
+  await press("Journal entries");
+  await toggle("Today · Low");
+  await press("Back");
+  await press("As they see it");
+
+  expect(await see("Slept badly")).toBeOnTheScreen();
+});
