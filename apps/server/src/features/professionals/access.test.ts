@@ -1,4 +1,5 @@
 import { contract } from "@stomp/contract";
+import { exportOf } from "@stomp/dev/testing/accountExport";
 import { uploadPhoto } from "@stomp/dev/testing/photos";
 import { openPractice } from "@stomp/dev/testing/practice";
 import { addSlot, linkUp, MEAL_PLAN, pushRecord } from "@stomp/dev/testing/professionals";
@@ -184,4 +185,16 @@ test("the care file is there again when a client comes back", async () => {
   const { items } = await asPro.listNotes({ linkId: await linkUp(pro, client) });
 
   expect(items).toMatchObject([{ text: "Low iron", attachmentIds: [photos.attachment] }]);
+});
+
+test.each([
+  ["client", true],
+  ["pro", false],
+])("the %s's export holds the care file: %s", async (side, isHeld) => {
+  const file = await openFullFile();
+
+  const contents = Object.entries(await exportOf(file[side])).join();
+
+  expect(contents.includes("Low iron")).toBe(isHeld);
+  expect(contents.includes(`${file.photos.attachment}.jpg`)).toBe(isHeld);
 });

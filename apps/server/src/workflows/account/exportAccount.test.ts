@@ -1,25 +1,13 @@
-import { on } from "node:events";
+import { exportOf } from "@stomp/dev/testing/accountExport";
 import { buffer } from "node:stream/consumers";
-import { promisify } from "node:util";
 import { uploadPhoto } from "@stomp/dev/testing/photos";
 import { startTestServer } from "@stomp/dev/testing/testServer";
 import { START_MS, trackFrom } from "@stomp/rules/testing/tracks";
 import { expect, test } from "vitest";
-import yauzl from "yauzl";
 import { setSuspension } from "../../features/account/suspension";
 import { removeMediaFiles } from "../../features/media/files";
 
 const oneKilometre = trackFrom().east(1000).build();
-
-async function exportOf(athlete) {
-  const bytes = Buffer.from(await (await athlete.fetch("/me/export")).arrayBuffer());
-  const zip = await promisify(yauzl.fromBuffer)(bytes);
-  const files = {};
-  for await (const [entry] of on(zip, "entry", { close: ["end"] })) {
-    files[entry.fileName] = await buffer(await promisify(zip.openReadStream).call(zip, entry));
-  }
-  return files;
-}
 
 test("an export has the profile and the records as JSON", async () => {
   const athlete = await (await startTestServer()).signIn();

@@ -4,6 +4,7 @@ import type { JournalEntry, SharedData } from "@stomp/contract/professionals/sha
 import { daysOf, lastDays } from "@stomp/rules/calendar";
 import { stepsByDay, type StepCount } from "@stomp/rules/health/steps";
 import { weeklyRateKg, weightTrend } from "@stomp/rules/health/weightTrend";
+import { SHARED_DAYS } from "@stomp/rules/professionals/sharing";
 import { useQuery } from "@tanstack/react-query";
 import Bandage from "lucide-react-native/icons/bandage";
 import { useState } from "react";
@@ -22,12 +23,12 @@ import { SPORT_ICONS, useActivityTitle } from "../../activities/sports";
 import { DailyChart } from "../../health/DailyChart";
 import { healthTexts } from "../../health/texts";
 import { TrendHeadline } from "../../health/WeightCard";
-import { WeightChart } from "../../health/WeightChart";
+import { BodyFatChart, WeightChart } from "../../health/WeightChart";
+import { weightTexts } from "../../health/weightTexts";
 import { sharingTexts } from "../texts/sharing";
 import { AbsentCategory } from "./categories";
 import { useEntryRow } from "./useEntryRow";
 
-const CHARTED_STEP_DAYS = 30;
 const FIRST_ACTIVITY_COUNT = 5;
 
 export function SharedProgress({ side, linkId }: { side: Side; linkId: string }) {
@@ -71,6 +72,7 @@ function ProgressCards({ weight, steps, activities, painDays, entries }: SharedD
 }
 
 function WeightCard({ weighIns }: { weighIns: WeighIn[] }) {
+  const t = useTexts(weightTexts);
   const points = weightTrend(weighIns);
   return (
     <Card>
@@ -80,6 +82,12 @@ function WeightCard({ weighIns }: { weighIns: WeighIn[] }) {
         caption={useDayName()(points.at(-1)!.day)}
       />
       <WeightChart points={points} height={140} />
+      {weighIns.some(({ bodyFatPct }) => bodyFatPct !== null) && (
+        <>
+          <Text variant="caption">{t("bodyFat")}</Text>
+          <BodyFatChart weighIns={weighIns} />
+        </>
+      )}
     </Card>
   );
 }
@@ -87,7 +95,7 @@ function WeightCard({ weighIns }: { weighIns: WeighIn[] }) {
 function StepsCard({ counts }: { counts: StepCount[] }) {
   const t = useTexts(healthTexts);
   const steps = stepsByDay(counts);
-  const days = daysOf(lastDays(CHARTED_STEP_DAYS, useToday())).map((day) => ({
+  const days = daysOf(lastDays(SHARED_DAYS.steps, useToday())).map((day) => ({
     day,
     value: steps.get(day) ?? 0,
   }));

@@ -5,7 +5,7 @@ import { Photo } from "../../../ui/Photo";
 import { Touchable } from "../../../ui/Touchable";
 import { careTexts } from "../texts/care";
 
-export const THUMBNAIL_STYLE = { width: 96, height: 96 };
+const THUMBNAIL_STYLE = { width: 96, height: 96 };
 
 /** Each opens at full size. */
 export function Thumbnails({ ids }: { ids: string[] }) {

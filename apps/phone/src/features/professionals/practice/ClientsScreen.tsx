@@ -130,7 +130,7 @@ function ClientRow({ client }: { client: ListedClient }) {
   return (
     <ListRow
       title={athlete.name}
-      detail={signs.join(" · ") || shared || sharing("seesNoCategory")}
+      detail={signs.join("\n") || shared || sharing("seesNoCategory")}
       leading={<Avatar athlete={athlete} />}
       trailing={
         needsAttention(client) ? (
