@@ -1,6 +1,5 @@
-import { randomUUID } from "node:crypto";
-import pg from "pg";
 import { onTestFinished } from "vitest";
+import { createScratchDatabase } from "./scratchDatabase";
 
 /** The address of a fresh PostgreSQL database, or undefined when the tests run on SQLite. */
 export async function createTestDatabaseUrl(): Promise<string | undefined> {
@@ -9,17 +8,7 @@ export async function createTestDatabaseUrl(): Promise<string | undefined> {
   if (!serverUrl)
     throw new Error("Set DATABASE_URL to a PostgreSQL role that may create databases.");
 
-  const name = `stomp_test_${randomUUID().replaceAll("-", "")}`;
-  await execute(serverUrl, `create database ${name}`);
-  onTestFinished(() => execute(serverUrl, `drop database ${name} with (force)`));
-
-  const url = new URL(serverUrl);
-  url.pathname = name;
-  return url.href;
-}
-
-async function execute(connectionString: string, statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString });
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
+  const database = await createScratchDatabase(serverUrl);
+  onTestFinished(database.drop);
+  return database.url;
 }

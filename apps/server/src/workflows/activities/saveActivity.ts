@@ -52,7 +52,7 @@ export async function saveActivity(
   context: ScoringContext,
   upload: NewActivity,
 ): Promise<Activity> {
-  const { userId, id, source, details, trackBytes } = upload;
+  const { details, trackBytes } = upload;
   const nowMs = context.clock.nowMs();
   const track = decodeTrack(trackBytes);
   checkTrack(track);
@@ -63,8 +63,17 @@ export async function saveActivity(
       "The activity ends in the future. Check the device's clock.",
     );
   }
-  const outing = { track, analysis: analyseTrack(track, details.sport, details.cuts) };
+  const analysis = analyseTrack(track, details.sport, details.cuts);
+  return saveAnalysed(context, upload, { track, analysis });
+}
 
+/** Every write of an upload, in one transaction. */
+export async function saveAnalysed(
+  context: ScoringContext,
+  upload: NewActivity,
+  outing: Outing,
+): Promise<Activity> {
+  const { userId, id, source } = upload;
   const saved = await inTransaction(context.db, async (db) => {
     const isResent = await findRecordRow(db, { userId, kind: "activity", id });
     if (isResent) return applyEdit({ ...context, db }, upload);
