@@ -1,4 +1,5 @@
 import { bboxOf } from "@stomp/contract/territory/endpoints";
+import { readMap } from "@stomp/dev/testing/mapView";
 import { openApp, type Phone } from "@stomp/dev/testing/phone";
 import { recordAndSave, startRecording, travel } from "@stomp/dev/testing/recording";
 import { openFromMenu, press, see } from "@stomp/dev/testing/screen";
@@ -11,9 +12,7 @@ const WALKING_MPS = 1.25;
 const oneKilometre = trackFrom().east(1000, WALKING_MPS).build();
 
 async function ownMetresByCell({ session }: Phone) {
-  const { cells } = await session.api.territory.listCells({
-    bbox: bboxOf(boundsAround(HOME, 2000)),
-  });
+  const { cells } = await readMap(session, bboxOf(boundsAround(HOME, 2000)));
   const own = cells.filter(({ ownWeight }) => ownWeight > 0).sort((a, b) => a.key - b.key);
   // A walk that ends just before midnight has lost a thirtieth by the time it is read.
   return own.map(({ ownWeight }) => Math.round(metresOfWeight(ownWeight) / 25) * 25);

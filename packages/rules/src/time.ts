@@ -47,6 +47,7 @@ export function dayInZone(atMs: number, timeZone: string): Day {
 }
 
 export function isTimeZone(name: string): boolean {
+  if (dayFormatters.has(name)) return true;
   try {
     new Intl.DateTimeFormat("en-US", { timeZone: name });
     return true;

@@ -23,3 +23,8 @@ export function belongsTo(reference: string) {
 export function bytesType(db: Kysely<unknown>): "bytea" | "blob" {
   return db.getExecutor().adapter instanceof PostgresAdapter ? "bytea" : "blob";
 }
+
+/** 64 bits on both engines. SQLite keeps rows in the order of a primary key only if it is an "integer". */
+export function numberKeyType(db: Kysely<unknown>): "bigint" | "integer" {
+  return db.getExecutor().adapter instanceof PostgresAdapter ? "bigint" : "integer";
+}

@@ -30,29 +30,55 @@ export function publishRecord<Kind extends RecordKind>(
 }
 
 /** Call it inside a transaction: a pull must never see a version before the ones below it. */
-export async function storeRecord(
+export function storeRecord(
   db: Db,
   userId: string,
   record: WireRecord,
   write?: Write,
 ): Promise<void> {
-  const { version } = await db
+  return storeRecords(db, userId, [record], write);
+}
+
+/** The same for a few different records at once. */
+export async function storeRecords(
+  db: Db,
+  userId: string,
+  records: WireRecord[],
+  write?: Write,
+): Promise<void> {
+  if (records.length === 0) return;
+  const counter = await db
     .insertInto("recordCounter")
-    .values({ userId, version: 1 })
+    .values({ userId, version: records.length })
     .onConflict((conflict) =>
       conflict
         .column("userId")
-        .doUpdateSet((row) => ({ version: row("recordCounter.version", "+", 1) })),
+        .doUpdateSet((row) => ({ version: row("recordCounter.version", "+", records.length) })),
     )
     .returning("version")
     .executeTakeFirstOrThrow();
 
-  const body = record.body === null ? null : JSON.stringify(record.body);
-  const changes = { day: body === null ? null : record.day, body, version, ...write };
+  const firstVersion = counter.version - records.length + 1;
+  const rows = records.map(({ kind, id, day, body }, index) => ({
+    userId,
+    kind,
+    id,
+    day: body === null ? null : day,
+    body: body === null ? null : JSON.stringify(body),
+    version: firstVersion + index,
+    ...(write ?? NO_WRITE),
+  }));
   await db
     .insertInto("record")
-    .values({ userId, kind: record.kind, id: record.id, ...NO_WRITE, ...changes })
-    .onConflict((conflict) => conflict.columns(["userId", "kind", "id"]).doUpdateSet(changes))
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(["userId", "kind", "id"]).doUpdateSet((row) => ({
+        day: row.ref("excluded.day"),
+        body: row.ref("excluded.body"),
+        version: row.ref("excluded.version"),
+        ...write,
+      })),
+    )
     .execute();
   announceRecords(db, userId);
 }

@@ -3,6 +3,7 @@ import type { Bounds } from "@stomp/rules/geo";
 import { SKINS } from "@stomp/rules/progress/skins";
 import * as z from "zod";
 import { appearance } from "../account/schemas";
+import { packedCell } from "./packedCell";
 
 const longitude = z.number().min(-180).max(180);
 const latitude = z.number().min(-90).max(90);
@@ -20,17 +21,6 @@ export function bboxOf({ west, south, east, north }: Bounds): string {
   return [west, south, east, north].map((degrees) => degrees.toFixed(5)).join(",");
 }
 
-const weight = z.int().describe("Metres times the days that they have left of 30");
-
-const cell = z.object({
-  key: z.int(),
-  owner: z.enum(["you", "rival"]).nullable(),
-  totalWeight: weight,
-  ownWeight: weight,
-  isPrivate: z.boolean(),
-  rivals: z.array(z.object({ athlete: z.int().describe("An index into athletes"), weight })),
-});
-
 /** Only a named athlete has a skin. */
 const rival = appearance.and(z.object({ skin: z.enum(SKINS).optional() }));
 export type Rival = z.infer<typeof rival>;
@@ -40,7 +30,7 @@ const blockLevel = z
   .nullable()
   .describe("Null for exact cells. Else each cell stands for its Mercator tile of this zoom level");
 
-const viewport = z.object({ cells: z.array(cell), athletes: z.array(rival), blockLevel });
+const viewport = z.object({ cells: z.array(packedCell), athletes: z.array(rival), blockLevel });
 export type Viewport = z.infer<typeof viewport>;
 
 const ownTerritory = z.object({

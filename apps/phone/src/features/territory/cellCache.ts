@@ -1,4 +1,5 @@
 import { bboxOf, type Rival } from "@stomp/contract/territory/endpoints";
+import { unpackCell } from "@stomp/contract/territory/packedCell";
 import type { Bounds } from "@stomp/rules/geo";
 import {
   MAX_CELLS_PER_VIEW,
@@ -35,7 +36,7 @@ export async function fetchCells(
   bounds: Bounds,
 ): Promise<Blocks | null> {
   const { cells, athletes, blockLevel } = await api.territory.listCells({ bbox: bboxOf(bounds) });
-  const named = cells.map((cell): Cell => ({
+  const named = cells.map(unpackCell).map((cell): Cell => ({
     ...cell,
     rivals: cell.rivals.map(({ athlete, weight }) => ({ athlete: athletes[athlete]!, weight })),
   }));

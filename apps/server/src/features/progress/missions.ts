@@ -9,7 +9,7 @@ import {
 } from "@stomp/rules/progress/missions";
 import { addDays, type Day } from "@stomp/rules/time";
 import type { Db } from "../../db/database";
-import { listRecords, publishRecord } from "../../records/records";
+import { listRecords, storeRecords } from "../../records/records";
 import { readMissionEfforts } from "./efforts";
 
 /** Missions that have just been completed, and those that no longer are. */
@@ -24,9 +24,11 @@ export async function dealMissingMissions(db: Db, userId: string, day: Day): Pro
     from: addDays(weekOf(day).from, -SIZING_DAYS),
     to: day,
   });
-  for (const mission of periods.flatMap((period) => dealMissions(period, day, efforts))) {
-    await storeMission(db, userId, mission);
-  }
+  await storeMissions(
+    db,
+    userId,
+    periods.flatMap((period) => dealMissions(period, day, efforts)),
+  );
 }
 
 /** Judges the missions that run on a day by the activities that exist now. */
@@ -36,12 +38,14 @@ export async function judgeMissions(db: Db, userId: string, day: Day): Promise<V
   if (missions.length === 0) return verdicts;
 
   const efforts = await readMissionEfforts(db, userId, weekOf(day));
+  const changed: Mission[] = [];
   for (const before of missions) {
     const after = judgeMission(before, efforts);
-    if (after.progress !== before.progress) await storeMission(db, userId, after);
+    if (after.progress !== before.progress) changed.push(after);
     if (after.doneOn && !before.doneOn) verdicts.done.push(after);
     if (before.doneOn && !after.doneOn) verdicts.undone.push(after);
   }
+  await storeMissions(db, userId, changed);
   return verdicts;
 }
 
@@ -54,12 +58,12 @@ async function readMissionsOn(db: Db, userId: string, day: Day): Promise<Mission
   return records.map(({ body }) => body).filter(({ firstDay }) => firstDay <= day);
 }
 
-function storeMission(db: Db, userId: string, body: Mission): Promise<void> {
-  return publishRecord(db, {
-    userId,
+function storeMissions(db: Db, userId: string, missions: Mission[]): Promise<void> {
+  const records = missions.map((body) => ({
     kind: "mission",
     id: missionIdOf(body),
     day: body.lastDay,
     body,
-  });
+  }));
+  return storeRecords(db, userId, records);
 }

@@ -2,14 +2,14 @@ import { chunksOf } from "@stomp/rules/lists";
 import type { CellMetres } from "@stomp/rules/territory/cellMeter";
 import type { CellKey } from "@stomp/rules/territory/grid";
 import { countOutcomes, fadedBeforeMs, outcomeOf } from "@stomp/rules/territory/shares";
-import type { CellOutcome, OutcomeCounts } from "@stomp/rules/territory/shares";
+import type { CellOutcome, Contribution, OutcomeCounts } from "@stomp/rules/territory/shares";
 import { isPrivateCell } from "@stomp/rules/territory/zones";
 import { ROWS_PER_STATEMENT, toFlag } from "../../db/columns";
 import type { Db } from "../../db/database";
 import type { TerritoryTables } from "../../db/tables/territory";
 import { ApiError } from "../../http/errors";
 import { recordLosses } from "./losses";
-import { readContributions, refreshSummaries } from "./standings";
+import { readContributions, refreshSummaries, storeSummaries } from "./standings";
 import { readActiveZones } from "./zones";
 
 /** About 2,500 km without crossing its own track. */
@@ -17,6 +17,7 @@ const MAX_CELLS_PER_ACTIVITY = 20_000;
 
 type Claim = { activityId: string; userId: string; cellMetres: CellMetres; endAtMs: number };
 type ShareRow = TerritoryTables["cellShare"];
+type Outcomes = Map<CellKey, CellOutcome>;
 
 /** Replaces an activity's metres on the map, and says what they come to. */
 export async function claimCells(db: Db, claim: Claim, nowMs: number): Promise<OutcomeCounts> {
@@ -30,13 +31,24 @@ export async function claimCells(db: Db, claim: Claim, nowMs: number): Promise<O
     return { activityId, cellKey, holderId: userId, metres, endAtMs, isPrivate };
   });
 
-  const formerKeys = await deleteShares(db, activityId);
+  const liveShares = endAtMs < fadedBeforeMs(nowMs) ? [] : shares;
+  const competing = liveShares.filter(({ isPrivate }) => !isPrivate);
+
+  const keys = [
+    ...(await deleteShares(db, activityId)),
+    ...competing.map(({ cellKey }) => cellKey),
+  ];
+  const contributions = await readContributions(db, keys, nowMs);
   const outcomes =
-    (await findOutcomes(db, activityId)) ?? (await fixOutcomes(db, claim, shares, nowMs));
+    (await findOutcomes(db, activityId)) ??
+    (await fixOutcomes(db, claim, outcomesOf(liveShares, contributions, nowMs)));
+
   for (const chunk of chunksOf(shares, ROWS_PER_STATEMENT)) {
     await db.insertInto("cellShare").values(chunk).execute();
   }
-  const losses = await refreshSummaries(db, [...formerKeys, ...cellMetres.keys()], nowMs);
+  for (const share of competing)
+    contributions.set(share.cellKey, [...(contributions.get(share.cellKey) ?? []), share]);
+  const losses = await storeSummaries(db, keys, contributions, nowMs);
   await recordLosses(
     db,
     losses.filter((loss) => loss.userId !== userId),
@@ -59,7 +71,7 @@ async function deleteShares(db: Db, activityId: string): Promise<CellKey[]> {
   return shares.map(({ cellKey }) => cellKey);
 }
 
-async function findOutcomes(db: Db, activityId: string): Promise<Map<CellKey, CellOutcome> | null> {
+async function findOutcomes(db: Db, activityId: string): Promise<Outcomes | null> {
   const row = await db
     .selectFrom("activityOutcome")
     .select("outcomes")
@@ -68,27 +80,30 @@ async function findOutcomes(db: Db, activityId: string): Promise<Map<CellKey, Ce
   return row ? new Map(JSON.parse(row.outcomes)) : null;
 }
 
+function outcomesOf(
+  shares: ShareRow[],
+  others: Map<CellKey, Contribution[]>,
+  nowMs: number,
+): Outcomes {
+  return new Map(
+    shares.map((share) => [
+      share.cellKey,
+      share.isPrivate ? "private" : outcomeOf(share, others.get(share.cellKey) ?? [], nowMs),
+    ]),
+  );
+}
+
 /** Captures are decided once, so that a rival's late upload changes nobody's XP. */
 async function fixOutcomes(
   db: Db,
-  { activityId, userId, endAtMs }: Claim,
-  shares: ShareRow[],
-  nowMs: number,
-): Promise<Map<CellKey, CellOutcome>> {
-  if (shares.length === 0 || endAtMs < fadedBeforeMs(nowMs)) return new Map();
-
-  const others = await readContributions(
-    db,
-    shares.map(({ cellKey }) => cellKey),
-    nowMs,
-  );
-  const outcomes = shares.map((share): [CellKey, CellOutcome] => [
-    share.cellKey,
-    share.isPrivate ? "private" : outcomeOf(share, others.get(share.cellKey) ?? [], nowMs),
-  ]);
-  await db
-    .insertInto("activityOutcome")
-    .values({ activityId, userId, outcomes: JSON.stringify(outcomes) })
-    .execute();
-  return new Map(outcomes);
+  { activityId, userId }: Claim,
+  outcomes: Outcomes,
+): Promise<Outcomes> {
+  if (outcomes.size > 0) {
+    await db
+      .insertInto("activityOutcome")
+      .values({ activityId, userId, outcomes: JSON.stringify([...outcomes]) })
+      .execute();
+  }
+  return outcomes;
 }

@@ -41,11 +41,22 @@ export async function refreshSummaries(
   keys: readonly CellKey[],
   nowMs: number,
 ): Promise<Loss[]> {
+  return storeSummaries(db, keys, await readContributions(db, keys, nowMs), nowMs);
+}
+
+/** The same, for a caller that has the cells' shares at hand. */
+export async function storeSummaries(
+  db: Db,
+  keys: readonly CellKey[],
+  contributions: Map<CellKey, Contribution[]>,
+  nowMs: number,
+): Promise<Loss[]> {
   const losses: Loss[] = [];
   for (const chunk of chunksOf([...new Set(keys)], ROWS_PER_STATEMENT)) {
     const standings = new Map<CellKey, CellStanding>();
-    for (const [key, shares] of await readContributions(db, chunk, nowMs)) {
-      standings.set(key, standingOf(shares, nowMs));
+    for (const key of chunk) {
+      const shares = contributions.get(key);
+      if (shares) standings.set(key, standingOf(shares, nowMs));
     }
     const former = await db
       .deleteFrom("cellSummary")

@@ -1,4 +1,5 @@
 import { bboxOf } from "@stomp/contract/territory/endpoints";
+import { readMap } from "@stomp/dev/testing/mapView";
 import { startTestServer } from "@stomp/dev/testing/testServer";
 import { boundsAround, moveBy } from "@stomp/rules/geo";
 import { cellAt } from "@stomp/rules/territory/grid";
@@ -12,8 +13,7 @@ const oneWay = (startAtMs = START_MS) => trackFrom(HOME, startAtMs).east(3000).b
 const thereAndBack = (startAtMs = START_MS) =>
   trackFrom(HOME, startAtMs).east(3000).east(-3000).build();
 
-const mapOf = (athlete) =>
-  athlete.api.territory.listCells({ bbox: bboxOf(boundsAround(HOME, 4000)) });
+const mapOf = (athlete) => readMap(athlete, bboxOf(boundsAround(HOME, 4000)));
 const cellSeenBy = async (athlete, position) =>
   (await mapOf(athlete)).cells.find(({ key }) => key === cellAt(position));
 

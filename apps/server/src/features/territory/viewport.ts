@@ -1,5 +1,6 @@
 import type { Rival, Viewport } from "@stomp/contract/territory/endpoints";
-import { chunksOf } from "@stomp/rules/lists";
+import { packCell } from "@stomp/contract/territory/packedCell";
+import { chunksOf, groupBy } from "@stomp/rules/lists";
 import { emptyCell, type CellView } from "@stomp/rules/territory/cellView";
 import type { CellKey } from "@stomp/rules/territory/grid";
 import { ownerOf, standingOf, weightOf, type CellStanding } from "@stomp/rules/territory/shares";
@@ -16,21 +17,13 @@ export async function readViewport(db: Db, view: View): Promise<Viewport> {
   const { summaries, ownShares, blockLevel } = await readVisibleCells(db, view);
   const standings = await standingsOf(db, summaries, nowMs);
 
-  const athleteIds = [...standings.values()].flatMap(({ holders }) =>
-    holders.map(({ holderId }) => holderId),
-  );
-  const appearanceOf = await readAppearances(db, { viewerId, athleteIds, place: "game" });
-  const athletes = new Map<Rival, number>();
-  const indexOf = (athlete: Rival) => {
-    if (!athletes.has(athlete)) athletes.set(athlete, athletes.size);
-    return athletes.get(athlete)!;
-  };
+  const { athletes, indexOf } = await readRivals(db, viewerId, standings.values());
 
   const cells = new Map<CellKey, CellView<number>>();
   for (const [key, standing] of standings) {
     const rivals = standing.holders
       .filter(({ holderId }) => holderId !== viewerId)
-      .map(({ holderId, weight }) => ({ athlete: indexOf(appearanceOf(holderId)), weight }));
+      .map(({ holderId, weight }) => ({ athlete: indexOf(holderId), weight }));
     const owner = ownerAsSeenBy(viewerId, standing);
     cells.set(key, {
       key,
@@ -50,8 +43,8 @@ export async function readViewport(db: Db, view: View): Promise<Viewport> {
     });
   }
   return {
-    cells: [...cells.values()],
-    athletes: await withSkins(db, [...athletes.keys()]),
+    cells: Array.from(cells.values(), packCell),
+    athletes,
     blockLevel,
   };
 }
@@ -75,20 +68,35 @@ async function standingsOf(
   const standings = new Map<CellKey, CellStanding>();
   // In key order, since the order of storage would tell which cells one activity wrote.
   summaries.sort((a, b) => a.cellKey - b.cellKey);
-  for (const { cellKey, totalWeight, holders, utcDay } of summaries) {
-    const standing =
-      utcDay < today
-        ? standingOf(staleShares.get(cellKey) ?? [], nowMs)
-        : { totalWeight, holders: JSON.parse(holders) };
+  for (const summary of summaries) {
+    const { cellKey, utcDay } = summary;
+    const standing = utcDay < today ? standingOf(staleShares.get(cellKey) ?? [], nowMs) : summary;
     if (standing.totalWeight > 0) standings.set(cellKey, standing);
   }
   return standings;
 }
 
-async function withSkins(db: Db, athletes: Rival[]): Promise<Rival[]> {
-  const namedIds = athletes.flatMap((athlete) => (athlete.kind === "named" ? athlete.id : []));
+async function readRivals(db: Db, viewerId: string, standings: Iterable<CellStanding>) {
+  const athleteIds = new Set<string>();
+  for (const { holders } of standings) for (const { holderId } of holders) athleteIds.add(holderId);
+  athleteIds.delete(viewerId);
+  const [appearanceOf, skins] = await Promise.all([
+    readAppearances(db, { viewerId, athleteIds, place: "game" }),
+    readSkins(db, [...athleteIds]),
+  ]);
+
+  const athletes: Rival[] = [];
+  const indexes = new Map<string, number>();
+  for (const [athlete, ids] of groupBy([...athleteIds], appearanceOf)) {
+    for (const id of ids) indexes.set(id, athletes.length);
+    athletes.push(athlete.kind === "named" ? { ...athlete, skin: skins.get(athlete.id) } : athlete);
+  }
+  return { athletes, indexOf: (athleteId: string) => indexes.get(athleteId)! };
+}
+
+async function readSkins(db: Db, athleteIds: string[]): Promise<Map<string, Rival["skin"]>> {
   const skins = new Map<string, Rival["skin"]>();
-  for (const ids of chunksOf(namedIds, ROWS_PER_STATEMENT)) {
+  for (const ids of chunksOf(athleteIds, ROWS_PER_STATEMENT)) {
     const rows = await db
       .selectFrom("progress")
       .select(["userId", "skin"])
@@ -96,7 +104,5 @@ async function withSkins(db: Db, athletes: Rival[]): Promise<Rival[]> {
       .execute();
     for (const { userId, skin } of rows) skins.set(userId, skin);
   }
-  return athletes.map((athlete) =>
-    athlete.kind === "named" ? { ...athlete, skin: skins.get(athlete.id) } : athlete,
-  );
+  return skins;
 }

@@ -12,20 +12,19 @@ import {
   keyRangesIn,
   spanInCells,
   touchesBounds,
+  type CellKey,
   type KeyRange,
 } from "@stomp/rules/territory/grid";
+import type { CellStanding, Share } from "@stomp/rules/territory/shares";
 import { sql } from "kysely";
 import type { Db } from "../../db/database";
 import type { TerritoryTables } from "../../db/tables/territory";
 import { selectLiveShares } from "./ownTerritory";
 
 export type View = { viewerId: string; bounds: Bounds; nowMs: number };
-export type Summary = Omit<TerritoryTables["cellSummary"], "zOrder" | "ownerId">;
+export type Summary = CellStanding & { cellKey: CellKey; utcDay: number };
 type OwnShare = Omit<TerritoryTables["cellShare"], "activityId" | "holderId">;
 type VisibleCells = { summaries: Summary[]; ownShares: OwnShare[]; blockLevel: BlockLevel | null };
-
-const SUMMARY_COLUMNS = ["cellKey", "totalWeight", "holders", "utcDay"] as const;
-const summaryColumns = sql.join(SUMMARY_COLUMNS.map((column) => sql.ref(column)));
 
 /** Every cell of a view or, where they are too many, one cell for each block. */
 export async function readVisibleCells(db: Db, view: View): Promise<VisibleCells> {
@@ -60,13 +59,22 @@ async function readBlocks(db: Db, view: View, ownShares: OwnShare[]): Promise<Vi
   };
 }
 
+/** They come as one JSON text, since a driver takes far longer to hand over thousands of rows. */
 async function readEverySummary(db: Db, keyRanges: KeyRange[]): Promise<Summary[]> {
-  const { rows } = await sql<Summary>`
+  const { rows } = await sql<{ list: string | null }>`
     ${withSpans(keyRanges)}
-    select ${summaryColumns} from span
-    cross join "cellSummary" where "cellKey" between span."first" and span."last"
-    limit ${MAX_CELLS_PER_VIEW + 1}`.execute(db);
-  return rows;
+    select string_agg('[' || "cellKey" || ',' || "utcDay" || ',' || "totalWeight" || ',' || holders || ']', ',') as list
+    from (
+      select * from span cross join "cellSummary" where "cellKey" between span."first" and span."last"
+      limit ${MAX_CELLS_PER_VIEW + 1}
+    ) as summary`.execute(db);
+  const list: [CellKey, number, number, Share[]][] = JSON.parse(`[${rows[0]?.list ?? ""}]`);
+  return list.map(([cellKey, utcDay, totalWeight, holders]) => ({
+    cellKey,
+    utcDay,
+    totalWeight,
+    holders,
+  }));
 }
 
 /** One index probe a block, so a country costs the same however many cells are held in it. */
@@ -84,12 +92,14 @@ async function readFirstSummaries(db: Db, zOrderRanges: KeyRange[]): Promise<Sum
 async function readHeldSummaries(db: Db, { viewerId, bounds, nowMs }: View): Promise<Summary[]> {
   const held = await db
     .selectFrom("cellSummary")
-    .select(SUMMARY_COLUMNS)
+    .select(["cellKey", "utcDay", "totalWeight", "holders"])
     .where("cellKey", "in", selectLiveShares(db, viewerId, nowMs))
     .where("ownerId", "=", viewerId)
     .orderBy("cellKey")
     .execute();
-  return held.filter(({ cellKey }) => touchesBounds(cellKey, bounds));
+  return held
+    .filter(({ cellKey }) => touchesBounds(cellKey, bounds))
+    .map((summary) => ({ ...summary, holders: JSON.parse(summary.holders) }));
 }
 
 function withSpans(ranges: KeyRange[]) {

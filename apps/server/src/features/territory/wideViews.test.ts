@@ -1,4 +1,5 @@
 import { bboxOf } from "@stomp/contract/territory/endpoints";
+import { readMap } from "@stomp/dev/testing/mapView";
 import { startTestServer } from "@stomp/dev/testing/testServer";
 import { boundsAround, moveBy } from "@stomp/rules/geo";
 import { ROWS_PER_BAND, southOfRow } from "@stomp/rules/territory/grid";
@@ -8,7 +9,7 @@ import { expect, test } from "vitest";
 
 const WORLD = "-180,-90,180,90";
 const viewOf = (athlete, centre, radiusM) =>
-  athlete.api.territory.listCells({ bbox: bboxOf(boundsAround(centre, radiusM)) });
+  readMap(athlete, bboxOf(boundsAround(centre, radiusM)));
 
 async function startTown() {
   const server = await startTestServer();
@@ -50,7 +51,7 @@ test("the whole world shows one block for each town", async () => {
   await runner.upload(trackFrom().east(3000).build());
   await rival.upload(trackFrom({ lat: -23.55, lon: -46.63 }).east(3000).build());
 
-  const { cells } = await runner.api.territory.listCells({ bbox: WORLD });
+  const { cells } = await readMap(runner, WORLD);
 
   expect(cells.map(({ owner }) => owner)).toEqual(["rival", "you"]);
 });
@@ -68,7 +69,7 @@ test("private cells make no block for others", async () => {
   const { runner, rival } = await startTown();
   await runner.upload(trackFrom().east(100).build());
 
-  expect((await rival.api.territory.listCells({ bbox: WORLD })).cells).toEqual([]);
+  expect((await readMap(rival, WORLD)).cells).toEqual([]);
 });
 
 test.each([

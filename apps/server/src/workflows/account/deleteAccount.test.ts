@@ -1,5 +1,6 @@
 import { readdir } from "node:fs/promises";
 import { bboxOf } from "@stomp/contract/territory/endpoints";
+import { readMap } from "@stomp/dev/testing/mapView";
 import { uploadPhoto } from "@stomp/dev/testing/photos";
 import { startTestServer } from "@stomp/dev/testing/testServer";
 import { boundsAround, moveBy } from "@stomp/rules/geo";
@@ -10,8 +11,7 @@ import { setSuspension } from "../../features/account/suspension";
 import { mediaFolder } from "../../features/media/files";
 
 const run = trackFrom().east(3000).build();
-const mapMidway = (athlete) =>
-  athlete.api.territory.listCells({ bbox: bboxOf(boundsAround(moveBy(HOME, 1575, 0), 10)) });
+const mapMidway = (athlete) => readMap(athlete, bboxOf(boundsAround(moveBy(HOME, 1575, 0), 10)));
 
 test("deleting an account signs it out everywhere", async () => {
   const server = await startTestServer();
