@@ -1,9 +1,7 @@
 import type { Random } from "@stomp/rules/territory/zones";
 import { DAY_MS, utcDay } from "@stomp/rules/time";
 import fc from "fast-check";
-import type * as z from "zod";
-
-export type Schema = z.core.JSONSchema.JSONSchema;
+import type { Schema } from "./endpoints";
 
 const AWKWARD_VALUES = [
   null,
