@@ -9,6 +9,7 @@ import { mediaNeeds } from "./config/media";
 import { APP_ID, mergeNeeds } from "./config/nativeNeeds";
 import { notificationsNeeds } from "./config/notifications";
 import { paymentsNeeds } from "./config/payments";
+import { withoutBluetoothLocationLimit, withoutUnusedFacebook } from "./config/plugins";
 import { recordingNeeds } from "./config/recording";
 import { watchNeeds } from "./config/watch";
 
@@ -44,4 +45,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+export default withoutBluetoothLocationLimit(withoutUnusedFacebook(config));

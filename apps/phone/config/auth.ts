@@ -23,6 +23,8 @@ const googleNeeds: NativeNeeds = {
   extra: { googleWebClientId: GOOGLE_WEB_CLIENT_ID, googleIosClientId: GOOGLE_IOS_CLIENT_ID },
 };
 
+if (FACEBOOK_APP_ID && !FACEBOOK_CLIENT_TOKEN)
+  throw new Error("FACEBOOK_APP_ID needs FACEBOOK_CLIENT_TOKEN, or the app would crash at launch.");
 const facebookOptions = {
   appID: FACEBOOK_APP_ID,
   clientToken: FACEBOOK_CLIENT_TOKEN,

@@ -1,4 +1,5 @@
 import type { NativeNeeds } from "./nativeNeeds";
+import { permissionReasonsIn } from "./permissionReasons";
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
@@ -17,6 +18,8 @@ export const baseNeeds: NativeNeeds = {
     ["expo-secure-store", { faceIDPermission: false }],
     ["react-native-maps", { androidGoogleMapsApiKey }],
   ],
+  ios: { infoPlist: permissionReasonsIn("en") },
+  locales: { pt: { ios: permissionReasonsIn("pt") }, es: { ios: permissionReasonsIn("es") } },
   android: { blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"] },
   extra: {
     serverUrl: process.env.STOMP_SERVER_URL,

@@ -1,4 +1,5 @@
 import { mergeNeeds, type NativeNeeds } from "./nativeNeeds";
+import { permissionReasonsIn } from "./permissionReasons";
 
 const HEALTH_PERMISSIONS = [
   "READ_EXERCISE",
@@ -13,10 +14,10 @@ const HEALTH_PERMISSIONS = [
   "WRITE_DISTANCE",
 ];
 
+const { NSHealthShareUsageDescription, NSHealthUpdateUsageDescription } = permissionReasonsIn("en");
 const healthKitOptions = {
-  NSHealthShareUsageDescription:
-    "Stomp imports your workouts with their routes and heart rates, your steps and your weight.",
-  NSHealthUpdateUsageDescription: "Stomp saves the activities that you record to Health.",
+  NSHealthShareUsageDescription,
+  NSHealthUpdateUsageDescription,
   background: false,
 };
 

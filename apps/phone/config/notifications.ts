@@ -1,4 +1,4 @@
-import type { NativeNeeds } from "./nativeNeeds";
+import { STATUS_BAR_ICON, type NativeNeeds } from "./nativeNeeds";
 
 const {
   SENTRY_DSN: sentryDsn,
@@ -12,6 +12,6 @@ const symbolUpload: NativeNeeds["plugins"] =
   organization && project ? [["@sentry/react-native/expo", { organization, project, url }]] : [];
 
 export const notificationsNeeds: NativeNeeds = {
-  plugins: ["expo-notifications", ...symbolUpload],
+  plugins: [["expo-notifications", { icon: STATUS_BAR_ICON }], ...symbolUpload],
   extra: { sentryDsn },
 };
