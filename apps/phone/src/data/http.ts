@@ -5,6 +5,9 @@ import type { Device } from "../device/device";
 import { UnreachableError } from "./failure";
 
 const TIMEOUT_MS = 10_000;
+/** The server itself may wait 25 seconds for the language model. */
+const SLOW_PATH_TIMEOUTS_MS: Record<string, number> = { "/insights/ai": 30_000 };
+const DOWNLOAD_TIMEOUT_MS = 60_000;
 /** An upload gets the extra time that a poor mobile connection would need. */
 const SLOW_UPLOAD_BYTES_PER_MS = 10;
 
@@ -20,16 +23,35 @@ export type Http = (path: string, request?: HttpRequest) => Promise<Response>;
 export function createHttp(device: Pick<Device, "serverUrl" | "fetch">): Http {
   return async (path, request = {}) => {
     const abort = new AbortController();
+    const replyMs = SLOW_PATH_TIMEOUTS_MS[path] ?? TIMEOUT_MS;
     const uploadMs = (request.body?.length ?? 0) / SLOW_UPLOAD_BYTES_PER_MS;
-    const timer = setTimeout(() => abort.abort(), TIMEOUT_MS + uploadMs);
     try {
-      return await device.fetch(device.serverUrl + path, { ...request, signal: abort.signal });
+      const sending = device.fetch(device.serverUrl + path, { ...request, signal: abort.signal });
+      const response = await within(replyMs + uploadMs, sending);
+      return await within(DOWNLOAD_TIMEOUT_MS, downloaded(response));
     } catch (cause) {
+      abort.abort();
       throw new UnreachableError("The server did not answer.", { cause });
-    } finally {
-      clearTimeout(timer);
     }
   };
+}
+
+/** Aborting is not enough: on Android, Expo's fetch never settles the read of a body that broke off. */
+function within<Result>(limitMs: number, work: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error("The time ran out.")), limitMs);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+async function downloaded(response: Response): Promise<Response> {
+  const contentType = response.headers.get("content-type") ?? "application/json";
+  // React Native's Response would read bytes back as Latin-1, so text is handed to it as text.
+  const body = await (contentType.startsWith("image/") ? response.arrayBuffer() : response.text());
+  return new Response(body || null, {
+    status: response.status,
+    headers: { "content-type": contentType },
+  });
 }
 
 export function createApi(http: Http): ApiClient {
