@@ -1,5 +1,6 @@
 import type { ActivityDetails } from "@stomp/contract/activities/schemas";
 import { stridePreference } from "@stomp/contract/recording/preferences";
+import { isGpsSport } from "@stomp/rules/activities/sport";
 import type { Fix, TrackEvent } from "@stomp/rules/recording/track";
 import { strideTaughtBy } from "@stomp/rules/recording/treadmill";
 import { createStore } from "zustand";
@@ -47,16 +48,27 @@ class Recorder {
   restore(): Promise<void> {
     return this.inTurn(async () => {
       const header = await storedHeader.read(this.session.db);
-      if (!header) return;
+      // The system keeps tracking for an app that was ended during a countdown.
+      if (!header) return this.session.device.location.stopTracking().catch(console.error);
       const recording = new Recording(header, await readFixes(this.session.db));
       if (!recording.isFinished) {
         recording.pauseIfAbandoned(this.nowMs());
-        // Android refuses this in the background, where tracking is already under way.
-        this.startTracking(recording).catch(() => {});
+        // The permission may be gone by now. The run screen then says that the GPS is silent.
+        this.startTracking(recording.header).catch(() => {});
         this.startListening();
       }
       await this.commit(recording);
     });
+  }
+
+  /** Tracks ahead of `start`, since Android lets tracking begin only while the app is on screen. */
+  warmUp(plan: RecordingPlan): Unsubscribe {
+    // A failure shows when `start` meets it again.
+    this.inTurn(() => this.startTracking(plan)).catch(() => {});
+    const stopUnlessStarted = async () => {
+      if (!this.state.getState().recording) await this.session.device.location.stopTracking();
+    };
+    return () => void this.inTurn(stopUnlessStarted);
   }
 
   /** The permissions must have been given: screens start through `useStartRecording`. */
@@ -64,7 +76,7 @@ class Recorder {
     return this.inTurn(async () => {
       if (this.state.getState().recording) return;
       const recording = new Recording(newHeader(this.session, plan, this.nowMs()), []);
-      await this.startTracking(recording);
+      await this.startTracking(recording.header);
       try {
         await this.session.db.transaction((sql) => storedHeader.write(sql, recording.header));
       } catch (error) {
@@ -94,7 +106,7 @@ class Recorder {
     return this.change(async (recording) => {
       const { endAtMs, details } = recording.header;
       if (endAtMs !== null) {
-        await this.startTracking(recording);
+        await this.startTracking(recording.header);
         this.startListening();
         recording.addEvent("pause", endAtMs);
         // A trimmed end or a corrected distance would be wrong for the longer track.
@@ -163,8 +175,8 @@ class Recorder {
     };
   }
 
-  private async startTracking({ isIndoors }: Recording): Promise<void> {
-    if (isIndoors) return;
+  private async startTracking({ sport }: RecordingPlan): Promise<void> {
+    if (!isGpsSport(sport)) return;
     const t = recordingTexts[wordingOf(this.session).language];
     await this.session.device.location.startTracking({
       title: t("noticeTitle"),

@@ -1,3 +1,5 @@
+import { focusManager } from "@tanstack/react-query";
+import { useCallback, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useSession } from "../../data/hooks";
 import type { Progress } from "./progress";
@@ -13,7 +15,26 @@ export function useRecording(): Recording | null {
   return useStore(useRecorder().state, ({ recording }) => recording);
 }
 
-/** Changes every second. */
+/** Changes every second, but not while the app is off screen, where drawing would only cost battery. */
 export function useProgress(): Progress | null {
-  return useStore(useRecorder().state, ({ progress }) => progress);
+  return useOfProgress((progress) => progress);
+}
+
+export function useStatus(): Progress["status"] | undefined {
+  return useOfProgress((progress) => progress?.status);
+}
+
+function useOfProgress<Value>(select: (progress: Progress | null) => Value): Value {
+  const { state } = useRecorder();
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stops = [
+        state.subscribe(() => focusManager.isFocused() && notify()),
+        focusManager.subscribe(notify),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [state],
+  );
+  return useSyncExternalStore(subscribe, () => select(state.getState().progress));
 }

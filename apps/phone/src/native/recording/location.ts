@@ -1,6 +1,7 @@
 import type { LocatedFix } from "@stomp/rules/recording/track";
 import * as ExpoLocation from "expo-location";
 import { defineTask } from "expo-task-manager";
+import { AppState, Platform } from "react-native";
 import type { Location, LocationAccess } from "../../device/recording";
 
 const TRACKING_TASK = "track-activity";
@@ -27,8 +28,13 @@ export const location: Location = {
     return () => void watching.then((subscription) => subscription?.remove());
   },
 
-  startTracking: ({ title, body }) =>
-    ExpoLocation.startLocationUpdatesAsync(TRACKING_TASK, {
+  async startTracking({ title, body }) {
+    // Android refuses a start from the background, even of tracking that is under way.
+    if (AppState.currentState !== "active" && (await isTracking())) return;
+    // With location switched off, Android would accept the task and never give it a fix.
+    if (Platform.OS === "android" && !(await ExpoLocation.hasServicesEnabledAsync()))
+      await ExpoLocation.enableNetworkProviderAsync();
+    await ExpoLocation.startLocationUpdatesAsync(TRACKING_TASK, {
       accuracy: ExpoLocation.Accuracy.BestForNavigation,
       activityType: ExpoLocation.ActivityType.Fitness,
       timeInterval: 1000,
@@ -41,12 +47,11 @@ export const location: Location = {
         notificationBody: body,
         killServiceOnDestroy: false,
       },
-    }),
+    });
+  },
 
   async stopTracking() {
-    if (await ExpoLocation.hasStartedLocationUpdatesAsync(TRACKING_TASK)) {
-      await ExpoLocation.stopLocationUpdatesAsync(TRACKING_TASK);
-    }
+    if (await isTracking()) await ExpoLocation.stopLocationUpdatesAsync(TRACKING_TASK);
   },
 
   deliverTo(receiver) {
@@ -58,6 +63,10 @@ export const location: Location = {
     );
   },
 };
+
+function isTracking(): Promise<boolean> {
+  return ExpoLocation.hasStartedLocationUpdatesAsync(TRACKING_TASK);
+}
 
 async function readAccess(): Promise<LocationAccess> {
   const { granted, status, ios, android } = await ExpoLocation.getForegroundPermissionsAsync();

@@ -29,6 +29,8 @@ export function CountdownScreen({ route, navigation }: ScreenProps<"Countdown">)
     onError: () => navigation.goBack(),
   });
 
+  useEffect(() => recorder.warmUp(route.params), [recorder, route.params]);
+
   const countDown = useEffectEvent(() => {
     if (remainingS === 1) return start();
     playHaptic("tap");

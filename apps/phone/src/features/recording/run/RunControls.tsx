@@ -10,22 +10,25 @@ import { IconButton } from "../../../ui/Button";
 import { useHaptics } from "../../../ui/feedback";
 import { Row } from "../../../ui/layout";
 import { RoundControl } from "../../../ui/RoundControl";
-import type { Progress } from "../progress";
 import { recordingTexts } from "../texts";
 import { useRecorder } from "../useRecording";
 
 const MAIN_CONTROL_SIZE = 80;
 
-type RunControlsProps = { progress: Progress; isLocked: boolean; onLock(isLocked: boolean): void };
+type RunControlsProps = {
+  activityId: string;
+  isPaused: boolean;
+  isLocked: boolean;
+  onLock(isLocked: boolean): void;
+};
 
-export function RunControls({ progress, isLocked, onLock }: RunControlsProps) {
+export function RunControls({ activityId, isPaused, isLocked, onLock }: RunControlsProps) {
   const t = useTexts(recordingTexts);
   const recorder = useRecorder();
   const playHaptic = useHaptics();
   const { mutate: command } = useMutation({
     mutationFn: (name: "pause" | "resume" | "lap" | "finish") => recorder[name](),
   });
-  const isPaused = progress.status === "paused";
   const toggle = isPaused ? "resume" : "pause";
 
   if (isLocked) {
@@ -44,7 +47,7 @@ export function RunControls({ progress, isLocked, onLock }: RunControlsProps) {
     <Row gap={2}>
       <Row gap={0} fills>
         <RoundControl icon={Lock} label={t("lock")} onPress={() => onLock(true)} />
-        <Slot name="runControls" activityId={progress.activityId} />
+        <Slot name="runControls" activityId={activityId} />
       </Row>
       <IconButton
         variant="primary"

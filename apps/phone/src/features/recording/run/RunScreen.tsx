@@ -20,21 +20,22 @@ import { SCREEN_PADDING } from "../../../ui/theme";
 import { SPORT_ICONS } from "../../activities/sports";
 import { GpsPill } from "../GpsPill";
 import type { Progress } from "../progress";
+import type { Recording } from "../recording";
 import { recordingTexts } from "../texts";
 import { useHomeWhenGone } from "../useHomeWhenGone";
-import { useProgress, useRecording } from "../useRecording";
+import { useProgress, useRecording, useStatus } from "../useRecording";
 import { RunControls } from "./RunControls";
 import { RunFigures } from "./RunFigures";
 import { RunMap } from "./RunMap";
 import { RunWarning } from "./RunWarning";
 
 export function RunScreen({ navigation }: ScreenProps<"Recording">) {
-  const [recording, progress] = [useRecording(), useProgress()];
+  const [recording, status] = [useRecording(), useStatus()];
   const { keepAwake } = useDevice();
   const [staysAwake] = usePreference(keepAwakePreference);
   const [isLocked, setIsLocked] = useState(false);
   const isFocused = useIsFocused();
-  const isFinished = progress?.status === "finished";
+  const isFinished = status === "finished";
 
   useHomeWhenGone();
   useEffect(() => (staysAwake ? keepAwake() : undefined), [staysAwake, keepAwake]);
@@ -44,28 +45,46 @@ export function RunScreen({ navigation }: ScreenProps<"Recording">) {
     if (isFinished && isFocused) navigation.replace("Summary");
   }, [navigation, isFinished, isFocused]);
 
-  if (!recording || !progress) return null;
+  if (!recording) return null;
   return (
     <Screen
       layout="bare"
-      footer={<RunControls progress={progress} isLocked={isLocked} onLock={setIsLocked} />}
+      footer={
+        <RunControls
+          activityId={recording.header.id}
+          isPaused={status === "paused"}
+          isLocked={isLocked}
+          onLock={setIsLocked}
+        />
+      }
     >
       <Column fills gap={0} style={{ pointerEvents: isLocked ? "none" : "auto" }}>
-        <Column fills style={styles.picture}>
-          {recording.isIndoors ? (
-            <TreadmillPicture />
-          ) : (
-            <RunMap recording={recording} here={progress.fix} />
-          )}
-        </Column>
-        <TopBar progress={progress} />
-        <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
-          <RunWarning progress={progress} />
-          <Slot name="runCards" activityId={progress.activityId} />
-          <RunFigures progress={progress} />
-        </ScrollView>
+        <RunReadings recording={recording} />
       </Column>
     </Screen>
+  );
+}
+
+/** The part that changes with each fix. */
+function RunReadings({ recording }: { recording: Recording }) {
+  const progress = useProgress();
+  if (!progress) return null;
+  return (
+    <>
+      <Column fills style={styles.picture}>
+        {recording.isIndoors ? (
+          <TreadmillPicture />
+        ) : (
+          <RunMap recording={recording} here={progress.fix} />
+        )}
+      </Column>
+      <TopBar progress={progress} />
+      <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
+        <RunWarning progress={progress} />
+        <Slot name="runCards" activityId={progress.activityId} />
+        <RunFigures progress={progress} />
+      </ScrollView>
+    </>
   );
 }
 

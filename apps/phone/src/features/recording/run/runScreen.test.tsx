@@ -174,16 +174,57 @@ test("the screen is kept on when the athlete has asked for it", async () => {
   expect(phone.device.isKeptAwake.getState()).toBe(true);
 });
 
-test("locking the phone during the countdown starts the recording", async () => {
-  const phone = await openApp();
+async function startCountdown() {
   await switchSetting("Countdown");
   await press("Start");
   await see("Start now");
-  expect(phone.device.location.state.getState().isTracking).toBe(false);
+}
+
+test("locking the phone during the countdown starts the recording", async () => {
+  const phone = await openApp();
+  await startCountdown();
 
   await act(async () => phone.device.foreground.set(false));
 
+  expect(recorderOf(phone.session).state.getState().recording).not.toBeNull();
+});
+
+test("tracking begins with the countdown, while Android still allows it", async () => {
+  const phone = await openApp();
+
+  await startCountdown();
+
   expect(phone.device.location.state.getState().isTracking).toBe(true);
+});
+
+test("cancelling the countdown ends the tracking", async () => {
+  const phone = await openApp();
+  await startCountdown();
+
+  await press("Cancel");
+
+  await waitFor(() => expect(phone.device.location.state.getState().isTracking).toBe(false));
+});
+
+test("an app that was ended during the countdown stops tracking when it is next started", async () => {
+  const phone = await signedInPhone();
+  phone.device.location.state.setState({ isTracking: true });
+
+  await phone.restart();
+
+  expect(phone.device.location.state.getState().isTracking).toBe(false);
+});
+
+test("the run screen rests while the phone is locked, and then catches up", async () => {
+  const phone = await openApp();
+  await startRecording();
+  await act(async () => phone.device.foreground.set(false));
+  await travel(phone, trackFrom().east(500).build());
+  expect(await see("kilometres: 0.00")).toBeOnTheScreen();
+
+  await act(async () => phone.device.foreground.set(true));
+
+  expect(await see("kilometres: 0.50")).toBeOnTheScreen();
 });
 
 test("a rival's cell says how much more takes it", async () => {
