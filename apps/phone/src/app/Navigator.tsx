@@ -26,7 +26,8 @@ function routesOf(screens: Screens = {}, placement: Placement) {
   const layout = ({ children }: { children: ReactNode }) => (
     <PlacementContext value={placement}>{children}</PlacementContext>
   );
-  const options = { presentation: placement === "sheet" ? "modal" : "card" } as const;
+  // Naming "card" for the rest would put one that is opened from a sheet underneath it on iOS.
+  const options = placement === "sheet" ? ({ presentation: "modal" } as const) : {};
   return Object.entries(screens).map(([name, component]) => (
     <Stack.Screen
       key={name}

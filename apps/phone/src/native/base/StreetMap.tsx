@@ -1,7 +1,14 @@
 import { centreOf, widthDegrees, type Bounds, type Position } from "@stomp/rules/geo";
 import { memo, useEffect, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import MapView, { Marker, Polygon, Polyline, type LatLng, type Region } from "react-native-maps";
+import MapView, {
+  Marker,
+  Polygon,
+  Polyline,
+  type BoundingBox,
+  type LatLng,
+  type Region,
+} from "react-native-maps";
 import type { MapShape, StreetMapProps } from "../../device/streetMap";
 import { boundsSpanning } from "../../ui/map/camera";
 
@@ -11,6 +18,11 @@ const LAST_LONGITUDE = 179.999_999;
 const DASH_PATTERN = [4, 4];
 
 export function StreetMap(props: StreetMapProps) {
+  // Google Maps takes its colour scheme only when it is made.
+  return <SystemMap key={String(props.isDark)} {...props} />;
+}
+
+function SystemMap(props: StreetMapProps) {
   const {
     focus,
     shapes,
@@ -27,15 +39,25 @@ export function StreetMap(props: StreetMapProps) {
   // Neither system reports a failed tile. Google Maps at least says when all have been drawn.
   const [isAwaitingTiles, setIsAwaitingTiles] = useState(Platform.OS === "android");
 
+  // Google Maps throws when it is moved before it has a size.
+  const [hasSize, setHasSize] = useState(false);
+
   useEffect(() => {
-    if (isReady) map.current?.animateToRegion(regionOf(focus), MOVE_DURATION_MS);
-  }, [focus, isReady]);
+    if (isReady && hasSize) map.current?.animateToRegion(regionOf(focus), MOVE_DURATION_MS);
+  }, [focus, isReady, hasSize]);
 
   useEffect(() => {
     if (!isAwaitingTiles) return;
     const timer = setTimeout(onTilesFailed, TILES_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [isAwaitingTiles, onTilesFailed]);
+
+  async function begin(): Promise<void> {
+    setIsReady(true);
+    // Apple Maps reports only changes, and never the first view.
+    if (Platform.OS !== "ios" || !onBoundsChange || !map.current) return;
+    onBoundsChange(boundsOfBox(await map.current.getMapBoundaries()));
+  }
 
   return (
     <MapView
@@ -48,7 +70,9 @@ export function StreetMap(props: StreetMapProps) {
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      onMapReady={() => setIsReady(true)}
+      moveOnMarkerPress={false}
+      onLayout={({ nativeEvent: { layout } }) => setHasSize(layout.width > 0 && layout.height > 0)}
+      onMapReady={() => void begin()}
       onMapLoaded={() => setIsAwaitingTiles(false)}
       onRegionChangeComplete={(region) => onBoundsChange?.(boundsOfRegion(region))}
       onPress={({ nativeEvent: { coordinate } }) =>
@@ -106,6 +130,15 @@ function boundsOfRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: 
   // Android reports a negative width across the antimeridian.
   const eastDegrees = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
   return boundsSpanning({ lat: latitude, lon: longitude }, eastDegrees, latitudeDelta);
+}
+
+function boundsOfBox({ northEast, southWest }: BoundingBox): Bounds {
+  return {
+    south: southWest.latitude,
+    west: southWest.longitude,
+    north: northEast.latitude,
+    east: northEast.longitude,
+  };
 }
 
 const styles = StyleSheet.create({

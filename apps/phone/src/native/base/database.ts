@@ -4,6 +4,8 @@ import type { LocalDb, Sql, SqlValue } from "../../device/localDb";
 export async function openDatabase(name: string): Promise<LocalDb> {
   const database = open({ name });
   await database.execute("PRAGMA journal_mode = WAL");
+  // A large write or sort spills into a temporary file, and on Android SQLite may find no folder for it.
+  await database.execute("PRAGMA temp_store = MEMORY");
 
   const afterTransactions = () => database.transaction(async () => {});
   return {

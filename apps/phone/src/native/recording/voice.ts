@@ -24,7 +24,9 @@ const audioFocus =
   Platform.OS === "android" ? requireNativeModule<AudioFocus>("AudioFocus") : iosAudioFocus;
 
 export const voice: Voice = {
-  async speak(text, language) {
+  async speak(text, localeTag) {
+    // On Android the library takes "pt-BR" for an unknown language and falls back to the phone's.
+    const language = Platform.OS === "android" ? localeTag.split("-")[0] : localeTag;
     await audioFocus.take();
     await new Promise<void>((resolve, reject) =>
       speak(text, { language, onDone: resolve, onStopped: resolve, onError: reject }),
