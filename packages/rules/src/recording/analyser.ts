@@ -69,8 +69,8 @@ export class TrackAnalyser {
   private hasMockedFixes = false;
 
   constructor(private readonly options: AnalyserOptions) {
-    this.filter = new FixFilter(options.sport, (fix, stepM) => this.accept(fix, stepM));
-    this.motion = new Motion(options.autoPause, (point) => this.settle(point));
+    this.filter = new FixFilter(options.sport, this.accept.bind(this));
+    this.motion = new Motion(options.autoPause, this.settle.bind(this));
     this.addEvents([]);
   }
 
@@ -176,13 +176,16 @@ export class TrackAnalyser {
   }
 
   private settle(point: PathPoint<LocatedFix>): void {
-    if (this.settled && point.isJoined) {
-      const stepM = point.distanceM - this.settled.distanceM;
-      if (stepM <= MAX_CELL_STEP_M) this.cellMeter.addStep(this.settled.fix, point.fix, stepM);
+    const { settled } = this;
+    const { fix } = point;
+    if (settled && point.isJoined) {
+      const stepM = point.distanceM - settled.distanceM;
+      if (stepM <= MAX_CELL_STEP_M) this.cellMeter.addStep(settled.fix, fix, stepM);
     } else {
       this.climb.restart();
     }
-    if (point.fix.altitudeM !== undefined) this.climb.add(point.fix.altitudeM);
+    const { altitudeM } = fix;
+    if (altitudeM !== undefined) this.climb.add(altitudeM);
     this.settled = point;
   }
 
@@ -195,6 +198,9 @@ export class TrackAnalyser {
   private stretchAt(atMs: number): Stretch | null {
     const { stretches } = this;
     let index = this.stretchIndex;
+    const latest = stretches[index];
+    if (latest && latest.fromMs < atMs && atMs <= latest.toMs) return latest;
+
     while (index > 0 && stretches[index - 1]!.toMs >= atMs) index--;
     while (index < stretches.length - 1 && stretches[index]!.toMs < atMs) index++;
     this.stretchIndex = index;

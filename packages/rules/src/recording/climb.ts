@@ -1,5 +1,6 @@
 /** GPS altitude wobbles by several metres, so it is averaged over about this many fixes. */
 const SMOOTHING_FIXES = 8;
+const SETTLING_FIXES = SMOOTHING_FIXES / 2;
 /** A smaller change of direction is taken for noise. A barometer needs the least, raw GPS the most. */
 const SWING_RANGE_M = { least: 2, most: 5 };
 const SWING_PER_ROUGHNESS = 3;
@@ -29,15 +30,17 @@ export class Climb {
     this.lastM = altitudeM;
     this.lastStepM = stepM;
 
-    this.fixCount++;
-    this.smoothM += (altitudeM - this.smoothM) / Math.min(this.fixCount, SMOOTHING_FIXES);
-    if (this.fixCount <= SMOOTHING_FIXES / 2) this.extremeM = this.smoothM;
+    if (this.fixCount < SMOOTHING_FIXES) this.fixCount++;
+    const smoothM = this.smoothM + (altitudeM - this.smoothM) / this.fixCount;
+    this.smoothM = smoothM;
+    if (this.fixCount <= SETTLING_FIXES) this.extremeM = smoothM;
 
-    const riseM = this.smoothM - this.extremeM;
-    if (this.isClimbing !== riseM > 0 && !this.isRealSwing(Math.abs(riseM))) return;
-    this.isClimbing = riseM > 0;
-    if (this.isClimbing) this.ascentM += riseM;
-    this.extremeM = this.smoothM;
+    const riseM = smoothM - this.extremeM;
+    const isRising = riseM > 0;
+    if (isRising !== this.isClimbing && !this.isRealSwing(isRising ? riseM : -riseM)) return;
+    this.isClimbing = isRising;
+    if (isRising) this.ascentM += riseM;
+    this.extremeM = smoothM;
   }
 
   private isRealSwing(swingM: number): boolean {

@@ -35,13 +35,12 @@ export class FixFilter {
   }
 
   add(fix: LocatedFix): void {
-    if (this.accepted && fix.atMs <= this.accepted.atMs) return;
-
     // Devices write exactly 0,0 for "no position yet".
-    if ((fix.accuracyM ?? 0) > MAX_ACCURACY_M || (fix.lat === 0 && fix.lon === 0)) {
-      return this.exclude(fix, "accuracy");
-    }
-    if (this.waiting.length === 0 && this.acceptIfPlain(fix)) return;
+    const isVague = (fix.accuracyM ?? 0) > MAX_ACCURACY_M || (fix.lat === 0 && fix.lon === 0);
+    if (!isVague && this.waiting.length === 0 && this.acceptIfPlain(fix)) return;
+
+    if (this.accepted && fix.atMs <= this.accepted.atMs) return;
+    if (isVague) return this.exclude(fix, "accuracy");
     if (this.isRepeat(fix)) return;
 
     this.waiting.push(fix);
@@ -64,11 +63,13 @@ export class FixFilter {
   }
 
   private acceptIfPlain(fix: LocatedFix): boolean {
-    if (!this.accepted) return false;
-    const gapMs = fix.atMs - this.accepted.atMs;
-    const stepM = distanceM(this.accepted, fix);
+    const { accepted } = this;
+    if (!accepted) return false;
+    const gapMs = fix.atMs - accepted.atMs;
+    const stepM = distanceM(accepted, fix);
     if (gapMs <= 0 || gapMs >= DOUBTFUL_GAP_MS || stepM > gapMs * this.maxMetresPerMs) return false;
-    this.accept(fix, stepM);
+    this.accepted = fix;
+    this.onAccept(fix, stepM);
     return true;
   }
 

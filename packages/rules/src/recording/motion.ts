@@ -71,15 +71,25 @@ export class Motion {
   }
 
   private append(fix: LocatedFix, stepM: number, isMoving: boolean): void {
-    const last = this.lastPoint;
+    const { path } = this;
+    const last = path[path.length - 1]!;
     const movingMs = last.movingMs + (isMoving ? fix.atMs - last.fix.atMs : 0);
-    this.path.push({ fix, distanceM: last.distanceM + stepM, movingMs, isJoined: true });
+    path.push({ fix, distanceM: last.distanceM + stepM, movingMs, isJoined: true });
   }
 
   private reviewOpenPoints(latest: LocatedFix): void {
     const { path } = this;
-    while (latest.atMs - path[this.settledIndex]!.fix.atMs >= PAUSE_AFTER_MS) {
-      if (this.hasStoodSinceSettled(latest)) {
+    for (;;) {
+      const stop = path[this.settledIndex]!.fix;
+      const sinceMs = latest.atMs - stop.atMs;
+      if (sinceMs < PAUSE_AFTER_MS) return;
+
+      // The progress north or south alone usually settles it, and costs no trigonometry.
+      const slowM = (PAUSE_BELOW_MPS * sinceMs) / 1000;
+      const isNear =
+        Math.abs(latest.lat - stop.lat) * METRES_PER_DEGREE < slowM &&
+        distanceM(stop, latest) < slowM;
+      if (isNear && this.hasStoodSince(stop, latest)) {
         this.standing = path.splice(this.settledIndex + 1).map((point) => point.fix);
         return;
       }
@@ -87,16 +97,7 @@ export class Motion {
     }
   }
 
-  private hasStoodSinceSettled(latest: LocatedFix): boolean {
-    const stop = this.path[this.settledIndex]!.fix;
-    // The progress north or south alone usually settles it, and costs no trigonometry.
-    const slowM = (PAUSE_BELOW_MPS * (latest.atMs - stop.atMs)) / 1000;
-    if (
-      Math.abs(latest.lat - stop.lat) * METRES_PER_DEGREE >= slowM ||
-      distanceM(stop, latest) >= slowM
-    )
-      return false;
-
+  private hasStoodSince(stop: LocatedFix, latest: LocatedFix): boolean {
     const between = this.path.slice(this.settledIndex + 1, -1).map((point) => point.fix);
     const reachM = distanceM(stop, latest) + jitterM(latest);
     const hasTurnedBack = between.some((fix) => distanceM(stop, fix) > reachM);

@@ -20,6 +20,10 @@ export class CellMeter {
   addStep(from: Position, to: Position, stepM: number): void {
     if (from !== this.lastPosition && !this.holds(from)) this.enter(from);
     this.lastPosition = to;
+    if (this.holds(to)) {
+      this.uncountedM += stepM;
+      return;
+    }
 
     let doneFraction = 0;
     while (doneFraction < 1 && !this.holds(to)) {

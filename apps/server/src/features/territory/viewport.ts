@@ -9,44 +9,41 @@ import { ROWS_PER_STATEMENT } from "../../db/columns";
 import type { Db } from "../../db/database";
 import { readAppearances } from "../account/appearance";
 import { readContributions } from "./standings";
-import { readVisibleCells, type Summary, type View } from "./visibleCells";
+import { readVisibleCells, type OwnShare, type Summary, type View } from "./visibleCells";
 
 /** Rivals are indexes into `athletes`, where all anonymous ones share one entry. */
 export async function readViewport(db: Db, view: View): Promise<Viewport> {
   const { viewerId, nowMs } = view;
   const { summaries, ownShares, blockLevel } = await readVisibleCells(db, view);
-  const standings = await standingsOf(db, summaries, nowMs);
+  const standings = await bringUpToDate(db, summaries, nowMs);
+  // In key order, since the order of storage would tell which cells one activity wrote.
+  standings.sort((a, b) => a.cellKey - b.cellKey);
+  const { athletes, indexOf } = await readRivals(db, viewerId, standings);
 
-  const { athletes, indexOf } = await readRivals(db, viewerId, standings.values());
-
-  const cells = new Map<CellKey, CellView<number>>();
-  for (const [key, standing] of standings) {
-    const rivals = standing.holders
+  const ownCells = cellsOfShares(ownShares, nowMs);
+  const cells = standings.map((standing) => {
+    const { cellKey: key, totalWeight, holders } = standing;
+    const { ownWeight, isPrivate } = ownCells.get(key) ?? emptyCell(key);
+    const rivals = holders
       .filter(({ holderId }) => holderId !== viewerId)
       .map(({ holderId, weight }) => ({ athlete: indexOf(holderId), weight }));
     const owner = ownerAsSeenBy(viewerId, standing);
-    cells.set(key, {
-      key,
-      owner,
-      totalWeight: standing.totalWeight,
-      ownWeight: 0,
-      isPrivate: false,
-      rivals,
-    });
-  }
-  for (const share of ownShares) {
+    return packCell({ key, owner, totalWeight, ownWeight, isPrivate, rivals });
+  });
+  // What is left are private cells in which nobody competes.
+  for (const { cellKey } of standings) ownCells.delete(cellKey);
+  return { cells: [...cells, ...Array.from(ownCells.values(), packCell)], athletes, blockLevel };
+}
+
+function cellsOfShares(shares: OwnShare[], nowMs: number): Map<CellKey, CellView<number>> {
+  const cells = new Map<CellKey, CellView<number>>();
+  for (const share of shares) {
     const cell = cells.get(share.cellKey) ?? emptyCell(share.cellKey);
-    cells.set(cell.key, {
-      ...cell,
-      ownWeight: cell.ownWeight + weightOf(share, nowMs),
-      isPrivate: share.isPrivate === 1,
-    });
+    cell.ownWeight += weightOf(share, nowMs);
+    cell.isPrivate = share.isPrivate === 1;
+    cells.set(cell.key, cell);
   }
-  return {
-    cells: Array.from(cells.values(), packCell),
-    athletes,
-    blockLevel,
-  };
+  return cells;
 }
 
 function ownerAsSeenBy(viewerId: string, standing: CellStanding): CellView<number>["owner"] {
@@ -55,28 +52,17 @@ function ownerAsSeenBy(viewerId: string, standing: CellStanding): CellView<numbe
   return ownerId === viewerId ? "you" : "rival";
 }
 
-async function standingsOf(
-  db: Db,
-  summaries: Summary[],
-  nowMs: number,
-): Promise<Map<CellKey, CellStanding>> {
-  // Just after midnight the decay job has not reached every cell yet.
+/** Just after midnight the decay job has not reached every cell yet. */
+async function bringUpToDate(db: Db, summaries: Summary[], nowMs: number): Promise<Summary[]> {
   const today = utcDayNumber(nowMs);
+  const current = summaries.filter(({ utcDay }) => utcDay >= today);
   const staleKeys = summaries.filter(({ utcDay }) => utcDay < today).map(({ cellKey }) => cellKey);
-  const staleShares = await readContributions(db, staleKeys, nowMs);
-
-  const standings = new Map<CellKey, CellStanding>();
-  // In key order, since the order of storage would tell which cells one activity wrote.
-  summaries.sort((a, b) => a.cellKey - b.cellKey);
-  for (const summary of summaries) {
-    const { cellKey, utcDay } = summary;
-    const standing = utcDay < today ? standingOf(staleShares.get(cellKey) ?? [], nowMs) : summary;
-    if (standing.totalWeight > 0) standings.set(cellKey, standing);
-  }
-  return standings;
+  for (const [cellKey, shares] of await readContributions(db, staleKeys, nowMs))
+    current.push({ cellKey, utcDay: today, ...standingOf(shares, nowMs) });
+  return current;
 }
 
-async function readRivals(db: Db, viewerId: string, standings: Iterable<CellStanding>) {
+async function readRivals(db: Db, viewerId: string, standings: CellStanding[]) {
   const athleteIds = new Set<string>();
   for (const { holders } of standings) for (const { holderId } of holders) athleteIds.add(holderId);
   athleteIds.delete(viewerId);

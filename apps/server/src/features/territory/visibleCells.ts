@@ -23,7 +23,7 @@ import { selectLiveShares } from "./ownTerritory";
 
 export type View = { viewerId: string; bounds: Bounds; nowMs: number };
 export type Summary = CellStanding & { cellKey: CellKey; utcDay: number };
-type OwnShare = Omit<TerritoryTables["cellShare"], "activityId" | "holderId">;
+export type OwnShare = Omit<TerritoryTables["cellShare"], "activityId" | "holderId">;
 type VisibleCells = { summaries: Summary[]; ownShares: OwnShare[]; blockLevel: BlockLevel | null };
 
 /** Every cell of a view or, where they are too many, one cell for each block. */
@@ -51,9 +51,10 @@ async function readBlocks(db: Db, view: View, ownShares: OwnShare[]): Promise<Vi
     ...(await readHeldSummaries(db, view)),
   ];
 
+  const summariesByKey = new Map(summaries.map((summary) => [summary.cellKey, summary]));
   const chosenKeys = new Set(onePerBlock(keysOf([...ownShares, ...summaries]), blockLevel));
   return {
-    summaries: summaries.filter(({ cellKey }) => chosenKeys.has(cellKey)),
+    summaries: [...chosenKeys].flatMap((key) => summariesByKey.get(key) ?? []),
     ownShares: ownShares.filter(({ cellKey }) => chosenKeys.has(cellKey)),
     blockLevel,
   };
