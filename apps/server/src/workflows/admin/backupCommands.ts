@@ -28,6 +28,10 @@ export const restoreCommand: Command = {
   async run([source = ""], environment) {
     const target = sqliteDataDir(environment);
     await copyData(source, target, (path) => cp(sqlitePath(source), path));
+    // Phones have seen versions past the backup's, and would skip any that were given out again.
+    await withDatabase(environment, (db) =>
+      db.updateTable("recordCounter").set({ version: Date.now() }).execute(),
+    );
     return `Restored to ${target}.`;
   },
 };

@@ -23,6 +23,21 @@ test("a backup taken under load restores every run and photo acknowledged before
   expect((await again.fetch(`/media/${photoId}`)).status).toBe(200);
 });
 
+test("a phone that synced after the backup gets what changes after the restore", async () => {
+  const installation = await newInstallation();
+  const athlete = await (await installation.start()).signIn();
+  const [backup, restored] = [await temporaryFolder(), { DATA_DIR: await temporaryFolder() }];
+  await installation.admin(["backup", backup]);
+  await Promise.all([1, 2, 3].map((hoursAgo) => uploadRun(athlete.api, hoursAgo)));
+  const { cursor } = await athlete.api.sync.pull({});
+  await installation.admin(["restore", backup], restored);
+  const { api } = (await installation.start(restored)).as(athlete.tokens);
+
+  const { id } = await uploadRun(api);
+
+  expect((await api.sync.pull({ cursor })).records).toContainEqual(expect.objectContaining({ id }));
+});
+
 test("a restore never overwrites data", async () => {
   const installation = await newInstallation();
   await installation.start();
