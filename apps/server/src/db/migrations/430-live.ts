@@ -6,6 +6,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .createTable("liveShare")
     .addColumn("id", "text", primaryKey)
     .addColumn("userId", "text", belongsTo("user.id"))
+    .addColumn("sessionId", "text", required)
     .addColumn("sport", "text", required)
     .addColumn("audienceKind", "text", required)
     .addColumn("audienceId", "text", required)

@@ -7,6 +7,8 @@ export type LiveShare = {
   /** The activity's, which is uploaded only after its finish. */
   id: string;
   userId: string;
+  /** The sign-in of the phone that sends its points. */
+  sessionId: string;
   sport: Sport;
   audienceKind: Audience["kind"];
   /** The event's, the championship's, or for friends the runner's own. */

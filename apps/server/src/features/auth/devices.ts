@@ -3,7 +3,7 @@ import type { Caller } from "../../context";
 import type { Db } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
-import { recheckAthletes } from "../../realtime/publish";
+import { followSignOut } from "./sessions";
 
 export async function listDevices(
   db: Db,
@@ -33,7 +33,7 @@ export async function signOutDevice(db: Db, userId: string, id: string): Promise
     .returning("id")
     .executeTakeFirst();
   if (!ended) throw notFound("device");
-  recheckAthletes(db, [userId]);
+  await followSignOut(db, userId);
 }
 
 export async function signOutOtherDevices(db: Db, { userId, sessionId }: Caller): Promise<void> {
@@ -42,5 +42,5 @@ export async function signOutOtherDevices(db: Db, { userId, sessionId }: Caller)
     .where("userId", "=", userId)
     .where("id", "!=", sessionId)
     .execute();
-  recheckAthletes(db, [userId]);
+  await followSignOut(db, userId);
 }

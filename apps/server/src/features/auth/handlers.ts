@@ -58,7 +58,7 @@ const publicHandlers = {
   })),
 
   signOut: anyone.auth.signOut.handler(async ({ input, context }) => {
-    await endSession(context, input.refreshToken);
+    await inTransaction(context.db, (db) => endSession({ ...context, db }, input.refreshToken));
     return {};
   }),
 };
@@ -100,12 +100,12 @@ const deviceHandlers = {
   ),
 
   signOutDevice: signedIn.auth.signOutDevice.handler(async ({ input, context: { db, userId } }) => {
-    await signOutDevice(db, userId, input.id);
+    await inTransaction(db, (db) => signOutDevice(db, userId, input.id));
     return {};
   }),
 
   signOutOtherDevices: signedIn.auth.signOutOtherDevices.handler(async ({ context }) => {
-    await signOutOtherDevices(context.db, context);
+    await inTransaction(context.db, (db) => signOutOtherDevices(db, context));
     return {};
   }),
 };

@@ -3,10 +3,12 @@ import type { SignedIn } from "@stomp/contract/auth/endpoints";
 import { DAY_MS, MINUTE_MS } from "@stomp/rules/time";
 import { errors, jwtVerify, SignJWT } from "jose";
 import type { Caller, ServerContext } from "../../context";
+import type { Db } from "../../db/database";
 import { signedOut } from "../../http/errors";
 import { keyedHash } from "../../keyedHash";
 import { recheckAthletes } from "../../realtime/publish";
 import type { Settings } from "../../settings";
+import { stopSignedOutShares } from "../live/shares";
 
 const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE_MS;
 /** A sign-in that has not been used for this long ends. */
@@ -64,7 +66,13 @@ export async function endSession(
     .where("refreshTokenHash", "=", hashOf(settings, refreshToken))
     .returning("userId")
     .executeTakeFirst();
-  if (ended) recheckAthletes(db, [ended.userId]);
+  if (ended) await followSignOut(db, ended.userId);
+}
+
+/** Ends what a deleted session had going: its live share and its sockets. */
+export async function followSignOut(db: Db, userId: string): Promise<void> {
+  await stopSignedOutShares(db, userId);
+  recheckAthletes(db, [userId]);
 }
 
 /** The session is looked up each time, so that signing out takes effect before the token expires. */

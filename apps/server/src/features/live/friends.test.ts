@@ -4,6 +4,7 @@ import { eastOfHome, goLive, IN_PUBLIC_M } from "@stomp/dev/testing/live";
 import { befriend, follow, setConsents, socialAthlete } from "@stomp/dev/testing/social";
 import { openSocket } from "@stomp/dev/testing/socket";
 import { startTestServer } from "@stomp/dev/testing/testServer";
+import { trackFrom } from "@stomp/rules/testing/tracks";
 import { HOUR_MS, MINUTE_MS } from "@stomp/rules/time";
 import { describe, expect, test } from "vitest";
 import { forgetExpiredShares } from "./shares";
@@ -192,4 +193,14 @@ test("a phone whose clock is an hour slow still shows a fresh position", async (
 
   const { points, nowMs } = await friend.api.live.watch({ id });
   expect(points).toMatchObject([{ t: nowMs }]);
+});
+
+test("a viewer cannot save an activity under the run's id before the runner does", async () => {
+  const { runner, friend, run } = await runWithListeningFriend();
+  const track = trackFrom().east(500).build();
+  await run.stop();
+
+  await expect(friend.upload(track, { id: run.id })).rejects.toMatchObject(NOT_FOUND);
+
+  expect(await runner.upload(track, { id: run.id })).toMatchObject({ status: "saved" });
 });

@@ -17,7 +17,8 @@ export const liveHandlers = {
     items: await listGatherings(context.db, askerOf(context)),
   })),
   start: live.start.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) => startShare(db, askerOf(context), input));
+    const runner = { ...askerOf(context), sessionId: context.sessionId };
+    await inTransaction(context.db, (db) => startShare(db, runner, input));
     return {};
   }),
   addPoints: live.addPoints.handler(async ({ input, context }) => ({

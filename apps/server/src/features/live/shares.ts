@@ -2,6 +2,7 @@ import { liveChannel } from "@stomp/contract/live/channels";
 import type { NewShare } from "@stomp/contract/live/schemas";
 import { SHARE_LASTS_MS } from "@stomp/rules/live/timing";
 import { HOUR_MS } from "@stomp/rules/time";
+import type { Caller } from "../../context";
 import type { Db } from "../../db/database";
 import type { LiveShare } from "../../db/tables/live";
 import { notFound } from "../../http/errors";
@@ -14,13 +15,14 @@ const SHARES_FORGOTTEN_AT_ONCE = 10;
 /** An athlete shares one activity with one audience, so this ends any earlier share. */
 export async function startShare(
   db: Db,
-  asker: Asker,
+  asker: Asker & Caller,
   { id, sport, audience, phoneNowMs }: NewShare,
 ): Promise<void> {
-  const { userId, nowMs } = asker;
+  const { userId, sessionId, nowMs } = asker;
   const share: LiveShare = {
     id,
     userId,
+    sessionId,
     sport,
     audienceKind: audience.kind,
     audienceId: audience.kind === "friends" ? userId : audience.id,
@@ -48,6 +50,30 @@ export async function startShare(
 export async function stopShare(db: Db, asker: Asker, id: string): Promise<void> {
   const share = await selectOwnShares(db, asker).where("id", "=", id).executeTakeFirst();
   if (share) await endShare(db, share);
+}
+
+/** A phone that is signed out can no longer stop its share, which would leave its last position in sight. */
+export async function stopSignedOutShares(db: Db, userId: string): Promise<void> {
+  const sessionIds = db.selectFrom("session").select("id").where("userId", "=", userId);
+  const shares = await db
+    .selectFrom("liveShare")
+    .selectAll()
+    .where("userId", "=", userId)
+    .where("state", "!=", "ended")
+    .where("sessionId", "not in", sessionIds)
+    .execute();
+  for (const share of shares) await endShare(db, share);
+}
+
+/** Viewers learn an activity's id before it is uploaded. The share keeps that id for its runner. */
+export async function isSharedByAnother(db: Db, userId: string, id: string): Promise<boolean> {
+  const share = await db
+    .selectFrom("liveShare")
+    .select("id")
+    .where("id", "=", id)
+    .where("userId", "!=", userId)
+    .executeTakeFirst();
+  return share !== undefined;
 }
 
 export function readOwnShare(db: Db, asker: Asker, id: string): Promise<LiveShare> {

@@ -16,6 +16,7 @@ import {
   type OwnActivity,
 } from "../../features/activities/queries";
 import { findOriginal, listCopies } from "../../features/imports/overlapping";
+import { isSharedByAnother } from "../../features/live/shares";
 import { releaseCells } from "../../features/territory/claimCells";
 import { ApiError, notFound } from "../../http/errors";
 import { compareWrite, writeOf } from "../../records/lastWrite";
@@ -77,7 +78,8 @@ export async function saveAnalysed(
   const saved = await inTransaction(context.db, async (db) => {
     const isResent = await findRecordRow(db, { userId, kind: "activity", id });
     if (isResent) return applyEdit({ ...context, db }, upload);
-    if (await findActivityOwner(db, id)) throw notFound("activity");
+    const isTaken = (await findActivityOwner(db, id)) || (await isSharedByAnother(db, userId, id));
+    if (isTaken) throw notFound("activity");
 
     if (source === "manual") return insertActivity({ ...context, db }, upload, outing);
     return isImported(source)
