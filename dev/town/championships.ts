@@ -6,9 +6,9 @@ import { hasPosition } from "@stomp/rules/recording/track";
 import { encodeTrack } from "@stomp/rules/recording/trackFormat";
 import { seededRandom } from "@stomp/rules/seededRandom";
 import { DAY_MS, HOUR_MS, utcDayNumber } from "@stomp/rules/time";
+import type { CallerContext } from "@stomp/server/context";
 import { inTransaction } from "@stomp/server/db/transaction";
 import { grantRole } from "@stomp/server/features/account/roles";
-import type { CallerContext } from "@stomp/server/features/championships/championships";
 import { advanceChampionships, scoreTerritories } from "@stomp/server/features/championships/jobs";
 import { joinChampionship } from "@stomp/server/features/championships/joining";
 import {

@@ -82,10 +82,10 @@ async function addThread(
       postDraft.parse({ id, text, ...draft }),
     );
     for (const [index, reader] of others.slice(0, -1).entries()) {
-      const actor = { userId: reader.id, nowMs: atMs + (index + 1) * 4 * MINUTE_MS };
+      const call = { db, userId: reader.id, nowMs: atMs + (index + 1) * 4 * MINUTE_MS };
       const comment = comments[index];
-      await setCheer(db, actor, { id, hasCheered: true });
-      if (comment) await saveComment(db, actor, { id: randomUUID(), postId: id, text: comment });
+      await setCheer(call, { id, hasCheered: true });
+      if (comment) await saveComment(call, { id: randomUUID(), postId: id, text: comment });
     }
   });
 }

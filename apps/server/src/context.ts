@@ -7,3 +7,6 @@ import type { Settings } from "./settings";
 export type ServerContext = Services & { db: Db; settings: Settings; mediaUses: MediaUse[] };
 
 export type Caller = { userId: string; sessionId: string };
+
+/** The server, and whoever asked. */
+export type CallerContext = ServerContext & { userId: string };

@@ -1,8 +1,8 @@
 import { id } from "@stomp/contract/common";
 import { writeGpx } from "@stomp/files/writeGpx";
 import { linesOf } from "@stomp/rules/recording/path";
+import { transact } from "../../call";
 import type { Db } from "../../db/database";
-import { inTransaction } from "../../db/transaction";
 import { notFound } from "../../http/errors";
 import { callerOf, signedIn } from "../../http/procedures";
 import { rawRoutes } from "../../http/rawRoutes";
@@ -25,9 +25,7 @@ export const activityReadHandlers = {
   ),
 
   share: signedIn.activities.share.handler(({ input, context }) =>
-    inTransaction(context.db, (db) =>
-      shareActivity({ ...context, db }, { userId: context.userId, id: input.id }),
-    ),
+    transact(context, (call) => shareActivity(call, { userId: call.userId, id: input.id })),
   ),
   getTrack: signedIn.activities.getTrack.handler(async ({ input, context: { db, userId } }) => {
     const bytes = await readTrackBytes(db, { userId, id: input.id });

@@ -6,18 +6,13 @@ import type {
 } from "@stomp/contract/championships/schemas";
 import { isCompeting, RUNNING_STATES, takesResults } from "@stomp/rules/championships/championship";
 import { reasonsOf } from "@stomp/rules/championships/fraud";
+import type { CallerContext } from "../../context";
 import type { Db } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { findLatestPayment } from "../payments/payments";
 import { flagsIn, listReviews, statusOf } from "../reviews/reviews";
 import { requirePremium } from "../subscription/subscription";
-import {
-  championshipOf,
-  findManaged,
-  isManagedBy,
-  type CallerContext,
-  type Championship,
-} from "./championships";
+import { championshipOf, findManaged, isManagedBy, type Championship } from "./championships";
 import {
   canEditTerms,
   findOwnEntry,

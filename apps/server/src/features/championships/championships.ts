@@ -1,13 +1,11 @@
 import type { ChampionshipDraft } from "@stomp/contract/championships/schemas";
 import { stateAt } from "@stomp/rules/championships/championship";
 import { expressionBuilder, type Expression, type SqlBool } from "kysely";
-import type { ServerContext } from "../../context";
+import type { CallerContext, ServerContext } from "../../context";
 import type { Tables } from "../../db/database";
 import { ApiError, notFound } from "../../http/errors";
 
 export type DbAndClock = Pick<ServerContext, "db" | "clock">;
-/** What a use case runs in: the server, and whoever asked. */
-export type CallerContext = ServerContext & { userId: string };
 
 type ChampionshipRow = Tables["championship"];
 export type Championship = ChampionshipDraft & Omit<ChampionshipRow, keyof ChampionshipDraft>;

@@ -11,18 +11,14 @@ import {
 } from "@stomp/rules/championships/fraud";
 import { analyseTrack } from "@stomp/rules/recording/analyser";
 import { decodeTrack } from "@stomp/rules/recording/trackFormat";
+import type { CallerContext } from "../../context";
 import type { Db } from "../../db/database";
 import { inBatches } from "../../jobs/job";
 import { notify } from "../../notifications/notify";
 import { recheckAthletes } from "../../realtime/publish";
 import { readTrackBytes } from "../activities/queries";
 import { dropUndecided, flagsIn, listReviews, openAppeal, openReview } from "../reviews/reviews";
-import {
-  notInThisState,
-  type CallerContext,
-  type Championship,
-  type DbAndClock,
-} from "./championships";
+import { notInThisState, type Championship, type DbAndClock } from "./championships";
 import { readOwnParticipation, updateEntry, type Participation } from "./entries";
 import { listDecisiveSubmissions, listEnteredActivities, weightChangeOf } from "./evidence";
 

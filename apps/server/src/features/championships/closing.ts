@@ -3,18 +3,13 @@ import { awaitsClosing, type ChampionshipKind } from "@stomp/rules/championships
 import { winsPrize } from "@stomp/rules/championships/scores";
 import { chunksOf } from "@stomp/rules/lists";
 import { stringify } from "csv-stringify/sync";
+import type { CallerContext } from "../../context";
 import { ROWS_PER_STATEMENT } from "../../db/columns";
 import type { Db } from "../../db/database";
 import { inTransaction } from "../../db/transaction";
 import { ApiError } from "../../http/errors";
 import { notify } from "../../notifications/notify";
-import {
-  notInThisState,
-  readManaged,
-  type CallerContext,
-  type Championship,
-  type DbAndClock,
-} from "./championships";
+import { notInThisState, readManaged, type Championship, type DbAndClock } from "./championships";
 import { checkAllEntries } from "./checks";
 import { tellEntrants } from "./entries";
 import { setState } from "./organise";

@@ -4,16 +4,12 @@ import {
 } from "@stomp/contract/championships/notifications";
 import { RESERVATION_MS } from "@stomp/rules/payments/payment";
 import { expressionBuilder, type Expression, type Selectable, type SqlBool } from "kysely";
+import type { CallerContext } from "../../context";
 import type { Db, Tables } from "../../db/database";
 import { notFound } from "../../http/errors";
 import { notify } from "../../notifications/notify";
 import { requirePremium } from "../subscription/subscription";
-import {
-  readPublished,
-  type CallerContext,
-  type Championship,
-  type DbAndClock,
-} from "./championships";
+import { readPublished, type Championship, type DbAndClock } from "./championships";
 
 export type Entry = Selectable<Tables["championshipEntry"]>;
 export type Participation = { championship: Championship; entry: Entry };

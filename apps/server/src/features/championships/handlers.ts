@@ -1,7 +1,6 @@
-import { inTransaction } from "../../db/transaction";
+import { asCommand, transact } from "../../call";
 import { signedIn } from "../../http/procedures";
 import { requireRole } from "../account/roles";
-import { asCommand } from "./asCommand";
 import { listChampionships, listManaged, readDetail, readViewed } from "./browse";
 import { appealEntry } from "./checks";
 import { closeChampionship, exportResults } from "./closing";
@@ -60,7 +59,7 @@ export const athleteHandlers = {
   }),
 
   issueProofCode: athlete.issueProofCode.handler(({ input, context }) =>
-    inTransaction(context.db, (db) => issueProofCode({ ...context, db }, input)),
+    transact(context, (call) => issueProofCode(call, input)),
   ),
 
   weighIn: athlete.weighIn.handler(async ({ input, context }) => {

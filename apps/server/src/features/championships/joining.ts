@@ -5,18 +5,13 @@ import { isAdult } from "@stomp/rules/championships/weightLoss";
 import { lowestHealthyKg } from "@stomp/rules/health/weightGoal";
 import { RESERVATION_MS } from "@stomp/rules/payments/payment";
 import { utcDay } from "@stomp/rules/time";
+import type { CallerContext } from "../../context";
 import { ApiError } from "../../http/errors";
 import { recheckAthletes } from "../../realtime/publish";
 import { oweRefund, startPayment, type PaymentRow } from "../payments/payments";
 import { dropUndecided } from "../reviews/reviews";
 import { findTeamOf, leaveTeam } from "../teams/teams";
-import {
-  notInThisState,
-  readPublished,
-  type CallerContext,
-  type Championship,
-  type DbAndClock,
-} from "./championships";
+import { notInThisState, readPublished, type Championship, type DbAndClock } from "./championships";
 import {
   findOwnEntry,
   findParticipation,

@@ -6,6 +6,7 @@ import {
   stateAt,
   type ChampionshipState,
 } from "@stomp/rules/championships/championship";
+import type { CallerContext } from "../../context";
 import { toFlag } from "../../db/columns";
 import type { Db } from "../../db/database";
 import { ApiError } from "../../http/errors";
@@ -13,7 +14,7 @@ import { notify } from "../../notifications/notify";
 import { recheckAthletes } from "../../realtime/publish";
 import { oweRefund, requirePaymentProvider } from "../payments/payments";
 import { dropUndecidedIn } from "../reviews/reviews";
-import { notInThisState, readManaged, type CallerContext } from "./championships";
+import { notInThisState, readManaged } from "./championships";
 import { canEditTerms, listEntrantIds, tellEntrants } from "./entries";
 
 const MAX_ANNOUNCEMENTS = 50;

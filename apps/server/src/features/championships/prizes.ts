@@ -1,10 +1,11 @@
 import { championshipChanged } from "@stomp/contract/championships/notifications";
 import type { ReceivedClaim } from "@stomp/contract/championships/schemas";
+import type { CallerContext } from "../../context";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { notify } from "../../notifications/notify";
 import { readAppearances } from "../account/appearance";
-import { readManaged, type CallerContext } from "./championships";
+import { readManaged } from "./championships";
 import { readOwnParticipation } from "./entries";
 import { findLineOf, hasWon, readLines } from "./standings";
 

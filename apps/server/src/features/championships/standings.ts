@@ -2,11 +2,12 @@ import type { Standing, TeamResult } from "@stomp/contract/championships/schemas
 import { COMPETING_STATES, isCompeting } from "@stomp/rules/championships/championship";
 import { placed, teamScore, winsPrize } from "@stomp/rules/championships/scores";
 import { groupBy } from "@stomp/rules/lists";
+import type { CallerContext } from "../../context";
 import type { Db, Tables } from "../../db/database";
 import type { Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { readAppearances } from "../account/appearance";
-import type { CallerContext, Championship } from "./championships";
+import type { Championship } from "./championships";
 import type { Entry } from "./entries";
 
 const LINES_PER_PAGE = 50;

@@ -1,3 +1,4 @@
+import { asCommand } from "../../call";
 import { newestFirstPage } from "../../db/paging";
 import { inTransaction } from "../../db/transaction";
 import { signedIn } from "../../http/procedures";
@@ -30,10 +31,9 @@ export const creditsHandlers = {
     return { ...(await reportOn(context, code)), welcome: await readWelcome(db, userId) };
   }),
 
-  enterCode: credits.enterCode.handler(async ({ input, context: { db, userId } }) => {
-    await inTransaction(db, (db) => enterCode(db, userId, input.code));
-    return {};
-  }),
+  enterCode: credits.enterCode.handler(
+    asCommand(({ db, userId }, { code }) => enterCode(db, userId, code)),
+  ),
 
   getPartnership: credits.getPartnership.handler(({ context }) =>
     readPartnership(context, context.userId),
@@ -48,17 +48,15 @@ export const creditsHandlers = {
     listApplications(context, context.userId, input.cursor),
   ),
 
-  approve: credits.approve.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) =>
-      decideApplication({ ...context, db }, context.userId, { ...input, state: "approved" }),
-    );
-    return {};
-  }),
+  approve: credits.approve.handler(
+    asCommand((call, input) =>
+      decideApplication(call, call.userId, { ...input, state: "approved" }),
+    ),
+  ),
 
-  decline: credits.decline.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) =>
-      decideApplication({ ...context, db }, context.userId, { ...input, state: "declined" }),
-    );
-    return {};
-  }),
+  decline: credits.decline.handler(
+    asCommand((call, input) =>
+      decideApplication(call, call.userId, { ...input, state: "declined" }),
+    ),
+  ),
 };

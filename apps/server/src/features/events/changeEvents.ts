@@ -1,10 +1,10 @@
 import type { EventDraft } from "@stomp/contract/social/events";
 import { eventNotice } from "@stomp/contract/social/notifications";
+import type { Call } from "../../call";
 import type { Db, Tables } from "../../db/database";
 import { ApiError, notFound } from "../../http/errors";
 import { notify } from "../../notifications/notify";
 import { addAttendance, endAttendances, putInSchedule } from "../social/attendance";
-import type { Actor } from "../social/procedures";
 import { isGroupMember } from "../social/standing";
 import { readEvent } from "./readEvents";
 
@@ -13,36 +13,33 @@ const MAX_ATTENDEES = 500;
 
 type StoredEvent = Tables["socialEvent"];
 
-export async function saveEvent(
-  db: Db,
-  actor: Actor,
-  { position, ...draft }: EventDraft,
-): Promise<void> {
+export async function saveEvent(call: Call, { position, ...draft }: EventDraft): Promise<void> {
+  const { db, userId, nowMs } = call;
   const before = await db
     .selectFrom("socialEvent")
     .selectAll()
     .where("id", "=", draft.id)
     .executeTakeFirst();
-  if (before && before.hostId !== actor.userId) throw notFound("event");
-  if (draft.startAtMs !== before?.startAtMs && draft.startAtMs < actor.nowMs) {
+  if (before && before.hostId !== userId) throw notFound("event");
+  if (draft.startAtMs !== before?.startAtMs && draft.startAtMs < nowMs) {
     throw new ApiError(422, "EVENT_IN_PAST", "An event cannot start in the past.");
   }
   const event = {
     ...draft,
-    hostId: actor.userId,
+    hostId: userId,
     lat: position?.lat ?? null,
     lon: position?.lon ?? null,
   };
-  if (before) await editEvent(db, before, event, actor.nowMs);
-  else await createEvent(db, actor, event);
+  if (before) await editEvent(db, before, event, nowMs);
+  else await createEvent(call, event);
 }
 
-async function createEvent(db: Db, actor: Actor, event: StoredEvent): Promise<void> {
+async function createEvent(call: Call, event: StoredEvent): Promise<void> {
+  const { db, userId } = call;
   const { groupId } = event;
-  if (groupId && !(await isGroupMember(db, { userId: actor.userId, groupId })))
-    throw notFound("group");
+  if (groupId && !(await isGroupMember(db, { userId, groupId }))) throw notFound("group");
   await db.insertInto("socialEvent").values(event).execute();
-  await addAttendance(db, actor, event);
+  await addAttendance(call, event);
 }
 
 async function editEvent(
@@ -63,9 +60,10 @@ async function editEvent(
   }
 }
 
-export async function cancelOwnEvent(db: Db, actor: Actor, { id }: { id: string }): Promise<void> {
-  if (!(await readEvent(db, actor, id)).isMine) throw notFound("event");
-  await cancelEvents(db, { id }, actor.nowMs);
+export async function cancelOwnEvent(call: Call, { id }: { id: string }): Promise<void> {
+  const { db, nowMs } = call;
+  if (!(await readEvent(call, id)).isMine) throw notFound("event");
+  await cancelEvents(db, { id }, nowMs);
 }
 
 type EventFilter = { id: string } | { groupId: string; hostId?: string } | { hostId: string };
@@ -84,20 +82,21 @@ export async function cancelEvents(db: Db, filter: EventFilter, nowMs: number): 
   }
 }
 
-export async function attendEvent(db: Db, actor: Actor, { id }: { id: string }): Promise<void> {
-  const event = await readEvent(db, actor, id);
+export async function attendEvent(call: Call, { id }: { id: string }): Promise<void> {
+  const event = await readEvent(call, id);
   if (event.isAttending) return;
   if (event.isOver) throw new ApiError(409, "EVENT_OVER", "This event is over.");
   if (event.attendeeCount >= MAX_ATTENDEES)
     throw new ApiError(409, "EVENT_FULL", `An event takes ${MAX_ATTENDEES} athletes.`);
-  await addAttendance(db, actor, event);
+  await addAttendance(call, event);
 }
 
-export async function leaveEvent(db: Db, actor: Actor, { id }: { id: string }): Promise<void> {
-  const { isMine, isAttending } = await readEvent(db, actor, id);
+export async function leaveEvent(call: Call, { id }: { id: string }): Promise<void> {
+  const { db, userId } = call;
+  const { isMine, isAttending } = await readEvent(call, id);
   if (isMine)
     throw new ApiError(409, "CONFLICT", "The host can cancel an event, but not leave it.");
-  if (isAttending) await endAttendances(db, [{ eventId: id, userId: actor.userId }]);
+  if (isAttending) await endAttendances(db, [{ eventId: id, userId }]);
 }
 
 async function tellGuests(

@@ -1,21 +1,18 @@
-import { approaching, change, optedIn } from "../social/procedures";
+import { asCommand, callOf } from "../../call";
+import { approaching, optedIn } from "../social/procedures";
 import { attendEvent, cancelOwnEvent, leaveEvent, saveEvent } from "./changeEvents";
 import { listAttendees, listEvents, readEvent } from "./readEvents";
 
 const { events } = optedIn.social;
 
 export const eventHandlers = {
-  list: events.list.handler(({ input, context: { db, userId, clock } }) =>
-    listEvents(db, { userId, nowMs: clock.nowMs() }, input),
-  ),
-  get: events.get.handler(({ input, context: { db, userId, clock } }) =>
-    readEvent(db, { userId, nowMs: clock.nowMs() }, input.id),
-  ),
+  list: events.list.handler(({ input, context }) => listEvents(callOf(context), input)),
+  get: events.get.handler(({ input, context }) => readEvent(callOf(context), input.id)),
   listAttendees: events.listAttendees.handler(({ input, context: { db, userId } }) =>
     listAttendees(db, userId, input),
   ),
-  save: approaching.social.events.save.handler(change(saveEvent)),
-  cancel: events.cancel.handler(change(cancelOwnEvent)),
-  attend: events.attend.handler(change(attendEvent)),
-  leave: events.leave.handler(change(leaveEvent)),
+  save: approaching.social.events.save.handler(asCommand(saveEvent)),
+  cancel: events.cancel.handler(asCommand(cancelOwnEvent)),
+  attend: events.attend.handler(asCommand(attendEvent)),
+  leave: events.leave.handler(asCommand(leaveEvent)),
 };

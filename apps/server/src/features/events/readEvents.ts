@@ -2,37 +2,32 @@ import type { NamedAthlete } from "@stomp/contract/account/schemas";
 import type { SocialEvent } from "@stomp/contract/social/events";
 import { HOUR_MS } from "@stomp/rules/time";
 import { expressionBuilder, type InferResult } from "kysely";
+import type { Call } from "../../call";
 import type { Db, Tables } from "../../db/database";
 import { oldestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { readAppearances } from "../account/appearance";
 import { namedPageOf, selectSeenAthletes } from "../social/athletes";
 import { hasAttendee, hasMember, hasTie, isSeenBy, type Condition } from "../social/conditions";
-import type { Actor } from "../social/procedures";
 
 const OVER_AFTER_MS = 12 * HOUR_MS;
 
 type EventRow = InferResult<ReturnType<typeof selectVisibleEvents>>[number];
 
 export async function listEvents(
-  db: Db,
-  viewer: Actor,
+  call: Call,
   { groupId, cursor }: { groupId?: string; cursor?: string },
 ): Promise<Page<SocialEvent>> {
-  const coming = selectVisibleEvents(db, viewer.userId).where(
-    "startAtMs",
-    ">",
-    viewer.nowMs - OVER_AFTER_MS,
-  );
-  const events = groupId
-    ? coming.where("groupId", "=", groupId)
-    : coming.where(concerns(viewer.userId));
+  const { db, userId, nowMs } = call;
+  const coming = selectVisibleEvents(db, userId).where("startAtMs", ">", nowMs - OVER_AFTER_MS);
+  const events = groupId ? coming.where("groupId", "=", groupId) : coming.where(concerns(userId));
   const page = await oldestFirstPage(events, { time: "startAtMs", id: "socialEvent.id" }, cursor);
-  return { ...page, items: await showEvents(db, viewer, page.items) };
+  return { ...page, items: await showEvents(call, page.items) };
 }
 
-export async function readEvent(db: Db, viewer: Actor, id: string): Promise<SocialEvent> {
-  const [event] = await showEvents(db, viewer, [await readVisibleEvent(db, viewer.userId, id)]);
+export async function readEvent(call: Call, id: string): Promise<SocialEvent> {
+  const { db, userId } = call;
+  const [event] = await showEvents(call, [await readVisibleEvent(db, userId, id)]);
   return event!;
 }
 
@@ -98,11 +93,7 @@ function concerns(viewerId: string): Condition {
   ]);
 }
 
-async function showEvents(
-  db: Db,
-  { userId, nowMs }: Actor,
-  rows: EventRow[],
-): Promise<SocialEvent[]> {
+async function showEvents({ db, userId, nowMs }: Call, rows: EventRow[]): Promise<SocialEvent[]> {
   const athleteIds = rows.map(({ hostId }) => hostId);
   const appearanceOf = await readAppearances(db, { viewerId: userId, athleteIds, place: "social" });
   return rows.map(({ hostId, lat, lon, ...row }) => ({

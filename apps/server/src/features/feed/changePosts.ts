@@ -1,12 +1,12 @@
 import { cheerNotice } from "@stomp/contract/social/notifications";
 import type { PostDraft } from "@stomp/contract/social/posts";
+import type { Call } from "../../call";
 import type { ServerContext } from "../../context";
 import { toFlag } from "../../db/columns";
 import type { Db } from "../../db/database";
 import { ApiError, notFound } from "../../http/errors";
 import { requireOwnMedia } from "../media/access";
 import { tellAthletes } from "../social/notices";
-import type { Actor } from "../social/procedures";
 import { isGroupMember } from "../social/standing";
 import { makeActivityCard } from "./activityCards";
 import { readVisiblePost } from "./visiblePosts";
@@ -39,7 +39,7 @@ export async function savePost(
   if (photos.length > 0) await db.insertInto("postPhoto").values(photos).execute();
 }
 
-export async function deletePost(db: Db, { userId }: Actor, { id }: { id: string }): Promise<void> {
+export async function deletePost({ db, userId }: Call, { id }: { id: string }): Promise<void> {
   if (!(await isInChargeOf(db, userId, await readVisiblePost(db, userId, id))))
     throw notFound("post");
   await removePost(db, id);
@@ -66,11 +66,10 @@ export async function isInChargeOf(
 }
 
 export async function setCheer(
-  db: Db,
-  actor: Actor,
+  call: Call,
   { id, hasCheered }: { id: string; hasCheered: boolean },
 ): Promise<void> {
-  const { userId, nowMs } = actor;
+  const { db, userId, nowMs } = call;
   const { authorId } = await readVisiblePost(db, userId, id);
   if (!hasCheered) {
     await db.deleteFrom("cheer").where("postId", "=", id).where("userId", "=", userId).execute();
@@ -83,7 +82,7 @@ export async function setCheer(
     .returning("postId")
     .executeTakeFirst();
   if (added)
-    await tellAthletes(db, actor, cheerNotice, {
+    await tellAthletes(call, cheerNotice, {
       userIds: [authorId],
       params: added,
       groupKey: id,

@@ -1,13 +1,13 @@
 import { namedAthleteOf } from "@stomp/contract/account/schemas";
 import { commentNotice } from "@stomp/contract/social/notifications";
 import type { Comment, CommentDraft } from "@stomp/contract/social/posts";
+import type { Call } from "../../call";
 import type { Db, Tables } from "../../db/database";
 import { oldestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { selectSeenAthletes } from "../social/athletes";
 import { isSeenBy } from "../social/conditions";
 import { tellAthletes } from "../social/notices";
-import type { Actor } from "../social/procedures";
 import { isInChargeOf } from "./changePosts";
 import { readVisiblePost } from "./visiblePosts";
 
@@ -53,12 +53,8 @@ export async function readVisibleComment(
   return comment;
 }
 
-export async function saveComment(
-  db: Db,
-  actor: Actor,
-  { id, postId, text }: CommentDraft,
-): Promise<void> {
-  const { userId, nowMs } = actor;
+export async function saveComment(call: Call, { id, postId, text }: CommentDraft): Promise<void> {
+  const { db, userId, nowMs } = call;
   const post = await readVisiblePost(db, userId, postId);
   const before = await findComment(db, id);
   if (before && (before.authorId !== userId || before.postId !== postId)) throw notFound("comment");
@@ -68,7 +64,7 @@ export async function saveComment(
       .insertInto("comment")
       .values({ id, postId, authorId: userId, text, isEdited: 0, createdAtMs: nowMs })
       .execute();
-    await tellAthletes(db, actor, commentNotice, {
+    await tellAthletes(call, commentNotice, {
       userIds: [post.authorId],
       params: { postId },
       groupKey: postId,
@@ -78,11 +74,7 @@ export async function saveComment(
   }
 }
 
-export async function deleteComment(
-  db: Db,
-  { userId }: Actor,
-  { id }: { id: string },
-): Promise<void> {
+export async function deleteComment({ db, userId }: Call, { id }: { id: string }): Promise<void> {
   const comment = await findComment(db, id);
   if (!comment) throw notFound("comment");
   const mayDelete =

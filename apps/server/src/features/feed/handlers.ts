@@ -1,7 +1,7 @@
+import { asCommand, transact } from "../../call";
 import { newestFirstPage } from "../../db/paging";
-import { inTransaction } from "../../db/transaction";
 import { namedPageOf, selectSeenAthletes } from "../social/athletes";
-import { approaching, change, optedIn } from "../social/procedures";
+import { approaching, optedIn } from "../social/procedures";
 import { makeActivityCard } from "./activityCards";
 import { deletePost, savePost, setCheer } from "./changePosts";
 import { deleteComment, listComments, saveComment } from "./comments";
@@ -18,18 +18,15 @@ export const postHandlers = {
   listOfGroup: posts.listOfGroup.handler(({ input, context }) => listPostsOfGroup(context, input)),
   get: posts.get.handler(({ input, context }) => readPost(context, input.id)),
 
-  save: approaching.social.posts.save.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) => savePost({ ...context, db }, context.userId, input));
-    return {};
-  }),
-  delete: posts.delete.handler(change(deletePost)),
+  save: approaching.social.posts.save.handler(
+    asCommand((call, draft) => savePost(call, call.userId, draft)),
+  ),
+  delete: posts.delete.handler(asCommand(deletePost)),
   previewActivity: posts.previewActivity.handler(({ input: { id }, context }) =>
-    inTransaction(context.db, (db) =>
-      makeActivityCard({ ...context, db }, { userId: context.userId, id }),
-    ),
+    transact(context, (call) => makeActivityCard(call, { userId: call.userId, id })),
   ),
 
-  cheer: posts.cheer.handler(change(setCheer)),
+  cheer: posts.cheer.handler(asCommand(setCheer)),
   listCheers: posts.listCheers.handler(
     async ({ input: { id, cursor }, context: { db, userId } }) => {
       await readVisiblePost(db, userId, id);
@@ -45,6 +42,6 @@ export const postHandlers = {
   listComments: posts.listComments.handler(({ input, context: { db, userId } }) =>
     listComments(db, userId, input),
   ),
-  saveComment: approaching.social.posts.saveComment.handler(change(saveComment)),
-  deleteComment: posts.deleteComment.handler(change(deleteComment)),
+  saveComment: approaching.social.posts.saveComment.handler(asCommand(saveComment)),
+  deleteComment: posts.deleteComment.handler(asCommand(deleteComment)),
 };

@@ -1,5 +1,6 @@
 import type { GroupDraft } from "@stomp/contract/social/groups";
 import { invitationNotice } from "@stomp/contract/social/notifications";
+import type { Call } from "../../call";
 import { toFlag } from "../../db/columns";
 import type { Db, Tables } from "../../db/database";
 import { ApiError, notFound } from "../../http/errors";
@@ -7,7 +8,6 @@ import { recheckAthletes } from "../../realtime/publish";
 import { cancelEvents } from "../events/changeEvents";
 import { endAttendances } from "../social/attendance";
 import { tellAthletes } from "../social/notices";
-import type { Actor } from "../social/procedures";
 import { readStanding } from "../social/standing";
 import { readGroup, readGroupAsMember, requireGroupOwner } from "./readGroups";
 
@@ -17,8 +17,7 @@ type Place = { groupId: string; userId: string };
 type GroupAndAthlete = { id: string; athleteId: string };
 
 export async function saveGroup(
-  db: Db,
-  { userId, nowMs }: Actor,
+  { db, userId, nowMs }: Call,
   { id, ...draft }: GroupDraft,
 ): Promise<void> {
   const before = await findOwner(db, id);
@@ -33,8 +32,7 @@ export async function saveGroup(
 }
 
 export async function deleteOwnGroup(
-  db: Db,
-  { userId, nowMs }: Actor,
+  { db, userId, nowMs }: Call,
   { id }: { id: string },
 ): Promise<void> {
   await requireGroupOwner(db, userId, id);
@@ -53,8 +51,7 @@ export async function removeGroup(db: Db, groupId: string, nowMs: number): Promi
 }
 
 export async function joinGroup(
-  db: Db,
-  { userId, nowMs }: Actor,
+  { db, userId, nowMs }: Call,
   { id }: { id: string },
 ): Promise<void> {
   const { membership, memberCount } = await readGroup(db, userId, id);
@@ -66,15 +63,12 @@ export async function joinGroup(
 }
 
 /** Any member invites to an open group. Only the owner invites to a closed one, or back after a removal. */
-export async function inviteToGroup(
-  db: Db,
-  actor: Actor,
-  { id, athleteId }: GroupAndAthlete,
-): Promise<void> {
-  const { name, isOpen, membership } = await readGroupAsMember(db, actor.userId, id);
+export async function inviteToGroup(call: Call, { id, athleteId }: GroupAndAthlete): Promise<void> {
+  const { db, userId, nowMs } = call;
+  const { name, isOpen, membership } = await readGroupAsMember(db, userId, id);
   if (!isOpen && membership !== "owner")
     throw new ApiError(403, "FORBIDDEN", "Only the owner invites to this group.");
-  await readStanding(db, { viewerId: actor.userId, athleteId });
+  await readStanding(db, { viewerId: userId, athleteId });
 
   const place = { groupId: id, userId: athleteId };
   const before = await db
@@ -86,8 +80,8 @@ export async function inviteToGroup(
   if (before?.state === "member")
     throw new ApiError(409, "ALREADY_IN_GROUP", "They are in the group already.");
   if (before && membership !== "owner") throw removedFromGroup();
-  await storeMember(db, { ...place, state: "invited", sinceMs: actor.nowMs });
-  await tellAthletes(db, actor, invitationNotice, {
+  await storeMember(db, { ...place, state: "invited", sinceMs: nowMs });
+  await tellAthletes(call, invitationNotice, {
     userIds: [athleteId],
     params: { groupId: id, name },
     groupKey: id,
@@ -95,8 +89,7 @@ export async function inviteToGroup(
 }
 
 export async function removeMember(
-  db: Db,
-  { userId, nowMs }: Actor,
+  { db, userId, nowMs }: Call,
   { id, athleteId }: GroupAndAthlete,
 ): Promise<void> {
   await requireGroupOwner(db, userId, id);
@@ -109,8 +102,7 @@ export async function removeMember(
 
 /** An owner's group passes to its longest-standing member, and ends where there is none. */
 export async function leaveGroup(
-  db: Db,
-  { userId, nowMs }: Actor,
+  { db, userId, nowMs }: Call,
   { id }: { id: string },
 ): Promise<void> {
   const place = { groupId: id, userId };

@@ -1,4 +1,5 @@
-import { approaching, change, optedIn } from "../social/procedures";
+import { asCommand, callOf } from "../../call";
+import { approaching, optedIn } from "../social/procedures";
 import {
   deleteOwnGroup,
   inviteToGroup,
@@ -23,13 +24,13 @@ export const groupHandlers = {
   listMembers: groups.listMembers.handler(({ input, context: { db, userId } }) =>
     listMembers(db, userId, input),
   ),
-  leaderboard: groups.leaderboard.handler(async ({ input, context: { db, userId, clock } }) => ({
-    items: await readLeaderboard(db, { userId, nowMs: clock.nowMs() }, input),
+  leaderboard: groups.leaderboard.handler(async ({ input, context }) => ({
+    items: await readLeaderboard(callOf(context), input),
   })),
-  save: approaching.social.groups.save.handler(change(saveGroup)),
-  delete: groups.delete.handler(change(deleteOwnGroup)),
-  join: groups.join.handler(change(joinGroup)),
-  leave: groups.leave.handler(change(leaveGroup)),
-  invite: approaching.social.groups.invite.handler(change(inviteToGroup)),
-  removeMember: groups.removeMember.handler(change(removeMember)),
+  save: approaching.social.groups.save.handler(asCommand(saveGroup)),
+  delete: groups.delete.handler(asCommand(deleteOwnGroup)),
+  join: groups.join.handler(asCommand(joinGroup)),
+  leave: groups.leave.handler(asCommand(leaveGroup)),
+  invite: approaching.social.groups.invite.handler(asCommand(inviteToGroup)),
+  removeMember: groups.removeMember.handler(asCommand(removeMember)),
 };

@@ -3,16 +3,14 @@ import type { Discipline, Leader } from "@stomp/contract/social/groups";
 import { isOnFoot, isRide, SPORTS } from "@stomp/rules/activities/sport";
 import { firstDayOfPeriod } from "@stomp/rules/rankings/periods";
 import { rankByDistance } from "@stomp/rules/social/leaderboard";
-import type { Db } from "../../db/database";
+import type { Call } from "../../call";
 import { selectSeenAthletes } from "../social/athletes";
-import type { Actor } from "../social/procedures";
 import { readGroupAsMember } from "./readGroups";
 
 const LEADER_COUNT = 50;
 
 export async function readLeaderboard(
-  db: Db,
-  { userId, nowMs }: Actor,
+  { db, userId, nowMs }: Call,
   { id, discipline }: { id: string; discipline: Discipline },
 ): Promise<Leader[]> {
   await readGroupAsMember(db, userId, id);

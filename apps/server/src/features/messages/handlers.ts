@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@stomp/rules/time";
+import { asCommand } from "../../call";
 import { inTransaction } from "../../db/transaction";
 import { signedIn } from "../../http/procedures";
 import { spendAllowance, type RateLimit } from "../../http/rateLimit";
@@ -33,12 +34,10 @@ export const messagesHandlers = {
     const sending = { senderId: context.userId, nowMs: context.clock.nowMs() };
     return inTransaction(context.db, (db) => sendMessage(db, sending, input));
   }),
-  markRead: messages.markRead.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) => markChatRead(db, context.userId, input));
-    return {};
-  }),
-  remove: messages.remove.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) => removeOwnMessage(db, context.userId, input.id));
-    return {};
-  }),
+  markRead: messages.markRead.handler(
+    asCommand(({ db, userId }, input) => markChatRead(db, userId, input)),
+  ),
+  remove: messages.remove.handler(
+    asCommand(({ db, userId }, { id }) => removeOwnMessage(db, userId, id)),
+  ),
 };

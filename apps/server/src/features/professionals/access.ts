@@ -1,8 +1,8 @@
 import type { LinkState, Side } from "@stomp/contract/professionals/schemas";
 import type { Category } from "@stomp/rules/professionals/sharing";
+import type { Call } from "../../call";
 import type { Db, Tables } from "../../db/database";
 import { notFound } from "../../http/errors";
-import type { Call } from "./call";
 
 export const OPEN_STATES: LinkState[] = ["requested", "active"];
 

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import type { NewSlots, Slot } from "@stomp/contract/professionals/schemas";
 import { MINUTE_MS } from "@stomp/rules/time";
+import type { Call } from "../../call";
 import { notFound } from "../../http/errors";
 import { readLink, type Link } from "./access";
-import type { Call } from "./call";
 import { announce, requireFree, requireUpcoming, slotTaken } from "./slots";
 
 export async function addSlots(

@@ -1,12 +1,12 @@
 import type { Replies } from "@stomp/contract";
 import { professionalDecided } from "@stomp/contract/professionals/notifications";
 import type { Application, Professional } from "@stomp/contract/professionals/schemas";
+import type { Call } from "../../call";
 import { toFlag } from "../../db/columns";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { ApiError, notFound } from "../../http/errors";
 import { notify } from "../../notifications/notify";
 import { grantRole, hasRole, requireRole } from "../account/roles";
-import type { Call } from "./call";
 import { NEWEST_PROFESSIONALS, selectProfessionals } from "./directory";
 
 type OwnApplication = Replies["professionals"]["applications"]["getOwn"]["application"];

@@ -1,10 +1,10 @@
 import type { Slot } from "@stomp/contract/professionals/schemas";
 import type { Day } from "@stomp/rules/time";
 import type { Selectable } from "kysely";
+import type { Call } from "../../call";
 import type { Tables } from "../../db/database";
 import { notFound } from "../../http/errors";
 import { readLink, type ByLink, type InLink, type Link } from "./access";
-import type { Call } from "./call";
 import { announce, listSlotsOfMonth, requireFree, requireUpcoming, slotTaken } from "./slots";
 
 export async function listOpenSlots(

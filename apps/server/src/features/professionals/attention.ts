@@ -4,8 +4,8 @@ import { groupBy } from "@stomp/rules/lists";
 import { ATTENTION_DAYS, isQuiet, type Attention } from "@stomp/rules/professionals/attention";
 import type { Category } from "@stomp/rules/professionals/sharing";
 import { DAY_MS, dayInZone } from "@stomp/rules/time";
+import type { Call } from "../../call";
 import { readLocale } from "../../records/preferences";
-import type { Call } from "./call";
 import { countOverdueTasks } from "./tasks";
 
 const RECORD_KINDS: Record<Category, RecordKind> = {

@@ -2,13 +2,14 @@ import { randomUUID } from "node:crypto";
 import type { CareNote, NoteDetails } from "@stomp/contract/professionals/schemas";
 import { groupBy } from "@stomp/rules/lists";
 import { DAY_MS } from "@stomp/rules/time";
+import { transact, type Call } from "../../call";
+import type { CallerContext } from "../../context";
 import type { Db } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { requireOwnMedia } from "../media/access";
 import { handOverImages } from "../media/handOver";
 import { readLink, type ByLink, type InLink, type Link } from "./access";
-import { transact, type Call, type CallerContext } from "./call";
 
 /** Without an id it is a new note. */
 type WrittenNote = ByLink & NoteDetails & { id?: string };

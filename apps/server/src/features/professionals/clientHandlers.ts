@@ -1,8 +1,8 @@
+import { asCommand, callOf, transact } from "../../call";
 import { signedIn } from "../../http/procedures";
 import { spendAllowance } from "../../http/rateLimit";
 import { readLink } from "./access";
 import { book, cancelAppointment, listOpenSlots } from "./appointments";
-import { asChange, callOf, transact } from "./call";
 import { listNotes } from "./careFile";
 import { listOwnEntries, shareCategory, shareEntry } from "./consents";
 import { approveLink, askProfessional, closeLink, LINK_REQUESTS } from "./links";
@@ -22,13 +22,13 @@ export const clientHandlers = {
     await spendAllowance(context, LINK_REQUESTS, context.userId);
     return transact(context, (call) => askProfessional(call, input));
   }),
-  approve: client.approve.handler(asChange(approveLink)),
+  approve: client.approve.handler(asCommand(approveLink)),
   closeLink: client.closeLink.handler(
-    asChange((call, { linkId }) => closeLink(call, "client", linkId)),
+    asCommand((call, { linkId }) => closeLink(call, "client", linkId)),
   ),
 
-  shareCategory: client.shareCategory.handler(asChange(shareCategory)),
-  shareEntry: client.shareEntry.handler(asChange(shareEntry)),
+  shareCategory: client.shareCategory.handler(asCommand(shareCategory)),
+  shareEntry: client.shareEntry.handler(asCommand(shareEntry)),
   listEntries: client.listEntries.handler(({ context, input }) =>
     listOwnEntries(callOf(context), input),
   ),
@@ -46,6 +46,6 @@ export const clientHandlers = {
   listOpenSlots: client.listOpenSlots.handler(async ({ context, input }) => ({
     slots: await listOpenSlots(callOf(context), input),
   })),
-  book: client.book.handler(asChange(book)),
-  cancelAppointment: client.cancelAppointment.handler(asChange(cancelAppointment)),
+  book: client.book.handler(asCommand(book)),
+  cancelAppointment: client.cancelAppointment.handler(asCommand(cancelAppointment)),
 };

@@ -1,11 +1,11 @@
 import type { Replies } from "@stomp/contract";
 import { namedAthleteOf } from "@stomp/contract/account/schemas";
 import { mostUrgentFirst } from "@stomp/rules/professionals/attention";
+import type { Call } from "../../call";
 import { newestFirstPage } from "../../db/paging";
 import { readProfile } from "../account/profile";
 import { readLink, withCategories } from "./access";
 import { readAttention } from "./attention";
-import type { Call } from "./call";
 
 type ProReplies = Replies["professionals"]["pro"];
 

@@ -7,11 +7,11 @@ import {
   type EntryKind,
 } from "@stomp/rules/professionals/sharing";
 import type { Day } from "@stomp/rules/time";
+import type { Call } from "../../call";
 import type { Db } from "../../db/database";
 import type { Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { readLink, type ByLink, type Link } from "./access";
-import type { Call } from "./call";
 
 const ENTRY_PAGE_SIZE = 100;
 

@@ -1,12 +1,12 @@
 import type { DirectoryFilter, Professional } from "@stomp/contract/professionals/schemas";
 import { sql } from "kysely";
+import type { Call } from "../../call";
 import type { Db } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { hasNoBlockWith } from "../social/conditions";
 import { holdsWords } from "../social/textSearch";
 import { findLinkBetween, OPEN_STATES } from "./access";
-import type { Call } from "./call";
 
 export const NEWEST_PROFESSIONALS = { time: "professional.appliedAtMs", id: "professional.userId" };
 

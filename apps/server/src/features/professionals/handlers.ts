@@ -1,6 +1,6 @@
+import { asCommand, callOf } from "../../call";
 import { signedIn } from "../../http/procedures";
 import { apply, decide, findOwnApplication, listWaiting } from "./applications";
-import { asChange, callOf } from "./call";
 import { clientHandlers } from "./clientHandlers";
 import { readListedProfessional, searchDirectory } from "./directory";
 import { proHandlers } from "./proHandlers";
@@ -20,11 +20,11 @@ export const professionalsHandlers = {
     getOwn: applications.getOwn.handler(async ({ context }) => ({
       application: await findOwnApplication(callOf(context)),
     })),
-    apply: applications.apply.handler(asChange(apply)),
+    apply: applications.apply.handler(asCommand(apply)),
     listWaiting: applications.listWaiting.handler(({ context, input }) =>
       listWaiting(callOf(context), input.cursor),
     ),
-    decide: applications.decide.handler(asChange(decide)),
+    decide: applications.decide.handler(asCommand(decide)),
   },
   client: clientHandlers,
   pro: proHandlers,

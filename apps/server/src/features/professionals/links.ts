@@ -3,6 +3,7 @@ import { linkChanged } from "@stomp/contract/professionals/notifications";
 import { MAX_CLIENTS, type LinkState, type Side } from "@stomp/contract/professionals/schemas";
 import type { Category } from "@stomp/rules/professionals/sharing";
 import { DAY_MS } from "@stomp/rules/time";
+import type { Call } from "../../call";
 import { ApiError, notFound } from "../../http/errors";
 import type { RateLimit } from "../../http/rateLimit";
 import { notify } from "../../notifications/notify";
@@ -20,7 +21,6 @@ import {
 } from "./access";
 import { findOwnApplication } from "./applications";
 import { releaseAppointments } from "./appointments";
-import type { Call } from "./call";
 import { storeCategories, withdrawConsents } from "./consents";
 import { readListedProfessional } from "./directory";
 import { publishMealPlan } from "./mealPlans";

@@ -1,9 +1,9 @@
 import type { MealPlan } from "@stomp/contract/nutrition/schemas";
 import { mealPlanAssigned } from "@stomp/contract/professionals/notifications";
+import type { Call } from "../../call";
 import { notify } from "../../notifications/notify";
 import { findRecord, publishRecord, type RecordKey } from "../../records/records";
 import { readLink, type ByLink, type Link } from "./access";
-import type { Call } from "./call";
 
 export async function findMealPlan(call: Call, linkId: string): Promise<MealPlan | null> {
   return findRecord(call.db, keyOf(await readLink(call, "pro", linkId)));

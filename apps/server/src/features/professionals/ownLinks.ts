@@ -1,9 +1,9 @@
 import type { OwnLink, Professional } from "@stomp/contract/professionals/schemas";
+import type { Call } from "../../call";
 import type { Tables } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { OPEN_STATES, withCategories, type ByLink } from "./access";
-import type { Call } from "./call";
 import { selectProfessionals } from "./directory";
 
 type Row = Professional & ByLink & Pick<Tables["proLink"], "state" | "askedBy" | "shared">;

@@ -1,10 +1,10 @@
+import { asCommand, callOf, transact } from "../../call";
 import { signedIn } from "../../http/procedures";
 import { spendAllowance } from "../../http/rateLimit";
 import { requireRole } from "../account/roles";
 import { readLink } from "./access";
 import { addSlots, removeSlot, updateSlot } from "./agenda";
 import { updatePresentation } from "./applications";
-import { asChange, callOf, transact } from "./call";
 import { listNotes, removeNote, saveNote } from "./careFile";
 import { listClients, listRequests, readClient } from "./clients";
 import { acceptLink, closeLink, inviteClient, LINK_REQUESTS } from "./links";
@@ -19,7 +19,7 @@ const pro = signedIn.professionals.pro.use(async ({ context, next }) => {
 });
 
 export const proHandlers = {
-  updateProfile: pro.updateProfile.handler(asChange(updatePresentation)),
+  updateProfile: pro.updateProfile.handler(asCommand(updatePresentation)),
 
   listRequests: pro.listRequests.handler(({ context, input }) =>
     listRequests(callOf(context), input.cursor),
@@ -28,8 +28,8 @@ export const proHandlers = {
     await spendAllowance(context, LINK_REQUESTS, context.userId);
     return transact(context, (call) => inviteClient(call, input.handle));
   }),
-  accept: pro.accept.handler(asChange((call, { linkId }) => acceptLink(call, "pro", linkId))),
-  closeLink: pro.closeLink.handler(asChange((call, { linkId }) => closeLink(call, "pro", linkId))),
+  accept: pro.accept.handler(asCommand((call, { linkId }) => acceptLink(call, "pro", linkId))),
+  closeLink: pro.closeLink.handler(asCommand((call, { linkId }) => closeLink(call, "pro", linkId))),
 
   listClients: pro.listClients.handler(({ context }) => listClients(callOf(context))),
   getClient: pro.getClient.handler(({ context, input }) =>
@@ -43,9 +43,9 @@ export const proHandlers = {
   ),
 
   listTasks: pro.listTasks.handler(({ context, input }) => listTasks(callOf(context), input)),
-  assignTask: pro.assignTask.handler(asChange(assignTask)),
-  updateTask: pro.updateTask.handler(asChange(updateTask)),
-  removeTask: pro.removeTask.handler(asChange(removeTask)),
+  assignTask: pro.assignTask.handler(asCommand(assignTask)),
+  updateTask: pro.updateTask.handler(asCommand(updateTask)),
+  removeTask: pro.removeTask.handler(asCommand(removeTask)),
 
   listNotes: pro.listNotes.handler(async ({ context, input }) =>
     listNotes(context.db, await readLink(context, "pro", input.linkId), input.cursor),
@@ -58,12 +58,12 @@ export const proHandlers = {
     await saveNote(context, input);
     return {};
   }),
-  removeNote: pro.removeNote.handler(asChange(removeNote)),
+  removeNote: pro.removeNote.handler(asCommand(removeNote)),
 
   getMealPlan: pro.getMealPlan.handler(async ({ context, input }) => ({
     plan: await findMealPlan(callOf(context), input.linkId),
   })),
-  setMealPlan: pro.setMealPlan.handler(asChange(setMealPlan)),
+  setMealPlan: pro.setMealPlan.handler(asCommand(setMealPlan)),
 
   listSlots: pro.listSlots.handler(async ({ context, input }) => ({
     slots: await listSlotsOfMonth(callOf(context), context.userId, input.month),
@@ -71,6 +71,6 @@ export const proHandlers = {
   addSlots: pro.addSlots.handler(({ context, input }) =>
     transact(context, (call) => addSlots(call, input)),
   ),
-  updateSlot: pro.updateSlot.handler(asChange(updateSlot)),
-  removeSlot: pro.removeSlot.handler(asChange(removeSlot)),
+  updateSlot: pro.updateSlot.handler(asCommand(updateSlot)),
+  removeSlot: pro.removeSlot.handler(asCommand(removeSlot)),
 };

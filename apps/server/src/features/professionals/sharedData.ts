@@ -5,9 +5,9 @@ import { isInRange, type DayRange } from "@stomp/rules/calendar";
 import { sumOf } from "@stomp/rules/lists";
 import { SHARED_DAYS, type ChartedCategory } from "@stomp/rules/professionals/sharing";
 import { addDays, utcDay, type Day } from "@stomp/rules/time";
+import type { Call } from "../../call";
 import { findRecord, listRecords } from "../../records/records";
 import type { Link } from "./access";
-import type { Call } from "./call";
 import { listSharedEntries } from "./consents";
 
 export async function readSharedData(call: Call, link: Link): Promise<SharedData> {

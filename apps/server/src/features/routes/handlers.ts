@@ -1,3 +1,4 @@
+import { transact } from "../../call";
 import { inTransaction } from "../../db/transaction";
 import { signedIn } from "../../http/procedures";
 import { deleteOwnRoute, publishRoute, rateRoute } from "./changeRoutes";
@@ -6,9 +7,7 @@ import { listNearbyRoutes, listOwnRoutes, readRoute } from "./readRoutes";
 
 export const routeHandlers = {
   publish: signedIn.routes.publish.handler(({ input, context }) =>
-    inTransaction(context.db, (db) =>
-      publishRoute({ ...context, db }, { ...input, userId: context.userId }),
-    ),
+    transact(context, (call) => publishRoute(call, { ...input, userId: call.userId })),
   ),
 
   listNearby: signedIn.routes.listNearby.handler(async ({ input, context: { db, userId } }) => ({

@@ -1,9 +1,9 @@
 import type { EventAudience } from "@stomp/contract/social/kinds";
 import { utcDay } from "@stomp/rules/time";
+import type { Call } from "../../call";
 import type { Db } from "../../db/database";
 import { recheckAthletes } from "../../realtime/publish";
 import { publishRecord } from "../../records/records";
-import type { Actor } from "./procedures";
 
 // Friendships, blocks and groups all end attendance, so it lives below them and the events.
 
@@ -11,8 +11,7 @@ type Attendance = { eventId: string; userId: string };
 type Appointment = { id: string; title: string; startAtMs: number; placeName: string };
 
 export async function addAttendance(
-  db: Db,
-  { userId, nowMs }: Actor,
+  { db, userId, nowMs }: Call,
   event: Appointment,
 ): Promise<void> {
   await db

@@ -1,16 +1,16 @@
 import { randomUUID } from "node:crypto";
 import type { Block } from "@stomp/contract/social/athletes";
 import { EVENT_AUDIENCES } from "@stomp/contract/social/kinds";
+import type { Call } from "../../call";
 import type { Db } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { readAppearances } from "../account/appearance";
 import { endAttendanceBetween } from "./attendance";
-import type { Actor } from "./procedures";
 import { removeFollower, unfollow, unfriend } from "./ties";
 
-export async function block(db: Db, actor: Actor, other: { id: string }): Promise<void> {
-  const { userId, nowMs } = actor;
+export async function block(call: Call, other: { id: string }): Promise<void> {
+  const { db, userId, nowMs } = call;
   const athlete = await db
     .selectFrom("user")
     .select("id")
@@ -23,14 +23,14 @@ export async function block(db: Db, actor: Actor, other: { id: string }): Promis
     .values({ id: randomUUID(), blockerId: userId, blockedId: other.id, createdAtMs: nowMs })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await unfollow(db, actor, other);
-  await removeFollower(db, actor, other);
+  await unfollow(call, other);
+  await removeFollower(call, other);
   // This also has both athletes' open connections checked again.
-  await unfriend(db, actor, other);
+  await unfriend(call, other);
   await endAttendanceBetween(db, [userId, other.id], EVENT_AUDIENCES);
 }
 
-export async function unblock(db: Db, { userId }: Actor, { id }: { id: string }): Promise<void> {
+export async function unblock({ db, userId }: Call, { id }: { id: string }): Promise<void> {
   await db.deleteFrom("block").where("id", "=", id).where("blockerId", "=", userId).execute();
 }
 

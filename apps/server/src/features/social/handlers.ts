@@ -1,10 +1,11 @@
 import { HOUR_MS } from "@stomp/rules/time";
+import { asCommand } from "../../call";
 import { signedIn } from "../../http/procedures";
 import { spendAllowance, type RateLimit } from "../../http/rateLimit";
 import { listPeople, listRequests, readAthlete, searchAthletes } from "./athletes";
 import { block, listBlocks, unblock } from "./blocks";
 import { listOwnTags, readPartners, removeOwnTag, tagPartner, untagPartner } from "./partnerTags";
-import { approaching, change, optedIn } from "./procedures";
+import { approaching, optedIn } from "./procedures";
 import { suggestPartners } from "./suggestPartners";
 import { approveFollower, befriend, follow, removeFollower, unfollow, unfriend } from "./ties";
 
@@ -30,12 +31,12 @@ export const athleteHandlers = {
   listRequests: athletes.listRequests.handler(({ input, context: { db, userId } }) =>
     listRequests(db, userId, input.cursor),
   ),
-  follow: approaching.social.athletes.follow.handler(change(follow)),
-  unfollow: athletes.unfollow.handler(change(unfollow)),
-  approveFollower: athletes.approveFollower.handler(change(approveFollower)),
-  removeFollower: athletes.removeFollower.handler(change(removeFollower)),
-  befriend: approaching.social.athletes.befriend.handler(change(befriend)),
-  unfriend: athletes.unfriend.handler(change(unfriend)),
+  follow: approaching.social.athletes.follow.handler(asCommand(follow)),
+  unfollow: athletes.unfollow.handler(asCommand(unfollow)),
+  approveFollower: athletes.approveFollower.handler(asCommand(approveFollower)),
+  removeFollower: athletes.removeFollower.handler(asCommand(removeFollower)),
+  befriend: approaching.social.athletes.befriend.handler(asCommand(befriend)),
+  unfriend: athletes.unfriend.handler(asCommand(unfriend)),
 };
 
 // Routes are open to all, so blocking their authors takes no opt-in.
@@ -45,8 +46,8 @@ export const blockHandlers = {
   list: blocks.list.handler(({ input, context: { db, userId } }) =>
     listBlocks(db, userId, input.cursor),
   ),
-  add: blocks.add.handler(change(block)),
-  remove: blocks.remove.handler(change(unblock)),
+  add: blocks.add.handler(asCommand(block)),
+  remove: blocks.remove.handler(asCommand(unblock)),
 };
 
 export const partnerHandlers = {
@@ -58,10 +59,10 @@ export const partnerHandlers = {
     const partnersIn = await readPartners(db, userId, [{ userId, id }]);
     return { items: partnersIn({ userId, id }) };
   }),
-  tag: approaching.social.partners.tag.handler(change(tagPartner)),
-  untag: partners.untag.handler(change(untagPartner)),
+  tag: approaching.social.partners.tag.handler(asCommand(tagPartner)),
+  untag: partners.untag.handler(asCommand(untagPartner)),
   listOwnTags: partners.listOwnTags.handler(({ input, context: { db, userId } }) =>
     listOwnTags(db, userId, input.cursor),
   ),
-  removeOwnTag: partners.removeOwnTag.handler(change(removeOwnTag)),
+  removeOwnTag: partners.removeOwnTag.handler(asCommand(removeOwnTag)),
 };

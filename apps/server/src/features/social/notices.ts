@@ -1,12 +1,10 @@
 import type { NotificationKind } from "@stomp/contract/notifications/kind";
-import type { Db } from "../../db/database";
+import type { Call } from "../../call";
 import { notify } from "../../notifications/notify";
-import type { Actor } from "./procedures";
 
-/** Notifies in the actor's social name. */
+/** Notifies in the caller's social name. */
 export function tellAthletes<Params>(
-  db: Db,
-  { userId, nowMs }: Actor,
+  { db, userId, nowMs }: Call,
   kind: NotificationKind<Params>,
   notice: { userIds: string[]; params: NoInfer<Params>; groupKey?: string },
 ): Promise<void> {

@@ -2,6 +2,7 @@ import { namedAthleteOf, type NamedAthlete } from "@stomp/contract/account/schem
 import { tagNotice } from "@stomp/contract/social/notifications";
 import type { OwnTag } from "@stomp/contract/social/partners";
 import { DAY_MS } from "@stomp/rules/time";
+import type { Call } from "../../call";
 import type { Db } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { ApiError, notFound } from "../../http/errors";
@@ -10,7 +11,6 @@ import type { ActivityChange } from "../activities/activityChange";
 import { findActivityOwner, type OwnActivity } from "../activities/queries";
 import { selectSeenAthletes } from "./athletes";
 import { tellAthletes } from "./notices";
-import type { Actor } from "./procedures";
 import { areFriends } from "./standing";
 
 const MAX_PARTNERS = 30;
@@ -19,8 +19,8 @@ const WAIT_FOR_UPLOAD_MS = 30 * DAY_MS;
 type Tagging = { id: string; athleteId: string };
 
 /** The activity may still be on the phone. The friend is then told when it arrives. */
-export async function tagPartner(db: Db, actor: Actor, { id, athleteId }: Tagging): Promise<void> {
-  const { userId, nowMs } = actor;
+export async function tagPartner(call: Call, { id, athleteId }: Tagging): Promise<void> {
+  const { db, userId, nowMs } = call;
   const ownerId = await findActivityOwner(db, id);
   if (ownerId && ownerId !== userId) throw notFound("activity");
   if (!(await areFriends(db, { viewerId: userId, athleteId }))) throw notFound("friend");
@@ -39,12 +39,11 @@ export async function tagPartner(db: Db, actor: Actor, { id, athleteId }: Taggin
     .values({ userId, activityId: id, partnerId: athleteId, isDeclined: 0, createdAtMs: nowMs })
     .execute();
   if (ownerId)
-    await tellAthletes(db, actor, tagNotice, { userIds: [athleteId], params: {}, groupKey: id });
+    await tellAthletes(call, tagNotice, { userIds: [athleteId], params: {}, groupKey: id });
 }
 
 export async function untagPartner(
-  db: Db,
-  { userId }: Actor,
+  { db, userId }: Call,
   { id, athleteId }: Tagging,
 ): Promise<void> {
   await db
@@ -54,11 +53,7 @@ export async function untagPartner(
 }
 
 /** The row stays, so that the tag cannot be put back. */
-export async function removeOwnTag(
-  db: Db,
-  { userId }: Actor,
-  { id }: { id: string },
-): Promise<void> {
+export async function removeOwnTag({ db, userId }: Call, { id }: { id: string }): Promise<void> {
   await db
     .updateTable("partnerTag")
     .set({ isDeclined: 1 })
@@ -125,7 +120,7 @@ export async function followTags(
   if (after && !before) {
     const tags = await selectTags(db, { userId, id: after.id }).execute();
     const userIds = tags.map(({ partnerId }) => partnerId);
-    await tellAthletes(db, { userId, nowMs }, tagNotice, {
+    await tellAthletes({ db, userId, nowMs }, tagNotice, {
       userIds,
       params: {},
       groupKey: after.id,

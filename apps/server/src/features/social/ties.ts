@@ -1,5 +1,6 @@
 import type { Standing } from "@stomp/contract/social/athletes";
 import { followNotice, friendNotice } from "@stomp/contract/social/notifications";
+import type { Call } from "../../call";
 import type { Db } from "../../db/database";
 import type { TieKind } from "../../db/tables/social";
 import { ApiError, notFound } from "../../http/errors";
@@ -7,7 +8,6 @@ import { recheckAthletes } from "../../realtime/publish";
 import { readProfile } from "../account/profile";
 import { endAttendanceBetween } from "./attendance";
 import { tellAthletes } from "./notices";
-import type { Actor } from "./procedures";
 import { readStanding } from "./standing";
 
 /** The feed reads from all of them. */
@@ -16,58 +16,60 @@ const MAX_TIES = 2000;
 type Tie = { fromId: string; kind: TieKind; toId: string };
 type Other = { id: string };
 
-export async function follow(db: Db, actor: Actor, { id }: Other): Promise<void> {
-  const { following } = await readStandingForNewTie(db, actor, id);
+export async function follow(call: Call, { id }: Other): Promise<void> {
+  const { db, userId, nowMs } = call;
+  const { following } = await readStandingForNewTie(call, id);
   const isPublic = (await readProfile(db, id)).consents.publicProfile;
   if (following === "approved" || (following === "requested" && !isPublic)) return;
 
-  await removeTies(db, actor.userId, ["followRequest"], id);
+  await removeTies(db, userId, ["followRequest"], id);
   await addTie(
     db,
-    { fromId: actor.userId, kind: isPublic ? "follow" : "followRequest", toId: id },
-    actor.nowMs,
+    { fromId: userId, kind: isPublic ? "follow" : "followRequest", toId: id },
+    nowMs,
   );
-  await tellAthletes(db, actor, followNotice, {
+  await tellAthletes(call, followNotice, {
     userIds: [id],
     params: { step: isPublic ? "followed" : "requested" },
   });
 }
 
-export function unfollow(db: Db, { userId }: Actor, { id }: Other): Promise<void> {
+export function unfollow({ db, userId }: Call, { id }: Other): Promise<void> {
   return removeTies(db, userId, ["follow", "followRequest"], id);
 }
 
-export async function approveFollower(db: Db, actor: Actor, { id }: Other): Promise<void> {
-  const { followedBy } = await readStanding(db, { viewerId: actor.userId, athleteId: id });
+export async function approveFollower(call: Call, { id }: Other): Promise<void> {
+  const { db, userId, nowMs } = call;
+  const { followedBy } = await readStanding(db, { viewerId: userId, athleteId: id });
   if (followedBy === "approved") return;
   if (followedBy === "none") throw notFound("request");
 
-  await removeTies(db, id, ["followRequest"], actor.userId);
-  await addTie(db, { fromId: id, kind: "follow", toId: actor.userId }, actor.nowMs);
-  await tellAthletes(db, actor, followNotice, { userIds: [id], params: { step: "approved" } });
+  await removeTies(db, id, ["followRequest"], userId);
+  await addTie(db, { fromId: id, kind: "follow", toId: userId }, nowMs);
+  await tellAthletes(call, followNotice, { userIds: [id], params: { step: "approved" } });
 }
 
-export function removeFollower(db: Db, { userId }: Actor, { id }: Other): Promise<void> {
+export function removeFollower({ db, userId }: Call, { id }: Other): Promise<void> {
   return removeTies(db, id, ["follow", "followRequest"], userId);
 }
 
-export async function befriend(db: Db, actor: Actor, { id }: Other): Promise<void> {
-  const { userId, nowMs } = actor;
-  const { friendship } = await readStandingForNewTie(db, actor, id);
+export async function befriend(call: Call, { id }: Other): Promise<void> {
+  const { db, userId, nowMs } = call;
+  const { friendship } = await readStandingForNewTie(call, id);
   if (friendship === "none") {
     await addTie(db, { fromId: userId, kind: "friendRequest", toId: id }, nowMs);
-    await tellAthletes(db, actor, friendNotice, { userIds: [id], params: { step: "requested" } });
+    await tellAthletes(call, friendNotice, { userIds: [id], params: { step: "requested" } });
   }
   if (friendship === "received") {
     await removeTies(db, id, ["friendRequest"], userId);
     await addTie(db, { fromId: userId, kind: "friend", toId: id }, nowMs);
     await addTie(db, { fromId: id, kind: "friend", toId: userId }, nowMs);
-    await tellAthletes(db, actor, friendNotice, { userIds: [id], params: { step: "accepted" } });
+    await tellAthletes(call, friendNotice, { userIds: [id], params: { step: "accepted" } });
   }
 }
 
 /** What only friends have goes with the friendship. */
-export async function unfriend(db: Db, { userId }: Actor, { id }: Other): Promise<void> {
+export async function unfriend({ db, userId }: Call, { id }: Other): Promise<void> {
   const pairIds = [userId, id];
   await removeTies(db, userId, ["friend", "friendRequest"], id);
   await removeTies(db, id, ["friend", "friendRequest"], userId);
@@ -81,11 +83,7 @@ export async function unfriend(db: Db, { userId }: Actor, { id }: Other): Promis
   recheckAthletes(db, pairIds);
 }
 
-async function readStandingForNewTie(
-  db: Db,
-  { userId }: Actor,
-  athleteId: string,
-): Promise<Standing> {
+async function readStandingForNewTie({ db, userId }: Call, athleteId: string): Promise<Standing> {
   if (athleteId === userId) throw notFound("athlete");
   const standing = await readStanding(db, { viewerId: userId, athleteId });
   const { count } = await db

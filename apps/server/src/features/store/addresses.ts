@@ -1,5 +1,5 @@
 import type { SavedAddress } from "@stomp/contract/store/schemas";
-import type { ServerContext } from "../../context";
+import type { CallerContext } from "../../context";
 import type { Db } from "../../db/database";
 import { ApiError, notFound } from "../../http/errors";
 
@@ -16,8 +16,7 @@ export function listAddresses(db: Db, userId: string): Promise<SavedAddress[]> {
 }
 
 export async function saveAddress(
-  { db, clock }: ServerContext,
-  userId: string,
+  { db, userId, clock }: CallerContext,
   address: SavedAddress,
 ): Promise<void> {
   const others = (await listAddresses(db, userId)).filter(({ id }) => id !== address.id);

@@ -1,4 +1,4 @@
-import { inTransaction } from "../../db/transaction";
+import { asCommand, transact } from "../../call";
 import { signedIn } from "../../http/procedures";
 import { listAddresses, saveAddress } from "./addresses";
 import { checkOut, quoteCart } from "./checkout";
@@ -22,10 +22,7 @@ export const buyerHandlers = {
     items: await listAddresses(db, userId),
   })),
 
-  saveAddress: store.saveAddress.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) => saveAddress({ ...context, db }, context.userId, input));
-    return {};
-  }),
+  saveAddress: store.saveAddress.handler(asCommand(saveAddress)),
 
   deleteAddress: store.deleteAddress.handler(async ({ input, context: { db, userId } }) => {
     await db
@@ -39,7 +36,7 @@ export const buyerHandlers = {
   quote: store.quote.handler(({ input, context }) => quoteCart(context, context.userId, input)),
 
   checkOut: store.checkOut.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) => checkOut({ ...context, db }, context.userId, input));
+    await transact(context, (call) => checkOut(call, call.userId, input));
     return readOrder(context.db, { id: input.id, userId: context.userId });
   }),
 
@@ -55,10 +52,5 @@ export const buyerHandlers = {
     payOrder(context, context.userId, input.id),
   ),
 
-  cancelOrder: store.cancelOrder.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) =>
-      cancelOwnOrder({ ...context, db }, context.userId, input.id),
-    );
-    return {};
-  }),
+  cancelOrder: store.cancelOrder.handler(asCommand(cancelOwnOrder)),
 };

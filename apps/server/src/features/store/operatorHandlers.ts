@@ -1,4 +1,4 @@
-import { inTransaction } from "../../db/transaction";
+import { asCommand } from "../../call";
 import { signedIn } from "../../http/procedures";
 import { requireRole } from "../account/roles";
 import { deliverOrder, refundOrder, shipOrder } from "./orderChanges";
@@ -16,10 +16,7 @@ export const operatorHandlers = {
     listProducts(context, "all", input.cursor),
   ),
 
-  saveProduct: operator.saveProduct.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) => saveProduct({ ...context, db }, context.userId, input));
-    return {};
-  }),
+  saveProduct: operator.saveProduct.handler(asCommand(saveProduct)),
 
   listOrders: operator.listOrders.handler(({ input: { state, cursor }, context }) =>
     listOrders(context.db, { state }, cursor),
@@ -27,18 +24,9 @@ export const operatorHandlers = {
 
   getOrder: operator.getOrder.handler(({ input, context }) => readOrder(context.db, input)),
 
-  ship: operator.ship.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) => shipOrder({ ...context, db }, input));
-    return {};
-  }),
+  ship: operator.ship.handler(asCommand(shipOrder)),
 
-  deliver: operator.deliver.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) => deliverOrder({ ...context, db }, input.id));
-    return {};
-  }),
+  deliver: operator.deliver.handler(asCommand(deliverOrder)),
 
-  refund: operator.refund.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) => refundOrder({ ...context, db }, input.id));
-    return {};
-  }),
+  refund: operator.refund.handler(asCommand(refundOrder)),
 };

@@ -1,7 +1,7 @@
 import { orderChanged } from "@stomp/contract/store/notifications";
 import type { Tracking } from "@stomp/contract/store/schemas";
 import { canCancel, hasShipped, type CancelReason } from "@stomp/rules/store/order";
-import type { ServerContext } from "../../context";
+import type { CallerContext, ServerContext } from "../../context";
 import { ApiError } from "../../http/errors";
 import { notify } from "../../notifications/notify";
 import { oweRefund } from "../payments/payments";
@@ -39,23 +39,22 @@ export async function shipOrder(
     await changeOrder(context, order, { state: "shipped", shippedAtMs: context.clock.nowMs() });
 }
 
-export async function deliverOrder(context: ServerContext, id: string): Promise<void> {
+export async function deliverOrder(context: ServerContext, { id }: { id: string }): Promise<void> {
   const order = await readOrderRow(context.db, { id });
   if (order.state !== "shipped") throw orderHasMovedOn();
   await changeOrder(context, order, { state: "delivered", deliveredAtMs: context.clock.nowMs() });
 }
 
 export async function cancelOwnOrder(
-  context: ServerContext,
-  userId: string,
-  id: string,
+  context: CallerContext,
+  { id }: { id: string },
 ): Promise<void> {
-  const order = await readOrderRow(context.db, { id, userId });
+  const order = await readOrderRow(context.db, { id, userId: context.userId });
   if (!canCancel(order.state)) throw orderHasMovedOn();
   await cancelOrder(context, order, "byBuyer");
 }
 
-export async function refundOrder(context: ServerContext, id: string): Promise<void> {
+export async function refundOrder(context: ServerContext, { id }: { id: string }): Promise<void> {
   const order = await readOrderRow(context.db, { id });
   if (order.state === "cancelled") throw orderHasMovedOn();
   await cancelOrder(context, order, hasShipped(order.state) ? "refunded" : "byStore");

@@ -1,13 +1,12 @@
 import type { ProductDraft } from "@stomp/contract/store/schemas";
-import type { ServerContext } from "../../context";
+import type { CallerContext } from "../../context";
 import { toFlag } from "../../db/columns";
 import type { Db } from "../../db/database";
 import { notFound } from "../../http/errors";
 import { requireOwnMedia } from "../media/access";
 
 export async function saveProduct(
-  { db, clock }: ServerContext,
-  operatorId: string,
+  { db, userId: operatorId, clock }: CallerContext,
   draft: ProductDraft,
 ): Promise<void> {
   const { id, name, description, priceCents, isListed } = draft;

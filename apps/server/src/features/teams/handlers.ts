@@ -1,3 +1,4 @@
+import { asCommand } from "../../call";
 import { inTransaction } from "../../db/transaction";
 import { signedIn } from "../../http/procedures";
 import { requirePremium } from "../subscription/subscription";
@@ -22,13 +23,9 @@ export const teamHandlers = {
     return {};
   }),
 
-  leave: teams.leave.handler(async ({ context }) => {
-    await inTransaction(context.db, (db) => leaveTeam(db, context.userId));
-    return {};
-  }),
+  leave: teams.leave.handler(asCommand(({ db, userId }) => leaveTeam(db, userId))),
 
-  removeMember: teams.removeMember.handler(async ({ input, context }) => {
-    await inTransaction(context.db, (db) => removeMember(db, context.userId, input.id));
-    return {};
-  }),
+  removeMember: teams.removeMember.handler(
+    asCommand(({ db, userId }, { id }) => removeMember(db, userId, id)),
+  ),
 };

@@ -1,7 +1,7 @@
 import { activityReviewed } from "@stomp/contract/championships/notifications";
 import type { Decision } from "@stomp/contract/championships/reviews";
+import type { CallerContext } from "../../context";
 import { readAnalysedActivity, type OwnActivity } from "../../features/activities/queries";
-import type { CallerContext } from "../../features/championships/championships";
 import { ruleOnEntry } from "../../features/championships/checks";
 import { findParticipation } from "../../features/championships/entries";
 import { readWaitingReview } from "../../features/reviews/queue";

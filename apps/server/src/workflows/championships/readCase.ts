@@ -4,10 +4,10 @@ import { measuresOf } from "@stomp/rules/activities/summary";
 import { reasonsOf } from "@stomp/rules/championships/fraud";
 import { analyseTrack } from "@stomp/rules/recording/analyser";
 import { decodeTrack } from "@stomp/rules/recording/trackFormat";
+import type { CallerContext } from "../../context";
 import type { Tables } from "../../db/database";
 import { readAppearanceToOthers } from "../../features/account/appearance";
 import { readTrackBytes } from "../../features/activities/queries";
-import type { CallerContext } from "../../features/championships/championships";
 import { findParticipation } from "../../features/championships/entries";
 import {
   listDecisiveSubmissions,

@@ -1,6 +1,5 @@
-import { inTransaction } from "../../db/transaction";
+import { asCommand } from "../../call";
 import { requireRole } from "../../features/account/roles";
-import { asCommand } from "../../features/championships/asCommand";
 import { readActivityReview, requestActivityReview } from "../../features/reviews/activityReviews";
 import { listQueue } from "../../features/reviews/queue";
 import { signedIn } from "../../http/procedures";
@@ -18,16 +17,11 @@ export const reviewHandlers = {
     readActivityReview(db, { userId, id }),
   ),
 
-  requestForActivity: athlete.requestForActivity.handler(async ({ input, context }) => {
-    const request = {
-      id: input.id,
-      userId: context.userId,
-      plea: input.text,
-      nowMs: context.clock.nowMs(),
-    };
-    await inTransaction(context.db, (db) => requestActivityReview(db, request));
-    return {};
-  }),
+  requestForActivity: athlete.requestForActivity.handler(
+    asCommand(({ db, userId, nowMs }, { id, text }) =>
+      requestActivityReview(db, { id, userId, plea: text, nowMs }),
+    ),
+  ),
 
   list: moderator.list.handler(({ input, context }) =>
     listQueue(context.db, context.userId, input),

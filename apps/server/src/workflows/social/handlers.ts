@@ -1,5 +1,5 @@
 import { HOUR_MS } from "@stomp/rules/time";
-import { change } from "../../features/social/procedures";
+import { asCommand, transact } from "../../call";
 import { signedIn } from "../../http/procedures";
 import { spendAllowance, type RateLimit } from "../../http/rateLimit";
 import { listReports } from "./queue";
@@ -15,13 +15,14 @@ const REPORTS: RateLimit = {
 const { reports } = signedIn.social;
 
 export const reportHandlers = {
-  create: reports.create.handler(async (call) => {
-    await spendAllowance(call.context, REPORTS, call.context.userId);
-    return change(createReport)(call);
+  create: reports.create.handler(async ({ input, context }) => {
+    await spendAllowance(context, REPORTS, context.userId);
+    await transact(context, (call) => createReport(call, input));
+    return {};
   }),
   list: reports.list.handler(({ input, context: { db, userId } }) =>
     listReports(db, userId, input),
   ),
-  decide: reports.decide.handler(change(decideReport)),
-  liftSuspension: reports.liftSuspension.handler(change(liftSuspension)),
+  decide: reports.decide.handler(asCommand(decideReport)),
+  liftSuspension: reports.liftSuspension.handler(asCommand(liftSuspension)),
 };

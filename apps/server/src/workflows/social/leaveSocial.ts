@@ -10,5 +10,5 @@ export async function leaveSocial(db: Db, userId: string, nowMs: number): Promis
     .select("id")
     .where("ownerId", "=", userId)
     .execute();
-  for (const group of groups) await leaveGroup(db, { userId, nowMs }, group);
+  for (const group of groups) await leaveGroup({ db, userId, nowMs }, group);
 }

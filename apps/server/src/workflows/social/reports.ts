@@ -1,17 +1,16 @@
 import { randomUUID } from "node:crypto";
 import type { Decision, ReportDraft } from "@stomp/contract/social/moderation";
+import type { Call } from "../../call";
 import type { Db, Tables } from "../../db/database";
 import { requireRole } from "../../features/account/roles";
 import { setSuspension } from "../../features/account/suspension";
-import type { Actor } from "../../features/social/procedures";
 import { requireOptedIn } from "../../features/social/standing";
 import { ApiError, notFound } from "../../http/errors";
 import { recheckAthletes } from "../../realtime/publish";
 import { REPORTABLES } from "./reportables";
 
 export async function createReport(
-  db: Db,
-  { userId, nowMs }: Actor,
+  { db, userId, nowMs }: Call,
   { target, reason, note }: ReportDraft,
 ): Promise<void> {
   // Routes are open to all.
@@ -45,8 +44,7 @@ export async function createReport(
 }
 
 export async function decideReport(
-  db: Db,
-  { userId, nowMs }: Actor,
+  { db, userId, nowMs }: Call,
   { id, removesContent, suspensionReason }: Decision,
 ): Promise<void> {
   const { kind, targetId, authorId, state } = await readReportAsModerator(db, userId, id);
@@ -64,11 +62,7 @@ export async function decideReport(
     .execute();
 }
 
-export async function liftSuspension(
-  db: Db,
-  { userId }: Actor,
-  { id }: { id: string },
-): Promise<void> {
+export async function liftSuspension({ db, userId }: Call, { id }: { id: string }): Promise<void> {
   const { authorId } = await readReportAsModerator(db, userId, id);
   await setSuspension(db, authorId, null);
 }
