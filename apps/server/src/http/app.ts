@@ -45,6 +45,7 @@ export function createApp(parts: AppParts): RawRoutes {
   app.use(except("/activities", limitBody("A request", 1)), serveContract(parts));
 
   app.onError((thrown, http) => {
+    discardBody(http.req.raw);
     const error = report(context, thrown, http.var.requestId);
     // The contract's client reads a refusal's code only from this whole form.
     return Response.json(error.toJSON(), { status: error.status });
@@ -85,6 +86,12 @@ function serveContract({ context, router }: AppParts): MiddlewareHandler<HttpEnv
     if (!response) throw notFound("endpoint");
     return response;
   };
+}
+
+/** A body that is left unread stalls its connection, and the next request on it is lost. */
+function discardBody({ body }: Request): void {
+  // It rejects where the body has been read already or its sender has gone.
+  body?.pipeTo(new WritableStream()).catch(() => undefined);
 }
 
 function report({ logger }: ServerContext, thrown: unknown, requestId: string) {
