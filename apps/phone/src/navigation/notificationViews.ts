@@ -1,3 +1,4 @@
+import type { Appearance } from "@stomp/contract/account/schemas";
 import type { NotificationKind } from "@stomp/contract/notifications/kind";
 import { createContext } from "react";
 import type { Format } from "../i18n/format";
@@ -18,7 +19,7 @@ export type NotificationView<Params = unknown, Key extends string = string> = {
   /** The text of the kind's switch, such as "Territory lost". */
   switchText: NoInfer<Key>;
   describe(t: Translate<NoInfer<Key>>, facts: Facts<Params>): { title: string; body?: string };
-  opens(params: Params): Destination;
+  opens(params: Params, actor: Appearance | null): Destination;
 };
 
 /** Checks a view against its own kind and texts, and then lets it stand in one list with all others. */

@@ -2,8 +2,7 @@ import * as z from "zod";
 import { id } from "../common";
 import { defineNotification } from "../notifications/kind";
 
-/** `chatId` is the sender's id, which the conversation has shown to the recipient already. */
-export const messageReceived = defineNotification("messageReceived", z.object({ chatId: id }));
+export const messageReceived = defineNotification("messageReceived", z.object({}));
 
 export const groupMessageReceived = defineNotification(
   "groupMessageReceived",

@@ -32,3 +32,8 @@ export function levelProgress(xp: number): {
   const [startXp, nextXp] = [xpForLevel(level), xpForLevel(level + 1)];
   return { level, fraction: (xp - startXp) / (nextXp - startXp), remainingXp: nextXp - xp };
 }
+
+/** A score includes the metres inside private zones, so it tells them no more exactly than XP does. */
+export function distanceScoreM(distanceM: number): number {
+  return Math.round(distanceM / METRES_PER_XP) * METRES_PER_XP;
+}

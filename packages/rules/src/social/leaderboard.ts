@@ -1,16 +1,13 @@
-import { METRES_PER_XP } from "../progress/xp";
+import { distanceScoreM } from "../progress/xp";
 
-/**
- * The farthest first, with ties sharing a place. Totals include the metres inside private zones,
- * so they are told no more exactly than XP tells them.
- */
+/** The farthest first, with ties sharing a place. */
 export function rankByDistance<Total extends { distanceM: number }>(
   totals: readonly Total[],
 ): (Total & { place: number })[] {
   const sorted = totals
     .map((total) => ({
       ...total,
-      distanceM: Math.round(total.distanceM / METRES_PER_XP) * METRES_PER_XP,
+      distanceM: distanceScoreM(total.distanceM),
     }))
     .sort((a, b) => b.distanceM - a.distanceM);
   let place = 0;

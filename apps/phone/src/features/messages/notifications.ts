@@ -15,7 +15,10 @@ export const messageViews = [
       title: actorName,
       body: t("newMessages", { count }),
     }),
-    opens: ({ chatId }) => ({ name: "Chat", params: { kind: "athlete", id: chatId } }),
+    opens: (_, sender) =>
+      sender?.kind === "named"
+        ? { name: "Chat", params: { kind: "athlete", id: sender.id } }
+        : { name: "Inbox" },
   }),
   defineNotificationView({
     kind: groupMessageReceived,

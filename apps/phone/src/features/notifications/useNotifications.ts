@@ -36,7 +36,13 @@ export function useDescribeNotification(): (notification: Notification) => Descr
       actorName,
       format,
     });
-    return { ...wording, id, icon: view.icon, colour: view.colour, opens: view.opens(parsed.data) };
+    return {
+      ...wording,
+      id,
+      icon: view.icon,
+      colour: view.colour,
+      opens: view.opens(parsed.data, actor),
+    };
   };
 }
 

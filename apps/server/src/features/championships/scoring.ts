@@ -2,6 +2,7 @@ import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { COMPETING_STATES, RUNNING_STATES } from "@stomp/rules/championships/championship";
 import { weightLossScore } from "@stomp/rules/championships/weightLoss";
 import { chunksOf, groupBy, sumOf } from "@stomp/rules/lists";
+import { distanceScoreM } from "@stomp/rules/progress/xp";
 import type { CellKey } from "@stomp/rules/territory/grid";
 import {
   fadedBeforeMs,
@@ -54,8 +55,8 @@ export async function updateScore(db: Db, participation: Participation): Promise
     const change = weightChangeOf(participation, await listDecisiveSubmissions(db, entry.id));
     await updateEntry(db, entry.id, { score: change ? weightLossScore(change) : 0 });
   } else if (championship.kind !== "territory") {
-    const score = sumOf(await listCounted(db, participation), ({ distanceM }) => distanceM);
-    await updateEntry(db, entry.id, { score });
+    const totalM = sumOf(await listCounted(db, participation), ({ distanceM }) => distanceM);
+    await updateEntry(db, entry.id, { score: distanceScoreM(totalM) });
   }
 }
 

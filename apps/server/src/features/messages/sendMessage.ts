@@ -72,7 +72,7 @@ async function notifyReaders(
     groupKey: id,
     actor: { id: senderId, place: "social" },
   } as const;
-  if (!groupId) return notify(db, messageReceived, { ...notice, params: { chatId: senderId } });
+  if (!groupId) return notify(db, messageReceived, { ...notice, params: {} });
   const groupName = await readGroupName(db, groupId);
   return notify(db, groupMessageReceived, { ...notice, params: { groupId, groupName } });
 }
