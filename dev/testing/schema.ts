@@ -48,3 +48,13 @@ export async function tablesMentioning(db: Db, texts: string[]): Promise<string[
   }
   return names;
 }
+
+/** Each row as a text that begins with its table's name. */
+export async function readEveryRow(db: Db): Promise<string[]> {
+  const texts = [];
+  for (const { name } of await db.introspection.getTables()) {
+    const { rows } = await sql`select * from ${sql.table(name)}`.execute(db);
+    texts.push(...rows.map((row) => `${name} ${JSON.stringify(row)}`));
+  }
+  return texts;
+}

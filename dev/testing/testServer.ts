@@ -43,7 +43,8 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
   const clock = createStoppedClock(START_MS + 8 * HOUR_MS);
   const mails: Mail[] = [];
   const logLines: string[] = [];
-  onTestFailed(() => console.error(logLines.filter((line) => line.includes('"error"')).join("")));
+  const loggedErrors = () => logLines.filter((line) => line.includes('"error"'));
+  onTestFailed(() => console.error(loggedErrors().join("")));
   const services = {
     ...createServiceStandIns({ clock, controls: new Hono() }),
     clock,
@@ -91,6 +92,7 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
     clock,
     mails,
     logLines,
+    loggedErrors,
     codeSentTo,
     signIn,
   };

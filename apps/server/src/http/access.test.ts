@@ -1,10 +1,7 @@
-import { randomUUID } from "node:crypto";
 import { ROLES } from "@stomp/contract/account/schemas";
-import { listEndpoints, requestTo, type Endpoint } from "@stomp/dev/testing/endpoints";
-import { valueMaker } from "@stomp/dev/testing/generatedValues";
+import { listEndpoints, type Endpoint } from "@stomp/dev/testing/endpoints";
+import { seededRequest } from "@stomp/dev/testing/fittingValues";
 import { startTestServer } from "@stomp/dev/testing/testServer";
-import { seededRandom } from "@stomp/rules/seededRandom";
-import { START_MS } from "@stomp/rules/testing/tracks";
 import { expect, test } from "vitest";
 
 /** Opening a route to the public takes a line here. */
@@ -16,37 +13,31 @@ const PUBLIC_ROUTES = [
 ];
 
 const PATHS_BY_ROLE = { organiser: "/organiser/", store: "/operator/", pro: "/pro/" };
+const ROLE_REFUSAL = /takes the \w+ role/;
 const MAX_TRIES = 200;
 
 const endpoints = await listEndpoints();
-const valueFor = valueMaker({
-  random: seededRandom(1),
-  nowMs: START_MS,
-  ids: [randomUUID()],
-  awkwardShare: 0,
-});
+const isPublic = (name: string) => PUBLIC_ROUTES.some((route) => route.test(name));
 
 /** A malformed request is refused before its access check, so this tries until one is well formed. */
-async function statusOf(
+async function replyOf(
   endpoint: Endpoint,
   send: (path: string, init: RequestInit) => Promise<Response>,
 ) {
   for (let tries = 0; tries < MAX_TRIES; tries++) {
-    const response = await send(...requestTo(endpoint, valueFor));
-    await response.arrayBuffer();
-    if (response.status !== 400) return response.status;
+    const response = await send(...seededRequest(endpoint, tries));
+    const text = await response.text();
+    if (!text.includes("BAD_REQUEST")) return { status: response.status, text };
   }
-  return 400;
+  throw new Error(`No request to ${endpoint.name} was well formed.`);
 }
 
 test("every route that is not listed as public asks a stranger to sign in", async () => {
   const server = await startTestServer();
 
   const open = [];
-  for (const endpoint of endpoints.filter(
-    ({ name }) => !PUBLIC_ROUTES.some((route) => route.test(name)),
-  )) {
-    if ((await statusOf(endpoint, (path, init) => fetch(server.url + path, init))) !== 401)
+  for (const endpoint of endpoints.filter(({ name }) => !isPublic(name))) {
+    if ((await replyOf(endpoint, (path, init) => fetch(server.url + path, init))).status !== 401)
       open.push(endpoint.name);
   }
 
@@ -61,12 +52,30 @@ test.each(ROLES)(
     const { email } = await server.signIn({ role: first });
     const outsider = await server.signIn({ email, role: second });
 
-    const statuses = new Map();
+    const replies = new Map();
     for (const endpoint of endpoints.filter(({ path }) => path.startsWith(PATHS_BY_ROLE[role]))) {
-      statuses.set(endpoint.name, await statusOf(endpoint, outsider.fetch));
+      replies.set(endpoint.name, await replyOf(endpoint, outsider.fetch));
     }
 
-    expect(statuses.size).toBeGreaterThan(0);
-    expect([...statuses].filter(([, status]) => status !== 403)).toEqual([]);
+    expect(replies.size).toBeGreaterThan(0);
+    expect(
+      [...replies].filter(([, { status, text }]) => status !== 403 || !ROLE_REFUSAL.test(text)),
+    ).toEqual([]);
   },
 );
+
+test("no route outside the roles' paths asks for a role", async () => {
+  const server = await startTestServer();
+  const athlete = await server.signIn({ consents: { social: true } });
+  const ordinary = endpoints
+    .filter(({ path }) => !Object.values(PATHS_BY_ROLE).some((start) => path.startsWith(start)))
+    .filter(({ name }) => name !== "DELETE /me" && !isPublic(name));
+
+  const asking = [];
+  for (const endpoint of ordinary) {
+    const { text } = await replyOf(endpoint, athlete.fetch);
+    if (ROLE_REFUSAL.test(text)) asking.push(endpoint.name);
+  }
+
+  expect(asking).toEqual([]);
+});

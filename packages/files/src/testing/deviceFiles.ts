@@ -52,6 +52,19 @@ export function fitOf(legs: Leg[], { fileType = 4, utcOffsetS = 0 }: FitOptions 
   return encoder.close();
 }
 
+/** The file with its messages changed, and a length and checksum that fit them. */
+export function fitWithMessages(
+  fit: Uint8Array,
+  change: (messages: Uint8Array) => Uint8Array,
+): Uint8Array {
+  const header = fit.subarray(0, fit[0]);
+  const messages = change(fit.subarray(header.length, -2));
+  const file = Buffer.concat([header, messages, Buffer.alloc(2)]);
+  file.writeUInt32LE(messages.length, 4);
+  file.writeUInt16LE(FitEncoder.calculateCRC(file.subarray(0, -2)), file.length - 2);
+  return file;
+}
+
 function recordOf({
   atMs,
   lat,
