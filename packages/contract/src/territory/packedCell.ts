@@ -3,7 +3,7 @@ import * as z from "zod";
 
 const OWNERS = [null, "you", "rival"] as const;
 
-/** A view has thousands of cells, and as objects they would take twice as long to send. */
+/** A view has thousands of cells, and lists of numbers cost less to check and send than objects. */
 export const packedCell = z
   .array(z.number())
   .describe(
