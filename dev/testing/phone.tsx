@@ -100,6 +100,8 @@ export async function newPhone() {
     async restart() {
       cleanup();
       phone.kill();
+      // A transaction under way would keep the file locked, which a dead process cannot do.
+      await new Promise((resolve) => setTimeout(resolve));
       phone.core = createCore(device);
       await phone.core.auth.resume();
     },

@@ -1,4 +1,5 @@
 import type { LocalDb } from "../device/localDb";
+import { KEPT_RESULT_SCHEMA } from "./keptResults";
 
 /** Statements by a name that is unique in the app. Once shipped, never edit one: add another. */
 export type Migrations = Record<string, string[]>;
@@ -13,6 +14,7 @@ export const dataMigrations: Migrations = {
       UNIQUE (kind, id))`,
     `CREATE TABLE localValue (name TEXT PRIMARY KEY, json TEXT NOT NULL)`,
   ],
+  "data-2": KEPT_RESULT_SCHEMA,
 };
 
 export function migrate(db: LocalDb, migrations: Migrations): Promise<void> {

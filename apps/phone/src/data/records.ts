@@ -63,6 +63,16 @@ export async function findRecord<Kind extends RecordKind>(
   return record ?? null;
 }
 
+export async function findRecords<Kind extends RecordKind>(
+  db: LocalDb,
+  kind: Kind,
+  ids: string[],
+): Promise<Map<string, LocalRecord<Kind>>> {
+  const isWanted = "AND id IN (SELECT value FROM json_each(?))";
+  const records = await selectRecords(db, kind, isWanted, [JSON.stringify(ids)]);
+  return new Map(records.map((record) => [record.id, record]));
+}
+
 /** The latest day first. */
 export function listRecords<Kind extends RecordKind>(
   db: LocalDb,
@@ -72,6 +82,14 @@ export function listRecords<Kind extends RecordKind>(
   const order = "ORDER BY day DESC LIMIT ?";
   if (!days) return selectRecords(db, kind, order, [limit]);
   return selectRecords(db, kind, `AND day BETWEEN ? AND ? ${order}`, [days.from, days.to, limit]);
+}
+
+export async function findFirstDay(db: LocalDb, kinds: string[]): Promise<Day | null> {
+  const [first] = await db.read<{ day: Day | null }>(
+    "SELECT min(day) AS day FROM record WHERE kind IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(kinds)],
+  );
+  return first?.day ?? null;
 }
 
 async function selectRecords<Kind extends RecordKind>(

@@ -23,7 +23,7 @@ import { Loaded } from "../../ui/states";
 import { Text } from "../../ui/Text";
 import { useToday } from "../../ui/useNow";
 import { GoalBar } from "./GoalBar";
-import { readDayLog, STREAK_TOPICS } from "./streak";
+import { readWholeDayLog, STREAK_TOPICS } from "./streak";
 import { streakTexts } from "./streakTexts";
 
 const ACTIVE_DAY_MIN_MINUTES = ACTIVE_DAY_MIN_MOVING_S / 60;
@@ -32,9 +32,9 @@ export function StreakScreen() {
   const t = useTexts(streakTexts);
   const today = useToday();
   const dayLog = useLocalQuery({
-    key: ["streakLog"],
+    key: ["streakLog", today],
     topics: STREAK_TOPICS,
-    read: ({ db }) => readDayLog(db),
+    read: ({ db }) => readWholeDayLog(db, today),
   });
   const [month, setMonth] = useState(today);
   const [selected, setSelected] = useState(today);

@@ -1,11 +1,13 @@
 import type { Activity } from "@stomp/contract/activities/schemas";
+import { weekOf } from "@stomp/rules/calendar";
 import { groupBy, sumOf } from "@stomp/rules/lists";
 import { missionIdOf, type Mission } from "@stomp/rules/progress/missions";
 import type { Day } from "@stomp/rules/time";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import Target from "lucide-react-native/icons/target";
 import { useState } from "react";
-import { useRecords, useSession } from "../../data/hooks";
+import { listEntries } from "../../data/entries";
+import { useLocalQuery, useSession } from "../../data/hooks";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import { Card } from "../../ui/Card";
@@ -15,6 +17,7 @@ import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { SyncBadge } from "../../ui/states";
 import { Text } from "../../ui/Text";
+import { useToday } from "../../ui/useNow";
 import { SPORT_ICONS, useActivityTitle } from "../activities/sports";
 import { useLatestActivities, type ActivityRecord } from "../activities/useActivities";
 import { missionTexts, missionTitle } from "./missionTexts";
@@ -29,7 +32,7 @@ export function XpHistoryScreen() {
   const navigation = useAppNavigation();
   const [count, setCount] = useState(PAGE_SIZE);
   const { data: activities, error, isPaused, refetch } = useLatestActivities(count);
-  const missions = useRecords("mission").data?.map(({ body }) => body);
+  const missions = useMissionsSince(activities?.at(-1)?.body.day);
   const record = {
     label: t("record"),
     onPress: () => navigation.popTo("Tabs", { screen: "Record" }),
@@ -53,6 +56,18 @@ export function XpHistoryScreen() {
       />
     </Screen>
   );
+}
+
+function useMissionsSince(firstDay: Day | undefined): Mission[] | undefined {
+  const today = useToday();
+  // A mission is filed under its last day, which may still be ahead.
+  const days = { from: firstDay ?? today, to: weekOf(today).to };
+  return useLocalQuery({
+    key: ["missionsSince", days],
+    topics: ["mission"],
+    read: ({ db }) => listEntries(db, "mission", days),
+    keepsLastResult: true,
+  }).data;
 }
 
 /** Only an activity completes a mission, so the days with activities hold every point. */

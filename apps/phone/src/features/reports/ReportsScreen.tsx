@@ -35,18 +35,24 @@ export function ReportsScreen({ route }: ScreenProps<"Reports">) {
   );
 }
 
+function useReport(period: Period) {
+  return useLocalQuery({
+    key: ["report", period],
+    topics: REPORTED_KINDS,
+    read: ({ db }) => readReport(db, period),
+    keepsLastResult: true,
+  });
+}
+
 function Reports({ firstTopic }: { firstTopic: ReportTopic }) {
   const t = useTexts(reportTexts);
   const format = useFormat();
   const today = useToday();
   const [topic, setTopic] = useState(firstTopic);
   const [period, setPeriod] = useState(periodOf("week", today));
-  const report = useLocalQuery({
-    key: ["report", period],
-    topics: REPORTED_KINDS,
-    read: ({ db }) => readReport(db, period),
-    keepsLastResult: true,
-  });
+  const report = useReport(period);
+  // Adds up the months while the athlete still looks at the week, so that the year opens at once.
+  useReport(periodOf("year", today));
   const actions = (
     <>
       <Select

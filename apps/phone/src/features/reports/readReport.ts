@@ -3,26 +3,10 @@ import { monthsOfYear, stepPeriod, type Period } from "@stomp/rules/reports/peri
 import { entriesOn, totalsOf, type Entries, type Totals } from "@stomp/rules/reports/totals";
 import type { Day } from "@stomp/rules/time";
 import { listEntries } from "../../data/entries";
-import type { Migrations } from "../../data/migrate";
+import { withKeptResults } from "../../data/keptResults";
 import type { LocalDb } from "../../device/localDb";
 
 export const REPORTED_KINDS = ["activity", "weight", "meal", "drink", "steps", "mood"];
-
-// A month's totals are kept until one of its records changes, so a year is twelve rows to read.
-export const reportMigrations: Migrations = {
-  "reports-1": [
-    "CREATE TABLE monthTotals (firstDay TEXT PRIMARY KEY, json TEXT NOT NULL)",
-    // Records are edited by replacing them, which fires no delete trigger and may change their day.
-    `CREATE TRIGGER dropTotalsOnSave BEFORE INSERT ON record BEGIN
-       DELETE FROM monthTotals WHERE firstDay IN (
-         date(new.day, 'start of month'),
-         (SELECT date(day, 'start of month') FROM record WHERE kind = new.kind AND id = new.id));
-     END`,
-    `CREATE TRIGGER dropTotalsOnDelete AFTER DELETE ON record BEGIN
-       DELETE FROM monthTotals WHERE firstDay = date(old.day, 'start of month');
-     END`,
-  ],
-};
 
 /** A day of a week or a month, or a month of a year under its first day. */
 export type ReportPart = { day: Day; totals: Totals };
@@ -49,22 +33,13 @@ async function readDays(db: LocalDb, range: DayRange): Promise<ReportPart[]> {
 
 async function readMonths(db: LocalDb, year: DayRange): Promise<ReportPart[]> {
   const parts: ReportPart[] = [];
-  // In one transaction, so that no record can change between adding up a month and keeping the sum.
-  await db.transaction(async (sql) => {
-    for (const month of monthsOfYear(year)) {
-      const [kept] = await sql.run<{ json: string }>(
-        "SELECT json FROM monthTotals WHERE firstDay = ?",
-        [month.from],
-      );
-      const totals = kept ? JSON.parse(kept.json) : totalsOf(await readEntries(db, month));
-      if (!kept)
-        await sql.run("INSERT INTO monthTotals VALUES (?, ?)", [
-          month.from,
-          JSON.stringify(totals),
-        ]);
-      parts.push({ day: month.from, totals });
-    }
-  });
+  // A month at a time, so that a first look at the year holds up no other write for long.
+  for (const month of monthsOfYear(year)) {
+    const totals = await withKeptResults(db, (keep) =>
+      keep("totals", month, async () => totalsOf(await readEntries(db, month))),
+    );
+    parts.push({ day: month.from, totals });
+  }
   return parts;
 }
 

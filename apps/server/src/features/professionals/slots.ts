@@ -4,7 +4,7 @@ import {
 } from "@stomp/contract/professionals/notifications";
 import { MAX_SLOT_MINUTES, type Slot } from "@stomp/contract/professionals/schemas";
 import { firstOfMonth } from "@stomp/rules/calendar";
-import { MINUTE_MS, type Day } from "@stomp/rules/time";
+import { MINUTE_MS, utcDay, type Day } from "@stomp/rules/time";
 import { instantOf } from "@stomp/rules/wallClock";
 import type { Db } from "../../db/database";
 import { ApiError } from "../../http/errors";
@@ -78,6 +78,7 @@ export async function announce(
     userId: link.clientId,
     kind: "appointment",
     id,
+    day: utcDay(startAtMs),
     body: change === "cancelled" ? null : appointment,
   });
   if (startAtMs <= nowMs) return;

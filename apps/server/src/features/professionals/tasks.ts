@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { taskAssigned } from "@stomp/contract/professionals/notifications";
 import type { NewTask, Task, TaskDetails } from "@stomp/contract/professionals/schemas";
+import { utcDay } from "@stomp/rules/time";
 import type { Db, Tables } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
@@ -99,6 +100,7 @@ function publishTask(
     userId: clientId,
     kind: "assignedTask",
     id,
+    day: utcDay(task.dueAtMs),
     body: { ...task, professionalName },
   });
 }

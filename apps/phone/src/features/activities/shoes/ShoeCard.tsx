@@ -1,8 +1,6 @@
 import { defaultShoePreference } from "@stomp/contract/activities/preferences";
 import Footprints from "lucide-react-native/icons/footprints";
 import { useLocalQuery, usePreference, useRecord } from "../../../data/hooks";
-import { listRecords } from "../../../data/records";
-import type { Session } from "../../../data/session";
 import { useFormat, useTexts } from "../../../i18n/wording";
 import { useAppNavigation } from "../../../navigation/navigation";
 import { Card } from "../../../ui/Card";
@@ -12,6 +10,7 @@ import { Column, Row } from "../../../ui/layout";
 import { Pill } from "../../../ui/Pill";
 import { SyncBadge } from "../../../ui/states";
 import { Text } from "../../../ui/Text";
+import { readMetresByShoe } from "./mileage";
 import { shoeTexts } from "./texts";
 
 /** A pair with its mileage; nothing once it has been deleted. */
@@ -24,7 +23,7 @@ export function ShoeCard({ id }: { id: string }) {
   const metresByShoe = useLocalQuery({
     key: ["metresByShoe"],
     topics: ["activity"],
-    read: readMetresByShoe,
+    read: ({ db }) => readMetresByShoe(db),
   }).data;
   if (!shoe || !metresByShoe) return null;
 
@@ -61,12 +60,4 @@ export function ShoeCard({ id }: { id: string }) {
       )}
     </Card>
   );
-}
-
-async function readMetresByShoe({ db }: Session): Promise<Record<string, number>> {
-  const metres: Record<string, number> = {};
-  for (const { body } of await listRecords(db, "activity")) {
-    if (body.shoeId) metres[body.shoeId] = (metres[body.shoeId] ?? 0) + body.distanceM;
-  }
-  return metres;
 }

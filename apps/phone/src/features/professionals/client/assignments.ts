@@ -1,11 +1,11 @@
 import type { RecordBody } from "@stomp/contract/records";
-import { isInRange } from "@stomp/rules/calendar";
-import { dayInZone, HOUR_MS } from "@stomp/rules/time";
+import { isInRange, type DayRange } from "@stomp/rules/calendar";
+import { addDays, dayInZone, HOUR_MS } from "@stomp/rules/time";
 import type { UseQueryResult } from "@tanstack/react-query";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import ListTodo from "lucide-react-native/icons/list-todo";
 import { useLocalQuery } from "../../../data/hooks";
-import { listRecords, type SyncState } from "../../../data/records";
+import { findRecords, listRecords, type SyncState } from "../../../data/records";
 import type { Session } from "../../../data/session";
 import type { AgendaItem, AgendaSource } from "../../schedule/agenda";
 import { agendaTexts } from "../texts/agenda";
@@ -20,9 +20,14 @@ type AssignedTask = RecordBody<"assignedTask"> & {
 };
 
 /** The soonest first. */
-async function readTasks({ db }: Session): Promise<AssignedTask[]> {
-  const marks = new Map((await listRecords(db, "taskMark")).map((mark) => [mark.id, mark]));
-  return (await listRecords(db, "assignedTask"))
+async function readTasks({ db }: Session, days?: DayRange): Promise<AssignedTask[]> {
+  const tasks = await listRecords(db, "assignedTask", { days });
+  const marks = await findRecords(
+    db,
+    "taskMark",
+    tasks.map(({ id }) => id),
+  );
+  return tasks
     .map(({ id, body }) => ({
       ...body,
       id,
@@ -45,7 +50,9 @@ export const assignmentsAgenda: AgendaSource = {
       startAtMs: atMs,
       remindAtMs: atMs - REMINDER_LEAD_MS,
     });
-    const tasks = (await readTasks(session)).map(
+    // Both are filed under their UTC day, which may be one off the athlete's.
+    const around = { from: addDays(days.from, -1), to: addDays(days.to, 1) };
+    const tasks = (await readTasks(session, around)).map(
       ({ id, dueAtMs, title, professionalName, isDone, syncState }): AgendaItem => ({
         ...timesOf(dueAtMs),
         key: `task:${id}`,
@@ -57,7 +64,7 @@ export const assignmentsAgenda: AgendaSource = {
         open: (navigation) => navigation.navigate("AssignedTask", { id }),
       }),
     );
-    const appointments = (await listRecords(session.db, "appointment")).map(
+    const appointments = (await listRecords(session.db, "appointment", { days: around })).map(
       ({ id, body }): AgendaItem => ({
         ...timesOf(body.startAtMs),
         key: `appointment:${id}`,
