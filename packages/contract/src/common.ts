@@ -1,11 +1,17 @@
 import { isTimeZone } from "@stomp/rules/time";
+import { MINUTES_PER_DAY } from "@stomp/rules/wallClock";
 import * as z from "zod";
 
 const YEAR_2100_MS = Date.UTC(2100, 0, 1);
 
+type Range = { min: number; max: number };
+
 export const id = z.uuid().toLowerCase();
 export const byId = z.object({ id });
 export const day = z.iso.date();
+/** Monday is 0. */
+export const weekday = z.int().min(0).max(6);
+export const minuteOfDay = z.int().min(0).lt(MINUTES_PER_DAY);
 export const instantMs = z.int().min(0).max(YEAR_2100_MS);
 export const timeZone = z.string().max(64).refine(isTimeZone, "Unknown time zone");
 export const position = z.object({
@@ -20,6 +26,14 @@ export function text(maxLength: number): z.ZodString {
     .trim()
     .max(maxLength)
     .refine((value) => !value.includes("\0"), "Contains a NUL character");
+}
+
+export function numberIn({ min, max }: Range): z.ZodNumber {
+  return z.number().min(min).max(max);
+}
+
+export function integerIn({ min, max }: Range): z.ZodInt {
+  return z.int().min(min).max(max);
 }
 
 /** A number in a URL, where it travels as text. */

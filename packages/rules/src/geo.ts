@@ -4,7 +4,7 @@ export type Position = { lat: number; lon: number };
 export type Bounds = { west: number; south: number; east: number; north: number };
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 export function metresPerDegreeEast(lat: number): number {

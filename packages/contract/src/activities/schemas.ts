@@ -4,7 +4,7 @@ import { SOURCES, SPORTS } from "@stomp/rules/activities/sport";
 import { ACTIVITY_STATUSES } from "@stomp/rules/activities/summary";
 import { LOAD_BASES, MAX_EFFORT } from "@stomp/rules/activities/trainingLoad";
 import * as z from "zod";
-import { day, id, instantMs, text } from "../common";
+import { day, id, instantMs, numberIn, text } from "../common";
 
 export const MAX_TITLE_LENGTH = 80;
 
@@ -72,16 +72,12 @@ export const BODY_RANGES = {
   maxHeartRateBpm: { min: 120, max: 230 },
 };
 
-function optionalIn({ min, max }: { min: number; max: number }) {
-  return z.number().min(min).max(max).nullable();
-}
-
 export const bodyData = z.object({
   sex: z.enum(SEXES).nullable(),
-  birthYear: optionalIn(BODY_RANGES.birthYear),
-  heightCm: optionalIn(BODY_RANGES.heightCm),
-  restingHeartRateBpm: optionalIn(BODY_RANGES.restingHeartRateBpm),
-  maxHeartRateBpm: optionalIn(BODY_RANGES.maxHeartRateBpm),
+  birthYear: numberIn(BODY_RANGES.birthYear).nullable(),
+  heightCm: numberIn(BODY_RANGES.heightCm).nullable(),
+  restingHeartRateBpm: numberIn(BODY_RANGES.restingHeartRateBpm).nullable(),
+  maxHeartRateBpm: numberIn(BODY_RANGES.maxHeartRateBpm).nullable(),
 });
 
 export const SHOE_RANGES = {
@@ -92,8 +88,8 @@ export const SHOE_RANGES = {
 export const shoe = z.object({
   name: text(60).min(1),
   /** Run in them before they were added here. */
-  earlierM: optionalIn(SHOE_RANGES.earlierM),
-  replaceAtM: optionalIn(SHOE_RANGES.replaceAtM).unwrap(),
+  earlierM: numberIn(SHOE_RANGES.earlierM).nullable(),
+  replaceAtM: numberIn(SHOE_RANGES.replaceAtM),
   isRetired: z.boolean(),
 });
 export type Shoe = z.infer<typeof shoe>;

@@ -12,7 +12,7 @@ import { DAY_MS } from "@stomp/rules/time";
 import * as z from "zod";
 import { appearance } from "../account/schemas";
 import { BODY_RANGES } from "../activities/schemas";
-import { day, id, instantMs, text } from "../common";
+import { day, id, instantMs, numberIn, text } from "../common";
 import { WEIGHT_RANGE_KG } from "../health/schemas";
 import { payment } from "../payments/endpoints";
 import { MAX_TEAM_MEMBERS } from "./teams";
@@ -26,9 +26,6 @@ export const TERM_RANGES = {
   prizePlaces: { min: 1, max: 20 },
   countedMembers: { min: 1, max: MAX_TEAM_MEMBERS },
 };
-
-type Range = { min: number; max: number };
-const numberIn = ({ min, max }: Range) => z.number().min(min).max(max);
 
 const terms = z.object({
   id,

@@ -1,6 +1,6 @@
 import { oc } from "@orpc/contract";
 import * as z from "zod";
-import { byId, done, id, pageOf, pageQuery, text } from "../common";
+import { byId, done, id, integerIn, pageOf, pageQuery, text } from "../common";
 
 export const PARTNER_REWARD_CENTS = { min: 1, max: 100_000 };
 
@@ -14,7 +14,7 @@ export const partnerApplication = z.object({ name: text(80).min(1), pitch: text(
 export type PartnerApplication = z.infer<typeof partnerApplication>;
 
 export const partnerTerms = z.object({
-  rewardCents: z.int().min(PARTNER_REWARD_CENTS.min).max(PARTNER_REWARD_CENTS.max),
+  rewardCents: integerIn(PARTNER_REWARD_CENTS),
 });
 
 /** A code and what it has brought, as counts alone. */

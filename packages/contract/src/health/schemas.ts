@@ -2,18 +2,18 @@ import { FLOWS } from "@stomp/rules/health/cycle";
 import { STEP_SOURCES } from "@stomp/rules/health/steps";
 import type { Day } from "@stomp/rules/time";
 import * as z from "zod";
-import { day, text } from "../common";
+import { day, numberIn, text } from "../common";
 
 export const WEIGHT_RANGE_KG = { min: 20, max: 400 };
 export const BODY_FAT_RANGE_PCT = { min: 2, max: 75 };
 export const MAX_DAY_STEPS = 300_000;
 
-const kg = z.number().min(WEIGHT_RANGE_KG.min).max(WEIGHT_RANGE_KG.max);
+const kg = numberIn(WEIGHT_RANGE_KG);
 
 export const weighIn = z.object({
   day,
   kg,
-  bodyFatPct: z.number().min(BODY_FAT_RANGE_PCT.min).max(BODY_FAT_RANGE_PCT.max).nullable(),
+  bodyFatPct: numberIn(BODY_FAT_RANGE_PCT).nullable(),
   source: z.enum(["manual", "health"]),
 });
 export type WeighIn = z.infer<typeof weighIn>;

@@ -1,8 +1,6 @@
-import { MINUTES_PER_DAY } from "@stomp/rules/wallClock";
 import * as z from "zod";
+import { minuteOfDay } from "../common";
 import { definePreference } from "../sync/preference";
-
-const minuteOfDay = z.int().min(0).lt(MINUTES_PER_DAY);
 
 export const quietHoursPreference = definePreference(
   "quietHours",

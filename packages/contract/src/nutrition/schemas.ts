@@ -1,6 +1,6 @@
 import { MEAL_SLOTS } from "@stomp/rules/nutrition/nutrients";
 import * as z from "zod";
-import { day, id, instantMs, text } from "../common";
+import { day, id, instantMs, integerIn, numberIn, text } from "../common";
 
 export const MAX_MEAL_ITEMS = 40;
 export const MAX_FOOD_NAME_LENGTH = 140;
@@ -10,10 +10,6 @@ export const MACRO_RANGE_G = { min: 0, max: 5000 };
 export const DRINK_RANGE_ML = { min: 10, max: 3000 };
 export const PLAN_RANGE_KCAL = { min: 1000, max: 8000 };
 export const WATER_GOAL_RANGE_ML = { min: 500, max: 8000 };
-
-function numberIn({ min, max }: { min: number; max: number }) {
-  return z.number().min(min).max(max);
-}
 
 export const mealItem = z.object({
   name: text(MAX_FOOD_NAME_LENGTH).min(1),
@@ -38,7 +34,7 @@ export const meal = dish
   });
 export type Meal = z.infer<typeof meal>;
 
-export const drink = z.object({ day, atMs: instantMs, ml: numberIn(DRINK_RANGE_ML).int() });
+export const drink = z.object({ day, atMs: instantMs, ml: integerIn(DRINK_RANGE_ML) });
 export type Drink = z.infer<typeof drink>;
 
 /** A day's targets. A macro that is null follows from the calories. */

@@ -8,7 +8,7 @@ import {
   SESSION_KINDS,
 } from "@stomp/rules/plans/plan";
 import * as z from "zod";
-import { day, id, instantMs } from "../common";
+import { day, id, instantMs, weekday } from "../common";
 
 export const LONGEST_RUN_RANGE_M = { min: 0, max: 300_000 };
 export const WEEKLY_RANGE_M = { min: 0, max: 400_000 };
@@ -17,7 +17,7 @@ export const planRequest = z.object({
   goalM: z.literal(GOALS_M),
   startDay: day,
   raceDay: day,
-  weekdays: z.array(z.int().min(0).max(6)).min(DAYS_A_WEEK.min).max(DAYS_A_WEEK.max),
+  weekdays: z.array(weekday).min(DAYS_A_WEEK.min).max(DAYS_A_WEEK.max),
   longestM: z.number().min(0).max(LONGEST_RUN_RANGE_M.max),
   weeklyM: z.number().min(0).max(WEEKLY_RANGE_M.max),
   /** A recent time over 5 km, which sets the paces until a better result comes. */

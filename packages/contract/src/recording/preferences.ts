@@ -1,6 +1,7 @@
 import { GPS_SPORTS } from "@stomp/rules/activities/sport";
 import { DEFAULT_STRIDE_M, STRIDE_RANGE_M } from "@stomp/rules/recording/treadmill";
 import * as z from "zod";
+import { numberIn } from "../common";
 import { definePreference, type Preference } from "../sync/preference";
 
 export const RECORDED_SPORTS = [...GPS_SPORTS, "treadmill"] as const;
@@ -39,7 +40,7 @@ export const countdownPreference = definePreference("countdown", z.boolean(), fa
 export const voiceCuesPreference = definePreference("voiceCues", z.boolean(), true);
 export const stridePreference = definePreference(
   "strideM",
-  z.number().min(STRIDE_RANGE_M.min).max(STRIDE_RANGE_M.max),
+  numberIn(STRIDE_RANGE_M),
   DEFAULT_STRIDE_M,
 );
 

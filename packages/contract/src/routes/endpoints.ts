@@ -1,7 +1,7 @@
 import { oc } from "@orpc/contract";
 import { CONQUEST_RANGE_M } from "@stomp/rules/routes/conquest";
 import * as z from "zod";
-import { byId, done, id, pageOf, pageQuery, position } from "../common";
+import { byId, done, id, numberIn, pageOf, pageQuery, position } from "../common";
 import { placeEndpoints, queryPosition } from "./places";
 import { conquest, nearbyRoute, route, routeDetails, stars } from "./schemas";
 
@@ -30,7 +30,7 @@ export const routesEndpoints = {
     .input(
       z.object({
         near: position,
-        distanceM: z.number().min(CONQUEST_RANGE_M.min).max(CONQUEST_RANGE_M.max),
+        distanceM: numberIn(CONQUEST_RANGE_M),
       }),
     )
     .output(z.object({ items: z.array(conquest) })),

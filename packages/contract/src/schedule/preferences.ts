@@ -1,6 +1,6 @@
 import * as z from "zod";
+import { minuteOfDay, weekday } from "../common";
 import { definePreference } from "../sync/preference";
-import { minuteOfDay, weekday } from "./schemas";
 
 export const waterRemindersPreference = definePreference(
   "waterReminders",

@@ -2,19 +2,15 @@ import { SPORTS } from "@stomp/rules/activities/sport";
 import { MINUTES_PER_DAY } from "@stomp/rules/wallClock";
 import * as z from "zod";
 import { activityDetails, MAX_TITLE_LENGTH } from "../activities/schemas";
-import { day, instantMs, text } from "../common";
+import { day, instantMs, integerIn, minuteOfDay, numberIn, text, weekday } from "../common";
 
 export const WORKOUT_RANGE_M = { min: 10, max: 1_000_000 };
 export const MANUAL_RANGE_S = { min: 60, max: 24 * 3600 };
 
-export const minuteOfDay = z.int().min(0).lt(MINUTES_PER_DAY);
-/** Monday is 0. */
-export const weekday = z.int().min(0).max(6);
-
 const training = z.object({
   sport: z.enum(SPORTS),
   title: text(MAX_TITLE_LENGTH),
-  distanceM: z.number().min(WORKOUT_RANGE_M.min).max(WORKOUT_RANGE_M.max).nullable(),
+  distanceM: numberIn(WORKOUT_RANGE_M).nullable(),
 });
 
 /** Its time is the clock's, wherever the athlete is. */
@@ -30,6 +26,6 @@ export type Workout = z.infer<typeof workout>;
 export const manualActivity = training.extend({
   ...activityDetails.pick({ effort: true, notes: true, shoeId: true }).shape,
   startAtMs: instantMs,
-  durationS: z.int().min(MANUAL_RANGE_S.min).max(MANUAL_RANGE_S.max),
+  durationS: integerIn(MANUAL_RANGE_S),
 });
 export type ManualActivity = z.infer<typeof manualActivity>;

@@ -2,7 +2,7 @@ import { MIN_CHARGE_CENTS } from "@stomp/rules/payments/payment";
 import { COUNTRIES } from "@stomp/rules/store/countries";
 import { CANCEL_REASONS, ORDER_STATES } from "@stomp/rules/store/order";
 import * as z from "zod";
-import { id, text } from "../common";
+import { id, integerIn, text } from "../common";
 import { payment } from "../payments/endpoints";
 import { definePreference } from "../sync/preference";
 
@@ -17,13 +17,13 @@ function areDistinct(values: string[]): boolean {
   return new Set(values).size === values.length;
 }
 
-const stock = z.int().min(STOCK.min).max(STOCK.max);
+const stock = integerIn(STOCK);
 
 export const productDraft = z.object({
   id,
   name: text(80).min(1),
   description: text(2000),
-  priceCents: z.int().min(PRICE_CENTS.min).max(PRICE_CENTS.max),
+  priceCents: integerIn(PRICE_CENTS),
   isListed: z.boolean(),
   photoIds: z.array(id).max(MAX_PRODUCT_PHOTOS).refine(areDistinct, "A photo is given twice"),
   variants: z

@@ -1,4 +1,4 @@
-import { widthDegrees, type Bounds, type Position } from "../geo";
+import { RADIANS_PER_DEGREE, widthDegrees, type Bounds, type Position } from "../geo";
 import { cellCentre, columnOf, KEYS_PER_ROW, rowOf, type CellKey, type KeyRange } from "./grid";
 
 /**
@@ -14,7 +14,6 @@ export const MAX_CELLS_PER_VIEW = 5000;
 export const MAX_VIEW_SPAN_CELLS = 2000;
 export const FINEST_BLOCK_LEVEL = 16;
 const MAX_BLOCKS_PER_SIDE = 64;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function blockLevelFor(bounds: Bounds): BlockLevel {
   const fraction = Math.max(
