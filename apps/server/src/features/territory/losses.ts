@@ -68,7 +68,12 @@ async function decaySomeCells(db: Db, nowMs: number): Promise<number> {
 }
 
 async function announceToOneAthlete(db: Db, nowMs: number): Promise<number> {
-  const first = await db.selectFrom("cellLoss").select("userId").limit(1).executeTakeFirst();
+  const first = await db
+    .selectFrom("cellLoss")
+    .select("userId")
+    .orderBy("userId")
+    .limit(1)
+    .executeTakeFirst();
   if (!first) return 0;
 
   const { userId } = first;
