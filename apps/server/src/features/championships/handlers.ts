@@ -1,6 +1,6 @@
 import { asCommand, transact } from "../../call";
 import { signedIn } from "../../http/procedures";
-import { requireRole } from "../account/roles";
+import { withRole } from "../account/withRole";
 import { listChampionships, listManaged, readDetail, readViewed } from "./browse";
 import { appealEntry } from "./checks";
 import { closeChampionship, exportResults } from "./closing";
@@ -19,10 +19,7 @@ import { pageOfLines, readLines, readTeamResult } from "./standings";
 import { issueProofCode, submitResult, weighIn } from "./submissions";
 
 const athlete = signedIn.championships;
-const organiser = signedIn.championships.organiser.use(async ({ context, next }) => {
-  await requireRole(context.db, context.userId, "organiser");
-  return next();
-});
+const organiser = withRole("organiser").championships.organiser;
 
 export const athleteHandlers = {
   list: athlete.list.handler(({ input, context }) => listChampionships(context, input)),

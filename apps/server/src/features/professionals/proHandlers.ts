@@ -1,7 +1,6 @@
 import { asCommand, callOf, transact } from "../../call";
-import { signedIn } from "../../http/procedures";
 import { spendAllowance } from "../../http/rateLimit";
-import { requireRole } from "../account/roles";
+import { withRole } from "../account/withRole";
 import { readLink } from "./access";
 import { addSlots, removeSlot, updateSlot } from "./agenda";
 import { updatePresentation } from "./applications";
@@ -13,10 +12,7 @@ import { readSharedData, readSharedDiary } from "./sharedData";
 import { listSlotsOfMonth } from "./slots";
 import { assignTask, listTasks, removeTask, updateTask } from "./tasks";
 
-const pro = signedIn.professionals.pro.use(async ({ context, next }) => {
-  await requireRole(context.db, context.userId, "pro");
-  return next();
-});
+const pro = withRole("pro").professionals.pro;
 
 export const proHandlers = {
   updateProfile: pro.updateProfile.handler(asCommand(updatePresentation)),

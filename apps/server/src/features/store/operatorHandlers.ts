@@ -1,15 +1,11 @@
 import { asCommand } from "../../call";
-import { signedIn } from "../../http/procedures";
-import { requireRole } from "../account/roles";
+import { withRole } from "../account/withRole";
 import { deliverOrder, refundOrder, shipOrder } from "./orderChanges";
 import { listOrders, readOrder } from "./orders";
 import { listProducts } from "./products";
 import { saveProduct } from "./saveProduct";
 
-const operator = signedIn.store.operator.use(async ({ context, next }) => {
-  await requireRole(context.db, context.userId, "store");
-  return next();
-});
+const operator = withRole("store").store.operator;
 
 export const operatorHandlers = {
   listProducts: operator.listProducts.handler(({ input, context }) =>

@@ -1,9 +1,9 @@
 import { HOUR_MS } from "@stomp/rules/time";
-import { inTransaction } from "../../db/transaction";
+import { transact } from "../../call";
 import { signedIn } from "../../http/procedures";
 import { spendAllowance, type RateLimit } from "../../http/rateLimit";
-import { requireRole } from "../account/roles";
-import { listTickets, readOwnTicket, readTicketAsModerator } from "./queries";
+import { withRole } from "../account/withRole";
+import { listTickets, readOwnTicket, readTicket } from "./queries";
 import { addMessage, createTicket, setTicketState } from "./tickets";
 
 const MESSAGES_TO_SUPPORT: RateLimit = {
@@ -14,6 +14,7 @@ const MESSAGES_TO_SUPPORT: RateLimit = {
 };
 
 const { support } = signedIn;
+const moderator = withRole("organiser").support;
 
 export const supportHandlers = {
   list: support.list.handler(({ input, context: { db, userId } }) =>
@@ -21,9 +22,8 @@ export const supportHandlers = {
   ),
 
   create: support.create.handler(async ({ input, context }) => {
-    const { db, userId, clock } = context;
-    await spendAllowance(context, MESSAGES_TO_SUPPORT, userId);
-    return inTransaction(db, (db) => createTicket(db, userId, input, clock.nowMs()));
+    await spendAllowance(context, MESSAGES_TO_SUPPORT, context.userId);
+    return transact(context, ({ db, userId, nowMs }) => createTicket(db, userId, input, nowMs));
   }),
 
   get: support.get.handler(({ input, context: { db, userId } }) =>
@@ -31,34 +31,27 @@ export const supportHandlers = {
   ),
 
   reply: support.reply.handler(async ({ input, context }) => {
-    const { db, userId, clock } = context;
-    await spendAllowance(context, MESSAGES_TO_SUPPORT, userId);
-    return inTransaction(db, async (db) => {
+    await spendAllowance(context, MESSAGES_TO_SUPPORT, context.userId);
+    return transact(context, async ({ db, userId, nowMs }) => {
       const ticket = await readOwnTicket(db, userId, input.id);
-      return addMessage(db, ticket, { ...input, isFromSupport: false }, clock.nowMs());
+      return addMessage(db, ticket, { ...input, isFromSupport: false }, nowMs);
     });
   }),
 
-  listInbox: support.listInbox.handler(async ({ input, context: { db, userId } }) => {
-    await requireRole(db, userId, "organiser");
-    return listTickets(db, { state: input.state }, input.cursor);
-  }),
-
-  review: support.review.handler(({ input, context: { db, userId } }) =>
-    readTicketAsModerator(db, userId, input.id),
+  listInbox: moderator.listInbox.handler(({ input, context }) =>
+    listTickets(context.db, { state: input.state }, input.cursor),
   ),
 
-  answer: support.answer.handler(({ input, context: { db, userId, clock } }) =>
-    inTransaction(db, async (db) => {
-      const ticket = await readTicketAsModerator(db, userId, input.id);
-      return addMessage(db, ticket, { ...input, isFromSupport: true }, clock.nowMs());
+  review: moderator.review.handler(({ input, context }) => readTicket(context.db, input.id)),
+
+  answer: moderator.answer.handler(({ input, context }) =>
+    transact(context, async ({ db, nowMs }) => {
+      const ticket = await readTicket(db, input.id);
+      return addMessage(db, ticket, { ...input, isFromSupport: true }, nowMs);
     }),
   ),
 
-  close: support.close.handler(({ input, context: { db, userId, clock } }) =>
-    inTransaction(db, async (db) => {
-      await requireRole(db, userId, "organiser");
-      return setTicketState(db, input.id, "closed", clock.nowMs());
-    }),
+  close: moderator.close.handler(({ input, context }) =>
+    transact(context, ({ db, nowMs }) => setTicketState(db, input.id, "closed", nowMs)),
   ),
 };

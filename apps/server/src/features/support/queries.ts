@@ -2,7 +2,6 @@ import type { Ticket, TicketState, TicketSummary } from "@stomp/contract/support
 import type { Db } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
-import { requireRole } from "../account/roles";
 
 export type OwnedTicket = Ticket & { userId: string };
 
@@ -27,15 +26,6 @@ export async function readOwnTicket(
   const ticket = await readTicket(db, ticketId);
   if (ticket.userId !== userId) throw notFound("ticket");
   return ticket;
-}
-
-export async function readTicketAsModerator(
-  db: Db,
-  userId: string,
-  ticketId: string,
-): Promise<OwnedTicket> {
-  await requireRole(db, userId, "organiser");
-  return readTicket(db, ticketId);
 }
 
 export async function readTicket(db: Db, ticketId: string): Promise<OwnedTicket> {

@@ -1,5 +1,5 @@
 import { asCommand } from "../../call";
-import { requireRole } from "../../features/account/roles";
+import { withRole } from "../../features/account/withRole";
 import { readActivityReview, requestActivityReview } from "../../features/reviews/activityReviews";
 import { listQueue } from "../../features/reviews/queue";
 import { signedIn } from "../../http/procedures";
@@ -7,10 +7,7 @@ import { decideReview } from "./decideReview";
 import { readCase, readRecording } from "./readCase";
 
 const athlete = signedIn.championships.reviews;
-const moderator = athlete.use(async ({ context, next }) => {
-  await requireRole(context.db, context.userId, "organiser");
-  return next();
-});
+const moderator = withRole("organiser").championships.reviews;
 
 export const reviewHandlers = {
   getForActivity: athlete.getForActivity.handler(({ input: { id }, context: { db, userId } }) =>
