@@ -1,28 +1,13 @@
-import type { Appearance } from "@stomp/contract/account/schemas";
-import type { Db } from "../../db/database";
-import { newestFirstPage } from "../../db/paging";
-import type { ActorPlace } from "../../db/tables/notifications";
 import { signedIn } from "../../http/procedures";
 import { markRead } from "../../notifications/markRead";
-import { readAppearances } from "../account/appearance";
-
-type Acted = { actorId: string | null; actorPlace: ActorPlace | null };
+import { countUnread, listNotifications } from "./queries";
 
 const { notifications } = signedIn;
 
 export const notificationsHandlers = {
-  list: notifications.list.handler(async ({ input, context: { db, userId } }) => {
-    const own = db.selectFrom("notification").where("userId", "=", userId);
-    const page = await newestFirstPage(own.selectAll(), { time: "atMs", id: "id" }, input.cursor);
-    const actorOf = await readActors(db, userId, page.items);
-    const items = page.items.map((row) => ({
-      ...row,
-      params: JSON.parse(row.params),
-      actor: actorOf(row),
-      isRead: row.isRead === 1,
-    }));
-    return { ...page, items, unreadCount: await countUnread(db, userId) };
-  }),
+  list: notifications.list.handler(({ input, context: { db, userId } }) =>
+    listNotifications(db, userId, input.cursor),
+  ),
 
   markRead: notifications.markRead.handler(async ({ input, context: { db, userId } }) => {
     await markRead(db, userId, input);
@@ -34,29 +19,3 @@ export const notificationsHandlers = {
     return { unreadCount: await countUnread(db, userId) };
   }),
 };
-
-async function countUnread(db: Db, userId: string): Promise<number> {
-  const { total } = await db
-    .selectFrom("notification")
-    .select(db.fn.countAll<number>().as("total"))
-    .where("userId", "=", userId)
-    .where("isRead", "=", 0)
-    .executeTakeFirstOrThrow();
-  return total;
-}
-
-async function readActors(
-  db: Db,
-  viewerId: string,
-  rows: Acted[],
-): Promise<(row: Acted) => Appearance | null> {
-  function readAt(place: ActorPlace) {
-    const athleteIds = rows
-      .filter((row) => row.actorPlace === place)
-      .flatMap((row) => row.actorId ?? []);
-    return readAppearances(db, { viewerId, athleteIds, place });
-  }
-  const appearanceAt = { game: await readAt("game"), social: await readAt("social") };
-  return ({ actorId, actorPlace }) =>
-    actorId && actorPlace ? appearanceAt[actorPlace](actorId) : null;
-}

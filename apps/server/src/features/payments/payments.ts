@@ -3,7 +3,7 @@ import { isUnsettled, type PaymentState } from "@stomp/rules/payments/payment";
 import type { ServerContext } from "../../context";
 import type { Db, Tables } from "../../db/database";
 import { inTransaction } from "../../db/transaction";
-import { ApiError } from "../../http/errors";
+import { ApiError, notFound } from "../../http/errors";
 import type { PaymentProvider } from "../../services/payments/paymentProvider";
 
 export const PAYMENT_RETURN_PATH = "/payment-return";
@@ -96,6 +96,19 @@ export async function findLatestPayment(
 
 export function readPayment(db: Db, id: string): Promise<PaymentRow> {
   return db.selectFrom("payment").selectAll().where("id", "=", id).executeTakeFirstOrThrow();
+}
+
+export function readOwnPayment(db: Db, userId: string, id: string): Promise<PaymentRow> {
+  return db
+    .selectFrom("payment")
+    .selectAll()
+    .where("id", "=", id)
+    .where("userId", "=", userId)
+    .executeTakeFirstOrThrow(() => notFound("payment"));
+}
+
+export function findPaymentOfCharge(db: Db, chargeId: string): Promise<PaymentRow | undefined> {
+  return db.selectFrom("payment").selectAll().where("chargeId", "=", chargeId).executeTakeFirst();
 }
 
 export async function setPaymentState(db: Db, id: string, state: PaymentState): Promise<void> {

@@ -38,3 +38,7 @@ export async function saveAddress(
     .executeTakeFirst();
   if (!saved) throw notFound("address");
 }
+
+export async function deleteAddress(db: Db, userId: string, id: string): Promise<void> {
+  await db.deleteFrom("address").where("id", "=", id).where("userId", "=", userId).execute();
+}

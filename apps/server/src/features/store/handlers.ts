@@ -1,6 +1,6 @@
 import { asCommand, transact } from "../../call";
 import { signedIn } from "../../http/procedures";
-import { listAddresses, saveAddress } from "./addresses";
+import { deleteAddress, listAddresses, saveAddress } from "./addresses";
 import { checkOut, quoteCart } from "./checkout";
 import { cancelOwnOrder } from "./orderChanges";
 import { payOrder } from "./orderPayment";
@@ -25,11 +25,7 @@ export const buyerHandlers = {
   saveAddress: store.saveAddress.handler(asCommand(saveAddress)),
 
   deleteAddress: store.deleteAddress.handler(async ({ input, context: { db, userId } }) => {
-    await db
-      .deleteFrom("address")
-      .where("id", "=", input.id)
-      .where("userId", "=", userId)
-      .execute();
+    await deleteAddress(db, userId, input.id);
     return {};
   }),
 

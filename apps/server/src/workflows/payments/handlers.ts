@@ -1,6 +1,11 @@
 import { PAYMENT_RETURN_LINK } from "@stomp/contract/payments/endpoints";
-import { PAYMENT_RETURN_PATH, requirePaymentProvider } from "../../features/payments/payments";
-import { ApiError, notFound } from "../../http/errors";
+import {
+  findPaymentOfCharge,
+  PAYMENT_RETURN_PATH,
+  readOwnPayment,
+  requirePaymentProvider,
+} from "../../features/payments/payments";
+import { ApiError } from "../../http/errors";
 import { signedIn } from "../../http/procedures";
 import { limitBody, rawRoutes } from "../../http/rawRoutes";
 import { confirmPayment } from "./confirmPayment";
@@ -9,13 +14,7 @@ export const PAYMENT_WEBHOOK_PATH = "/webhooks/payments";
 
 export const paymentHandlers = {
   check: signedIn.payments.check.handler(async ({ input, context }) => {
-    const payment = await context.db
-      .selectFrom("payment")
-      .selectAll()
-      .where("id", "=", input.id)
-      .where("userId", "=", context.userId)
-      .executeTakeFirst();
-    if (!payment) throw notFound("payment");
+    const payment = await readOwnPayment(context.db, context.userId, input.id);
     return confirmPayment(context, payment);
   }),
 };
@@ -28,11 +27,7 @@ export const paymentRoutes = rawRoutes()
     if (!webhook) throw new ApiError(400, "BAD_SIGNATURE", "The provider did not sign this.");
     if (!webhook.chargeId) return http.json({});
 
-    const payment = await context.db
-      .selectFrom("payment")
-      .selectAll()
-      .where("chargeId", "=", webhook.chargeId)
-      .executeTakeFirst();
+    const payment = await findPaymentOfCharge(context.db, webhook.chargeId);
     if (payment) await confirmPayment(context, payment);
     return http.json({});
   });
