@@ -6,13 +6,13 @@ import { MAX_SLOT_MINUTES, type Slot } from "@stomp/contract/professionals/schem
 import { firstOfMonth } from "@stomp/rules/calendar";
 import { MINUTE_MS, utcDay, type Day } from "@stomp/rules/time";
 import { instantOf } from "@stomp/rules/wallClock";
+import type { Call } from "../../call";
 import type { Db } from "../../db/database";
 import { ApiError } from "../../http/errors";
 import { notify } from "../../notifications/notify";
 import { readLocale } from "../../records/preferences";
 import { publishRecord } from "../../records/records";
 import { otherSideOf, type Link } from "./access";
-import type { Call } from "./call";
 
 /** The month is the caller's, by their time zone. */
 export async function listSlotsOfMonth(

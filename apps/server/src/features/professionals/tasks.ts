@@ -2,13 +2,13 @@ import { randomUUID } from "node:crypto";
 import { taskAssigned } from "@stomp/contract/professionals/notifications";
 import type { NewTask, Task, TaskDetails } from "@stomp/contract/professionals/schemas";
 import { utcDay } from "@stomp/rules/time";
+import type { Call } from "../../call";
 import type { Db, Tables } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { notify } from "../../notifications/notify";
 import { publishRecord } from "../../records/records";
 import { readLink, type ByLink, type InLink, type Link } from "./access";
-import type { Call } from "./call";
 
 export async function listTasks(
   call: Call,

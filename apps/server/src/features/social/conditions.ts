@@ -37,11 +37,6 @@ export function hasTie(fromId: string, kinds: TieKind[], athleteColumn: string):
   );
 }
 
-/** Only a friend who can still be seen counts. */
-export function isFriendOf(viewerId: string, athleteColumn: string): Condition {
-  return and([hasTie(viewerId, ["friend"], athleteColumn), isSeenBy(viewerId, athleteColumn)]);
-}
-
 export function hasMember(userId: string, groupColumn: string): Condition {
   return exists(
     selectFrom("groupMember as own")

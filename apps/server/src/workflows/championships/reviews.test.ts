@@ -32,15 +32,20 @@ async function flaggedActivity() {
 }
 
 describe("a flagged entry", () => {
-  test("shows the moderator its reasons, photo, track, excluded points and speeds", async () => {
-    const { reviews, reviewId: id, activityId, photoId } = await flaggedEntry();
-
-    const recording = await reviews.getRecording({ id, activityId });
+  test("shows the moderator its reasons and photo", async () => {
+    const { reviews, reviewId: id, photoId } = await flaggedEntry();
 
     expect(await reviews.get({ id })).toMatchObject({
       activities: [{ reasons: ["vehicleSpeed"] }],
       submissions: [{ photoId }],
     });
+  });
+
+  test("shows the moderator its track, excluded points and speeds", async () => {
+    const { reviews, reviewId: id, activityId } = await flaggedEntry();
+
+    const recording = await reviews.getRecording({ id, activityId });
+
     expect(recording.sketch).toHaveLength(1);
     expect(recording.excluded).toHaveLength(1);
     expect(recording.speeds[0]?.speedMps).toBeCloseTo(12, 0);
