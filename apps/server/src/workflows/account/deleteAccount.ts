@@ -8,7 +8,7 @@ import { leaveClients } from "../../features/professionals/links";
 import { cancelUnshippedOrders } from "../../features/store/orderChanges";
 import { recheckAthletes } from "../../realtime/publish";
 import { leaveSocial } from "../social/leaveSocial";
-import { leaveSharesToFade } from "./formerHolders";
+import { forgetHolder, leaveSharesToFade } from "./formerHolders";
 
 /** Most rows cascade from the user. The steps before that see to what outlives the account. */
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
@@ -24,5 +24,6 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     await db.deleteFrom("user").where("id", "=", userId).execute();
     recheckAthletes(db, [userId]);
   });
+  await forgetHolder(context.db, userId);
   await removeMediaFiles(context.settings, userId);
 }
