@@ -15,6 +15,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addPrimaryKeyConstraint("oneProfessionalPerUser", ["userId"])
     .execute();
   const index = (name: string) => db.schema.createIndex(name).on("professional");
+  await index("professionalByAge").columns(["appliedAtMs", "userId"]).execute();
   await index("professionalByWaiting").columns(["isWaiting", "appliedAtMs"]).execute();
   await index("professionalByRegion").columns(["region", "appliedAtMs"]).execute();
   await index("professionalByKind").columns(["kind", "appliedAtMs"]).execute();

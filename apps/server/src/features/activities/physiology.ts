@@ -16,6 +16,7 @@ async function findLatestWeightKg(db: Db, userId: string): Promise<number | null
     .select("body")
     .where("userId", "=", userId)
     .where("kind", "=", "weight")
+    .where("body", "is not", null)
     .where("day", "is not", null)
     .orderBy("day", "desc")
     .limit(1)

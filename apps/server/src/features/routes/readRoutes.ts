@@ -40,7 +40,9 @@ export async function listNearbyRoutes(
   { near, minM = 0, maxM = MAX_ROUTE_M }: Search,
 ): Promise<NearbyRoute[]> {
   const { west, south, east, north } = boundsAround(near, SEARCH_RADIUS_M);
-  const rows = await selectVisibleRoutes(db, viewerId)
+  const nearestIds = selectVisibleRoutes(db, viewerId)
+    .clearSelect()
+    .select("id")
     .where((route) => route.between("lat", south, north))
     .where((route) =>
       west <= east
@@ -49,7 +51,11 @@ export async function listNearbyRoutes(
     )
     .where((route) => route.between("distanceM", minM, maxM))
     .orderBy(roughDistanceTo(near))
-    .limit(NEARBY_COUNT)
+    .limit(NEARBY_COUNT);
+  // The ids come first, so that only these routes have their ratings summed.
+  const rows = await selectVisibleRoutes(db, viewerId)
+    .where("id", "in", nearestIds)
+    .orderBy(roughDistanceTo(near))
     .execute();
   return (await showRoutes(db, viewerId, rows))
     .map((route) => ({

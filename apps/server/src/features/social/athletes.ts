@@ -48,14 +48,9 @@ export async function searchAthletes(
 }
 
 export async function readAthlete(db: Db, pair: Pair): Promise<AthleteProfile> {
-  const standing = await readStanding(db, pair);
-  const user = await selectSeenAthletes(db, pair.viewerId)
-    .leftJoin("progress", "progress.userId", "user.id")
-    .select(["region", "publicProfile", "xp"])
-    .where("user.id", "=", pair.athleteId)
-    .executeTakeFirstOrThrow(() => notFound("athlete"));
+  const { user, standing, showsDetails } = await openProfile(db, pair);
   const athlete = namedAthleteOf(user);
-  if (!user.publicProfile && !isClose(pair, standing)) return { athlete, standing, details: null };
+  if (!showsDetails) return { athlete, standing, details: null };
 
   const counts = {
     friends: await countPeople(db, pair, "friends"),
@@ -74,7 +69,7 @@ export async function listPeople(
   pair: Pair,
   { list, cursor }: { list: AthleteList; cursor?: string },
 ): Promise<Page<NamedAthlete>> {
-  if (!(await readAthlete(db, pair)).details) throw notFound("list");
+  if (!(await openProfile(db, pair)).showsDetails) throw notFound("list");
   const people = selectPeople(db, pair, list);
   return namedPageOf(
     await newestFirstPage(people, { time: "tie.createdAtMs", id: "user.id" }, cursor),
@@ -97,6 +92,16 @@ export async function listRequests(
     ...page,
     items: page.items.map((row) => ({ kind: row.kind, athlete: namedAthleteOf(row) })),
   };
+}
+
+async function openProfile(db: Db, pair: Pair) {
+  const standing = await readStanding(db, pair);
+  const user = await selectSeenAthletes(db, pair.viewerId)
+    .leftJoin("progress", "progress.userId", "user.id")
+    .select(["region", "publicProfile", "xp"])
+    .where("user.id", "=", pair.athleteId)
+    .executeTakeFirstOrThrow(() => notFound("athlete"));
+  return { user, standing, showsDetails: user.publicProfile === 1 || isClose(pair, standing) };
 }
 
 function isClose({ viewerId, athleteId }: Pair, { friendship, following }: Standing): boolean {

@@ -1,7 +1,7 @@
 import type { OwnTerritory, VisitedCells } from "@stomp/contract/territory/endpoints";
 import type { Bounds } from "@stomp/rules/geo";
 import { blockLevelFor, MAX_CELLS_PER_VIEW, onePerBlock } from "@stomp/rules/territory/blocks";
-import { touchesBounds } from "@stomp/rules/territory/grid";
+import { cellAt, touchesBounds } from "@stomp/rules/territory/grid";
 import { fadedBeforeMs, isHeldNextWeek, ownerOf, standingOf } from "@stomp/rules/territory/shares";
 import type { Db } from "../../db/database";
 import { readContributions } from "./standings";
@@ -37,9 +37,16 @@ export async function readVisitedCells(
   userId: string,
   bounds: Bounds,
 ): Promise<VisitedCells> {
-  const visited = await selectShares(db, userId).distinct().execute();
-  const totalCount = visited.length;
-  const keys = visited.map(({ cellKey }) => cellKey).filter((key) => touchesBounds(key, bounds));
+  const visited = selectShares(db, userId).distinct();
+  const { totalCount } = await db
+    .selectFrom(visited.as("visited"))
+    .select(db.fn.countAll<number>().as("totalCount"))
+    .executeTakeFirstOrThrow();
+  const inRows = await visited
+    .where("cellKey", ">=", cellAt({ lat: bounds.south, lon: -180 }))
+    .where("cellKey", "<=", cellAt({ lat: bounds.north, lon: 180 }))
+    .execute();
+  const keys = inRows.map(({ cellKey }) => cellKey).filter((key) => touchesBounds(key, bounds));
   if (keys.length <= MAX_CELLS_PER_VIEW) return { totalCount, keys, blockLevel: null };
 
   const blockLevel = blockLevelFor(bounds);
