@@ -5,7 +5,7 @@ import { isGpsSport, type Sport } from "@stomp/rules/activities/sport";
 import { ImportError } from "@stomp/rules/imports/importError";
 import { prepareWorkout } from "@stomp/rules/imports/prepareWorkout";
 import type { Workout } from "@stomp/rules/imports/workout";
-import { TrackError } from "@stomp/rules/recording/track";
+import { checkTrack, TrackError } from "@stomp/rules/recording/track";
 import { encodeTrack } from "@stomp/rules/recording/trackFormat";
 
 /** What an archive's index says about one of its files. */
@@ -45,6 +45,7 @@ export function parseWorkouts(workouts: Workout[]): ParsedFile {
     try {
       const { title, utcOffsetS } = workout;
       const { sport, track } = prepareWorkout(workout);
+      checkTrack(track);
       parsed.activities.push({ title, sport, utcOffsetS, trackBytes: encodeTrack(track) });
     } catch (error) {
       parsed.refusals.push(refusalOf(error));
