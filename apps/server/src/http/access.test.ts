@@ -79,3 +79,9 @@ test("no route outside the roles' paths asks for a role", async () => {
 
   expect(asking).toEqual([]);
 });
+
+test("a reply may not be cached", async () => {
+  const athlete = await (await startTestServer()).signIn();
+
+  expect((await athlete.fetch("/me")).headers.get("cache-control")).toBe("no-store");
+});

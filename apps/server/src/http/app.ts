@@ -30,7 +30,7 @@ export function createApp(parts: AppParts): RawRoutes {
   app.use(requestId({ limitLength: 64 }), logRequests(context));
   if (context.settings.metricsToken) app.use(measureRequests(context.settings.metricsToken));
   // Only a bearer token signs a request in, never a cookie, so any origin may call.
-  app.use(secureHeaders(), cors({ maxAge: 3600 }), compress());
+  app.use(secureHeaders(), forbidCaching, cors({ maxAge: 3600 }), compress());
   app.use(identifyCaller(parts));
   app.use(except(["/health", "/openapi.json", ...publicPaths], requireCaller));
 
@@ -65,6 +65,12 @@ function identifyCaller({ context, findCaller }: AppParts): MiddlewareHandler<Ht
     await next();
   };
 }
+
+/** A copy in a phone's HTTP cache would outlive a sign-out or a withdrawn consent. */
+const forbidCaching: MiddlewareHandler = async (http, next) => {
+  await next();
+  http.res.headers.set("cache-control", "no-store");
+};
 
 const requireCaller: MiddlewareHandler<HttpEnvironment> = async (http, next) => {
   callerOf(http.var.context);

@@ -34,8 +34,6 @@ export const mediaRoutes = rawRoutes()
     const size = http.req.query("size") === "thumbnail" ? "thumbnail" : "full";
     return http.body(await readFile(imagePath(context.settings, image, size)), 200, {
       "content-type": "image/jpeg",
-      // Access can be withdrawn at any time, which a cached copy would outlive.
-      "cache-control": "no-store",
     });
   });
 
