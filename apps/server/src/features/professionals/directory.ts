@@ -29,8 +29,14 @@ export function selectProfessionals(db: Db) {
 
 export function selectListed(db: Db, viewerId: string) {
   return selectProfessionals(db)
-    .innerJoin("userRole", "userRole.userId", "user.id")
-    .where("role", "=", "pro")
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom("userRole")
+          .select("role")
+          .whereRef("userRole.userId", "=", "user.id")
+          .where("role", "=", "pro"),
+      ),
+    )
     .where("suspensionReason", "is", null)
     .where(hasNoBlockWith(viewerId, "user.id"));
 }
