@@ -18,7 +18,7 @@ const noPreferences = createStore<StoredPreferences>(() => ({}));
 
 /** Turns the athlete's preferences into the theme, the language and the units. */
 export function Appearance({ children }: { children: ReactNode }) {
-  const { readLocale, foreground, colourScheme } = useDevice();
+  const { readLocale, foreground, colourScheme, clock } = useDevice();
   const stored = useStore(use(SessionContext)?.preferences.stored ?? noPreferences);
   const systemScheme = useColorScheme();
 
@@ -28,7 +28,10 @@ export function Appearance({ children }: { children: ReactNode }) {
     () => foreground.subscribe((isOn) => isOn && setPhoneLocale(readLocale())),
     [foreground, readLocale],
   );
-  const wording = useMemo(() => createWording(phoneLocale, stored), [phoneLocale, stored]);
+  const wording = useMemo(
+    () => createWording(phoneLocale, stored, clock),
+    [phoneLocale, stored, clock],
+  );
 
   const scheme = themePreference.read(stored[themePreference.name]);
   useEffect(() => colourScheme.choose(scheme), [colourScheme, scheme]);

@@ -1,18 +1,25 @@
 import { createFormat } from "./format";
 import { defineTexts } from "./texts";
 
-const metric = createFormat({
-  localeTag: "pt-BR",
-  timeZone: "America/Sao_Paulo",
-  distanceUnit: "km",
-  weightUnit: "kg",
-});
-const imperial = createFormat({
-  localeTag: "en-US",
-  timeZone: "UTC",
-  distanceUnit: "mi",
-  weightUnit: "lb",
-});
+const clock = { nowMs: () => Date.parse("2027-03-10T12:00:00Z") };
+const metric = createFormat(
+  {
+    localeTag: "pt-BR",
+    timeZone: "America/Sao_Paulo",
+    distanceUnit: "km",
+    weightUnit: "kg",
+  },
+  clock,
+);
+const imperial = createFormat(
+  {
+    localeTag: "en-US",
+    timeZone: "UTC",
+    distanceUnit: "mi",
+    weightUnit: "lb",
+  },
+  clock,
+);
 
 test("a distance follows the unit and the decimal mark", () => {
   expect([metric.distance(5000), imperial.distance(5000)]).toEqual(["5,00 km", "3.11 mi"]);
@@ -32,6 +39,14 @@ test("no movement has no pace", () => {
 
 test("a calendar date is the same in every time zone", () => {
   expect(metric.day("2027-03-02", "long")).toBe("terça-feira, 2 de março");
+});
+
+test("a date of another year names the year", () => {
+  expect(imperial.day("2026-12-31")).toBe("Thu, Dec 31, 2026");
+});
+
+test("a moment's year is judged in the athlete's time zone", () => {
+  expect(metric.dateTime(Date.parse("2027-01-01T01:00:00Z"))).toContain("2026");
 });
 
 test("an athlete's text in a sentence stays as it was typed", () => {

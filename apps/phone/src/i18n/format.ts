@@ -1,5 +1,5 @@
 import { isRide, type Sport } from "@stomp/rules/activities/sport";
-import type { Day } from "@stomp/rules/time";
+import { dayInZone, type Clock, type Day } from "@stomp/rules/time";
 
 const METRES_PER_MILE = 1609.344;
 const METRES_PER_FOOT = 0.3048;
@@ -20,6 +20,9 @@ const DAY_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 export type DayStyle = keyof typeof DAY_STYLES;
 
+/** These name the year when it is not the present one. The shorter ones label axes and calendars. */
+const DATED_STYLES: DayStyle[] = ["medium", "long"];
+
 const TIME_STYLE = { hour: "numeric", minute: "2-digit" } as const;
 
 export type FormatSettings = {
@@ -32,7 +35,7 @@ export type FormatSettings = {
 export type Format = ReturnType<typeof createFormat>;
 
 /** Every figure in the app is written here. A name ending in `Figure` leaves out the unit. */
-export function createFormat(settings: FormatSettings) {
+export function createFormat(settings: FormatSettings, clock: Clock) {
   const { localeTag, timeZone, distanceUnit, weightUnit } = settings;
   const isMetric = distanceUnit === "km";
   const distanceUnitM = isMetric ? 1000 : METRES_PER_MILE;
@@ -60,6 +63,12 @@ export function createFormat(settings: FormatSettings) {
     isRide(sport) ? speedFigure(speedMps) : paceFigure(speedMps);
   const tempoUnit = (sport: Sport) => (isRide(sport) ? speedUnit : `/${distanceUnit}`);
 
+  function dayOptions(day: Day, style: DayStyle): Intl.DateTimeFormatOptions {
+    const needsYear =
+      DATED_STYLES.includes(style) && yearOf(day) !== yearOf(dayInZone(clock.nowMs(), timeZone));
+    return needsYear ? { ...DAY_STYLES[style], year: "numeric" } : DAY_STYLES[style];
+  }
+
   return {
     ...settings,
     distanceUnitM,
@@ -86,12 +95,20 @@ export function createFormat(settings: FormatSettings) {
     money: (cents: number, currency: string) =>
       numberFormat({ style: "currency", currency }).format(cents / 100),
     day: (day: Day, style: DayStyle = "medium") =>
-      dateFormat({ ...DAY_STYLES[style], timeZone: "UTC" }).format(Date.parse(day)),
+      dateFormat({ ...dayOptions(day, style), timeZone: "UTC" }).format(Date.parse(day)),
     time: (atMs: number, zone = timeZone) =>
       dateFormat({ ...TIME_STYLE, timeZone: zone }).format(atMs),
     dateTime: (atMs: number, zone = timeZone) =>
-      dateFormat({ ...DAY_STYLES.medium, ...TIME_STYLE, timeZone: zone }).format(atMs),
+      dateFormat({
+        ...dayOptions(dayInZone(atMs, zone), "medium"),
+        ...TIME_STYLE,
+        timeZone: zone,
+      }).format(atMs),
   };
+}
+
+function yearOf(day: Day): string {
+  return day.slice(0, 4);
 }
 
 /** "5:07" or "1:05:07". */

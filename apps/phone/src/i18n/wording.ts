@@ -7,6 +7,7 @@ import {
   type Language,
 } from "@stomp/contract/account/preferences";
 import type { Preference } from "@stomp/contract/sync/preference";
+import type { Clock } from "@stomp/rules/time";
 import { createContext, use } from "react";
 import type { StoredPreferences } from "../data/preferences";
 import type { Session } from "../data/session";
@@ -25,22 +26,29 @@ export function languageOfPhone({ languageTags }: PhoneLocale): Language {
 }
 
 /** What the athlete chose, and for the rest what the phone is set to. */
-export function createWording(phone: PhoneLocale, stored: StoredPreferences): Wording {
+export function createWording(
+  phone: PhoneLocale,
+  stored: StoredPreferences,
+  clock: Clock,
+): Wording {
   const chosen = <Value>({ name, read }: Preference<Value>) => read(stored[name]);
   const language = chosen(languagePreference) ?? languageOfPhone(phone);
-  const format = createFormat({
-    localeTag:
-      phone.languageTags.find((tag) => isTagOf(language, tag)) ?? DEFAULT_LOCALE_TAGS[language],
-    timeZone: chosen(timeZonePreference) ?? phone.timeZone,
-    distanceUnit: chosen(distanceUnitPreference) ?? (phone.usesMiles ? "mi" : "km"),
-    weightUnit: chosen(weightUnitPreference) ?? (phone.usesPounds ? "lb" : "kg"),
-  });
+  const format = createFormat(
+    {
+      localeTag:
+        phone.languageTags.find((tag) => isTagOf(language, tag)) ?? DEFAULT_LOCALE_TAGS[language],
+      timeZone: chosen(timeZonePreference) ?? phone.timeZone,
+      distanceUnit: chosen(distanceUnitPreference) ?? (phone.usesMiles ? "mi" : "km"),
+      weightUnit: chosen(weightUnitPreference) ?? (phone.usesPounds ? "lb" : "kg"),
+    },
+    clock,
+  );
   return { language, format };
 }
 
 /** For code outside React, such as voice cues: `texts[wordingOf(session).language]("key")`. */
 export function wordingOf({ device, preferences }: Session): Wording {
-  return createWording(device.readLocale(), preferences.stored.getState());
+  return createWording(device.readLocale(), preferences.stored.getState(), device.clock);
 }
 
 export const WordingContext = createContext<Wording | null>(null);

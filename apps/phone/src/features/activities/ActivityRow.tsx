@@ -1,6 +1,4 @@
-import { utcDay } from "@stomp/rules/time";
 import { memo } from "react";
-import { useDevice } from "../../device/context";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import { Column, Row } from "../../ui/layout";
@@ -18,7 +16,6 @@ export const ActivityRow = memo(function ActivityRow({ record }: { record: Activ
   const navigation = useAppNavigation();
   const title = useActivityTitle()(record.body);
   const { id, sport, sketch, day, distanceM, movingS, xp, status } = record.body;
-  const isThisYear = day.startsWith(utcDay(useDevice().clock.nowMs()).slice(0, 4));
 
   return (
     <Touchable onPress={() => navigation.navigate("Activity", { id })} style={{ padding: 12 }}>
@@ -34,7 +31,7 @@ export const ActivityRow = memo(function ActivityRow({ record }: { record: Activ
               {format.duration(movingS)}
             </Text>
           </Row>
-          <Text variant="caption">{format.day(day, isThisYear ? "medium" : "withYear")}</Text>
+          <Text variant="caption">{format.day(day)}</Text>
         </Column>
         <Column gap={4} align="flex-end">
           {status === "saved" ? (

@@ -72,7 +72,7 @@ export function AchievementRow({ code, progress }: { code: Achievement; progress
       trailing={
         unlockedAtMs ? (
           <Text variant="caption">
-            {format.day(dayInZone(unlockedAtMs, format.timeZone), "short")}
+            {format.day(dayInZone(unlockedAtMs, format.timeZone), "withYear")}
           </Text>
         ) : (
           <Text variant="numberSmall">{format[figure](progress.feats[feat])}</Text>
