@@ -38,8 +38,10 @@ function useMetric(metric: Metric) {
 
 export function MetricCard({ metric, report }: MetricProps) {
   const t = useTexts(reportTexts);
-  const { name, unit, figure, textOf, valueIn } = useMetric(metric);
+  const { name, unit, figure, step, textOf, valueIn } = useMetric(metric);
   const [value, before] = [valueIn(report.parts), valueIn(report.partsBefore)];
+  // The change must be the difference between the two figures on screen.
+  const shown = (exact: number) => Math.round(exact / step) * step;
   return (
     <Card>
       <Column gap={0}>
@@ -54,7 +56,9 @@ export function MetricCard({ metric, report }: MetricProps) {
           )}
           {before !== null && (
             <Column gap={0} align="flex-end">
-              {value !== null && <Text variant="label">{signed(value - before, textOf)}</Text>}
+              {value !== null && (
+                <Text variant="label">{signed(shown(value) - shown(before), textOf)}</Text>
+              )}
               <Text variant="caption">
                 {t(`${report.period.kind}Before`, { value: textOf(before) })}
               </Text>

@@ -11,23 +11,26 @@ export type MetricLook = {
   /** To the unit that is shown, so that an axis falls on round numbers. */
   convert?(value: number): number;
   figure(converted: number): string;
+  /** The smallest difference that the figure shows. */
+  step: number;
 };
 
 export function metricLooks(format: Format): Record<Metric, MetricLook> {
-  const whole = (value: number) => format.number(value);
-  const tenths = (value: number) => format.number(value, 1);
+  const whole = { figure: (value: number) => format.number(value), step: 1 };
+  const tenths = { figure: (value: number) => format.number(value, 1), step: 0.1 };
   return {
     distanceM: {
       colour: "accent",
       unit: format.distanceUnit,
       convert: (metres) => metres / format.distanceUnitM,
-      figure: tenths,
+      ...tenths,
     },
     movingS: {
       colour: "teal",
       unit: "h",
       convert: (seconds) => seconds / 3600,
       figure: hoursAndMinutes,
+      step: 1 / 60,
     },
     runSpeedMps: {
       colour: "blue",
@@ -36,20 +39,21 @@ export function metricLooks(format: Format): Record<Metric, MetricLook> {
       unit: format.tempoUnit("run"),
       convert: (speedMps) => format.distanceUnitM / speedMps,
       figure: format.duration,
+      step: 1,
     },
-    load: { colour: "orange", figure: whole },
-    cells: { colour: "accent", figure: whole },
+    load: { colour: "orange", ...whole },
+    cells: { colour: "accent", ...whole },
     weightKg: {
       colour: "accent",
       isLevel: true,
       unit: format.weightUnit,
       convert: (kg) => kg / format.weightUnitKg,
-      figure: tenths,
+      ...tenths,
     },
-    foodKcal: { colour: "orange", unit: "kcal", figure: whole },
-    waterMl: { colour: "blue", unit: "L", convert: (ml) => ml / 1000, figure: tenths },
-    steps: { colour: "accent", figure: whole },
-    mood: { colour: "violet", isLevel: true, figure: tenths },
+    foodKcal: { colour: "orange", unit: "kcal", ...whole },
+    waterMl: { colour: "blue", unit: "L", convert: (ml) => ml / 1000, ...tenths },
+    steps: { colour: "accent", ...whole },
+    mood: { colour: "violet", isLevel: true, ...tenths },
   };
 }
 
