@@ -13,6 +13,8 @@ export type SlotProps = {
   /** Rows of the Menu's sections. */
   menuProfile: object;
   menuTraining: object;
+  menuProgress: object;
+  menuGear: object;
   menuStore: object;
   menuAccount: object;
   menuHelp: object;

@@ -7,7 +7,7 @@ import {
 import { BodyDataSheet } from "../../features/activities/body/BodyDataSheet";
 import { HistoryScreen } from "../../features/activities/history/HistoryScreen";
 import { activityMigrations } from "../../features/activities/localActivities";
-import { ActivityMenuRows } from "../../features/activities/MenuRows";
+import { GearMenuRows, HistoryMenuRow, RecordsMenuRow } from "../../features/activities/MenuRows";
 import { recordMigrations } from "../../features/activities/records/personalRecords";
 import { RecordHistoryScreen } from "../../features/activities/records/RecordHistoryScreen";
 import { RecordsScreen } from "../../features/activities/records/RecordsScreen";
@@ -34,5 +34,5 @@ export const activities: Area = {
     Shoe: ShoeSheet,
     NewShoe: NewShoeSheet,
   },
-  slots: { menuTraining: ActivityMenuRows },
+  slots: { menuTraining: HistoryMenuRow, menuProgress: RecordsMenuRow, menuGear: GearMenuRows },
 };

@@ -30,8 +30,8 @@ import { widgets } from "./widgets";
 
 /** In the order of their menu entries. */
 export const areas: Area[] = [
-  auth,
   account,
+  auth,
   recording,
   activities,
   territory,

@@ -16,5 +16,5 @@ export const imports: Area = {
     ArchiveImport: ArchiveImportScreen,
   },
   sheets: { ExportHelp: ExportHelpSheet },
-  slots: { menuAccount: IntegrationsMenuRow, overlay: OpenedFiles },
+  slots: { menuGear: IntegrationsMenuRow, overlay: OpenedFiles },
 };

@@ -16,6 +16,6 @@ export const progress: Area = {
     Skins: SkinsScreen,
     XpHistory: XpHistoryScreen,
   },
-  slots: { menuTraining: ProgressMenuRow },
+  slots: { menuProgress: ProgressMenuRow },
   notifications: progressNotifications,
 };

@@ -46,5 +46,5 @@ export const recording: Area = {
     SummarySegments: SummarySegmentsScreen,
   },
   sheets: { SummaryDetails: SummaryDetailsSheet, SummaryDistance: SummaryDistanceSheet },
-  slots: { menuTraining: RunSettingsMenuRow },
+  slots: { menuGear: RunSettingsMenuRow },
 };

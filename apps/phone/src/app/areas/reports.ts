@@ -3,5 +3,5 @@ import type { Area } from "./area";
 
 export const reports: Area = {
   screens: { Reports: ReportsScreen },
-  slots: { menuTraining: ReportsMenuRow },
+  slots: { menuProgress: ReportsMenuRow },
 };

@@ -12,7 +12,7 @@ export const routes: Area = {
   screens: { Routes: RoutesScreen, Route: RouteScreen, Conquest: ConquestScreen },
   sheets: { PublishRoute: PublishRouteSheet, MapSearch: MapSearchSheet },
   slots: {
-    menuTraining: RoutesMenuRow,
+    menuProgress: RoutesMenuRow,
     activityActions: PublishRouteRow,
     runCards: OffCourseBanner,
   },

@@ -10,20 +10,32 @@ import { recordTexts } from "./records/texts";
 import { shoeTexts } from "./shoes/texts";
 import { activityTexts } from "./texts";
 
-export function ActivityMenuRows() {
+export function HistoryMenuRow() {
+  const { navigate } = useAppNavigation();
+  return (
+    <ListRow
+      icon={List}
+      title={useTexts(activityTexts)("history")}
+      onPress={() => navigate("History")}
+    />
+  );
+}
+
+export function RecordsMenuRow() {
+  const { navigate } = useAppNavigation();
+  return (
+    <ListRow
+      icon={Medal}
+      title={useTexts(recordTexts)("title")}
+      onPress={() => navigate("Records")}
+    />
+  );
+}
+
+export function GearMenuRows() {
   const { navigate } = useAppNavigation();
   return (
     <>
-      <ListRow
-        icon={List}
-        title={useTexts(activityTexts)("history")}
-        onPress={() => navigate("History")}
-      />
-      <ListRow
-        icon={Medal}
-        title={useTexts(recordTexts)("title")}
-        onPress={() => navigate("Records")}
-      />
       <ListRow
         icon={Footprints}
         title={useTexts(shoeTexts)("title")}
