@@ -1,5 +1,5 @@
 import { BarlowCondensed_700Bold } from "@expo-google-fonts/barlow-condensed/700Bold";
-import { App } from "@stomp/phone/src/app/App";
+import { AppContent } from "@stomp/phone/src/app/App";
 import { createCore } from "@stomp/phone/src/app/createCore";
 import { NUMBER_FONT } from "@stomp/phone/src/ui/Text";
 import { registerRootComponent } from "expo";
@@ -11,6 +11,7 @@ import { createStandInTools, type StandInTools } from "../device/standInTools";
 import { SystemDialog } from "../device/SystemDialog";
 import { createBrowserHost } from "./browserHost";
 import { Controls } from "./controls/Controls";
+import { SystemBars } from "./SystemBars";
 
 const FIRST_REPLAY_SPEED = 30;
 
@@ -25,10 +26,10 @@ export async function startPhone(controlsElement: Element): Promise<void> {
   const core = createCore(device);
   controls.render(<Controls device={device} tools={tools} replay={replay} />);
   registerRootComponent(() => (
-    <>
-      <App core={core} />
+    <SystemBars>
+      <AppContent core={core} />
       <SystemDialog tools={tools} />
-    </>
+    </SystemBars>
   ));
 }
 

@@ -12,28 +12,35 @@ import type { Core } from "./areas/area";
 import { Navigator } from "./Navigator";
 import { OpeningState } from "./OpeningState";
 
-export function App({ core: { device, auth } }: { core: Core }) {
+export function App({ core }: { core: Core }) {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <AppContent core={core} />
+    </SafeAreaProvider>
+  );
+}
+
+/** The app, for a host that provides the safe area itself. */
+export function AppContent({ core: { device, auth } }: { core: Core }) {
   const { status, session } = useStore(auth.state);
   const [signedOutQueries] = useState(createQueryClient);
   const isOpen = status === "signedIn" || status === "signedOut";
 
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <DeviceContext value={device}>
-          <AuthContext value={auth}>
-            <SessionContext key={session?.userId} value={session}>
-              <QueryClientProvider client={session?.queryClient ?? signedOutQueries}>
-                <Appearance>
-                  <ToastProvider>
-                    {isOpen ? <Navigator /> : <OpeningState hasFailed={status === "failed"} />}
-                  </ToastProvider>
-                </Appearance>
-              </QueryClientProvider>
-            </SessionContext>
-          </AuthContext>
-        </DeviceContext>
-      </SafeAreaProvider>
+      <DeviceContext value={device}>
+        <AuthContext value={auth}>
+          <SessionContext key={session?.userId} value={session}>
+            <QueryClientProvider client={session?.queryClient ?? signedOutQueries}>
+              <Appearance>
+                <ToastProvider>
+                  {isOpen ? <Navigator /> : <OpeningState hasFailed={status === "failed"} />}
+                </ToastProvider>
+              </Appearance>
+            </QueryClientProvider>
+          </SessionContext>
+        </AuthContext>
+      </DeviceContext>
     </GestureHandlerRootView>
   );
 }

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Icon, type IconSource } from "./Icon";
-import { useRaisedColour } from "./surface";
+import { useMapShadow, useRaisedColour } from "./surface";
 import { Text } from "./Text";
 import { TOUCH_SIZE, useTheme, type ColourName } from "./theme";
 import { Touchable } from "./Touchable";
@@ -86,6 +86,7 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps) {
   const { backgroundColor, content } = useButtonColours(variant);
+  const boxShadow = useMapShadow();
   const shape = {
     width: size,
     height: size,
@@ -98,7 +99,7 @@ export function IconButton({
       disabled={isDisabled}
       onPress={() => onPress()}
       onLongPress={onLongPress}
-      style={[shape, { backgroundColor }]}
+      style={[shape, { backgroundColor, boxShadow }]}
     >
       <Icon
         icon={icon}

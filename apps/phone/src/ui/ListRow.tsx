@@ -1,8 +1,8 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { StyleSheet, Switch, View } from "react-native";
+import { Pressable, StyleSheet, Switch, View } from "react-native";
 import { Icon, type IconSource } from "./Icon";
-import { Column } from "./layout";
+import { Column, Row } from "./layout";
 import { Text } from "./Text";
 import { useTheme, type ColourName } from "./theme";
 import { Touchable } from "./Touchable";
@@ -70,19 +70,31 @@ type SwitchRowProps = Pick<ListRowProps, "title" | "detail" | "icon"> & {
   onChange(isOn: boolean): void;
 };
 
+/** The whole row takes the press, since a switch alone is smaller than a thumb. */
 export function SwitchRow({ isOn, isDisabled, onChange, ...row }: SwitchRowProps) {
   const { colours } = useTheme();
-  const control = (
-    <Switch
-      aria-label={row.title}
-      value={isOn}
-      disabled={isDisabled}
-      onValueChange={onChange}
-      trackColor={{ true: colours.accent, false: colours.grey }}
-      thumbColor="white"
-    />
+  return (
+    <Row gap={0} style={styles.switchRow}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!isOn)}
+        style={styles.switchText}
+      >
+        <ListRow {...row} />
+      </Pressable>
+      <Switch
+        hitSlop={16}
+        aria-label={row.title}
+        value={isOn}
+        disabled={isDisabled}
+        onValueChange={onChange}
+        trackColor={{ true: colours.accent, false: colours.grey }}
+        thumbColor="white"
+      />
+    </Row>
   );
-  return <ListRow {...row} trailing={control} />;
 }
 
 const styles = StyleSheet.create({
@@ -94,5 +106,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
+  switchRow: { paddingRight: 16 },
+  switchText: { flex: 1 },
   value: { maxWidth: "45%", textAlign: "right" },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconSource } from "./Icon";
-import { useRaisedColour } from "./surface";
+import { useMapShadow, useRaisedColour } from "./surface";
 import { Text } from "./Text";
 import { useTheme, type ColourName } from "./theme";
 import { Touchable } from "./Touchable";
@@ -34,13 +34,14 @@ export function Pill({
 }: PillProps) {
   const { colours } = useTheme();
   const raised = useRaisedColour();
+  const boxShadow = useMapShadow();
   const content = isStrong ? "onAccent" : "text";
   const pill = (
     <View
       style={[
         styles.pill,
         isSmall && styles.small,
-        { backgroundColor: isStrong ? colours.accent : raised },
+        { backgroundColor: isStrong ? colours.accent : raised, boxShadow },
       ]}
     >
       {icon && (

@@ -8,10 +8,14 @@ import { commonTexts } from "../i18n/commonTexts";
 import { useTexts } from "../i18n/wording";
 import { IconButton } from "./Button";
 import { Column, Row } from "./layout";
+import { IsOverMapContext } from "./surface";
 import { Text } from "./Text";
-import { SCREEN_PADDING, useTheme } from "./theme";
+import { SCREEN_PADDING, TOUCH_SIZE, useTheme } from "./theme";
 import { ToastOutlet } from "./Toast";
+import { useHeroScroll } from "./useHeroScroll";
 import { useRefreshControl } from "./useRefreshControl";
+
+const SCROLL_EVENT_INTERVAL_MS = 32;
 
 /** Where the navigator shows a screen, which decides its way back and its insets. */
 export type Placement = "tab" | "pushed" | "sheet" | "alone";
@@ -23,7 +27,7 @@ type ScreenProps = {
   overline?: string;
   /** Controls at the end of the title row. */
   actions?: ReactNode;
-  /** A map or picture that reaches the top edge, in place of the title row. */
+  /** A map or picture that reaches the top edge. The title shows once it has scrolled away. */
   hero?: ReactNode;
   /** Stays at the bottom, above the keyboard. The primary action goes here. */
   footer?: ReactNode;
@@ -46,6 +50,7 @@ export function Screen({
   const { colours } = useTheme();
   const insets = useScreenInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const heroScroll = useHeroScroll(insets.top + TOUCH_SIZE);
   const windowHeight = useSafeAreaFrame().height;
   const [height, setHeight] = useState(windowHeight);
   // A sheet starts below the window's top, which the keyboard's position is measured from.
@@ -69,8 +74,10 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={styles.grow}
+            onScroll={hero ? heroScroll.follow : undefined}
+            scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
           >
-            {hero}
+            {hero ? <View onLayout={heroScroll.measure}>{hero}</View> : null}
             <Column
               style={[
                 styles.content,
@@ -90,10 +97,7 @@ export function Screen({
           </View>
         )}
         {hero ? (
-          <FloatingBar>
-            <BackButton isRaised />
-            <Row gap={8}>{actions}</Row>
-          </FloatingBar>
+          <HeroBar title={title} actions={actions} isPastHero={heroScroll.isPastHero} />
         ) : null}
         {footer ? (
           <Column
@@ -139,6 +143,33 @@ function TitleRow({
   );
 }
 
+type HeroBarProps = Pick<ScreenProps, "title" | "actions"> & { isPastHero: boolean };
+
+/** Floats over the hero, and gets a ground of its own before the content slides under it. */
+function HeroBar({ title, actions, isPastHero }: HeroBarProps) {
+  const { colours } = useTheme();
+  const paddingTop = useScreenInsets().top;
+  const ground = { backgroundColor: colours.background, borderColor: colours.line };
+  return (
+    <IsOverMapContext value={!isPastHero}>
+      <Row
+        gap={8}
+        style={[styles.heroBar, { paddingTop }, isPastHero ? ground : styles.seeThrough]}
+      >
+        <BackButton isRaised />
+        {isPastHero && (
+          <Text variant="heading" numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+        <Row gap={8} style={styles.atEnd}>
+          {actions}
+        </Row>
+      </Row>
+    </IsOverMapContext>
+  );
+}
+
 export function BackButton({ isRaised }: { isRaised?: boolean }) {
   const common = useTexts(commonTexts);
   const navigation = useNavigation();
@@ -167,7 +198,7 @@ export function FloatingBar({ children }: { children: ReactNode }) {
       justify="space-between"
       style={[styles.floating, { top: useScreenInsets().top }]}
     >
-      {children}
+      <IsOverMapContext value>{children}</IsOverMapContext>
     </Row>
   );
 }
@@ -179,6 +210,17 @@ const styles = StyleSheet.create({
   titleRow: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
   flatBack: { marginLeft: -12, marginRight: -8 },
   footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8 },
+  heroBar: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingBottom: 8,
+    borderBottomWidth: 1,
+  },
+  seeThrough: { borderColor: "transparent", pointerEvents: "box-none" },
+  atEnd: { marginLeft: "auto" },
   floating: {
     position: "absolute",
     left: SCREEN_PADDING,

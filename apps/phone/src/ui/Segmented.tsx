@@ -32,7 +32,7 @@ export function Segmented<Value>({ options, value, onChange }: SegmentedProps<Va
             style={[
               styles.segment,
               { borderColor: colours.line },
-              isSelected && { backgroundColor: colours.card },
+              isSelected && { backgroundColor: colours.raised },
             ]}
           >
             <Text variant="label" isCentred numberOfLines={2}>
