@@ -47,7 +47,7 @@ export function WatchControls(props: ControlsProps) {
 function Workout({ device, tools, figures }: ControlsProps & { figures: WatchFigures }) {
   const { app } = device.watch;
   const isOnWrist = useStore(app.state, ({ isFollowing }) => !isFollowing);
-  const { format } = createWording(tools.locale, {});
+  const { format } = createWording(tools.locale, {}, tools.clock);
   const { sport, status, movingS, distanceM, speedMps, heartRateBpm, cells } = figures;
   const nextLeg = () =>
     trackFrom(moveBy(HOME, distanceM, 0))

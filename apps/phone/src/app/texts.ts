@@ -7,11 +7,6 @@ export const appTexts = defineTexts("app", {
   Compete: { en: "Compete", pt: "Competir", es: "Competir" },
   Social: { en: "Social", pt: "Social", es: "Social" },
   menu: { en: "Menu", pt: "Menu", es: "Menú" },
-  menuWork: { en: "Your work", pt: "Seu trabalho", es: "Tu trabajo" },
-  menuTraining: { en: "Training and health", pt: "Treino e saúde", es: "Entrenamiento y salud" },
-  menuStore: { en: "Store and membership", pt: "Loja e assinatura", es: "Tienda y suscripción" },
-  menuAccount: { en: "Account", pt: "Conta", es: "Cuenta" },
-  menuHelp: { en: "Help", pt: "Ajuda", es: "Ayuda" },
   openFailed: {
     en: "Couldn't open your data",
     pt: "Não foi possível abrir seus dados",

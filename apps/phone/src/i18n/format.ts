@@ -25,6 +25,13 @@ const DATED_STYLES: DayStyle[] = ["medium", "long"];
 
 const TIME_STYLE = { hour: "numeric", minute: "2-digit" } as const;
 
+const numberFormatOf = cached(
+  (settings: [string, Intl.NumberFormatOptions]) => new Intl.NumberFormat(...settings),
+);
+const dateFormatOf = cached(
+  (settings: [string, Intl.DateTimeFormatOptions]) => new Intl.DateTimeFormat(...settings),
+);
+
 export type FormatSettings = {
   localeTag: string;
   timeZone: string;
@@ -42,12 +49,8 @@ export function createFormat(settings: FormatSettings, clock: Clock) {
   const weightUnitKg = weightUnit === "kg" ? 1 : KILOGRAMS_PER_POUND;
   const speedUnit = isMetric ? "km/h" : "mph";
 
-  const numberFormat = cached(
-    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(localeTag, options),
-  );
-  const dateFormat = cached(
-    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(localeTag, options),
-  );
+  const numberFormat = (options: Intl.NumberFormatOptions) => numberFormatOf([localeTag, options]);
+  const dateFormat = (options: Intl.DateTimeFormatOptions) => dateFormatOf([localeTag, options]);
 
   const number = (value: number, decimals = 0) =>
     numberFormat({ minimumFractionDigits: decimals, maximumFractionDigits: decimals }).format(

@@ -33,7 +33,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
           <Text variant="heading" style={styles.title}>
             {title}
           </Text>
-          <ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled">
             <IsOnCardContext value>{children}</IsOnCardContext>
           </ScrollView>
         </View>

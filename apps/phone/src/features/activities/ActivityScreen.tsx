@@ -26,6 +26,7 @@ import { DetailsForm } from "./DetailsForm";
 import { deleteActivity, editActivity } from "./localActivities";
 import { SegmentEditor } from "./SegmentEditor";
 import { ShareSheet } from "./share/ShareSheet";
+import { useActivityTitle } from "./sports";
 import { activityTexts } from "./texts";
 import { useTrack, type ActivityRecord } from "./useActivities";
 
@@ -87,6 +88,7 @@ function SavedActivity({ id, body: activity, syncState }: ActivityRecord) {
   const hasLines = lines.length > 0;
   return (
     <Screen
+      title={useActivityTitle()(activity)}
       hero={hasLines && <ActivityMap lines={lines} />}
       actions={
         <>

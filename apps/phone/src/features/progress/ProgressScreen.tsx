@@ -66,9 +66,9 @@ function LevelRing({ xp }: { xp: number }) {
         <Column gap={4} fills>
           <Text variant="number">{t("xp", { xp: format.number(xp) })}</Text>
           <Text variant="strong">{toNextLevel}</Text>
-          <Text variant="caption">{t("xpRule")}</Text>
         </Column>
       </Row>
+      <Text variant="caption">{t("xpRule")}</Text>
     </Card>
   );
 }

@@ -26,7 +26,7 @@ export function ConquestChoice({ conquest, isChosen, onPress }: ConquestChoicePr
     >
       <Row>
         <Column gap={2} fills>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
           <Row gap={8} wraps style={{ rowGap: 0 }}>

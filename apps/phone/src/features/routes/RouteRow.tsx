@@ -23,7 +23,7 @@ export function RouteRow({ route, padding = 12 }: RouteRowProps) {
       <Row>
         <TrackThumbnail sketch={sketch} icon={RouteIcon} />
         <Column gap={2} fills>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
           <Text variant="caption" colour="text">

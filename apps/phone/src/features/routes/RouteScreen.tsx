@@ -38,6 +38,7 @@ export function RouteScreen({ route: { params } }: ScreenProps<"Route">) {
 
   return (
     <Screen
+      title={route.name}
       hero={<RouteMap {...route} />}
       footer={<StartRouteBar label={t("start")} sketch={route.sketch} />}
     >

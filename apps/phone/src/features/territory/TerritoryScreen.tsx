@@ -83,12 +83,11 @@ function HeldMap({ heldKeys, fadingKeys }: { heldKeys: CellKey[]; fadingKeys: Ce
       <Column fills>
         <MapView {...mapProps} shapes={shapes} />
       </Column>
-      <MapPanel>
+      <MapPanel footer={<ConquestButton near={centreOf(bounds)} />}>
         <CellStats count={heldKeys.length} label={t("held")}>
           <Stat value={format.number(fadingKeys.length)} label={t("fadingLabel")} />
         </CellStats>
         <Text variant="caption">{t(fadingKeys.length > 0 ? "fadingHint" : "safeHint")}</Text>
-        <ConquestButton near={centreOf(bounds)} />
       </MapPanel>
     </>
   );
