@@ -61,15 +61,13 @@ const directory = {
 };
 
 const applications = {
-  getOwn: oc
-    .route({ method: "GET", path: "/professional-application" })
-    .output(
-      z.object({
-        application: professional
-          .extend({ state: z.enum(["waiting", "approved", "declined"]) })
-          .nullable(),
-      }),
-    ),
+  getOwn: oc.route({ method: "GET", path: "/professional-application" }).output(
+    z.object({
+      application: professional
+        .extend({ state: z.enum(["waiting", "approved", "declined"]) })
+        .nullable(),
+    }),
+  ),
   apply: oc
     .route({ method: "POST", path: "/professional-application" })
     .input(application)
