@@ -49,6 +49,15 @@ test("a moment's year is judged in the athlete's time zone", () => {
   expect(metric.dateTime(Date.parse("2027-01-01T01:00:00Z"))).toContain("2026");
 });
 
+test("none of something is plural in Portuguese", () => {
+  const texts = defineTexts("counted", {
+    days_one: { en: "{{count}} day", pt: "{{count}} dia", es: "{{count}} día" },
+    days_other: { en: "{{count}} days", pt: "{{count}} dias", es: "{{count}} días" },
+  });
+
+  expect(texts.pt("days", { count: 0 })).toBe("0 dias");
+});
+
 test("an athlete's text in a sentence stays as it was typed", () => {
   const texts = defineTexts("example", {
     held: { en: "Held by {{name}}", pt: "De {{name}}", es: "De {{name}}" },

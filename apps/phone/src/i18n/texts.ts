@@ -31,8 +31,10 @@ export function defineTexts<Name extends string>(
     const bundle: Record<string, string> = {};
     for (const name in texts) {
       bundle[name] = texts[name][language];
-      // Portuguese and Spanish have a third form for whole millions, which reads like the plural.
-      if (name.endsWith("_other")) bundle[name.replace(/other$/, "many")] = texts[name][language];
+      if (!name.endsWith("_other")) continue;
+      // Both read like the plural: none, which the Portuguese rule makes singular, and whole millions.
+      for (const form of ["zero", "many"])
+        bundle[name.replace(/other$/, form)] = texts[name][language];
     }
     i18next.addResourceBundle(language, namespace, bundle);
   }
