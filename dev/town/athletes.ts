@@ -14,7 +14,7 @@ import { saveActivity } from "@stomp/server/workflows/activities/saveActivity";
 import { createStoppedClock } from "../movableClock";
 import { createApiClient } from "../server/apiClient";
 import { signedInFetch } from "../server/signedInFetch";
-import { streetTrack, TOWN_TIME_ZONE, type Outing } from "./streets";
+import { streetTrack, TOWN_TIME_ZONE, withSensors, type Outing } from "./streets";
 import type { Town, TownAthlete } from "./town";
 
 const HANDLES = ["river", "hill", "early", "park", "night", "tempo"].flatMap((first) =>
@@ -119,7 +119,7 @@ function planRuns(athlete: TownAthlete, nowMs: number, random: Random): PlannedR
 
 /** Each run is saved as of its own finish, so that its captures are those of that day. */
 async function saveRun({ context }: RunningServer, run: PlannedRun): Promise<void> {
-  const track = streetTrack(run, seededRandom(run.routeSeed));
+  const track = withSensors(streetTrack(run, seededRandom(run.routeSeed)));
   const fixes = track.fixes.filter((_, second) => second % SECONDS_PER_FIX === 0);
   if (context.clock.nowMs() - run.startAtMs < MISSION_HISTORY_DAYS * DAY_MS) {
     const day = dayInZone(run.startAtMs, TOWN_TIME_ZONE);

@@ -8,6 +8,8 @@ export const TOWN_TIME_ZONE = "Europe/Lisbon";
 
 const BLOCK_M = 120;
 const STREET_ANGLE_RADIANS = 0.3;
+const STEPS_A_MINUTE = 168;
+const USUAL_HEART_RATE_BPM = 146;
 
 /** A street corner, counted in blocks from the centre. */
 export type Corner = { x: number; y: number };
@@ -38,6 +40,16 @@ export function streetTrack({ home, lengthM, speedMps, startAtMs }: Outing, rand
     intoBlockM -= blockM;
   });
   return { startAtMs, endAtMs: fixes.at(-1)!.atMs, autoPause: true, fixes, events: [] };
+}
+
+/** Adds the steps and the heart rate that a runner's sensors would give. */
+export function withSensors(track: Track): Track {
+  const fixes = track.fixes.map((fix, second) => ({
+    ...fix,
+    steps: Math.round((second * STEPS_A_MINUTE) / 60),
+    heartRateBpm: Math.round(USUAL_HEART_RATE_BPM + 9 * Math.sin(second / 170)),
+  }));
+  return { ...track, fixes };
 }
 
 function loopFrom(home: Corner, lengthM: number, random: Random): Corner[] {
