@@ -57,7 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             ) : (
               <Icon icon={icon} colour={colour} size={24} />
             )}
-            <Text variant="tiny" colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text variant="tiny" colour={colour} numberOfLines={1} isConfined>
               {t(name)}
             </Text>
           </Touchable>

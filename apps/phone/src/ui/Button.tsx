@@ -118,7 +118,7 @@ export function CountBadge({ count }: { count: number }) {
   if (count === 0) return null;
   return (
     <View style={[styles.count, { backgroundColor }]}>
-      <Text variant="tiny" colour="onAccent" style={{ fontWeight: "700" }}>
+      <Text variant="tiny" isConfined colour="onAccent" style={{ fontWeight: "700" }}>
         {count > 99 ? "99+" : count}
       </Text>
     </View>

@@ -24,7 +24,7 @@ export function Pager({ title, hasLater = true, onStep }: PagerProps) {
         variant="plain"
         onPress={() => onStep(-1)}
       />
-      <Text variant="heading" isCentred aria-live="polite">
+      <Text variant="heading" isCentred isConfined aria-live="polite">
         {title}
       </Text>
       <IconButton

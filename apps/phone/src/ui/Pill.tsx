@@ -1,6 +1,7 @@
+import { use } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconSource } from "./Icon";
-import { useMapShadow, useRaisedColour } from "./surface";
+import { IsOverMapContext, useMapShadow, useRaisedColour } from "./surface";
 import { Text } from "./Text";
 import { useTheme, type ColourName } from "./theme";
 import { Touchable } from "./Touchable";
@@ -35,6 +36,7 @@ export function Pill({
   const { colours } = useTheme();
   const raised = useRaisedColour();
   const boxShadow = useMapShadow();
+  const isOverMap = use(IsOverMapContext);
   const content = isStrong ? "onAccent" : "text";
   const pill = (
     <View
@@ -47,7 +49,7 @@ export function Pill({
       {icon && (
         <Icon icon={icon} size={isSmall ? 13 : 16} colour={isStrong ? content : iconColour} />
       )}
-      <Text variant="label" colour={content} numberOfLines={1}>
+      <Text variant="label" colour={content} isConfined={isOverMap} numberOfLines={1}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size={16} colour={content} />}

@@ -22,8 +22,13 @@ export function PlaceRow({ place, picture, name, note, value, unit, isMine }: Pl
   const format = useFormat();
   const highlight = { backgroundColor: withOpacity(useTheme().colours.accent, 0.12) };
   return (
-    <Row accessible style={[styles.line, isMine && highlight]}>
-      <Text variant="numberSmall" colour={PODIUM_COLOURS[place - 1]} style={styles.place}>
+    <Row accessible gap={10} style={[styles.line, isMine && highlight]}>
+      <Text
+        variant="numberSmall"
+        isConfined
+        colour={PODIUM_COLOURS[place - 1]}
+        style={styles.place}
+      >
         {format.number(place)}
       </Text>
       {picture}
@@ -34,8 +39,12 @@ export function PlaceRow({ place, picture, name, note, value, unit, isMine }: Pl
         {note ? <Text variant="tiny">{note}</Text> : null}
       </Column>
       <Row gap={6} align="baseline">
-        <Text variant="numberSmall">{value}</Text>
-        <Text variant="caption">{unit}</Text>
+        <Text variant="numberSmall" isConfined>
+          {value}
+        </Text>
+        <Text variant="caption" isConfined>
+          {unit}
+        </Text>
       </Row>
     </Row>
   );

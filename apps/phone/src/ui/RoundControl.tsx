@@ -8,7 +8,7 @@ export function RoundControl(props: ComponentProps<typeof IconButton>) {
   return (
     <Column gap={4} align="center" fills>
       <IconButton size={56} {...props} />
-      <Text variant="tiny" isCentred numberOfLines={1} aria-hidden>
+      <Text variant="tiny" isCentred isConfined numberOfLines={1} aria-hidden>
         {props.label}
       </Text>
     </Column>

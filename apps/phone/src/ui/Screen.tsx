@@ -128,9 +128,9 @@ function TitleRow({
   return (
     <Row gap={8} style={[styles.titleRow, { paddingTop: useScreenInsets().top }]}>
       <BackButton />
-      <Column gap={0} fills>
+      <Column gap={0} fills justify="center" style={{ minHeight: TOUCH_SIZE }}>
         {overline ? (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" isConfined numberOfLines={1}>
             {overline}
           </Text>
         ) : null}

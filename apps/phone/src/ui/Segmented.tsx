@@ -35,7 +35,7 @@ export function Segmented<Value>({ options, value, onChange }: SegmentedProps<Va
               isSelected && { backgroundColor: colours.raised },
             ]}
           >
-            <Text variant="label" isCentred numberOfLines={2}>
+            <Text variant="label" isCentred isConfined numberOfLines={2}>
               {option.label}
             </Text>
           </Touchable>

@@ -33,19 +33,28 @@ export type TextProps = NativeTextProps & {
   variant?: TextVariant;
   colour?: ColourName;
   isCentred?: boolean;
+  /** For a place that cannot grow, such as a tab, a badge or an axis. It then grows as little as large text. */
+  isConfined?: boolean;
 };
 
 /** Captions are muted unless given a colour. */
-export function Text({ variant = "body", colour, isCentred, style, ...props }: TextProps) {
+export function Text({
+  variant = "body",
+  colour,
+  isCentred,
+  isConfined,
+  style,
+  ...props
+}: TextProps) {
   const { colours, fontScale } = useTheme();
   const { fontSize, lineHeight } = VARIANTS[variant];
-  const isLarge = fontSize >= LARGE_FONT_SIZE;
-  const scale = isLarge ? Math.min(fontScale, LARGE_MAX_SCALE) : fontScale;
+  const growsLess = isConfined || fontSize >= LARGE_FONT_SIZE;
+  const scale = growsLess ? Math.min(fontScale, LARGE_MAX_SCALE) : fontScale;
   const color = colours[colour ?? (variant === "caption" || variant === "tiny" ? "muted" : "text")];
   return (
     <NativeText
       role={variant === "title" || variant === "heading" ? "heading" : undefined}
-      maxFontSizeMultiplier={isLarge ? LARGE_MAX_SCALE : undefined}
+      maxFontSizeMultiplier={growsLess ? LARGE_MAX_SCALE : undefined}
       style={[
         VARIANTS[variant],
         { color, flexShrink: 1, fontSize: fontSize * scale, lineHeight: lineHeight * scale },

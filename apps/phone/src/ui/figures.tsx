@@ -12,7 +12,7 @@ export function Stat({ value, label, variant = "number", isCentred }: StatProps)
       <Text variant={variant} isCentred={isCentred} numberOfLines={1}>
         {value}
       </Text>
-      <Text variant="caption" isCentred={isCentred}>
+      <Text variant="caption" isCentred={isCentred} isConfined>
         {label}
       </Text>
     </Column>

@@ -22,28 +22,28 @@ export const ActivityRow = memo(function ActivityRow({ record }: { record: Activ
       <Row>
         <TrackThumbnail sketch={sketch} icon={SPORT_ICONS[sport]} />
         <Column gap={0} fills>
-          <Text variant="strong" numberOfLines={1}>
-            {title}
-          </Text>
+          <Row gap={8} justify="space-between">
+            <Text variant="strong" numberOfLines={1}>
+              {title}
+            </Text>
+            <Text
+              variant="label"
+              colour={status === "saved" ? "accent" : "orange"}
+              style={{ flexShrink: 0 }}
+            >
+              {status === "saved" ? t("xp", { xp: xp.total }) : t(status)}
+            </Text>
+          </Row>
           <Row wraps style={{ rowGap: 0 }}>
             {distanceM > 0 && <Text variant="numberSmall">{format.distance(distanceM)}</Text>}
             <Text variant="numberSmall" colour={distanceM > 0 ? "muted" : "text"}>
               {format.duration(movingS)}
             </Text>
           </Row>
-          <Text variant="caption">{format.day(day)}</Text>
-        </Column>
-        <Column gap={4} align="flex-end">
-          {status === "saved" ? (
-            <Text variant="label" colour="accent">
-              {t("xp", { xp: xp.total })}
-            </Text>
-          ) : (
-            <Text variant="label" colour="orange">
-              {t(status)}
-            </Text>
-          )}
-          <SyncBadge state={record.syncState} />
+          <Row gap={4} justify="space-between" wraps>
+            <Text variant="caption">{format.day(day)}</Text>
+            <SyncBadge state={record.syncState} />
+          </Row>
         </Column>
       </Row>
     </Touchable>

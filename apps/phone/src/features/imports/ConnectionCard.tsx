@@ -1,4 +1,3 @@
-import Link from "lucide-react-native/icons/link";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
@@ -62,13 +61,7 @@ export function ConnectionCard({
         </Column>
         {isBusy && <ActivityIndicator aria-label={t("working")} />}
         {!isBusy && !isConnected && (
-          <Pill
-            icon={Link}
-            iconColour="accent"
-            label={t("connect")}
-            spokenLabel={t("connectName", { name })}
-            onPress={onConnect}
-          />
+          <Pill label={t("connect")} spokenLabel={t("connectName", { name })} onPress={onConnect} />
         )}
       </Row>
       {children}

@@ -3,7 +3,7 @@ import { sumOf } from "@stomp/rules/lists";
 import type { Programme } from "@stomp/rules/plans/plan";
 import type { Day } from "@stomp/rules/time";
 import { useTexts, useWording } from "../../i18n/wording";
-import { BarChart } from "../../ui/charts/BarChart";
+import { BarChart, MAX_NAMED_BARS } from "../../ui/charts/BarChart";
 import { weekNameOf } from "./session/describe";
 import { planTexts } from "./texts";
 
@@ -14,7 +14,10 @@ export function WeeksChart({ weeks, sessions, shownDay }: Programme & { shownDay
   const { distanceUnitM, roundDistance } = wording.format;
   const bars = weeks.map((week) => ({
     label: weekNameOf(week, wording),
-    shortLabel: wording.format.number(week.number),
+    shortLabel:
+      weeks.length > MAX_NAMED_BARS
+        ? wording.format.day(week.from, "short")
+        : wording.format.number(week.number),
     value: sumOf(sessions, ({ day, kind, distanceM }) =>
       kind !== "race" && isInRange(day, week) ? distanceM / distanceUnitM : 0,
     ),

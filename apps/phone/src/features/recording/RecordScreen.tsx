@@ -12,6 +12,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Play from "lucide-react-native/icons/play";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useMemo, useState } from "react";
+import { ScrollView } from "react-native";
 import { usePreference } from "../../data/hooks";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
@@ -20,7 +21,7 @@ import { Button, IconButton } from "../../ui/Button";
 import { BigFigure } from "../../ui/figures";
 import { Column, Row } from "../../ui/layout";
 import { MapView } from "../../ui/map/MapView";
-import { FloatingBar, Screen } from "../../ui/Screen";
+import { FloatingBar, Screen, useScreenInsets } from "../../ui/Screen";
 import { EmptyState } from "../../ui/states";
 import { Text } from "../../ui/Text";
 import { useTheme } from "../../ui/theme";
@@ -47,6 +48,7 @@ export function RecordScreen() {
   const recording = useRecording();
   const fix = useCurrentFix() ?? recording?.latestFix ?? null;
   const location = useLocationAccess();
+  const { top } = useScreenInsets();
   const isIndoors = recording ? recording.isIndoors : location.access === "denied";
   return (
     <Screen layout="bare">
@@ -54,11 +56,13 @@ export function RecordScreen() {
         {fix ? (
           <NearbyMap fix={fix} cellKey={cellAt(fix)} />
         ) : (
-          <EmptyState
-            icon={isIndoors ? SPORT_ICONS.treadmill : MapPin}
-            title={t("ready")}
-            body={t(isIndoors ? "carryPhone" : "readyBody")}
-          />
+          <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop: top }}>
+            <EmptyState
+              icon={isIndoors ? SPORT_ICONS.treadmill : MapPin}
+              title={t("ready")}
+              body={t(isIndoors ? "carryPhone" : "readyBody")}
+            />
+          </ScrollView>
         )}
       </Column>
       <FloatingBar>

@@ -32,7 +32,7 @@ export function SportPicker({ sports, value, onChange }: SportPickerProps) {
             style={[styles.tile, { backgroundColor: colours.card, borderColor }]}
           >
             <Icon icon={SPORT_ICONS[sport]} colour={content} size={22} />
-            <Text variant="tiny" colour={content}>
+            <Text variant="tiny" isConfined colour={content}>
               {sportName(sport)}
             </Text>
           </Touchable>

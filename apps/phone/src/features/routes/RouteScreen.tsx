@@ -14,6 +14,7 @@ import { useConfirm, useHaptics } from "../../ui/feedback";
 import { Stat, StatRow } from "../../ui/figures";
 import { Column, Row } from "../../ui/layout";
 import { ListRow } from "../../ui/ListRow";
+import { scaledBounds } from "../../ui/map/camera";
 import { HeroMap } from "../../ui/map/HeroMap";
 import { Screen } from "../../ui/Screen";
 import { QueryPlaceholder, shownData } from "../../ui/states";
@@ -54,7 +55,9 @@ export function RouteScreen({ route: { params } }: ScreenProps<"Route">) {
 
 function RouteMap({ sketch }: Route) {
   const course = useCourseOnMap(sketch);
-  return <HeroMap {...course} shapes={useTerritoryShapes(course.focus).shapes} />;
+  // The map shows more than the route's own bounds wherever their shapes differ.
+  const { shapes } = useTerritoryShapes(scaledBounds(course.focus, 1.5));
+  return <HeroMap {...course} shapes={shapes} />;
 }
 
 function Heading({ name, author, isMine, isPublic, ratingAvg, ratingCount }: Route) {

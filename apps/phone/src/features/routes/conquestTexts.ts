@@ -14,7 +14,7 @@ export const conquestTexts = defineTexts("conquest", {
     es: "{{cells}} por capturar",
   },
   save: { en: "{{cells}} to save", pt: "{{cells}} para salvar", es: "{{cells}} por salvar" },
-  start: { en: "Start this conquest", pt: "Começar esta conquista", es: "Empezar esta conquista" },
+  start: { en: "Start this conquest", pt: "Começar", es: "Empezar" },
   none: {
     en: "Nothing to win at this distance",
     pt: "Nada a ganhar nesta distância",

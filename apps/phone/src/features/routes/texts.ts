@@ -72,7 +72,7 @@ export const routeTexts = defineTexts("routes", {
   yourRating: { en: "Your rating", pt: "Sua avaliação", es: "Tu valoración" },
   stars_one: { en: "{{count}} star", pt: "{{count}} estrela", es: "{{count}} estrella" },
   stars_other: { en: "{{count}} stars", pt: "{{count}} estrelas", es: "{{count}} estrellas" },
-  start: { en: "Start this route", pt: "Começar esta rota", es: "Empezar esta ruta" },
+  start: { en: "Start this route", pt: "Começar", es: "Empezar" },
   sport: { en: "Sport", pt: "Esporte", es: "Deporte" },
   offCourse: { en: "You're off course", pt: "Você saiu da rota", es: "Te has salido de la ruta" },
   backOnCourse: { en: "Back on course", pt: "De volta à rota", es: "De vuelta en la ruta" },

@@ -5,7 +5,7 @@ import { ChartFrame, type ChartProps } from "./ChartFrame";
 
 const BAR_SHARE_OF_BAND = 0.7;
 const MAX_BAR_WIDTH = 32;
-const MAX_NAMED_BARS = 12;
+export const MAX_NAMED_BARS = 12;
 
 type Bar = {
   /** Said before its value. */
@@ -28,7 +28,14 @@ export function BarChart({ bars, colour = "accent", ...chart }: BarChartProps) {
   }));
   const namesAll = bars.length <= MAX_NAMED_BARS;
   const footer = (namesAll ? bars : [bars[0]!, bars.at(-1)!]).map((bar, index) => (
-    <Text key={index} variant="tiny" isCentred numberOfLines={1} style={namesAll && { flex: 1 }}>
+    <Text
+      key={index}
+      variant="tiny"
+      isCentred
+      isConfined
+      numberOfLines={2}
+      style={namesAll && { flex: 1 }}
+    >
       {bar.shortLabel ?? bar.label}
     </Text>
   ));

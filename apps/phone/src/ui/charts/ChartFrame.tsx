@@ -92,7 +92,7 @@ export function ChartFrame({
             </Svg>
           )}
           {ticks.map((tick) => (
-            <Text key={tick} variant="tiny" style={[styles.tick, { top: y(tick) - 7 }]}>
+            <Text key={tick} variant="tiny" isConfined style={[styles.tick, { top: y(tick) - 7 }]}>
               {formatTick(tick)}
             </Text>
           ))}
@@ -105,7 +105,7 @@ export function ChartFrame({
           )}
         </View>
       </GestureDetector>
-      <Row gap={0} justify="space-between" style={styles.footer}>
+      <Row gap={0} align="flex-start" justify="space-between" style={styles.footer}>
         {footer}
       </Row>
     </View>

@@ -45,7 +45,7 @@ export function LineChart({ series, formatX, isInverted, ...chart }: LineChartPr
       domain={isInverted ? [high, low] : [low, high]}
       stops={stops}
       footer={[...new Set([firstX, lastX])].map((x) => (
-        <Text key={x} variant="tiny" isCentred style={firstX === lastX && { flex: 1 }}>
+        <Text key={x} variant="tiny" isCentred isConfined style={firstX === lastX && { flex: 1 }}>
           {formatX(x)}
         </Text>
       ))}

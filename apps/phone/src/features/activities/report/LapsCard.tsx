@@ -23,9 +23,15 @@ export function LapsCard({ path, events, sport }: LapsCardProps) {
           <Text variant="caption" style={{ minWidth: 26 }}>
             {index + 1}
           </Text>
-          <Text style={{ flex: 1 }}>{format.distance(distanceM)}</Text>
-          <Text style={{ flex: 1 }}>{format.duration(movingS)}</Text>
-          <Text variant="strong">{format.tempo(distanceM / movingS, sport)}</Text>
+          <Text isConfined style={{ flex: 1.3 }}>
+            {format.distance(distanceM)}
+          </Text>
+          <Text isConfined style={{ flex: 1 }}>
+            {format.duration(movingS)}
+          </Text>
+          <Text variant="strong" isConfined>
+            {format.tempo(distanceM / movingS, sport)}
+          </Text>
         </Row>
       ))}
     </Card>

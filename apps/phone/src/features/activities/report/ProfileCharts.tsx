@@ -49,8 +49,8 @@ export function ProfileCharts({ path, sport }: { path: readonly PathPoint[]; spo
 function useTempoChart(sport: Sport): Chart {
   const t = useTexts(reportTexts);
   const format = useFormat();
-  // Pace is charted in seconds a kilometre or mile. The same division turns it back into speed.
-  const convert = (value: number) => (isRide(sport) ? value : format.distanceUnitM / value);
+  // Pace is charted in minutes, which gives round ticks. The same division turns it back into speed.
+  const convert = (value: number) => (isRide(sport) ? value : format.distanceUnitM / 60 / value);
   return {
     label: t(isRide(sport) ? "speedChart" : "pace"),
     look: "area",

@@ -1,41 +1,41 @@
 import type { Activity } from "@stomp/contract/activities/schemas";
 import Flag from "lucide-react-native/icons/flag";
+import { useState } from "react";
 import { useTexts } from "../../../i18n/wording";
+import { BottomSheet } from "../../../ui/BottomSheet";
 import { Card } from "../../../ui/Card";
-import { Icon } from "../../../ui/Icon";
-import { Column, Row } from "../../../ui/layout";
+import { Column } from "../../../ui/layout";
+import { ListRow } from "../../../ui/ListRow";
 import { Text } from "../../../ui/Text";
 import { activityTexts } from "../texts";
 
-/** What became of each cell crossed, and where each point comes from. */
-export function XpCard({
-  activity: { cells, xp },
-  isEstimate,
-}: {
-  activity: Activity;
-  isEstimate: boolean;
-}) {
+type XpCardProps = { activity: Activity; isEstimate: boolean };
+
+/** The cells and points won. A press tells what became of the other cells crossed. */
+export function XpCard({ activity: { cells, xp }, isEstimate }: XpCardProps) {
   const t = useTexts(activityTexts);
+  const [isExplained, setIsExplained] = useState(false);
   const hasCells = Object.values(cells).some((count) => count > 0);
+  const title = hasCells ? t("cellOutcomes", cells) : t("noCells");
+  const details = isEstimate && hasCells ? [t("xpSum", xp), t("estimate")] : [t("xpSum", xp)];
   return (
-    <Card>
-      <Row align="flex-start">
-        <Icon icon={Flag} colour="accent" size={22} />
-        <Column gap={2} fills>
-          <Text variant="strong">{hasCells ? t("cellOutcomes", cells) : t("noCells")}</Text>
-          <Text variant="caption" colour="text">
-            {t("xpSum", xp)}
-          </Text>
-          <Text variant="caption">{t("xpRule")}</Text>
-          {cells.defended > 0 && (
-            <Text variant="caption">{t("defended", { count: cells.defended })}</Text>
-          )}
-          {cells.private > 0 && (
-            <Text variant="caption">{t("private", { count: cells.private })}</Text>
-          )}
-          {isEstimate && hasCells && <Text variant="caption">{t("estimate")}</Text>}
-        </Column>
-      </Row>
+    <Card isFlush>
+      <ListRow
+        icon={Flag}
+        iconColour="accent"
+        title={title}
+        detail={details.join("\n")}
+        onPress={() => setIsExplained(true)}
+      />
+      {isExplained && (
+        <BottomSheet title={title} onClose={() => setIsExplained(false)}>
+          <Column gap={8} style={{ paddingHorizontal: 16, paddingBottom: 16 }}>
+            <Text>{t("xpRule")}</Text>
+            {cells.defended > 0 && <Text>{t("defended", { count: cells.defended })}</Text>}
+            {cells.private > 0 && <Text>{t("private", { count: cells.private })}</Text>}
+          </Column>
+        </BottomSheet>
+      )}
     </Card>
   );
 }

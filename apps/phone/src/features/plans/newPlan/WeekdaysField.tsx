@@ -41,6 +41,7 @@ export function WeekdaysField({ control }: { control: PlanControl }) {
                 variant="label"
                 colour={isChosen ? "onAccent" : "text"}
                 isCentred
+                isConfined
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >

@@ -93,7 +93,7 @@ function TopBar({ progress: { gps, sport, capturedCount } }: { progress: Progres
   const navigation = useAppNavigation();
   return (
     <FloatingBar>
-      <Row gap={6}>
+      <Row gap={6} fills wraps>
         <BackButton isRaised />
         {gps && <GpsPill quality={gps} />}
       </Row>
