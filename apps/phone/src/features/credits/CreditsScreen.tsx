@@ -8,6 +8,7 @@ import Undo from "lucide-react-native/icons/undo-2";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useApi } from "../../data/hooks";
 import { BY_CURSOR } from "../../data/paging";
+import { useRefresh } from "../../data/useRefresh";
 import { useFormat, useTexts } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
 import { Button } from "../../ui/Button";
@@ -20,7 +21,6 @@ import { Screen } from "../../ui/Screen";
 import { Loaded } from "../../ui/states";
 import { Text } from "../../ui/Text";
 import { creditTexts } from "./texts";
-import { useRefreshCredits } from "./useRefreshCredits";
 
 const REASON_ICONS: Record<CreditReason, IconSource> = {
   welcome: Gift,
@@ -54,7 +54,7 @@ function Ledger({ balanceCents, currency }: { balanceCents: number; currency: st
   return (
     <PagedList
       query={entries}
-      onRefresh={useRefreshCredits()}
+      onRefresh={useRefresh("credits")}
       header={
         <Card>
           <Stat

@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useApi } from "../../data/hooks";
+import { useRefresh } from "../../data/useRefresh";
 import { useFailureText } from "../../i18n/failureText";
 import { useTexts } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
@@ -8,7 +9,6 @@ import { Button } from "../../ui/Button";
 import { Screen } from "../../ui/Screen";
 import { TextField } from "../../ui/TextField";
 import { creditTexts } from "./texts";
-import { useRefreshCredits } from "./useRefreshCredits";
 
 export function EnterCodeSheet({ navigation }: ScreenProps<"EnterReferralCode">) {
   const t = useTexts(creditTexts);
@@ -18,7 +18,7 @@ export function EnterCodeSheet({ navigation }: ScreenProps<"EnterReferralCode">)
     useApi().credits.enterCode.mutationOptions({
       meta: { showsOwnError: true },
       onSuccess: navigation.goBack,
-      onSettled: useRefreshCredits(),
+      onSettled: useRefresh("credits"),
     }),
   );
   return (

@@ -61,6 +61,4 @@ export const partnerTexts = defineTexts("partners", {
     pt: "Créditos por assinante",
     es: "Créditos por suscriptor",
   },
-  approve: { en: "Approve", pt: "Aprovar", es: "Aprobar" },
-  decline: { en: "Decline", pt: "Recusar", es: "Rechazar" },
 });

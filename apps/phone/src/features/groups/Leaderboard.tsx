@@ -2,7 +2,6 @@ import { DISCIPLINES, type Discipline, type Leader } from "@stomp/contract/socia
 import { useQuery } from "@tanstack/react-query";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { useApi, useSession } from "../../data/hooks";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useFormat, useTexts } from "../../i18n/wording";
@@ -10,10 +9,10 @@ import { useAppNavigation } from "../../navigation/navigation";
 import { Avatar } from "../../ui/Avatar";
 import { Row } from "../../ui/layout";
 import { List } from "../../ui/List";
-import { ListRow } from "../../ui/ListRow";
+import { PlaceRow } from "../../ui/PlaceRow";
 import { Select } from "../../ui/Select";
 import { Text } from "../../ui/Text";
-import { useTheme, withOpacity } from "../../ui/theme";
+import { Touchable } from "../../ui/Touchable";
 import { groupTexts } from "./texts";
 
 export function Leaderboard({ groupId, header }: { groupId: string; header: ReactNode }) {
@@ -56,28 +55,18 @@ function LeaderRow({ athlete, place, distanceM, activityCount }: Leader) {
   const common = useTexts(commonTexts);
   const format = useFormat();
   const navigation = useAppNavigation();
-  const isMe = athlete.id === useSession().userId;
-  const highlight = { backgroundColor: withOpacity(useTheme().colours.accent, 0.12) };
+  const isMine = athlete.id === useSession().userId;
   return (
-    <View style={isMe && highlight}>
-      <ListRow
-        leading={
-          <Row gap={8}>
-            <Text
-              variant="numberSmall"
-              colour={place === 1 ? "gold" : "text"}
-              style={{ minWidth: 24 }}
-            >
-              {format.number(place)}
-            </Text>
-            <Avatar athlete={athlete} size={36} />
-          </Row>
-        }
-        title={isMe ? common("you") : athlete.name}
-        detail={t("activityCount", { count: activityCount })}
-        trailing={<Text variant="numberSmall">{format.distance(distanceM, 1)}</Text>}
-        onPress={() => navigation.navigate("Athlete", { id: athlete.id })}
+    <Touchable onPress={() => navigation.navigate("Athlete", { id: athlete.id })}>
+      <PlaceRow
+        place={place}
+        picture={<Avatar athlete={athlete} size={36} />}
+        name={isMine ? common("you") : athlete.name}
+        note={t("activityCount", { count: activityCount })}
+        value={format.distanceFigure(distanceM, 1)}
+        unit={format.distanceUnit}
+        isMine={isMine}
       />
-    </View>
+    </Touchable>
   );
 }

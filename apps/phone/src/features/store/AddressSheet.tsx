@@ -2,45 +2,37 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { Place } from "@stomp/contract/routes/places";
 import { savedAddress, type SavedAddress } from "@stomp/contract/store/schemas";
 import { COUNTRIES } from "@stomp/rules/store/countries";
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useController, useForm, type Control } from "react-hook-form";
-import { useApi } from "../../data/hooks";
+import { useSession } from "../../data/hooks";
+import { useRefresh } from "../../data/useRefresh";
 import { useDevice } from "../../device/context";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useTexts, useWording } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
-import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
-import { useConfirm, useDiscardGuard } from "../../ui/feedback";
 import { FormText } from "../../ui/formFields";
+import { FormSheet } from "../../ui/FormSheet";
 import { Column, Row } from "../../ui/layout";
-import { Screen } from "../../ui/Screen";
 import { SearchSelect } from "../../ui/SearchSelect";
 import { Text } from "../../ui/Text";
 import { PlaceSearch } from "../places/PlaceSearch";
 import { countryName } from "./addressLines";
 import { addressTexts } from "./addressTexts";
-import { useRefreshStore } from "./hooks";
 
 const BLANK = { recipient: "", line1: "", line2: "", city: "", postcode: "", country: "" };
 
 export function AddressSheet({ route }: ScreenProps<"EditAddress">) {
   const { address } = route.params;
   const t = useTexts(addressTexts);
-  const common = useTexts(commonTexts);
-  const api = useApi();
-  const confirm = useConfirm();
-  const refresh = useRefreshStore();
+  const { api } = useSession();
+  const refresh = useRefresh("store");
   const [newId] = useState(useDevice().newId);
-  const { control, handleSubmit, formState, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(savedAddress),
     defaultValues: address ?? { ...BLANK, id: newId },
   });
-  const leave = useDiscardGuard(formState.isDirty);
-  const onSuccess = () => refresh().then(leave);
-  const save = useMutation(api.store.saveAddress.mutationOptions({ onSuccess }));
-  const remove = useMutation(api.store.deleteAddress.mutationOptions({ onSuccess }));
+  const { control, formState, setValue } = form;
 
   function fillFrom(place: Place): void {
     const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
@@ -54,27 +46,12 @@ export function AddressSheet({ route }: ScreenProps<"EditAddress">) {
     setValue("country", place.countryCode ?? "", options);
   }
 
-  async function askToDelete(id: string): Promise<void> {
-    if (
-      await confirm({
-        title: t("deleteQuestion"),
-        confirmLabel: common("delete"),
-        isDestructive: true,
-      })
-    )
-      remove.mutate({ id });
-  }
-
   return (
-    <Screen
+    <FormSheet
       title={t(address ? "editAddress" : "newAddress")}
-      footer={
-        <Button
-          label={common("save")}
-          isBusy={save.isPending}
-          onPress={handleSubmit((values) => save.mutate(values))}
-        />
-      }
+      form={form}
+      onSave={(values) => api.store.saveAddress(values).then(refresh)}
+      onDelete={address && (() => api.store.deleteAddress({ id: address.id }).then(refresh))}
     >
       <PlaceSearch label={t("search")} onPick={fillFrom} />
       <FormText
@@ -101,15 +78,7 @@ export function AddressSheet({ route }: ScreenProps<"EditAddress">) {
         </Column>
       </Row>
       <CountryField control={control} />
-      {address && (
-        <Button
-          variant="danger"
-          label={common("delete")}
-          isBusy={remove.isPending}
-          onPress={() => void askToDelete(address.id)}
-        />
-      )}
-    </Screen>
+    </FormSheet>
   );
 }
 

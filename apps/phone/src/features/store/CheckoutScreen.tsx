@@ -6,6 +6,7 @@ import Coins from "lucide-react-native/icons/coins";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useApi } from "../../data/hooks";
+import { useRefresh } from "../../data/useRefresh";
 import { useDevice } from "../../device/context";
 import { useFormat, useTexts, useWording } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
@@ -19,7 +20,7 @@ import { Loaded } from "../../ui/states";
 import { paymentTexts } from "../payments/texts";
 import { addressLines } from "./addressLines";
 import { addressTexts } from "./addressTexts";
-import { useCart, useQuote, useRefreshStore } from "./hooks";
+import { useCart, useQuote } from "./hooks";
 import { LinesCard } from "./LinesCard";
 import { storeTexts } from "./texts";
 import { TotalsCard } from "./TotalsCard";
@@ -118,7 +119,7 @@ function PlaceOrder({
   const paymentText = useTexts(paymentTexts);
   const format = useFormat();
   const navigation = useAppNavigation();
-  const refresh = useRefreshStore();
+  const refresh = useRefresh("store");
   const [, setCart] = useCart();
   // One id for every tap on this screen, so that a repeat cannot order twice.
   const [id] = useState(useDevice().newId);

@@ -22,9 +22,4 @@ export const addressTexts = defineTexts("storeAddresses", {
   postcode: { en: "Postcode", pt: "CEP", es: "Código postal" },
   city: { en: "City", pt: "Cidade", es: "Ciudad" },
   country: { en: "Country", pt: "País", es: "País" },
-  deleteQuestion: {
-    en: "Delete this address?",
-    pt: "Excluir este endereço?",
-    es: "¿Eliminar esta dirección?",
-  },
 });

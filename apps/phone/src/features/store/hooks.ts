@@ -1,10 +1,5 @@
 import { cartPreference, type Cart, type Quote } from "@stomp/contract/store/schemas";
-import {
-  keepPreviousData,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useApi, usePreference } from "../../data/hooks";
 
 export function useCart(): [Cart, (cart: Cart) => void] {
@@ -31,10 +26,4 @@ export function useQuote(usesCredits: boolean): UseQueryResult<Quote> {
       placeholderData: keepPreviousData,
     }),
   );
-}
-
-export function useRefreshStore(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  const queryKey = useApi().store.key();
-  return () => queryClient.invalidateQueries({ queryKey });
 }

@@ -7,8 +7,6 @@ export const linkTexts = defineTexts("professionalLinks", {
   sendRequest: { en: "Send request", pt: "Enviar pedido", es: "Enviar solicitud" },
   invitation: { en: "Invitation", pt: "Convite", es: "Invitación" },
   openLink: { en: "Manage your link", pt: "Gerenciar vínculo", es: "Gestionar el vínculo" },
-  approve: { en: "Approve", pt: "Aprovar", es: "Aprobar" },
-  decline: { en: "Decline", pt: "Recusar", es: "Rechazar" },
   withdraw: { en: "Withdraw request", pt: "Retirar pedido", es: "Retirar solicitud" },
   awaitsYou: {
     en: "Waiting for your answer",

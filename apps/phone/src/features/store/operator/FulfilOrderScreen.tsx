@@ -2,13 +2,13 @@ import type { Order } from "@stomp/contract/store/schemas";
 import { hasShipped, referenceOf } from "@stomp/rules/store/order";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useApi } from "../../../data/hooks";
+import { useRefresh } from "../../../data/useRefresh";
 import { useTexts } from "../../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../../navigation/navigation";
 import { Button } from "../../../ui/Button";
 import { Screen } from "../../../ui/Screen";
 import { Loaded } from "../../../ui/states";
 import { CancelOrderButton } from "../CancelOrderButton";
-import { useRefreshStore } from "../hooks";
 import { OrderDetails } from "../OrderDetails";
 import { orderTexts } from "../orderTexts";
 import { operatorTexts } from "./texts";
@@ -17,7 +17,7 @@ export function FulfilOrderScreen({ route }: ScreenProps<"FulfilOrder">) {
   const { id } = route.params;
   const t = useTexts(operatorTexts);
   const { operator } = useApi().store;
-  const refresh = useRefreshStore();
+  const refresh = useRefresh("store");
   const query = useQuery(operator.getOrder.queryOptions({ input: { id } }));
   const refund = useMutation(operator.refund.mutationOptions({ onSettled: refresh }));
   return (
@@ -49,7 +49,7 @@ function NextStep({ order: { id, state, delivery } }: { order: Order }) {
   const t = useTexts(operatorTexts);
   const navigation = useAppNavigation();
   const deliver = useMutation(
-    useApi().store.operator.deliver.mutationOptions({ onSettled: useRefreshStore() }),
+    useApi().store.operator.deliver.mutationOptions({ onSettled: useRefresh("store") }),
   );
   const tracking = { carrier: delivery?.carrier ?? "", trackingCode: delivery?.trackingCode ?? "" };
   const openShipSheet = () => navigation.navigate("ShipOrder", { id, tracking });

@@ -6,58 +6,44 @@ import {
   type Product,
   type ProductDraft,
 } from "@stomp/contract/store/schemas";
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import { Controller, useController, useForm, type Control } from "react-hook-form";
+import { useController, useForm, type Control } from "react-hook-form";
 import { useSession } from "../../../data/hooks";
 import { uploadPhotos } from "../../../data/photos";
-import { commonTexts } from "../../../i18n/commonTexts";
+import { useRefresh } from "../../../data/useRefresh";
 import { useTexts } from "../../../i18n/wording";
 import type { ScreenProps } from "../../../navigation/navigation";
-import { Button } from "../../../ui/Button";
 import { Card, Section } from "../../../ui/Card";
-import { useDiscardGuard } from "../../../ui/feedback";
 import { FormNumber, FormText } from "../../../ui/formFields";
+import { FormSheet, useField } from "../../../ui/FormSheet";
 import { Column, Row } from "../../../ui/layout";
 import { SwitchRow } from "../../../ui/ListRow";
 import { PhotoField } from "../../../ui/PhotoField";
-import { Screen } from "../../../ui/Screen";
-import { useRefreshStore } from "../hooks";
 import { blankVariant, SizesField } from "./SizesField";
 import { operatorTexts } from "./texts";
 
 export function ProductSheet({ route }: ScreenProps<"EditProduct">) {
   const { product } = route.params;
   const t = useTexts(operatorTexts);
-  const common = useTexts(commonTexts);
+  const refresh = useRefresh("store");
   const session = useSession();
   const [defaultValues] = useState(() =>
     product ? draftOf(product) : blankDraft(session.device.newId),
   );
-  const { control, handleSubmit, formState } = useForm<ProductDraft>({
+  const form = useForm<ProductDraft>({
     resolver: zodResolver(productDraft),
     defaultValues,
   });
-  const save = useMutation({
-    async mutationFn(draft: ProductDraft) {
-      await uploadPhotos(session, draft.photoIds);
-      await session.api.store.operator.saveProduct(draft);
-    },
-    onSuccess: useDiscardGuard(formState.isDirty),
-    onSettled: useRefreshStore(),
-  });
+  const { control } = form;
+  const listing = useField(control, "isListed");
+
+  async function save(draft: ProductDraft): Promise<void> {
+    await uploadPhotos(session, draft.photoIds);
+    await session.api.store.operator.saveProduct(draft).finally(refresh);
+  }
 
   return (
-    <Screen
-      title={t(product ? "editProduct" : "newProduct")}
-      footer={
-        <Button
-          label={common("save")}
-          isBusy={save.isPending}
-          onPress={handleSubmit((draft) => save.mutate(draft))}
-        />
-      }
-    >
+    <FormSheet title={t(product ? "editProduct" : "newProduct")} form={form} onSave={save}>
       <FormText control={control} name="name" label={t("name")} />
       <FormNumber
         control={control}
@@ -72,20 +58,14 @@ export function ProductSheet({ route }: ScreenProps<"EditProduct">) {
       <SizesField control={control} />
       <PhotosField control={control} />
       <Card isFlush>
-        <Controller
-          control={control}
-          name="isListed"
-          render={({ field }) => (
-            <SwitchRow
-              title={t("listed")}
-              detail={t("listedDetail")}
-              isOn={field.value}
-              onChange={field.onChange}
-            />
-          )}
+        <SwitchRow
+          title={t("listed")}
+          detail={t("listedDetail")}
+          isOn={listing.value}
+          onChange={listing.onChange}
         />
       </Card>
-    </Screen>
+    </FormSheet>
   );
 }
 
