@@ -18,6 +18,7 @@ export function Segmented<Value>({ options, value, onChange }: SegmentedProps<Va
     <Row
       gap={0}
       align="stretch"
+      wraps
       role="tablist"
       style={{ borderRadius: 14, backgroundColor: colours.line }}
     >
