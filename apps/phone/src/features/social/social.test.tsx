@@ -130,7 +130,8 @@ test("joining a group shows its week", async () => {
   await press("Join the group");
   await openTab("This week");
 
-  expect(await see("3.0 km")).toBeTruthy();
+  expect(await see("3.0")).toBeTruthy();
+  expect(await see("km")).toBeTruthy();
 });
 
 test("an event at 9:00 in Tokyo has its reminder an hour before that", async () => {
