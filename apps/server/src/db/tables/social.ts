@@ -94,7 +94,8 @@ export type SocialTables = {
 export const socialExports: ExportRules<SocialTables> = {
   tie: { ownedBy: ["fromId", "toId"] },
   block: { ownedBy: ["blockerId"], omit: ["blockedId"] },
-  partnerTag: { ownedBy: ["userId", "partnerId"] },
+  // A tag can name an activity that is still on the phone, and its id must not reach the friend.
+  partnerTag: { ownedBy: ["userId", "partnerId"], omit: ["activityId"] },
   socialGroup: { ownedBy: ["ownerId"] },
   groupMember: { ownedBy: ["userId"] },
   socialEvent: { ownedBy: ["hostId"] },
