@@ -15,7 +15,7 @@ import { Text } from "../../ui/Text";
 import { SCREEN_PADDING, useTheme } from "../../ui/theme";
 import { useLatestPlace } from "../activities/useActivities";
 import { PlaceSearch } from "../places/PlaceSearch";
-import { useCurrentFix } from "../recording/useLocation";
+import { useFirstFix, useLiveFix } from "../recording/liveFix";
 import { useActiveZones } from "../territory/zones";
 import { useZoneChange } from "./useZones";
 import { zoneShapes } from "./zoneShapes";
@@ -68,9 +68,9 @@ export function AddZoneScreen({ navigation }: ScreenProps<"AddZone">) {
   );
 }
 
-/** Takes the first position that becomes known, so that later fixes do not move the map. */
+/** Takes the first position that becomes known, so that a later one does not move the map. */
 function useFocusNearAthlete(): [Bounds, (position: Position) => void] {
-  const fix = useCurrentFix();
+  const fix = useFirstFix(useLiveFix());
   const latestPlace = useLatestPlace();
   const [focus, setFocus] = useState(WORLD);
   const focusOn = (position: Position) => setFocus(boundsAround(position, VIEW_RADIUS_M));

@@ -6,13 +6,13 @@ import {
 import { boundsAround } from "@stomp/rules/geo";
 import { cellAt, cellCentre, type CellKey } from "@stomp/rules/territory/grid";
 import { gpsQualityOf } from "@stomp/rules/recording/liveFigures";
-import type { LocatedFix } from "@stomp/rules/recording/track";
 import { useMutation } from "@tanstack/react-query";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Play from "lucide-react-native/icons/play";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useMemo, useState } from "react";
 import { ScrollView } from "react-native";
+import { useStore } from "zustand";
 import { usePreference } from "../../data/hooks";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
@@ -20,21 +20,21 @@ import { Slot } from "../../navigation/slots";
 import { Button, IconButton } from "../../ui/Button";
 import { BigFigure } from "../../ui/figures";
 import { Column, Row } from "../../ui/layout";
-import { MapView } from "../../ui/map/MapView";
 import { FloatingBar, Screen, useScreenInsets } from "../../ui/Screen";
 import { EmptyState } from "../../ui/states";
 import { Text } from "../../ui/Text";
-import { useTheme } from "../../ui/theme";
 import { useNowMs } from "../../ui/useNow";
 import { SPORT_ICONS } from "../activities/sports";
 import { useTerritoryShapes } from "../territory/useCells";
 import { GpsPill } from "./GpsPill";
+import { HereMap } from "./HereMap";
+import { useLiveFix, type LiveFix } from "./liveFix";
 import { LocationBanner } from "./LocationBanner";
 import { isUnderWay } from "./progress";
 import { SportPicker } from "./SportPicker";
 import { StorageBanner } from "./StorageBanner";
 import { recordingTexts } from "./texts";
-import { isPrecise, useCurrentFix, useLocationAccess } from "./useLocation";
+import { isPrecise, useLocationAccess } from "./useLocation";
 import { useProgress, useRecorder, useRecording } from "./useRecording";
 import { useStartRecording } from "./useStartRecording";
 
@@ -46,15 +46,19 @@ export function RecordScreen() {
   const t = useTexts(recordingTexts);
   const navigation = useAppNavigation();
   const recording = useRecording();
-  const fix = useCurrentFix() ?? recording?.latestFix ?? null;
+  const liveFix = useLiveFix();
+  const cellKey = useStore(liveFix, (fix) => {
+    const position = fix ?? recording?.latestFix;
+    return position ? cellAt(position) : null;
+  });
   const location = useLocationAccess();
   const { top } = useScreenInsets();
   const isIndoors = recording ? recording.isIndoors : location.access === "denied";
   return (
     <Screen layout="bare">
       <Column fills>
-        {fix ? (
-          <NearbyMap fix={fix} cellKey={cellAt(fix)} />
+        {cellKey !== null ? (
+          <NearbyMap liveFix={liveFix} cellKey={cellKey} />
         ) : (
           <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop: top }}>
             <EmptyState
@@ -66,7 +70,7 @@ export function RecordScreen() {
         )}
       </Column>
       <FloatingBar>
-        <Row>{isPrecise(location.access) && <GpsStatus fix={fix} />}</Row>
+        <Row>{isPrecise(location.access) && <GpsStatus liveFix={liveFix} />}</Row>
         <IconButton
           icon={SlidersHorizontal}
           label={t("settings")}
@@ -80,22 +84,16 @@ export function RecordScreen() {
   );
 }
 
-function GpsStatus({ fix }: { fix: LocatedFix | null }) {
+function GpsStatus({ liveFix }: { liveFix: LiveFix }) {
+  const fix = useStore(liveFix);
   const nowMs = useNowMs(5000);
   return <GpsPill quality={gpsQualityOf(fix, fix ? nowMs - fix.atMs : 0)} />;
 }
 
-function NearbyMap({ fix, cellKey }: { fix: LocatedFix; cellKey: CellKey }) {
-  const { colours } = useTheme();
+function NearbyMap({ liveFix, cellKey }: { liveFix: LiveFix; cellKey: CellKey }) {
   const focus = useMemo(() => boundsAround(cellCentre(cellKey), VIEW_RADIUS_M), [cellKey]);
   const { shapes } = useTerritoryShapes(boundsAround(cellCentre(cellKey), CACHED_RADIUS_M));
-  return (
-    <MapView
-      focus={focus}
-      shapes={shapes}
-      pins={[{ key: "here", position: fix, colour: colours.blue }]}
-    />
-  );
+  return <HereMap liveFix={liveFix} focus={focus} shapes={shapes} />;
 }
 
 function StartControls() {
