@@ -4,7 +4,7 @@ import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 import Search from "lucide-react-native/icons/search";
 import { useDeferredValue, useMemo, type ReactNode } from "react";
 import { useLocalQuery } from "../../data/hooks";
-import { useFormat, useTexts } from "../../i18n/wording";
+import { useTexts, useWording } from "../../i18n/wording";
 import { Column, Row } from "../../ui/layout";
 import { List } from "../../ui/List";
 import { ListRow } from "../../ui/ListRow";
@@ -33,11 +33,11 @@ export function SearchStep({
   onTypeFigures,
 }: SearchStepProps) {
   const t = useTexts(foodTexts);
-  const format = useFormat();
+  const { language, format } = useWording();
   const { data: search, ...table } = useLocalQuery({
-    key: ["foodSearch"],
+    key: ["foodSearch", language],
     topics: [],
-    read: async ({ device }) => createFoodSearch(await device.loadFoodTable()),
+    read: async ({ device }) => createFoodSearch(await device.loadFoodTable(), language),
   });
   const searched = useDeferredValue(query.trim());
   const foods = useMemo(() => search?.(searched), [search, searched]);

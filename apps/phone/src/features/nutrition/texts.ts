@@ -67,15 +67,11 @@ export const mealTexts = defineTexts("meals", {
 
 export const foodTexts = defineTexts("foods", {
   addFood: { en: "Add food", pt: "Adicionar alimento", es: "Añadir alimento" },
-  searchFoods: {
-    en: "Search foods",
-    pt: "Buscar alimentos (em inglês)",
-    es: "Buscar alimentos (en inglés)",
-  },
+  searchFoods: { en: "Search foods", pt: "Buscar alimentos", es: "Buscar alimentos" },
   searchHint: {
     en: "Try “banana” or “cooked rice”",
-    pt: "Tente “banana” ou “cooked rice”",
-    es: "Prueba con «banana» o «cooked rice»",
+    pt: "Tente “banana” ou “arroz cozido”",
+    es: "Prueba con «manzana» o «arroz cocido»",
   },
   noMatch: {
     en: "No food matches",
@@ -84,13 +80,13 @@ export const foodTexts = defineTexts("foods", {
   },
   noMatchBody: {
     en: "Try fewer words, scan the barcode or type the figures.",
-    pt: "Tente menos palavras, leia o código de barras ou digite os valores.",
-    es: "Prueba con menos palabras, escanea el código o escribe los valores.",
+    pt: "Tente menos palavras ou o nome em inglês, leia o código de barras ou digite os valores.",
+    es: "Prueba con menos palabras o el nombre en inglés, escanea el código o escribe los valores.",
   },
   tableCredit: {
     en: "Works offline. Data: USDA National Nutrient Database, release 28 (public domain).",
-    pt: "Funciona offline. Dados: USDA National Nutrient Database, versão 28 (domínio público).",
-    es: "Funciona sin conexión. Datos: USDA National Nutrient Database, versión 28 (dominio público).",
+    pt: "Funciona offline. Dados: USDA National Nutrient Database, versão 28 (domínio público). Os alimentos do dia a dia têm nomes traduzidos por IA; os demais estão em inglês.",
+    es: "Funciona sin conexión. Datos: USDA National Nutrient Database, versión 28 (dominio público). Los alimentos cotidianos tienen nombres traducidos por IA; el resto está en inglés.",
   },
   per100G: {
     en: "{{kcal}} kcal per 100 g",
