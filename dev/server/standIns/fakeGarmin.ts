@@ -12,7 +12,10 @@ const ORIGIN = "https://garmin.invalid";
 
 /** The real adapter, talking to a server that speaks Garmin's protocol. */
 export function createFakeGarmin(clock: Clock) {
-  const oauth = createFakeOAuth(clock, DAY_S);
+  const oauth = createFakeOAuth(clock, {
+    accessLifeS: DAY_S,
+    consentNeeds: { code_challenge_method: "S256" },
+  });
   const state = { isDown: false, backfilledDays: [] as number[] };
 
   const app = new Hono()

@@ -6,7 +6,10 @@ import { HTTPException } from "hono/http-exception";
 export const FAKE_CLIENT = { clientId: "stomp", clientSecret: "stand-in-secret" };
 
 /** The part of OAuth that the watch makers share. Codes and refresh tokens work once. */
-export function createFakeOAuth(clock: Clock, accessLifeS: number) {
+export function createFakeOAuth(
+  clock: Clock,
+  { accessLifeS, consentNeeds }: { accessLifeS: number; consentNeeds: Record<string, string> },
+) {
   const consents = new Map<string, { accountId: string; query: URLSearchParams }>();
   const accessTokens = new Map<string, { accountId: string; expiresAtMs: number }>();
   const refreshTokens = new Map<string, string>();
@@ -27,10 +30,8 @@ export function createFakeOAuth(clock: Clock, accessLifeS: number) {
     /** Presses Allow on the consent page, and gives what the athlete is sent back with. */
     allow(consentUrl: string, accountId: string = randomUUID()) {
       const query = new URLSearchParams(consentUrl.split("?")[1]);
-      demand(
-        query.get("client_id") === FAKE_CLIENT.clientId && query.get("response_type") === "code",
-        400,
-      );
+      const needs = { client_id: FAKE_CLIENT.clientId, response_type: "code", ...consentNeeds };
+      for (const [name, value] of Object.entries(needs)) demand(query.get(name) === value, 400);
       const code = randomUUID();
       consents.set(code, { accountId, query });
       return { code, state: query.get("state") ?? "" };

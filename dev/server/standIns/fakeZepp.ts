@@ -5,7 +5,6 @@ import { Hono } from "hono";
 import { bearerOf, createFakeOAuth, demand, FAKE_CLIENT } from "./fakeOAuth";
 
 const ACCESS_LIFE_S = 43_200;
-const DEVICE = "AMAZFIT_SPORTS_WATCH";
 // Requests are handed straight to the app below, so this name is never looked up.
 const ORIGIN = "https://zepp.invalid";
 
@@ -13,15 +12,23 @@ type Sport = { accountId: string; type: string; track: Track };
 
 /** The real adapter, talking to a server that speaks Zepp's protocol. */
 export function createFakeZepp(clock: Clock) {
-  const oauth = createFakeOAuth(clock, ACCESS_LIFE_S);
+  const oauth = createFakeOAuth(clock, {
+    accessLifeS: ACCESS_LIFE_S,
+    consentNeeds: { token: '["access","refresh"]' },
+  });
   const sports: Sport[] = [];
   const sportsOf = (accountId: string) => sports.filter((sport) => sport.accountId === accountId);
 
   const app = new Hono()
     .post("/access_token", async (http) => http.json(oauth.exchange(await oauth.readForm(http))))
     .post("/refresh_token", async (http) => {
-      await oauth.readForm(http);
-      return http.json(oauth.refresh(bearerOf(http)));
+      const { refresh_token } = await oauth.readForm(http);
+      demand(bearerOf(http) === refresh_token, 401);
+      return http.json(oauth.refresh(refresh_token));
+    })
+    .post("/users/-/thirdparty/unauthorize", (http) => {
+      oauth.accountIds.delete(oauth.accountOf(http));
+      return http.json({});
     })
     .get("/users/-/sports", (http) => {
       const { startDate, endDate, sportCategory } = http.req.query();
@@ -34,15 +41,15 @@ export function createFakeZepp(clock: Clock) {
       return http.json({ items: items.map(summaryOf) });
     })
     .get("/users/-/sportDetail", (http) => {
-      const { trackId, device } = http.req.query();
+      const { trackId } = http.req.query();
       const sport = sportsOf(oauth.accountOf(http)).find(
         (each) => summaryOf(each).trackId === trackId,
       );
-      demand(sport && device === DEVICE, 400);
+      demand(sport, 400);
       return http.json(detailOf(sport.track));
     });
 
-  const urls = { consent: `${ORIGIN}/oauth/index.html#/`, tokens: ORIGIN, api: ORIGIN };
+  const urls = { consent: `${ORIGIN}/oauth2/index.html#/login`, tokens: ORIGIN, api: ORIGIN };
   return {
     oauth,
     adapter: createZepp({ ...FAKE_CLIENT, urls, fetch: app.fetch }),
@@ -59,7 +66,6 @@ function summaryOf({ type, track }: Sport) {
     trackId: String(startTime),
     startTime,
     endTime: secondsOf(track.endAtMs),
-    device: DEVICE,
     type,
   };
 }

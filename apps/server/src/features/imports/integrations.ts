@@ -86,9 +86,9 @@ export async function connect(
 }
 
 export async function disconnect(context: ServerContext, link: Link): Promise<void> {
-  const push = context.activityProviders[link.provider]?.push;
+  const service = context.activityProviders[link.provider];
   try {
-    await push?.stop(await readAccessToken(context, link));
+    await service?.revoke(await readAccessToken(context, link));
   } catch (error) {
     // A provider that refuses our tokens has ended the link already.
     if (!(error instanceof GrantRefusedError)) throw error;

@@ -12,6 +12,8 @@ export interface ActivityProvider {
   authorisationUrl(request: { state: string; redirectUri: string; codeChallenge: string }): string;
   exchangeCode(grant: { code: string; redirectUri: string; codeVerifier: string }): Promise<Tokens>;
   refresh(refreshToken: string): Promise<Tokens>;
+  /** Withdraws the athlete's consent at the provider. */
+  revoke(accessToken: string): Promise<void>;
   listWorkouts?(
     accessToken: string,
     period: Period,
@@ -21,7 +23,6 @@ export interface ActivityProvider {
     secret: string;
     readAccountId(accessToken: string): Promise<string>;
     requestHistory(accessToken: string, period: Period): Promise<void>;
-    stop(accessToken: string): Promise<void>;
   };
 }
 
@@ -38,17 +39,21 @@ export class GrantRefusedError extends Error {}
 /** The provider gave no usable answer. */
 export class ProviderDownError extends Error {}
 
-type Call = { method?: string; bearer?: string; form?: Record<string, string> };
+type Call = { method?: string; bearer?: string; form?: Record<string, string>; json?: object };
 
 export async function callProvider(
   settings: ProviderSettings,
   url: string,
-  { method, bearer, form }: Call,
+  { method, bearer, form, json }: Call,
 ): Promise<Response> {
   const request = new Request(url, {
     method,
-    headers: { accept: "application/json", ...(bearer && { authorization: `Bearer ${bearer}` }) },
-    body: form && new URLSearchParams(form),
+    headers: {
+      accept: "application/json",
+      ...(bearer && { authorization: `Bearer ${bearer}` }),
+      ...(json && { "content-type": "application/json" }),
+    },
+    body: form ? new URLSearchParams(form) : JSON.stringify(json),
     redirect: "error",
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });

@@ -43,6 +43,10 @@ export function createGarmin(settings: ProviderSettings, pushSecret: string): Ac
         form: { grant_type: "refresh_token", refresh_token: refreshToken },
       }),
 
+    async revoke(bearer) {
+      await callProvider(settings, `${urls.api}/user/registration`, { method: "DELETE", bearer });
+    },
+
     push: {
       secret: pushSecret,
 
@@ -57,10 +61,6 @@ export function createGarmin(settings: ProviderSettings, pushSecret: string): Ac
           summaryEndTimeInSeconds: String(Math.floor(toMs / 1000)),
         });
         await callProvider(settings, `${urls.api}/backfill/activityDetails?${query}`, { bearer });
-      },
-
-      async stop(bearer) {
-        await callProvider(settings, `${urls.api}/user/registration`, { method: "DELETE", bearer });
       },
     },
   };

@@ -9,9 +9,9 @@ import {
 import { zeppDetail, zeppSummary, zeppWorkoutOf } from "./zeppWorkout";
 
 export const ZEPP_URLS = {
-  consent: "https://user.huami.com/oauth/index.html#/",
-  tokens: "https://auth.huami.com/oauth2",
-  api: "https://api-open.huami.com",
+  consent: "https://user.zepp.com/oauth2/index.html#/login",
+  tokens: "https://auth.zepp.com/v2/oauth2",
+  api: "https://api-open.zepp.com",
 };
 
 export function createZepp(settings: ProviderSettings): ActivityProvider {
@@ -33,8 +33,11 @@ export function createZepp(settings: ProviderSettings): ActivityProvider {
         client_id: clientId,
         redirect_uri: redirectUri,
         state,
+        // Without this there is no refresh token.
+        token: JSON.stringify(["access", "refresh"]),
       });
-      return `${urls.consent}?${query}`;
+      // The page's own script reads this query, and Zepp's example leaves the comma as it is.
+      return `${urls.consent}?${query}`.replaceAll("%2C", ",");
     },
 
     exchangeCode: ({ code, redirectUri }) =>
@@ -42,11 +45,17 @@ export function createZepp(settings: ProviderSettings): ActivityProvider {
         form: { grant_type: "authorization_code", code, redirect_uri: redirectUri },
       }),
 
+    // Zepp documents the access token as the bearer here, but takes only the refresh token.
     refresh: (refreshToken) =>
       requestTokens(settings, `${urls.tokens}/refresh_token`, {
         bearer: refreshToken,
-        form: { grant_type: "refresh_token" },
+        form: { grant_type: "refresh_token", refresh_token: refreshToken },
       }),
+
+    async revoke(bearer) {
+      const url = `${urls.api}/users/-/thirdparty/unauthorize`;
+      await callProvider(settings, url, { method: "POST", bearer, json: {} });
+    },
 
     async listWorkouts(accessToken, { fromMs, toMs }) {
       // Without a category only runs are listed.
@@ -62,11 +71,8 @@ export function createZepp(settings: ProviderSettings): ActivityProvider {
       return items.map((summary) => ({
         id: summary.trackId,
         async load() {
-          const { trackId, device } = summary;
-          return zeppWorkoutOf(
-            summary,
-            zeppDetail.parse(await read(accessToken, "sportDetail", { trackId, device })),
-          );
+          const detail = await read(accessToken, "sportDetail", { trackId: summary.trackId });
+          return zeppWorkoutOf(summary, zeppDetail.parse(detail));
         },
       }));
     },

@@ -19,7 +19,6 @@ const series = z
 
 export const zeppSummary = z.object({
   trackId: z.string(),
-  device: z.string(),
   type: z.string(),
   startTime: z.number(),
   endTime: z.number(),

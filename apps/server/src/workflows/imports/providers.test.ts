@@ -111,11 +111,11 @@ test("deregistering at Garmin ends the connection", async () => {
   expect(await state()).toBe("off");
 });
 
-test("disconnecting days later deregisters at Garmin with a refreshed token", async () => {
-  const { athlete, fake, state, passDays } = await connectedTo("garmin");
+test.each(["garmin", "zepp"])("disconnecting days later tells %s", async (provider) => {
+  const { athlete, fake, state, passDays } = await connectedTo(provider);
   passDays(2);
 
-  await athlete.api.imports.disconnect({ provider: "garmin" });
+  await athlete.api.imports.disconnect({ provider });
 
   expect([await state(), fake.oauth.accountIds.size]).toEqual(["off", 0]);
 });
