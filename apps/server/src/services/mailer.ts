@@ -17,6 +17,8 @@ export function createSmtpMailer(environment: Environment): Mailer {
   });
   const transport = createTransport({
     url: SMTP_URL,
+    // The library would send the password in the clear to a server that offers no STARTTLS.
+    requireTLS: new URL(SMTP_URL).password !== "",
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

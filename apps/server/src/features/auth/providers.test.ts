@@ -1,5 +1,5 @@
 import { startTestServer } from "@stomp/dev/testing/testServer";
-import { HOUR_MS, MINUTE_MS } from "@stomp/rules/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@stomp/rules/time";
 import { describe, expect, test } from "vitest";
 
 const REFUSED = { status: 400, code: "BAD_SIGN_IN" };
@@ -74,6 +74,19 @@ test.each([
   const order = { provider: "facebook", kind: "accessToken", claims };
 
   await expect(signInWith(await startTestServer(), order)).rejects.toMatchObject(REFUSED);
+});
+
+test("an access token that never expires signs in once, however long one waits", async () => {
+  const server = await startTestServer();
+  const order = { provider: "facebook", kind: "accessToken", claims: { expires_at: 0 } };
+  const proof = await proofFrom(server, order);
+  await server.api.auth.verifyProvider(proof);
+
+  server.clock.advance(400 * DAY_MS);
+  await server.runDueJobs();
+  const replay = { ...proof, ...(await server.api.auth.startProvider()) };
+
+  await expect(server.api.auth.verifyProvider(replay)).rejects.toMatchObject(REFUSED);
 });
 
 test("an ID token with another token's signature is refused", async () => {

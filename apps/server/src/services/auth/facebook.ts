@@ -4,6 +4,8 @@ import { readOptionalVariables, type Environment } from "../../settings";
 import { createIdTokenProvider, PROVIDER_TIMEOUT_MS } from "./identityProvider";
 import type { Fetch, Identity, IdentityProvider } from "./identityProvider";
 
+const NEVER_EXPIRES = 0;
+
 export function createFacebookProvider(
   environment: Environment,
   fetch: Fetch,
@@ -44,8 +46,14 @@ export function createFacebookProvider(
       throw new Error(`Facebook answered ${response.status}.`);
 
     const approved = approval.safeParse(await response.json()).data?.data;
-    if (!approved || approved.expires_at * SECOND_MS <= nowMs) return null;
-    return { subject: approved.user_id, replayableUntilMs: approved.expires_at * SECOND_MS };
+    if (!approved) return null;
+    const expiresAtMs =
+      approved.expires_at === NEVER_EXPIRES
+        ? Number.MAX_SAFE_INTEGER
+        : approved.expires_at * SECOND_MS;
+    return nowMs < expiresAtMs
+      ? { subject: approved.user_id, replayableUntilMs: expiresAtMs }
+      : null;
   }
 
   return {

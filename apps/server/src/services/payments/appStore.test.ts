@@ -1,4 +1,9 @@
-import { Environment, SignedDataVerifier, Status } from "@apple/app-store-server-library";
+import {
+  APIException,
+  Environment,
+  SignedDataVerifier,
+  Status,
+} from "@apple/app-store-server-library";
 import { MONTHLY_PRODUCT_ID } from "@stomp/contract/subscription/endpoints";
 import { generateKeyPair, SignJWT } from "jose";
 import { expect, test } from "vitest";
@@ -25,7 +30,7 @@ function sign(
     .sign(key);
 }
 
-function buildStore(status = Status.ACTIVE, transaction = TRANSACTION) {
+function connect(status = Status.ACTIVE, transaction = TRANSACTION) {
   const root = Buffer.from(chain.x5c[2]!, "base64");
   const verifier = new SignedDataVerifier(
     [root],
@@ -43,8 +48,16 @@ function buildStore(status = Status.ACTIVE, transaction = TRANSACTION) {
     };
     return { data: [{ lastTransactions: [latest] }] };
   }
-  return appStoreOn([{ verifier, client: { getAllSubscriptionStatuses } }]);
+  return { verifier, client: { getAllSubscriptionStatuses } };
 }
+
+function connectAnswering(getAllSubscriptionStatuses: () => Promise<never>) {
+  return { ...connect(), client: { getAllSubscriptionStatuses } };
+}
+
+const buildStore = (...answer: Parameters<typeof connect>) => appStoreOn([connect(...answer)]);
+const refusingWith = (status: number) =>
+  connectAnswering(() => Promise.reject(new APIException(status)));
 
 test("a signed receipt names its purchase", async () => {
   expect(await buildStore().purchaseIdOf(await sign(TRANSACTION))).toBe("1000");
@@ -77,6 +90,24 @@ test("another product is no subscription", async () => {
   expect(
     await buildStore(Status.ACTIVE, { ...TRANSACTION, productId: "other" }).readPurchase("1000"),
   ).toBeNull();
+});
+
+test("a reviewer's sandbox purchase is found while production refuses the unreleased app", async () => {
+  const store = appStoreOn([refusingWith(401), connect()]);
+
+  expect(await store.readPurchase("1000")).toMatchObject({ state: "active" });
+});
+
+test("a purchase is not called unknown while an environment is down", async () => {
+  const store = appStoreOn([refusingWith(500), refusingWith(404)]);
+
+  await expect(store.readPurchase("1000")).rejects.toMatchObject({ httpStatusCode: 500 });
+});
+
+test("a request that Apple never answers ends in an error", async () => {
+  const store = appStoreOn([connectAnswering(() => new Promise(() => {}))], 1);
+
+  await expect(store.readPurchase("1000")).rejects.toThrow("Apple did not answer.");
 });
 
 test("a signed notification names its purchase", async () => {

@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { setTimeout } from "node:timers/promises";
 import {
   APIException,
   AppStoreServerAPIClient,
@@ -11,9 +12,12 @@ import {
   type LastTransactionsItem,
 } from "@apple/app-store-server-library";
 import { MONTHLY_PRODUCT_ID } from "@stomp/contract/subscription/endpoints";
+import { SECOND_MS } from "@stomp/rules/time";
 import * as z from "zod";
 import { readOptionalVariables, type Environment } from "../../settings";
 import type { BillingStore, StorePurchase } from "./billingStore";
+
+const TIMEOUT_MS = 8 * SECOND_MS;
 
 const STATES: Record<number, StorePurchase["state"]> = {
   [Status.ACTIVE]: "active",
@@ -59,20 +63,23 @@ export function createAppStore(environment: Environment): BillingStore | null {
     ),
   });
   const sandbox = values.APP_STORE_ACCEPT_SANDBOX ? [connect(AppleEnvironment.SANDBOX)] : [];
-  return appStoreOn([...sandbox, connect(AppleEnvironment.PRODUCTION)]);
+  return appStoreOn([connect(AppleEnvironment.PRODUCTION), ...sandbox]);
 }
 
-export function appStoreOn(connections: Connection[]): BillingStore {
+export function appStoreOn(connections: Connection[], timeoutMs = TIMEOUT_MS): BillingStore {
+  /** One that fails does not keep the next from being asked: production refuses an app until its release. */
   async function firstAnswer<Answer>(
     ask: (connection: Connection) => Promise<Answer>,
   ): Promise<Answer | null> {
+    const failures: unknown[] = [];
     for (const connection of connections) {
       try {
         return await ask(connection);
       } catch (error) {
-        if (!isUnknownToApple(error)) throw error;
+        if (!isUnknownToApple(error)) failures.push(error);
       }
     }
+    if (failures.length > 0) throw failures[0];
     return null;
   }
 
@@ -86,7 +93,10 @@ export function appStoreOn(connections: Connection[]): BillingStore {
 
     readPurchase: (purchaseId) =>
       firstAnswer(async ({ client, verifier }) => {
-        const { data = [] } = await client.getAllSubscriptionStatuses(purchaseId);
+        const { data = [] } = await Promise.race([
+          client.getAllSubscriptionStatuses(purchaseId),
+          failAfter(timeoutMs),
+        ]);
         const latest = data
           .flatMap((group) => group.lastTransactions ?? [])
           .find((item) => item.originalTransactionId === purchaseId);
@@ -127,6 +137,12 @@ async function purchaseOf(
     isPaid: transaction.environment === AppleEnvironment.PRODUCTION && transaction.price !== 0,
     replacesId: null,
   };
+}
+
+/** Apple's client has no time limit, and takes no signal. */
+async function failAfter(timeoutMs: number): Promise<never> {
+  await setTimeout(timeoutMs, undefined, { ref: false });
+  throw new Error("Apple did not answer.");
 }
 
 function isUnknownToApple(error: unknown): boolean {

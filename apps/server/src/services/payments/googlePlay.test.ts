@@ -23,7 +23,7 @@ const SUBSCRIPTION = {
 };
 const { publicKey, privateKey } = await generateKeyPair("RS256", { extractable: true });
 
-async function startPlay(changes: object = {}) {
+async function startPlay(changes: object = {}, acknowledgeStatus: 204 | 409 = 204) {
   const acknowledged: string[] = [];
   const routes = new Hono()
     .get("/keys", async (http) => http.json({ keys: [await exportJWK(publicKey)] }))
@@ -39,7 +39,7 @@ async function startPlay(changes: object = {}) {
     )
     .post(`${PURCHASES}/subscriptions/${MONTHLY_PRODUCT_ID}/tokens/:call`, (http) => {
       acknowledged.push(http.req.param("call"));
-      return http.body(null, 204);
+      return http.body(null, acknowledgeStatus);
     });
   const url = `http://127.0.0.1:${await serveLocally(routes)}`;
   const account = {
@@ -105,6 +105,39 @@ test.each([
   const { play } = await startPlay({ subscriptionState: `SUBSCRIPTION_STATE_${googleState}` });
 
   expect(await play.readPurchase("token-1")).toMatchObject({ state });
+});
+
+test("a purchase that another request is acknowledging is still read", async () => {
+  const { play } = await startPlay({}, 409);
+
+  expect(await play.readPurchase("token-1")).toMatchObject({ state: "active" });
+});
+
+test.each(["PENDING", "PENDING_PURCHASE_CANCELED"])(
+  "a %s purchase replaces no other",
+  async (googleState) => {
+    const { play } = await startPlay({ subscriptionState: `SUBSCRIPTION_STATE_${googleState}` });
+
+    expect(await play.readPurchase("token-1")).toMatchObject({ replacesId: null });
+  },
+);
+
+test("a free trial is no payment", async () => {
+  const lineItems = [{ ...SUBSCRIPTION.lineItems[0], offerPhase: { freeTrial: {} } }];
+  const { play } = await startPlay({ lineItems });
+
+  expect(await play.readPurchase("token-1")).toMatchObject({ state: "active", isPaid: false });
+});
+
+test("subscribing again in the Play Store is for the account that subscribed before", async () => {
+  const { play } = await startPlay({
+    externalAccountIdentifiers: undefined,
+    outOfAppPurchaseContext: {
+      expiredExternalAccountIdentifiers: { obfuscatedExternalAccountId: "account-2" },
+    },
+  });
+
+  expect(await play.readPurchase("token-1")).toMatchObject({ accountId: "account-2" });
 });
 
 test("an unknown token is no purchase", async () => {

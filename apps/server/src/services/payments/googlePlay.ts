@@ -9,6 +9,8 @@ import type { BillingStore, StorePurchase } from "./billingStore";
 const TIMEOUT_MS = 8 * SECOND_MS;
 /** A malformed token, an unknown one, and one that expired over 60 days ago. */
 const NO_SUCH_PURCHASE_STATUSES = [400, 404, 410];
+/** The phone's receipt and Google's notification arrive together, and one of them acknowledges first. */
+const CONCURRENT_UPDATE_STATUS = 409;
 
 const STATES: Record<string, StorePurchase["state"]> = {
   SUBSCRIPTION_STATE_ACTIVE: "active",
@@ -17,23 +19,31 @@ const STATES: Record<string, StorePurchase["state"]> = {
   SUBSCRIPTION_STATE_IN_GRACE_PERIOD: "grace",
 };
 
+/** These were never paid for, so the purchase that they link to runs on. */
+const UNPAID_STATES = [
+  "SUBSCRIPTION_STATE_PENDING",
+  "SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED",
+];
+
 const serviceAccount = z.object({
   client_email: z.string(),
   private_key: z.string(),
   token_uri: z.url(),
 });
+const accountIds = z.object({ obfuscatedExternalAccountId: z.string().optional() }).optional();
 const playSubscription = z.object({
   subscriptionState: z.string(),
   acknowledgementState: z.string().optional(),
   linkedPurchaseToken: z.string().optional(),
   testPurchase: z.object({}).optional(),
-  externalAccountIdentifiers: z
-    .object({ obfuscatedExternalAccountId: z.string().optional() })
-    .optional(),
+  externalAccountIdentifiers: accountIds,
+  /** For someone who subscribed again in the Play Store, where the app cannot name the account. */
+  outOfAppPurchaseContext: z.object({ expiredExternalAccountIdentifiers: accountIds }).optional(),
   lineItems: z.array(
     z.object({
       productId: z.string(),
       expiryTime: z.string().optional(),
+      offerPhase: z.object({ freeTrial: z.object({}).optional() }).optional(),
       autoRenewingPlan: z.object({ autoRenewEnabled: z.boolean().optional() }).optional(),
     }),
   ),
@@ -114,6 +124,7 @@ export function googlePlayOn({
         await send(
           `${purchasesUrl}/subscriptions/${MONTHLY_PRODUCT_ID}/tokens/${token}:acknowledge`,
           { method: "POST", headers },
+          [CONCURRENT_UPDATE_STATUS],
         );
       }
       return purchase;
@@ -132,13 +143,17 @@ export function googlePlayOn({
 function purchaseOf(subscription: z.infer<typeof playSubscription>): StorePurchase | null {
   const item = subscription.lineItems.find(({ productId }) => productId === MONTHLY_PRODUCT_ID);
   if (!item) return null;
+  const buyer =
+    subscription.externalAccountIdentifiers ??
+    subscription.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
+  const isUnpaid = UNPAID_STATES.includes(subscription.subscriptionState);
   return {
     state: STATES[subscription.subscriptionState] ?? "expired",
     endsAtMs: item.expiryTime ? Date.parse(item.expiryTime) : 0,
     willRenew: item.autoRenewingPlan?.autoRenewEnabled ?? false,
-    accountId: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
-    isPaid: !subscription.testPurchase,
-    replacesId: subscription.linkedPurchaseToken ?? null,
+    accountId: buyer?.obfuscatedExternalAccountId ?? null,
+    isPaid: !subscription.testPurchase && !item.offerPhase?.freeTrial,
+    replacesId: isUnpaid ? null : (subscription.linkedPurchaseToken ?? null),
   };
 }
 

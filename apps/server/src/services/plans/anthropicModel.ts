@@ -6,7 +6,8 @@ import type { LanguageModel } from "./languageModel";
 
 /** The SDK would wait ten minutes, and an athlete is looking at the screen. */
 const TIMEOUT_MS = 25_000;
-const MAX_ANSWER_TOKENS = 2000;
+/** Newer models think before they answer without being asked to, and that counts here as well. */
+const MAX_OUTPUT_TOKENS = 8000;
 
 const INSTRUCTIONS = `You write insight cards for a running app.
 The message holds a runner's weekly totals, oldest first, in metres and seconds, and their next race if any.
@@ -37,7 +38,7 @@ export function createAnthropicModel({
     async writeInsights(brief) {
       const message = await client.messages.parse({
         model,
-        max_tokens: MAX_ANSWER_TOKENS,
+        max_tokens: MAX_OUTPUT_TOKENS,
         system: INSTRUCTIONS,
         messages: [{ role: "user", content: JSON.stringify(brief) }],
         output_config: { format: zodOutputFormat(z.object({ cards: aiCards })) },
