@@ -5,6 +5,7 @@ import foodNames from "../../../assets/foodNames.data.json";
 type ByEnglishName = Record<string, Partial<Record<Language, string>>>;
 
 const FOOD_NAMES: ByEnglishName = foodNames.foods;
+const LISTED_FOODS = Object.keys(FOOD_NAMES);
 const PORTION_NAMES: ByEnglishName = foodNames.portions;
 
 /** Null unless it is one of the everyday foods that have a name in that language. */
@@ -18,4 +19,9 @@ export function translatedFood(food: Food, language: Language): Food | null {
     return measure ? { name: measure, grams } : [];
   });
   return { ...food, name, portions };
+}
+
+/** Of each kind of food, the commonest has the lowest place. */
+export function listedPlaceOf(englishName: string): number {
+  return LISTED_FOODS.indexOf(englishName);
 }

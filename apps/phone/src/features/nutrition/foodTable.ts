@@ -3,7 +3,7 @@ import { chunksOf, groupBy } from "@stomp/rules/lists";
 import type { Food } from "@stomp/rules/nutrition/nutrients";
 import { plainLetters } from "@stomp/rules/textSearch";
 import MiniSearch from "minisearch";
-import { translatedFood } from "./foodNames";
+import { listedPlaceOf, translatedFood } from "./foodNames";
 
 const MAX_RESULTS = 40;
 const INDEXED_PER_TURN = 400;
@@ -11,6 +11,7 @@ const TRANSLATED_FOOD_BOOST = 30;
 const COMMON_FOOD_BOOST = 2;
 const PLAIN_FOOD_BOOST = 1.5;
 const PLAIN_FOOD_WORDS = /\b(raw|cooked|whole)\b/g;
+const WORD_BREAK = /[ ,-]/;
 /** People type "peito de frango" for "Frango, peito". */
 const IGNORED_WORD = "de";
 /** As in `1 large, (3" dia)`. */
@@ -32,8 +33,8 @@ export async function createFoodSearch(rows: string[], language: Language): Prom
   }));
   await index.addAllAsync(documents, { chunkSize: INDEXED_PER_TURN });
 
-  return (query) =>
-    index
+  return (query) => {
+    const matches = index
       .search(query, {
         prefix: true,
         fuzzy: (term) => term.length > 4 && 1,
@@ -41,8 +42,21 @@ export async function createFoodSearch(rows: string[], language: Language): Prom
         boost: { kind: 2 },
         boostDocument: (id) => entries[id]!.boost,
       })
+      .map(({ id }) => entries[id]!);
+    return withEverydayFoodsFirst(matches, query)
       .slice(0, MAX_RESULTS)
-      .map(({ id }) => withDistinctPortions(entries[id]!.food));
+      .map(({ food }) => withDistinctPortions(food));
+  };
+}
+
+/** The index prefers short names, which for "arroz" would put rice pudding before boiled rice. */
+function withEverydayFoodsFirst(matches: Entry[], query: string): Entry[] {
+  const typedTerms = query.split(WORD_BREAK).map(termOf);
+  const placeOf = ({ kind, englishName }: Entry) =>
+    englishName && typedTerms.includes(termOf(kind))
+      ? listedPlaceOf(englishName)
+      : Number.MAX_SAFE_INTEGER;
+  return matches.sort((a, b) => placeOf(a) - placeOf(b));
 }
 
 /** The table's `fields` entry lists a row's parts. */
@@ -66,7 +80,7 @@ function inLanguage(entry: Entry, language: Language): Entry {
   const food = translatedFood(entry.food, language);
   if (!food) return entry;
   // Portuguese and Spanish put the kind in the first word: "Suco de laranja".
-  const kind = food.name.split(/[ ,-]/)[0]!;
+  const kind = food.name.split(WORD_BREAK)[0]!;
   return { food, kind, englishName: entry.food.name, boost: TRANSLATED_FOOD_BOOST };
 }
 
