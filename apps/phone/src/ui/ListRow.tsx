@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet, Switch, View } from "react-native";
 import { Icon, type IconSource } from "./Icon";
 import { Column, Row } from "./layout";
-import { Text } from "./Text";
+import { FittedText, Text, useRoomFor } from "./Text";
 import { useTheme, type ColourName } from "./theme";
 import { Touchable } from "./Touchable";
 
@@ -14,7 +14,7 @@ type ListRowProps = {
   iconColour?: ColourName;
   /** A picture in place of the icon. */
   leading?: ReactNode;
-  /** The present setting or figure, at the row's end. */
+  /** The present setting or figure, at the row's end or, without room there, under the title. */
   value?: string;
   /** In place of the chevron. On a row that can be pressed it must not be a control. */
   trailing?: ReactNode;
@@ -35,25 +35,25 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const colour = isDestructive ? "danger" : "text";
+  const room = useRoomFor(detail ? `${title} ${detail}` : title, "strong");
+  const hasChevron = onPress && !isDestructive && trailing === undefined;
   const content = (
     <>
       {leading ??
         (icon && (
           <Icon icon={icon} size={22} colour={iconColour ?? (isDestructive ? "danger" : "muted")} />
         ))}
-      <Column gap={0} fills>
-        <Text variant="strong" colour={colour}>
-          {title}
-        </Text>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
-      </Column>
-      {value ? (
-        <Text colour="muted" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing ??
-        (onPress && !isDestructive && <Icon icon={ChevronRight} colour="muted" size={18} />)}
+      <Row fills wraps style={styles.middle}>
+        <Column gap={0} style={room}>
+          <FittedText variant="strong" colour={colour}>
+            {title}
+          </FittedText>
+          {detail ? <Text variant="caption">{detail}</Text> : null}
+        </Column>
+        {value ? <Text colour="muted">{value}</Text> : null}
+        {trailing}
+      </Row>
+      {hasChevron && <Icon icon={ChevronRight} colour="muted" size={18} />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
+  middle: { rowGap: 2 },
   switchRow: { paddingRight: 16 },
   switchText: { flex: 1 },
-  value: { maxWidth: "45%", textAlign: "right" },
 });

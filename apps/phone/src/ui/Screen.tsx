@@ -9,7 +9,7 @@ import { useTexts } from "../i18n/wording";
 import { IconButton } from "./Button";
 import { Column, Row } from "./layout";
 import { IsOverMapContext } from "./surface";
-import { Text } from "./Text";
+import { FittedText, Text } from "./Text";
 import { SCREEN_PADDING, TOUCH_SIZE, useTheme } from "./theme";
 import { ToastOutlet } from "./Toast";
 import { useHeroScroll } from "./useHeroScroll";
@@ -121,7 +121,7 @@ export function useScreenInsets(): { top: number; bottom: number } {
 }
 
 function TitleRow({
-  title,
+  title = "",
   overline,
   actions,
 }: Pick<ScreenProps, "title" | "overline" | "actions">) {
@@ -134,9 +134,9 @@ function TitleRow({
             {overline}
           </Text>
         ) : null}
-        <Text variant="title" numberOfLines={2}>
+        <FittedText variant="title" numberOfLines={2}>
           {title}
-        </Text>
+        </FittedText>
       </Column>
       {actions}
     </Row>

@@ -11,7 +11,7 @@ type SegmentedProps<Value> = {
   onChange(value: Value): void;
 };
 
-/** Two to four short choices, all in sight. */
+/** A few short choices, all in sight: those that one line has no room for go on a second. */
 export function Segmented<Value>({ options, value, onChange }: SegmentedProps<Value>) {
   const { colours } = useTheme();
   return (
@@ -47,5 +47,5 @@ export function Segmented<Value>({ options, value, onChange }: SegmentedProps<Va
 }
 
 const styles = StyleSheet.create({
-  segment: { flexGrow: 1, flexShrink: 1, borderRadius: 14, borderWidth: 3, paddingHorizontal: 6 },
+  segment: { flexGrow: 1, flexShrink: 1, borderRadius: 14, borderWidth: 3, paddingHorizontal: 3 },
 });

@@ -1,9 +1,13 @@
 import {
   Text as NativeText,
+  useWindowDimensions,
   type TextProps as NativeTextProps,
   type TextStyle,
+  type ViewStyle,
 } from "react-native";
 import { useTheme, type ColourName } from "./theme";
+import { useSize } from "./useSize";
+import { fittingScale, readableWidth } from "./wordFit";
 
 export const NUMBER_FONT = "BarlowCondensed-Bold";
 
@@ -27,6 +31,7 @@ const VARIANTS = {
 /** Text from this size on is large already, so it grows less than the rest. */
 const LARGE_FONT_SIZE = 28;
 const LARGE_MAX_SCALE = 1.15;
+const MIN_FITTED_SCALE = 0.75;
 
 export type TextVariant = keyof typeof VARIANTS;
 export type TextProps = NativeTextProps & {
@@ -37,6 +42,22 @@ export type TextProps = NativeTextProps & {
   isConfined?: boolean;
 };
 
+function maxScaleOf({ variant = "body", isConfined }: TextProps): number | undefined {
+  return isConfined || VARIANTS[variant].fontSize >= LARGE_FONT_SIZE ? LARGE_MAX_SCALE : undefined;
+}
+
+/** The size at the app's font setting. The phone multiplies it by the system's own. */
+function useFont(props: TextProps): { fontSize: number; lineHeight: number } {
+  const { fontSize, lineHeight } = VARIANTS[props.variant ?? "body"];
+  const scale = Math.min(useTheme().fontScale, maxScaleOf(props) ?? Infinity);
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
+function useDrawnFontSize(props: TextProps): number {
+  const systemScale = Math.min(useWindowDimensions().fontScale, maxScaleOf(props) ?? Infinity);
+  return useFont(props).fontSize * systemScale;
+}
+
 /** Captions are muted unless given a colour. */
 export function Text({
   variant = "body",
@@ -46,22 +67,48 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colours, fontScale } = useTheme();
-  const { fontSize, lineHeight } = VARIANTS[variant];
-  const growsLess = isConfined || fontSize >= LARGE_FONT_SIZE;
-  const scale = growsLess ? Math.min(fontScale, LARGE_MAX_SCALE) : fontScale;
+  const { colours } = useTheme();
+  const font = useFont({ variant, isConfined });
   const color = colours[colour ?? (variant === "caption" || variant === "tiny" ? "muted" : "text")];
   return (
     <NativeText
       role={variant === "title" || variant === "heading" ? "heading" : undefined}
-      maxFontSizeMultiplier={growsLess ? LARGE_MAX_SCALE : undefined}
+      maxFontSizeMultiplier={maxScaleOf({ variant, isConfined })}
       style={[
         VARIANTS[variant],
-        { color, flexShrink: 1, fontSize: fontSize * scale, lineHeight: lineHeight * scale },
+        font,
+        { color, flexShrink: 1 },
         isCentred && { textAlign: "center" },
         style,
       ]}
       {...props}
     />
   );
+}
+
+/**
+ * Gets smaller before it breaks a word or runs past `numberOfLines`. `adjustsFontSizeToFit` would
+ * accept a broken word. Its width must come from its place: a `Column`, or `flex: 1` in a `Row`.
+ */
+export function FittedText({ style, ...props }: TextProps & { children: string }) {
+  const [size, measure] = useSize();
+  const { fontSize, lineHeight } = useFont(props);
+  const scale = fittingScale(props.children, {
+    fontSize: useDrawnFontSize(props),
+    minFontSize: VARIANTS[props.variant ?? "body"].fontSize * MIN_FITTED_SCALE,
+    width: size?.width ?? Infinity,
+    maxLines: props.numberOfLines,
+  });
+  const font = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+  return <Text onLayout={measure} style={[font, style]} {...props} />;
+}
+
+/**
+ * The style for a text's column in a `Row` that `wraps`. The column fills the row, and its
+ * neighbours move to the next line before they squeeze its words.
+ */
+export function useRoomFor(text: string, variant: TextVariant): ViewStyle {
+  const width = readableWidth(text, useDrawnFontSize({ variant }));
+  // Yoga ignores the size of a row's only child that both grows and shrinks, so this one only grows.
+  return { width, maxWidth: "100%", flexGrow: 1 };
 }

@@ -38,7 +38,14 @@ export function BigFigure({
   variant?: TextVariant;
 }) {
   return (
-    <Row gap={8} align="baseline" accessible aria-label={`${value} ${unit}`}>
+    <Row
+      gap={8}
+      align="baseline"
+      wraps
+      accessible
+      aria-label={`${value} ${unit}`}
+      style={{ rowGap: 0 }}
+    >
       <Text variant={variant}>{value}</Text>
       <Text variant="numberSmall">{unit}</Text>
     </Row>
