@@ -21,7 +21,8 @@ export type MessagesTables = {
 };
 
 export const messagesExports: ExportRules<MessagesTables> = {
-  thread: { ownedBy: ["firstUserId", "secondUserId"] },
-  message: { ownedBy: ["senderId"] },
-  readMark: { ownedBy: ["userId"] },
+  // A direct thread's id is made of both athletes' ids.
+  thread: { ownedBy: ["firstUserId", "secondUserId"], mask: ["id", "firstUserId", "secondUserId"] },
+  message: { ownedBy: ["senderId"], mask: ["threadId"] },
+  readMark: { ownedBy: ["userId"], mask: ["threadId"] },
 };

@@ -38,7 +38,7 @@ const throughLink = { through: { column: "linkId", table: "proLink" } } as const
 export const professionalsExports: ExportRules<ProfessionalsTables> = {
   professional: { ownedBy: ["userId"] },
   // Only to the client, or a professional's export would open the files of links that have ended.
-  proLink: { ownedBy: ["clientId"] },
+  proLink: { ownedBy: ["clientId"], mask: ["proId"] },
   sharedEntry: throughLink,
   proTask: throughLink,
   agendaSlot: { ownedBy: ["proId"], omit: ["linkId"] },

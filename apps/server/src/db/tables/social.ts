@@ -92,10 +92,14 @@ export type SocialTables = {
 };
 
 export const socialExports: ExportRules<SocialTables> = {
-  tie: { ownedBy: ["fromId", "toId"] },
+  tie: { ownedBy: ["fromId", "toId"], mask: ["fromId", "toId"] },
   block: { ownedBy: ["blockerId"], omit: ["blockedId"] },
   // A tag can name an activity that is still on the phone, and its id must not reach the friend.
-  partnerTag: { ownedBy: ["userId", "partnerId"], omit: ["activityId"] },
+  partnerTag: {
+    ownedBy: ["userId", "partnerId"],
+    omit: ["activityId"],
+    mask: ["userId", "partnerId"],
+  },
   socialGroup: { ownedBy: ["ownerId"] },
   groupMember: { ownedBy: ["userId"] },
   socialEvent: { ownedBy: ["hostId"] },
@@ -105,6 +109,6 @@ export const socialExports: ExportRules<SocialTables> = {
   activityCard: { notExported: "It is derived from the activity and the zones." },
   cheer: { ownedBy: ["userId"] },
   comment: { ownedBy: ["authorId"] },
-  abuseReport: { ownedBy: ["reporterId"], omit: ["authorId"] },
+  abuseReport: { ownedBy: ["reporterId"], omit: ["authorId"], mask: ["targetId"] },
   reportedPhoto: { notExported: "It names other athletes' photos." },
 };
