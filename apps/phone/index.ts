@@ -7,7 +7,9 @@ import { createNativeDevice } from "./src/native/nativeDevice";
 
 const serverUrl = buildSetting("serverUrl");
 if (!serverUrl)
-  throw new Error("This build has no server address. Set STOMP_SERVER_URL and build again.");
+  throw new Error(
+    "This build has no server address. Put STOMP_SERVER_URL in apps/phone/.env and build again.",
+  );
 
 // At module level, because the system may start the app for a GPS fix without mounting any screen.
 const core = createCore(createNativeDevice(serverUrl));

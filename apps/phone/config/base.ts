@@ -11,8 +11,16 @@ const androidFont = {
   fontDefinitions: [{ path: NUMBER_FONT_FILE, weight: 700 }],
 };
 
+const buildProperties = {
+  // Built with Xcode 27, an app without scenes is stopped at launch.
+  ios: { enableSceneSupport: true },
+  // Health Connect's minimum.
+  android: { minSdkVersion: 26 },
+};
+
 export const baseNeeds: NativeNeeds = {
   plugins: [
+    ["expo-build-properties", buildProperties],
     "expo-localization",
     ["expo-font", { ios: { fonts: [NUMBER_FONT_FILE] }, android: { fonts: [androidFont] } }],
     ["expo-secure-store", { faceIDPermission: false }],
@@ -22,7 +30,7 @@ export const baseNeeds: NativeNeeds = {
   locales: { pt: { ios: permissionReasonsIn("pt") }, es: { ios: permissionReasonsIn("es") } },
   android: { blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"] },
   extra: {
-    serverUrl: process.env.STOMP_SERVER_URL,
+    serverUrl: process.env.STOMP_SERVER_URL?.replace(/\/$/, ""),
     privacyPolicyUrl: process.env.PRIVACY_POLICY_URL,
     termsUrl: process.env.TERMS_URL,
     androidGoogleMapsApiKey,

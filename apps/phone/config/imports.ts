@@ -25,7 +25,6 @@ const healthStoreNeeds: NativeNeeds = {
   plugins: [
     ["@kingstinct/react-native-healthkit", healthKitOptions],
     "react-native-health-connect",
-    ["expo-build-properties", { android: { minSdkVersion: 26 } }],
   ],
   android: { permissions: HEALTH_PERMISSIONS.map((name) => `android.permission.health.${name}`) },
 };
