@@ -16,7 +16,11 @@ const MISSING_INTL = [
 const MISSING_METHODS = ["formatRange", "formatToParts", "throwIfAborted"];
 
 const onlyWhatPhonesHave = {
-  files: ["apps/phone/src/**/*.{ts,tsx}", "packages/{contract,rules}/src/**/*.ts"],
+  files: [
+    "apps/phone/src/**/*.{ts,tsx}",
+    "packages/{contract,rules}/src/**/*.ts",
+    "packages/files/src/writeGpx.ts",
+  ],
   ignores: ["**/*.test.*", "**/testing/**"],
   rules: {
     "no-restricted-globals": ["error", ...MISSING_GLOBALS.map((name) => ({ name, message }))],

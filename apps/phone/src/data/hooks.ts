@@ -2,6 +2,7 @@ import type { RecordKind } from "@stomp/contract/records";
 import type { Preference } from "@stomp/contract/sync/preference";
 import {
   keepPreviousData,
+  focusManager,
   onlineManager,
   useMutation,
   useQuery,
@@ -43,6 +44,10 @@ export function useApi(): Session["queries"] {
 
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 }
 
 type LocalQuery<Result> = {

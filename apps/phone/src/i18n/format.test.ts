@@ -49,6 +49,10 @@ test("a moment's year is judged in the athlete's time zone", () => {
   expect(metric.dateTime(Date.parse("2027-01-01T01:00:00Z"))).toContain("2026");
 });
 
+test("a moment in a zone that the phone does not know is shown in the athlete's own", () => {
+  expect(metric.dateTime(clock.nowMs(), "Europe/Newer")).toBe(metric.dateTime(clock.nowMs()));
+});
+
 test("none of something is plural in Portuguese", () => {
   const texts = defineTexts("counted", {
     days_one: { en: "{{count}} day", pt: "{{count}} dia", es: "{{count}} día" },

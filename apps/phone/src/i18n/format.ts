@@ -1,5 +1,5 @@
 import { isRide, type Sport } from "@stomp/rules/activities/sport";
-import { dayInZone, type Clock, type Day } from "@stomp/rules/time";
+import { dayInZone, isTimeZone, type Clock, type Day } from "@stomp/rules/time";
 
 const METRES_PER_MILE = 1609.344;
 const METRES_PER_FOOT = 0.3048;
@@ -101,12 +101,15 @@ export function createFormat(settings: FormatSettings, clock: Clock) {
       dateFormat({ ...dayOptions(day, style), timeZone: "UTC" }).format(Date.parse(day)),
     time: (atMs: number, zone = timeZone) =>
       dateFormat({ ...TIME_STYLE, timeZone: zone }).format(atMs),
-    dateTime: (atMs: number, zone = timeZone) =>
-      dateFormat({
+    dateTime(atMs: number, wantedZone = timeZone) {
+      // A phone knows only the zones that its system came with, and older ones lack Europe/Kyiv.
+      const zone = isTimeZone(wantedZone) ? wantedZone : timeZone;
+      return dateFormat({
         ...dayOptions(dayInZone(atMs, zone), "medium"),
         ...TIME_STYLE,
         timeZone: zone,
-      }).format(atMs),
+      }).format(atMs);
+    },
   };
 }
 

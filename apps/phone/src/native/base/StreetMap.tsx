@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { centreOf, widthDegrees, type Bounds, type Position } from "@stomp/rules/geo";
 import { memo, useEffect, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
@@ -9,7 +10,8 @@ import MapView, {
   type LatLng,
   type Region,
 } from "react-native-maps";
-import type { MapShape, StreetMapProps } from "../../device/streetMap";
+import { useIsInForeground } from "../../data/hooks";
+import type { MapContent, MapShape, StreetMapProps } from "../../device/streetMap";
 import { boundsSpanning } from "../../ui/map/camera";
 
 const TILES_TIMEOUT_MS = 15_000;
@@ -35,9 +37,10 @@ function SystemMap(props: StreetMapProps) {
     onTilesFailed,
   } = props;
   const map = useRef<MapView>(null);
-  const [isReady, setIsReady] = useState(false);
-  // Neither system reports a failed tile. Google Maps at least says when all have been drawn.
-  const [isAwaitingTiles, setIsAwaitingTiles] = useState(Platform.OS === "android");
+  // Android gets ready again on each return to the screen, and redraws every shape as it first was.
+  const [readyCount, setReadyCount] = useState(0);
+  const isReady = readyCount > 0;
+  const onTilesLoaded = useTilesDeadline(onTilesFailed);
 
   // Google Maps throws when it is moved before it has a size.
   const [hasSize, setHasSize] = useState(false);
@@ -46,14 +49,8 @@ function SystemMap(props: StreetMapProps) {
     if (isReady && hasSize) map.current?.animateToRegion(regionOf(focus), MOVE_DURATION_MS);
   }, [focus, isReady, hasSize]);
 
-  useEffect(() => {
-    if (!isAwaitingTiles) return;
-    const timer = setTimeout(onTilesFailed, TILES_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isAwaitingTiles, onTilesFailed]);
-
   async function begin(): Promise<void> {
-    setIsReady(true);
+    setReadyCount((count) => count + 1);
     // Apple Maps reports only changes, and never the first view.
     if (Platform.OS !== "ios" || !onBoundsChange || !map.current) return;
     onBoundsChange(boundsOfBox(await map.current.getMapBoundaries()));
@@ -73,12 +70,34 @@ function SystemMap(props: StreetMapProps) {
       moveOnMarkerPress={false}
       onLayout={({ nativeEvent: { layout } }) => setHasSize(layout.width > 0 && layout.height > 0)}
       onMapReady={() => void begin()}
-      onMapLoaded={() => setIsAwaitingTiles(false)}
+      onMapLoaded={onTilesLoaded}
       onRegionChangeComplete={(region) => onBoundsChange?.(boundsOfRegion(region))}
       onPress={({ nativeEvent: { coordinate } }) =>
         onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
       }
     >
+      <Content key={readyCount} shapes={shapes} lines={lines} pins={pins} />
+    </MapView>
+  );
+}
+
+/** Neither system reports a failed tile. Google Maps at least says when all have been drawn. */
+function useTilesDeadline(onMissed: () => void): () => void {
+  const [isAwaitingTiles, setIsAwaitingTiles] = useState(Platform.OS === "android");
+  const isInForeground = useIsInForeground();
+  // A map that nobody sees draws no tiles.
+  const isSeen = useIsFocused() && isInForeground;
+  useEffect(() => {
+    if (!isAwaitingTiles || !isSeen) return;
+    const timer = setTimeout(onMissed, TILES_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isAwaitingTiles, isSeen, onMissed]);
+  return () => setIsAwaitingTiles(false);
+}
+
+function Content({ shapes, lines, pins }: MapContent) {
+  return (
+    <>
       {shapes?.map((shape) => (
         <Shape key={shape.key} shape={shape} />
       ))}
@@ -96,7 +115,7 @@ function SystemMap(props: StreetMapProps) {
           <View style={[styles.pin, { backgroundColor: colour }]} />
         </Marker>
       ))}
-    </MapView>
+    </>
   );
 }
 

@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { isTimeZone } from "@stomp/rules/time";
 import { randomUUID } from "expo-crypto";
 import * as ExpoHaptics from "expo-haptics";
 import { getCalendars, getLocales } from "expo-localization";
@@ -17,7 +18,10 @@ import { openDatabase } from "./database";
 import { StreetMap } from "./StreetMap";
 
 // The recorder must be able to start on a locked phone, where the default level refuses reads.
-const KEYCHAIN_OPTIONS = { keychainAccessible: ExpoSecureStore.AFTER_FIRST_UNLOCK };
+// A backup must not carry this phone's sign-in to another.
+const KEYCHAIN_OPTIONS = {
+  keychainAccessible: ExpoSecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
 
 const secureStore: SecureStore = {
   read: (key) => ExpoSecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
@@ -78,9 +82,11 @@ const haptics: Haptics = {
 function readLocale(): PhoneLocale {
   const locales = getLocales();
   const system = locales[0].measurementSystem;
+  const { timeZone } = getCalendars()[0];
   return {
     languageTags: locales.map(({ languageTag }) => languageTag),
-    timeZone: getCalendars()[0].timeZone ?? "UTC",
+    // Android can name a bare offset, such as "GMT+05:30", for which every date formatter would throw.
+    timeZone: timeZone && isTimeZone(timeZone) ? timeZone : "UTC",
     usesMiles: system === "us" || system === "uk",
     usesPounds: system === "us",
   };
