@@ -3,6 +3,8 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { TOUCH_SIZE, useTheme, type ColourName } from "./theme";
 import { useSize } from "./useSize";
 
+const RAIL_HEIGHT = 8;
+
 export type Handle = {
   value: number;
   label: string;
@@ -65,11 +67,10 @@ export function RangeSlider({ max, step, from, to, colour = "accent" }: RangeSli
               onAccessibilityAction={({ nativeEvent }) =>
                 move(handle, handle.value + (nativeEvent.actionName === "increment" ? step : -step))
               }
-              style={[
-                styles.handle,
-                { left: percentOf(handle.value), borderColor: colours[colour] },
-              ]}
-            />
+              style={[styles.handle, { left: percentOf(handle.value) }]}
+            >
+              <View style={[styles.knob, { borderColor: colours[colour] }]} />
+            </View>
           ))}
         </View>
       </View>
@@ -79,11 +80,17 @@ export function RangeSlider({ max, step, from, to, colour = "accent" }: RangeSli
 
 const styles = StyleSheet.create({
   slider: { height: TOUCH_SIZE, justifyContent: "center", paddingHorizontal: TOUCH_SIZE / 2 },
-  rail: { height: 8, borderRadius: 4 },
+  rail: { height: RAIL_HEIGHT, borderRadius: RAIL_HEIGHT / 2 },
   handle: {
     position: "absolute",
-    top: -10,
-    marginLeft: -14,
+    top: (RAIL_HEIGHT - TOUCH_SIZE) / 2,
+    marginLeft: -TOUCH_SIZE / 2,
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  knob: {
     width: 28,
     height: 28,
     borderRadius: 14,

@@ -1,16 +1,16 @@
-import { boundsOf, type Position } from "@stomp/rules/geo";
+import { boundsOf, type Bounds, type Position } from "@stomp/rules/geo";
 import { useMemo } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { boundsOfCamera, cameraShowing } from "../../ui/map/camera";
-import { MapView } from "../../ui/map/MapView";
+import { scaledBounds } from "../../ui/map/camera";
+import { HeroMap, useHeroView } from "../../ui/map/HeroMap";
 import { trackLines } from "../../ui/map/trackLines";
 import type { Cell } from "../territory/cellCache";
 import { cellShapes } from "../territory/cellShapes";
 import { usePalette } from "../territory/paint";
 import { useCells } from "../territory/useCells";
 
-const MARGIN_M = 350;
-const HEIGHT_FRACTION = 0.36;
+/** A short track needs room for its cells, and a long one a share of its size. */
+const MARGIN_M = 150;
+const MARGIN_FACTOR = 1.08;
 
 type ActivityMapProps = {
   /** At least one position. */
@@ -21,23 +21,22 @@ type ActivityMapProps = {
 
 export function ActivityMap({ lines, estimatedCells }: ActivityMapProps) {
   const palette = usePalette();
-  const focus = useMemo(() => boundsOf(lines.flat(), MARGIN_M)!, [lines]);
-  const window = useWindowDimensions();
-  const size = { width: window.width, height: window.height * HEIGHT_FRACTION };
-  const { cells } = useCells(boundsOfCamera(cameraShowing(focus, size)));
+  const focus = useMemo(() => focusOnTrack(lines)!, [lines]);
+  const { cells, blockLevel } = useCells(useHeroView(focus).bounds);
   const content = useMemo(() => {
     const shown = new Map(cells);
-    for (const cell of estimatedCells ?? []) shown.set(cell.key, cell);
+    if (blockLevel === null) for (const cell of estimatedCells ?? []) shown.set(cell.key, cell);
     return {
-      shapes: cellShapes(shown.values(), palette),
+      shapes: cellShapes(shown.values(), palette, blockLevel),
       lines: trackLines("track", lines, palette.text),
       pins: [{ key: "finish", position: lines.at(-1)!.at(-1)!, colour: palette.blue }],
     };
-  }, [cells, estimatedCells, lines, palette]);
+  }, [cells, blockLevel, estimatedCells, lines, palette]);
 
-  return (
-    <View aria-hidden style={{ height: size.height, pointerEvents: "none" }}>
-      <MapView focus={focus} {...content} />
-    </View>
-  );
+  return <HeroMap focus={focus} {...content} />;
+}
+
+export function focusOnTrack(lines: Position[][]): Bounds | null {
+  const bounds = boundsOf(lines.flat(), MARGIN_M);
+  return bounds && scaledBounds(bounds, MARGIN_FACTOR);
 }

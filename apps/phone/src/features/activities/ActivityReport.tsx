@@ -1,6 +1,8 @@
 import type { Activity } from "@stomp/contract/activities/schemas";
+import { isGpsSport } from "@stomp/rules/activities/sport";
 import type { Analysis } from "@stomp/rules/recording/analyser";
 import type { TrackEvent } from "@stomp/rules/recording/track";
+import type { ReactNode } from "react";
 import type { SyncState } from "../../data/records";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { Slot } from "../../navigation/slots";
@@ -31,13 +33,22 @@ type ActivityReportProps = {
   events?: TrackEvent[];
   /** Missing before the activity is saved. */
   syncState?: SyncState;
+  /** Rows that change the activity, shown under its main figures. */
+  editRows?: ReactNode;
 };
 
 /** The body of a Summary, before and after saving. */
-export function ActivityReport({ activity, analysis, events, syncState }: ActivityReportProps) {
+export function ActivityReport({
+  activity,
+  analysis,
+  events,
+  syncState,
+  editRows,
+}: ActivityReportProps) {
   const t = useTexts(activityTexts);
   const { distanceM, status, flags, notes, shoeId } = activity;
   const isSaved = syncState !== undefined;
+  const hasOutdoorTrack = isGpsSport(activity.sport) && activity.sketch.length > 0;
 
   return (
     <>
@@ -52,9 +63,10 @@ export function ActivityReport({ activity, analysis, events, syncState }: Activi
       )}
       {status === "rejected" && <Banner tone="danger" title={t("rejectedTitle")} />}
       {distanceM > 0 && <MainFigures activity={activity} />}
-      {distanceM > 0 && status === "saved" && (
+      {hasOutdoorTrack && status === "saved" && (
         <XpCard activity={activity} isEstimate={syncState !== "synced"} />
       )}
+      <Card isFlush>{editRows}</Card>
       <HeldRecordsCard activity={activity} isSaved={isSaved} />
       <Slot name="activityCards" activity={activity} analysis={analysis} isSaved={isSaved} />
       <ExertionCard activity={activity} isSaved={isSaved} />
@@ -99,7 +111,9 @@ function MainFigures({ activity }: ActivityReportProps) {
         <Stat value={format.duration(movingS)} label={t("moving")} />
         <Stat value={format.duration(pausedS)} label={t("paused")} />
         <Stat value={format.tempoFigure(distanceM / movingS, sport)} label={useTempoLabel(sport)} />
-        <Stat value={format.shortDistance(ascentM)} label={t("climb")} />
+        {(isGpsSport(sport) || ascentM > 0) && (
+          <Stat value={format.shortDistance(ascentM)} label={t("climb")} />
+        )}
       </StatRow>
     </Card>
   );

@@ -28,7 +28,7 @@ import { SegmentEditor } from "./SegmentEditor";
 import { ShareSheet } from "./share/ShareSheet";
 import { useActivityTitle } from "./sports";
 import { activityTexts } from "./texts";
-import { useTrack, type ActivityRecord } from "./useActivities";
+import { useTrack, useUnsentCells, type ActivityRecord } from "./useActivities";
 
 export const ActivityScreen = screenOfActivity(SavedActivity);
 export const ActivityDetailsSheet = screenOfActivity(SavedDetails);
@@ -55,10 +55,9 @@ function screenOfActivity(Content: ComponentType<ActivityRecord>) {
 function SavedActivity({ id, body: activity, syncState }: ActivityRecord) {
   const t = useTexts(activityTexts);
   const common = useTexts(commonTexts);
-  const session = useSession();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
   const track = useTrack(id);
+  const unsentCells = useUnsentCells(activity);
   const { sport, cuts, sketch } = activity;
   const analysis = useMemo(
     () => track.data && analyseTrack(track.data, sport, cuts),
@@ -69,27 +68,11 @@ function SavedActivity({ id, body: activity, syncState }: ActivityRecord) {
     [analysis, sketch],
   );
 
-  const remove = useMutation({
-    async mutationFn() {
-      if (
-        !(await confirm({
-          title: t("deleteQuestion"),
-          message: t("deleteWarning"),
-          confirmLabel: common("delete"),
-          isDestructive: true,
-        }))
-      )
-        return;
-      await deleteActivity(session, id);
-      navigation.goBack();
-    },
-  });
-
   const hasLines = lines.length > 0;
   return (
     <Screen
       title={useActivityTitle()(activity)}
-      hero={hasLines && <ActivityMap lines={lines} />}
+      hero={hasLines && <ActivityMap lines={lines} estimatedCells={unsentCells} />}
       actions={
         <>
           {hasLines && (
@@ -112,19 +95,43 @@ function SavedActivity({ id, body: activity, syncState }: ActivityRecord) {
         analysis={analysis}
         events={track.data?.events}
         syncState={syncState}
+        editRows={
+          <ListRow
+            icon={Pencil}
+            title={t("details")}
+            onPress={() => navigation.navigate("ActivityDetails", { id })}
+          />
+        }
       />
       {!analysis && <QueryPlaceholder query={track} />}
       <Card isFlush>
-        <ListRow
-          icon={Pencil}
-          title={t("details")}
-          onPress={() => navigation.navigate("ActivityDetails", { id })}
-        />
         <Slot name="activityActions" activity={activity} />
-        <ListRow icon={Trash} title={t("deleteActivity")} isDestructive onPress={remove.mutate} />
+        <DeleteRow id={id} />
       </Card>
     </Screen>
   );
+}
+
+function DeleteRow({ id }: { id: string }) {
+  const t = useTexts(activityTexts);
+  const common = useTexts(commonTexts);
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const remove = useMutation({
+    async mutationFn() {
+      const question = {
+        title: t("deleteQuestion"),
+        message: t("deleteWarning"),
+        confirmLabel: common("delete"),
+        isDestructive: true,
+      };
+      if (!(await confirm(question))) return;
+      await deleteActivity(session, id);
+      navigation.goBack();
+    },
+  });
+  return <ListRow icon={Trash} title={t("deleteActivity")} isDestructive onPress={remove.mutate} />;
 }
 
 function useEdit(activity: Activity): (changes: Partial<ActivityDetails>) => Promise<void> {

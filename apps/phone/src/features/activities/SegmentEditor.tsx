@@ -1,17 +1,15 @@
-import { boundsOf } from "@stomp/rules/geo";
 import { analyseTrack } from "@stomp/rules/recording/analyser";
 import { linesOf } from "@stomp/rules/recording/path";
 import type { Track } from "@stomp/rules/recording/track";
 import { useMutation } from "@tanstack/react-query";
 import Undo from "lucide-react-native/icons/undo-2";
 import { useMemo } from "react";
-import { useWindowDimensions, View } from "react-native";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { useDiscardGuard } from "../../ui/feedback";
 import { Stat, StatRow } from "../../ui/figures";
-import { MapView } from "../../ui/map/MapView";
+import { HeroMap } from "../../ui/map/HeroMap";
 import { trackLines } from "../../ui/map/trackLines";
 import { Pill } from "../../ui/Pill";
 import { RangeSlider } from "../../ui/RangeSlider";
@@ -19,13 +17,13 @@ import { Screen } from "../../ui/Screen";
 import { Segmented } from "../../ui/Segmented";
 import { Text } from "../../ui/Text";
 import { useTheme } from "../../ui/theme";
+import { focusOnTrack } from "./ActivityMap";
 import type { DetailsEditorProps } from "./DetailsForm";
 import { useTempoLabel } from "./sports";
 import { activityTexts } from "./texts";
 import { useSegmentEdit } from "./useSegmentEdit";
 
 const STEP_M = 50;
-const MAP_MARGIN_M = 250;
 
 export function SegmentEditor({ track, details, onSave }: DetailsEditorProps & { track: Track }) {
   const t = useTexts(activityTexts);
@@ -40,7 +38,7 @@ export function SegmentEditor({ track, details, onSave }: DetailsEditorProps & {
   const original = useMemo(() => {
     const lines = linesOf(analyseTrack(track, sport).path);
     return {
-      focus: boundsOf(lines.flat(), MAP_MARGIN_M),
+      focus: focusOnTrack(lines),
       lines: trackLines("original", lines, colours.grey, 2),
     };
   }, [track, sport, colours]);
@@ -53,11 +51,9 @@ export function SegmentEditor({ track, details, onSave }: DetailsEditorProps & {
   return (
     <Screen
       hero={
-        <View style={{ height: useWindowDimensions().height * 0.42 }}>
-          {original.focus && (
-            <MapView focus={original.focus} lines={[...original.lines, ...keptLines]} />
-          )}
-        </View>
+        original.focus && (
+          <HeroMap focus={original.focus} lines={[...original.lines, ...keptLines]} />
+        )
       }
       actions={
         edit.cuts.length > 0 && (

@@ -3,13 +3,16 @@ import { decodeSketch } from "@stomp/rules/activities/sketch";
 import type { DayRange } from "@stomp/rules/calendar";
 import { boundsOf, centreOf, type Position } from "@stomp/rules/geo";
 import { sumOf } from "@stomp/rules/lists";
+import { decodeTrack } from "@stomp/rules/recording/trackFormat";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useLocalQuery } from "../../data/hooks";
 import { findRecord, listRecords, type LocalRecord } from "../../data/records";
 import type { Session } from "../../data/session";
+import { CELLS, type Cell } from "../territory/cellCache";
 import { latestFirst, readLatestActivities } from "./activityQueries";
-import { loadTrack } from "./localActivities";
+import { estimateActivity } from "./estimate";
+import { findStoredTrack, loadTrack } from "./localActivities";
 
 export type ActivityRecord = LocalRecord<"activity">;
 
@@ -48,6 +51,18 @@ export function useTrack(id: string) {
     topics: [],
     read: (session) => loadTrack(session, id),
   });
+}
+
+/** The cells as an activity will likely leave them, for as long as the server has not seen it. */
+export function useUnsentCells(activity: Activity): Cell[] | undefined {
+  async function read(session: Session): Promise<Cell[]> {
+    const stored = await findStoredTrack(session, activity.id);
+    if (!stored || stored.isUploaded) return [];
+    const draft = { ...activity, details: activity, track: decodeTrack(stored.bytes) };
+    return (await estimateActivity(session, draft)).crossedCells;
+  }
+  const key = ["unsentCells", activity.id, activity.sport, activity.cuts];
+  return useLocalQuery({ key, topics: ["activity", CELLS], read }).data;
 }
 
 /** The middle of the latest track. */

@@ -1,15 +1,20 @@
 import Flag from "lucide-react-native/icons/flag";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useWindowDimensions, View } from "react-native";
 import { useTexts } from "../../i18n/wording";
 import { Icon } from "../../ui/Icon";
 import { Row } from "../../ui/layout";
 import { LegalLinks } from "../../ui/LegalLinks";
+import { LoopPicture } from "../../ui/map/LoopPicture";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { SignInButtons } from "./SignInButtons";
 import { authTexts } from "./texts";
-import { WelcomePicture } from "./WelcomePicture";
+
+/** The picture takes the room that the promises and the sign-in buttons leave. */
+const HEIGHT_BELOW_PICTURE = 490;
+const MIN_PICTURE_HEIGHT = 120;
 
 const PROMISES = [
   { name: "promiseCapture", icon: Flag },
@@ -32,5 +37,14 @@ export function WelcomeScreen() {
       ))}
       <LegalLinks />
     </Screen>
+  );
+}
+
+function WelcomePicture() {
+  const height = Math.max(MIN_PICTURE_HEIGHT, useWindowDimensions().height - HEIGHT_BELOW_PICTURE);
+  return (
+    <View aria-hidden style={{ height }}>
+      <LoopPicture />
+    </View>
   );
 }

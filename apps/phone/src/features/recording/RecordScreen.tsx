@@ -3,15 +3,12 @@ import {
   RECORDED_SPORTS,
   type RecordedSport,
 } from "@stomp/contract/recording/preferences";
-import { boundsAround } from "@stomp/rules/geo";
-import { cellAt, cellCentre, type CellKey } from "@stomp/rules/territory/grid";
+import { isGpsSport } from "@stomp/rules/activities/sport";
 import { gpsQualityOf } from "@stomp/rules/recording/liveFigures";
 import { useMutation } from "@tanstack/react-query";
-import MapPin from "lucide-react-native/icons/map-pin";
 import Play from "lucide-react-native/icons/play";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import { useMemo, useState } from "react";
-import { ScrollView } from "react-native";
+import { useState } from "react";
 import { useStore } from "zustand";
 import { usePreference } from "../../data/hooks";
 import { useFormat, useTexts } from "../../i18n/wording";
@@ -20,17 +17,14 @@ import { Slot } from "../../navigation/slots";
 import { Button, IconButton } from "../../ui/Button";
 import { BigFigure } from "../../ui/figures";
 import { Column, Row } from "../../ui/layout";
-import { FloatingBar, Screen, useScreenInsets } from "../../ui/Screen";
-import { EmptyState } from "../../ui/states";
+import { FloatingBar, Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { useNowMs } from "../../ui/useNow";
-import { SPORT_ICONS } from "../activities/sports";
-import { useTerritoryShapes } from "../territory/useCells";
 import { GpsPill } from "./GpsPill";
-import { HereMap } from "./HereMap";
 import { useLiveFix, type LiveFix } from "./liveFix";
 import { LocationBanner } from "./LocationBanner";
 import { isUnderWay } from "./progress";
+import { IndoorPicture, OutdoorPicture } from "./RecordPictures";
 import { SportPicker } from "./SportPicker";
 import { StorageBanner } from "./StorageBanner";
 import { recordingTexts } from "./texts";
@@ -38,39 +32,21 @@ import { isPrecise, useLocationAccess } from "./useLocation";
 import { useProgress, useRecorder, useRecording } from "./useRecording";
 import { useStartRecording } from "./useStartRecording";
 
-const VIEW_RADIUS_M = 800;
-/** Fetched before the start, so that a run without signal still knows its rivals. */
-const CACHED_RADIUS_M = 4000;
+const GPS_CHECK_MS = 5000;
 
 export function RecordScreen() {
   const t = useTexts(recordingTexts);
   const navigation = useAppNavigation();
   const recording = useRecording();
   const liveFix = useLiveFix();
-  const cellKey = useStore(liveFix, (fix) => {
-    const position = fix ?? recording?.latestFix;
-    return position ? cellAt(position) : null;
-  });
-  const location = useLocationAccess();
-  const { top } = useScreenInsets();
-  const isIndoors = recording ? recording.isIndoors : location.access === "denied";
+  const { access } = useLocationAccess();
+  const choice = useSportChoice();
+  const isOutdoors = isGpsSport(recording?.header.sport ?? choice.sport);
   return (
     <Screen layout="bare">
-      <Column fills>
-        {cellKey !== null ? (
-          <NearbyMap liveFix={liveFix} cellKey={cellKey} />
-        ) : (
-          <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop: top }}>
-            <EmptyState
-              icon={isIndoors ? SPORT_ICONS.treadmill : MapPin}
-              title={t("ready")}
-              body={t(isIndoors ? "carryPhone" : "readyBody")}
-            />
-          </ScrollView>
-        )}
-      </Column>
+      <Column fills>{isOutdoors ? <OutdoorPicture liveFix={liveFix} /> : <IndoorPicture />}</Column>
       <FloatingBar>
-        <Row>{isPrecise(location.access) && <GpsStatus liveFix={liveFix} />}</Row>
+        <Row>{isOutdoors && isPrecise(access) && <GpsStatus liveFix={liveFix} />}</Row>
         <IconButton
           icon={SlidersHorizontal}
           label={t("settings")}
@@ -78,35 +54,45 @@ export function RecordScreen() {
         />
       </FloatingBar>
       <Column style={{ padding: 16, paddingBottom: 36 }}>
-        {recording ? <OpenRecording /> : <StartControls />}
+        {recording ? <OpenRecording /> : <StartControls {...choice} />}
       </Column>
     </Screen>
   );
 }
 
 function GpsStatus({ liveFix }: { liveFix: LiveFix }) {
-  const fix = useStore(liveFix);
-  const nowMs = useNowMs(5000);
-  return <GpsPill quality={gpsQualityOf(fix, fix ? nowMs - fix.atMs : 0)} />;
+  const nowMs = useNowMs(GPS_CHECK_MS);
+  const quality = useStore(liveFix, (fix) => gpsQualityOf(fix, fix ? nowMs - fix.atMs : 0));
+  return <GpsPill quality={quality} />;
 }
 
-function NearbyMap({ liveFix, cellKey }: { liveFix: LiveFix; cellKey: CellKey }) {
-  const focus = useMemo(() => boundsAround(cellCentre(cellKey), VIEW_RADIUS_M), [cellKey]);
-  const { shapes } = useTerritoryShapes(boundsAround(cellCentre(cellKey), CACHED_RADIUS_M));
-  return <HereMap liveFix={liveFix} focus={focus} shapes={shapes} />;
+type SportChoice = {
+  sports: readonly RecordedSport[];
+  sport: RecordedSport;
+  choose(sport: RecordedSport): void;
+  remember(): void;
+};
+
+function useSportChoice(): SportChoice {
+  const [lastSport, setLastSport] = usePreference(lastSportPreference);
+  const [chosenSport, choose] = useState(lastSport);
+  const isIndoorsOnly = useLocationAccess().access === "denied";
+  return {
+    sports: isIndoorsOnly ? ["treadmill"] : RECORDED_SPORTS,
+    sport: isIndoorsOnly ? "treadmill" : chosenSport,
+    choose,
+    remember() {
+      if (chosenSport !== lastSport) setLastSport(chosenSport);
+    },
+  };
 }
 
-function StartControls() {
+function StartControls({ sports, sport, choose, remember }: SportChoice) {
   const t = useTexts(recordingTexts);
   const start = useStartRecording();
-  const [lastSport, rememberSport] = usePreference(lastSportPreference);
-  const [chosenSport, setChosenSport] = useState(lastSport);
-  const isIndoorsOnly = useLocationAccess().access === "denied";
-  const sports: readonly RecordedSport[] = isIndoorsOnly ? ["treadmill"] : RECORDED_SPORTS;
-  const sport = isIndoorsOnly ? "treadmill" : chosenSport;
 
   function begin(): void {
-    if (chosenSport !== lastSport) rememberSport(chosenSport);
+    remember();
     start.mutate({ sport });
   }
 
@@ -114,7 +100,7 @@ function StartControls() {
     <>
       <LocationBanner />
       <Slot name="startCards" />
-      <SportPicker sports={sports} value={sport} onChange={setChosenSport} />
+      <SportPicker sports={sports} value={sport} onChange={choose} />
       <Button icon={Play} label={t("start")} isBusy={start.isPending} onPress={begin} />
     </>
   );

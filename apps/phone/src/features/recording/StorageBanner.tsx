@@ -1,11 +1,11 @@
 import { useTexts } from "../../i18n/wording";
 import { Banner } from "../../ui/Banner";
 import { recordingTexts } from "./texts";
-import { useProgress } from "./useRecording";
+import { useOfProgress } from "./useRecording";
 
 export function StorageBanner() {
   const t = useTexts(recordingTexts);
-  const progress = useProgress();
-  if (!progress || progress.isStored) return null;
+  const isStored = useOfProgress((progress) => progress?.isStored ?? true);
+  if (isStored) return null;
   return <Banner tone="danger" title={t("storageFull")} body={t("storageFullBody")} />;
 }

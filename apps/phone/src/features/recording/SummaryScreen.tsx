@@ -71,34 +71,49 @@ function Summary({ recording, draft }: { recording: Recording; draft: ActivityDr
       {isEmpty && <Banner tone="warning" title={t("nothingRecorded")} />}
       {recording.isFull && <Banner title={t("limitReached")} body={t("limitReachedBody")} />}
       <StorageBanner />
-      {recording.isIndoors && (
-        <Card isFlush>
-          <ListRow
-            icon={Ruler}
-            iconColour="accent"
-            title={t("correctDistance")}
-            detail={t("correctDistanceHint")}
-            onPress={() => navigation.navigate("SummaryDistance")}
-          />
-        </Card>
-      )}
       <Loaded query={estimate}>
         {({ activity, analysis }) => (
-          <ActivityReport activity={activity} analysis={analysis} events={draft.track.events} />
+          <ActivityReport
+            activity={activity}
+            analysis={analysis}
+            events={draft.track.events}
+            editRows={<EditRows isIndoors={recording.isIndoors} />}
+          />
         )}
       </Loaded>
       {isFirstSave && hasLines && (
         <Banner icon={ShieldCheck} title={t("zonesTitle")} body={t("zonesBody")} />
       )}
-      <Card isFlush>
-        <ListRow
-          icon={Pencil}
-          title={useTexts(activityTexts)("details")}
-          onPress={() => navigation.navigate("SummaryDetails")}
-        />
-        {!recording.isFull && <GoOnRow />}
-      </Card>
+      {!recording.isFull && (
+        <Card isFlush>
+          <GoOnRow />
+        </Card>
+      )}
     </Screen>
+  );
+}
+
+function EditRows({ isIndoors }: { isIndoors: boolean }) {
+  const t = useTexts(recordingTexts);
+  const details = useTexts(activityTexts)("details");
+  const navigation = useAppNavigation();
+  return (
+    <>
+      {isIndoors && (
+        <ListRow
+          icon={Ruler}
+          iconColour="accent"
+          title={t("correctDistance")}
+          detail={t("correctDistanceHint")}
+          onPress={() => navigation.navigate("SummaryDistance")}
+        />
+      )}
+      <ListRow
+        icon={Pencil}
+        title={details}
+        onPress={() => navigation.navigate("SummaryDetails")}
+      />
+    </>
   );
 }
 

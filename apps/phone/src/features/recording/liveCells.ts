@@ -4,11 +4,14 @@ import { estimateCells } from "@stomp/rules/territory/cellView";
 import { keysIn, type CellKey } from "@stomp/rules/territory/grid";
 import type { Zone } from "@stomp/rules/territory/zones";
 import type { Session } from "../../data/session";
-import { readCellsByKey, type Cell } from "../territory/cellCache";
+import { readCellsByKey, type Cell, type Cells } from "../territory/cellCache";
+import { hasPartialDomain } from "../territory/cellShapes";
 import { readActiveZones, withExpectedZones } from "../territory/zones";
 
 /** What a recording has done to the cached cells so far. An update looks only at the newest steps. */
 export class LiveCells {
+  /** The crossed cells for the map. It is a new value only once one of them looks different. */
+  painted: Cells = new Map();
   private readonly crossed = new Map<CellKey, Cell>();
   private readonly captured = new Set<CellKey>();
   private seenCount = 1;
@@ -39,11 +42,14 @@ export class LiveCells {
     this.isStale = false;
     const known = { cells: await readCellsByKey(session, cellMetres.keys()), zones: this.zones };
     const nowMs = session.device.clock.nowMs();
-    for (const { cell, outcome } of estimateCells({ cellMetres, endAtMs: nowMs }, known, nowMs)) {
+    const estimates = estimateCells({ cellMetres, endAtMs: nowMs }, known, nowMs);
+    for (const { cell, outcome } of estimates) {
       this.crossed.set(cell.key, cell);
       if (outcome === "captured") this.captured.add(cell.key);
       else this.captured.delete(cell.key);
     }
+    if (!estimates.every(({ cell }) => looksLike(cell, this.painted.get(cell.key))))
+      this.painted = new Map(this.crossed);
     this.seenCount = settledCount;
   }
 
@@ -60,4 +66,12 @@ export class LiveCells {
     }
     return changed;
   }
+}
+
+function looksLike(cell: Cell, other: Cell | undefined): boolean {
+  return (
+    cell.owner === other?.owner &&
+    cell.isPrivate === other.isPrivate &&
+    hasPartialDomain(cell) === hasPartialDomain(other)
+  );
 }

@@ -24,7 +24,8 @@ export function useStatus(): Progress["status"] | undefined {
   return useOfProgress((progress) => progress?.status);
 }
 
-function useOfProgress<Value>(select: (progress: Progress | null) => Value): Value {
+/** One part of the progress, for what should be drawn again only when that part changes. */
+export function useOfProgress<Value>(select: (progress: Progress | null) => Value): Value {
   const { state } = useRecorder();
   const subscribe = useCallback(
     (notify: () => void) => {

@@ -5,15 +5,18 @@ import { commonTexts } from "../../../i18n/commonTexts";
 import { useTexts } from "../../../i18n/wording";
 import type { ScreenProps } from "../../../navigation/navigation";
 import { Button } from "../../../ui/Button";
+import { ProgressRing } from "../../../ui/charts/ProgressRing";
 import { useHaptics } from "../../../ui/feedback";
+import { Icon } from "../../../ui/Icon";
 import { Column, Row } from "../../../ui/layout";
 import { Screen } from "../../../ui/Screen";
 import { Text } from "../../../ui/Text";
-import { sportTexts } from "../../activities/sports";
+import { SPORT_ICONS, sportTexts } from "../../activities/sports";
 import { useRecorder } from "../useRecording";
 import { runTexts } from "./texts";
 
 const COUNTDOWN_S = 5;
+const RING_SIZE = 240;
 
 export function CountdownScreen({ route, navigation }: ScreenProps<"Countdown">) {
   const t = useTexts(runTexts);
@@ -61,11 +64,20 @@ export function CountdownScreen({ route, navigation }: ScreenProps<"Countdown">)
   );
   return (
     <Screen layout="bare" footer={actions}>
-      <Column fills align="center" justify="center">
-        <Text variant="heading">{sportName(route.params.sport)}</Text>
-        <Text variant="numberGiant" colour="accent" aria-live="assertive">
-          {remainingS}
-        </Text>
+      <Column fills gap={24} align="center" justify="center">
+        <ProgressRing
+          size={RING_SIZE}
+          fraction={remainingS / COUNTDOWN_S}
+          label={String(remainingS)}
+        >
+          <Text variant="numberGiant" aria-live="assertive">
+            {remainingS}
+          </Text>
+        </ProgressRing>
+        <Row gap={8}>
+          <Icon icon={SPORT_ICONS[route.params.sport]} colour="accent" size={28} />
+          <Text variant="title">{sportName(route.params.sport)}</Text>
+        </Row>
       </Column>
     </Screen>
   );

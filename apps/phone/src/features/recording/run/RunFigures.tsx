@@ -7,13 +7,19 @@ import { Text } from "../../../ui/Text";
 import { useTempoLabel } from "../../activities/sports";
 import type { Progress } from "../progress";
 import { recordingTexts } from "../texts";
+import { useProgress } from "../useRecording";
 import { runTexts } from "./texts";
 
 const FIGURES_PER_ROW = 3;
 
 type Figure = { value: string; label: string };
 
-export function RunFigures({ progress }: { progress: Progress }) {
+export function RunFigures() {
+  const progress = useProgress();
+  return progress && <Figures progress={progress} />;
+}
+
+function Figures({ progress }: { progress: Progress }) {
   const [[leading = "distance", ...others]] = usePreference(runMetricsPreferences[progress.sport]);
   const figures = useFigures(progress);
   const rows = chunksOf(others, FIGURES_PER_ROW);

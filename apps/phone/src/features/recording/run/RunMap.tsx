@@ -17,7 +17,8 @@ import { cellShapes } from "../../territory/cellShapes";
 import { usePalette } from "../../territory/paint";
 import { useCells } from "../../territory/useCells";
 import type { Recording } from "../recording";
-import { runPictureOf } from "./runPicture";
+import { useOfProgress } from "../useRecording";
+import { cellsAround, trailOf } from "./runPicture";
 import { runTexts } from "./texts";
 
 const VIEW_RADIUS_M = 650;
@@ -25,8 +26,8 @@ const CACHED_RADIUS_M = 2500;
 /** The hint is an estimate from cached cells, and a figure that changed at every step would flicker. */
 const HINT_STEP_M = 10;
 
-export function RunMap({ recording, here }: { recording: Recording; here: Position | null }) {
-  const position = here ?? recording.latestFix;
+export function RunMap({ recording }: { recording: Recording }) {
+  const position = useOfProgress((progress) => progress?.fix ?? recording.latestFix);
   return position ? <CaptureMap recording={recording} here={position} /> : <LoadingState />;
 }
 
@@ -40,16 +41,21 @@ function CaptureMap({ recording, here }: { recording: Recording; here: Position 
     [guideSketch, colours],
   );
   const cached = useCells(boundsAround(coarse(here), CACHED_RADIUS_M)).cells;
-  const { cells, trail } = runPictureOf(recording, here, cached);
+  const cellKey = cellAt(here);
+  const { painted } = recording.cells;
+  const shapes = useMemo(
+    () => cellShapes(cellsAround(cellKey, painted, cached), palette),
+    [cellKey, painted, cached, palette],
+  );
   return (
     <>
       <MapView
         focus={focus}
-        shapes={cellShapes(cells, palette)}
-        lines={[...guide, ...trackLines("track", trail, colours.text)]}
+        shapes={shapes}
+        lines={[...guide, ...trackLines("track", trailOf(recording), colours.text)]}
         pins={[{ key: "here", position: here, colour: colours.blue }]}
       />
-      <CellHint cell={recording.cells.find(cellAt(here))} />
+      <CellHint cell={recording.cells.find(cellKey)} />
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { keepAwakePreference } from "@stomp/contract/recording/preferences";
+import { useIsFocused, usePreventRemove } from "@react-navigation/native";
+import { keepAwakePreference, type RecordedSport } from "@stomp/contract/recording/preferences";
 import Flag from "lucide-react-native/icons/flag";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useEffect, useState } from "react";
@@ -11,19 +11,18 @@ import { useAppNavigation, type ScreenProps } from "../../../navigation/navigati
 import { Slot } from "../../../navigation/slots";
 import { IconButton } from "../../../ui/Button";
 import { Celebrate } from "../../../ui/Celebrate";
-import { IconDisc } from "../../../ui/Icon";
+import { useHaptics } from "../../../ui/feedback";
 import { Column, Row } from "../../../ui/layout";
 import { Pill } from "../../../ui/Pill";
-import { BackButton, FloatingBar, Screen } from "../../../ui/Screen";
-import { Text } from "../../../ui/Text";
-import { SCREEN_PADDING } from "../../../ui/theme";
-import { SPORT_ICONS } from "../../activities/sports";
+import { BackButton, FloatingBar, Screen, useScreenInsets } from "../../../ui/Screen";
+import { SCREEN_PADDING, TOUCH_SIZE } from "../../../ui/theme";
+import { SPORT_ICONS, sportTexts } from "../../activities/sports";
 import { GpsPill } from "../GpsPill";
-import type { Progress } from "../progress";
+import { isUnderWay } from "../progress";
 import type { Recording } from "../recording";
 import { recordingTexts } from "../texts";
 import { useHomeWhenGone } from "../useHomeWhenGone";
-import { useProgress, useRecording, useStatus } from "../useRecording";
+import { useOfProgress, useRecording, useStatus } from "../useRecording";
 import { RunControls } from "./RunControls";
 import { RunFigures } from "./RunFigures";
 import { RunMap } from "./RunMap";
@@ -34,12 +33,16 @@ export function RunScreen({ navigation }: ScreenProps<"Recording">) {
   const { keepAwake } = useDevice();
   const [staysAwake] = usePreference(keepAwakePreference);
   const [isLocked, setIsLocked] = useState(false);
+  const playHaptic = useHaptics();
   const isFocused = useIsFocused();
   const isFinished = status === "finished";
+  const isRunning = useOfProgress((progress) => progress !== null && isUnderWay(progress));
 
   useHomeWhenGone();
   useEffect(() => (staysAwake ? keepAwake() : undefined), [staysAwake, keepAwake]);
   useEffect(() => navigation.setOptions({ gestureEnabled: !isLocked }), [navigation, isLocked]);
+  // The lock also holds against Android's back gesture, which a pocket can make.
+  usePreventRemove(isLocked && isRunning, () => playHaptic("warning"));
   // The watch and the limit on points can finish a recording too.
   useEffect(() => {
     if (isFinished && isFocused) navigation.replace("Summary");
@@ -60,74 +63,72 @@ export function RunScreen({ navigation }: ScreenProps<"Recording">) {
     >
       <Column fills gap={0} style={{ pointerEvents: isLocked ? "none" : "auto" }}>
         <RunReadings recording={recording} />
+        <TopBar sport={recording.header.sport} isLocked={isLocked} />
       </Column>
     </Screen>
   );
 }
 
-/** The part that changes with each fix. */
+/** Each part follows the recorder by itself, so a fix draws again only the map and the figures. */
 function RunReadings({ recording }: { recording: Recording }) {
-  const progress = useProgress();
-  if (!progress) return null;
+  const { isIndoors, header } = recording;
+  const paddingTop = useScreenInsets().top + TOUCH_SIZE;
   return (
     <>
-      <Column fills style={styles.picture}>
-        {recording.isIndoors ? (
-          <TreadmillPicture />
-        ) : (
-          <RunMap recording={recording} here={progress.fix} />
-        )}
-      </Column>
-      <TopBar progress={progress} />
-      <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
-        <RunWarning progress={progress} />
-        <Slot name="runCards" activityId={progress.activityId} />
-        <RunFigures progress={progress} />
+      {!isIndoors && (
+        <Column fills style={styles.map}>
+          <RunMap recording={recording} />
+        </Column>
+      )}
+      <ScrollView
+        style={{ flexGrow: isIndoors ? 1 : 0 }}
+        contentContainerStyle={[styles.panel, isIndoors && [styles.indoorPanel, { paddingTop }]]}
+      >
+        <RunWarning isIndoors={isIndoors} />
+        <Slot name="runCards" activityId={header.id} />
+        <RunFigures />
       </ScrollView>
     </>
   );
 }
 
-function TopBar({ progress: { gps, sport, capturedCount } }: { progress: Progress }) {
+function TopBar({ sport, isLocked }: { sport: RecordedSport; isLocked: boolean }) {
   const t = useTexts(recordingTexts);
+  const sportName = useTexts(sportTexts);
   const navigation = useAppNavigation();
+  const gps = useOfProgress((progress) => progress?.gps);
+  const capturedCount = useOfProgress((progress) => progress?.capturedCount ?? 0);
   return (
     <FloatingBar>
-      <Row gap={6} fills wraps>
-        <BackButton isRaised />
-        {gps && <GpsPill quality={gps} />}
+      <Row gap={6} fills wraps style={styles.barSide}>
+        {!isLocked && <BackButton isRaised />}
+        {gps ? (
+          <GpsPill quality={gps} />
+        ) : (
+          <Pill icon={SPORT_ICONS[sport]} iconColour="accent" label={sportName(sport)} />
+        )}
       </Row>
-      <Row gap={6}>
+      <Row gap={6} style={styles.barSide}>
         {gps && (
           <Celebrate count={capturedCount}>
             <Pill isStrong icon={Flag} label={t("captured", { count: capturedCount })} />
           </Celebrate>
         )}
-        <IconButton
-          icon={SlidersHorizontal}
-          label={t("settings")}
-          onPress={() => navigation.navigate("RunSettings", { sport })}
-        />
+        {!isLocked && (
+          <IconButton
+            icon={SlidersHorizontal}
+            label={t("settings")}
+            onPress={() => navigation.navigate("RunSettings", { sport })}
+          />
+        )}
       </Row>
     </FloatingBar>
   );
 }
 
-function TreadmillPicture() {
-  const t = useTexts(recordingTexts);
-  return (
-    <Column fills align="center" justify="center" style={styles.treadmill}>
-      <IconDisc icon={SPORT_ICONS.treadmill} colour="accent" size={72} />
-      <Text variant="caption" isCentred>
-        {t("carryPhone")}
-      </Text>
-    </Column>
-  );
-}
-
 const styles = StyleSheet.create({
-  picture: { minHeight: 170 },
-  panel: { flexGrow: 0 },
-  panelContent: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 12 },
-  treadmill: { paddingTop: 64, paddingHorizontal: 48 },
+  map: { minHeight: 170 },
+  barSide: { minHeight: TOUCH_SIZE, alignContent: "center" },
+  panel: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 12 },
+  indoorPanel: { flexGrow: 1, justifyContent: "center", gap: 28 },
 });

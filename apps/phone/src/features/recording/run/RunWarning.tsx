@@ -4,19 +4,21 @@ import { commonTexts } from "../../../i18n/commonTexts";
 import { useTexts } from "../../../i18n/wording";
 import { Banner } from "../../../ui/Banner";
 import { LocationBanner } from "../LocationBanner";
-import type { Progress } from "../progress";
 import { StorageBanner } from "../StorageBanner";
 import { useLocationAccess } from "../useLocation";
+import { useOfProgress } from "../useRecording";
 import { runTexts } from "./texts";
 
 /** The gravest thing that keeps the recording from measuring, if there is one. */
-export function RunWarning({ progress }: { progress: Progress }) {
+export function RunWarning({ isIndoors }: { isIndoors: boolean }) {
   const t = useTexts(runTexts);
   const { access } = useLocationAccess();
-  if (!progress.isStored) return <StorageBanner />;
-  if (progress.sport === "treadmill") return <StepsBanner />;
+  const isStored = useOfProgress((progress) => progress?.isStored);
+  const isGpsSilent = useOfProgress((progress) => progress?.gps === "silent");
+  if (!isStored) return <StorageBanner />;
+  if (isIndoors) return <StepsBanner />;
   if (access === "denied" || access === "approximate") return <LocationBanner />;
-  if (progress.gps !== "silent") return null;
+  if (!isGpsSilent) return null;
   return <Banner tone="warning" title={t("gpsSilent")} body={t("gpsSilentBody")} />;
 }
 

@@ -19,13 +19,15 @@ import { ListRow } from "../../../ui/ListRow";
 import { Screen } from "../../../ui/Screen";
 import { Text } from "../../../ui/Text";
 import { sportTexts } from "../../activities/sports";
-import { metricNames, runSettingsTexts } from "./texts";
+import { runSettingsTexts } from "./texts";
+import { useMetricName } from "./useMetricName";
 
 const ACTION_ICONS = { moveUp: ArrowUp, hide: Minus, show: Plus };
 
 export function RunMetricsScreen({ route }: ScreenProps<"RunMetrics">) {
   const { sport } = route.params;
   const t = useTexts(runSettingsTexts);
+  const metricName = useMetricName(sport);
   const [shown, setShown] = usePreference(runMetricsPreferences[sport]);
   const hidden = RUN_METRICS.filter((metric) => suits(metric, sport) && !shown.includes(metric));
   const without = (metric: RunMetric) => shown.filter((each) => each !== metric);
@@ -42,7 +44,7 @@ export function RunMetricsScreen({ route }: ScreenProps<"RunMetrics">) {
         {shown.map((metric, index) => (
           <MetricRow
             key={metric}
-            metric={metric}
+            name={metricName(metric)}
             actions={[
               { kind: "moveUp", isDisabled: index === 0, onPress: () => moveTo(index - 1, metric) },
               {
@@ -59,7 +61,7 @@ export function RunMetricsScreen({ route }: ScreenProps<"RunMetrics">) {
           {hidden.map((metric) => (
             <MetricRow
               key={metric}
-              metric={metric}
+              name={metricName(metric)}
               actions={[
                 {
                   kind: "show",
@@ -77,9 +79,8 @@ export function RunMetricsScreen({ route }: ScreenProps<"RunMetrics">) {
 
 type MetricAction = { kind: keyof typeof ACTION_ICONS; isDisabled: boolean; onPress(): void };
 
-function MetricRow({ metric, actions }: { metric: RunMetric; actions: MetricAction[] }) {
+function MetricRow({ name, actions }: { name: string; actions: MetricAction[] }) {
   const t = useTexts(runSettingsTexts);
-  const name = useTexts(metricNames)(metric);
   const buttons = actions.map(({ kind, ...action }) => (
     <IconButton
       key={kind}

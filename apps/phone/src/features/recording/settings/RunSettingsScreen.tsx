@@ -26,7 +26,8 @@ import { SPORT_ICONS, sportTexts } from "../../activities/sports";
 import { strapLinkOf } from "../strapLink";
 import { recordingTexts } from "../texts";
 import { useRecording } from "../useRecording";
-import { metricNames, runSettingsTexts } from "./texts";
+import { runSettingsTexts } from "./texts";
+import { useMetricName } from "./useMetricName";
 
 export function RunSettingsMenuRow() {
   const navigation = useAppNavigation();
@@ -105,13 +106,13 @@ function Setting({ preference, ...row }: SettingProps) {
 
 function MetricsRow({ sport }: { sport: RecordedSport }) {
   const navigation = useAppNavigation();
-  const metricName = useTexts(metricNames);
+  const metricName = useMetricName(sport);
   const [metrics] = usePreference(runMetricsPreferences[sport]);
   return (
     <ListRow
       icon={SPORT_ICONS[sport]}
       title={useTexts(sportTexts)(sport)}
-      detail={metrics.map((metric) => metricName(metric)).join(" · ")}
+      detail={metrics.map(metricName).join(" · ")}
       onPress={() => navigation.navigate("RunMetrics", { sport })}
     />
   );

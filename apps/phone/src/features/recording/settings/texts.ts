@@ -74,25 +74,19 @@ export const runSettingsTexts = defineTexts("runSettings", {
 export const metricNames = defineTexts<RunMetric>("runMetrics", {
   distance: { en: "Distance", pt: "Distância", es: "Distancia" },
   movingTime: { en: "Moving time", pt: "Tempo em movimento", es: "Tiempo en marcha" },
-  averageTempo: {
-    en: "Average pace or speed",
-    pt: "Ritmo ou velocidade média",
-    es: "Ritmo o velocidad media",
-  },
-  currentTempo: {
-    en: "Current pace or speed",
-    pt: "Ritmo ou velocidade atual",
-    es: "Ritmo o velocidad actual",
-  },
+  averageTempo: { en: "Average pace", pt: "Ritmo médio", es: "Ritmo medio" },
+  currentTempo: { en: "Current pace", pt: "Ritmo atual", es: "Ritmo actual" },
   cadence: { en: "Cadence", pt: "Cadência", es: "Cadencia" },
   heartRate: { en: "Heart rate", pt: "Frequência cardíaca", es: "Frecuencia cardíaca" },
   climb: { en: "Climb", pt: "Subida", es: "Desnivel" },
   steps: { en: "Steps", pt: "Passos", es: "Pasos" },
   lapDistance: { en: "Lap distance", pt: "Distância da volta", es: "Distancia de vuelta" },
   lapTime: { en: "Lap time", pt: "Tempo da volta", es: "Tiempo de vuelta" },
-  lapTempo: {
-    en: "Lap pace or speed",
-    pt: "Ritmo ou velocidade da volta",
-    es: "Ritmo o velocidad de vuelta",
-  },
+  lapTempo: { en: "Lap pace", pt: "Ritmo da volta", es: "Ritmo de vuelta" },
+});
+
+export const speedNames = defineTexts("rideMetrics", {
+  averageTempo: { en: "Average speed", pt: "Velocidade média", es: "Velocidad media" },
+  currentTempo: { en: "Current speed", pt: "Velocidade atual", es: "Velocidad actual" },
+  lapTempo: { en: "Lap speed", pt: "Velocidade da volta", es: "Velocidad de vuelta" },
 });
