@@ -28,12 +28,12 @@ export function createFakeGarmin(clock: Clock) {
           : oauth.exchange(form),
       );
     })
-    .get("/user/id", (http) => http.json({ userId: oauth.accountOf(http) }))
-    .delete("/user/registration", (http) => {
+    .get("/partner-gateway/rest/user/id", (http) => http.json({ userId: oauth.accountOf(http) }))
+    .delete("/partner-gateway/rest/user/registration", (http) => {
       oauth.accountIds.delete(oauth.accountOf(http));
       return http.body(null, 204);
     })
-    .get("/backfill/activityDetails", (http) => {
+    .get("/wellness-api/rest/backfill/activityDetails", (http) => {
       oauth.accountOf(http);
       const { summaryStartTimeInSeconds, summaryEndTimeInSeconds } = http.req.query();
       const days = (Number(summaryEndTimeInSeconds) - Number(summaryStartTimeInSeconds)) / DAY_S;

@@ -9,12 +9,14 @@ import {
 export const GARMIN_URLS = {
   consent: "https://connect.garmin.com/oauth2Confirm",
   tokens: "https://diauth.garmin.com/di-oauth2-service/oauth/token",
-  api: "https://apis.garmin.com/wellness-api/rest",
+  api: "https://apis.garmin.com",
 };
 
 /** Garmin does not allow polling, so it pushes. Its pushes are unsigned, hence the secret address. */
 export function createGarmin(settings: ProviderSettings, pushSecret: string): ActivityProvider {
   const { urls, clientId } = settings;
+  const userUrl = `${urls.api}/partner-gateway/rest/user`;
+  const historyUrl = `${urls.api}/wellness-api/rest/backfill/activityDetails`;
   return {
     authorisationUrl({ state, redirectUri, codeChallenge }) {
       const query = new URLSearchParams({
@@ -44,14 +46,14 @@ export function createGarmin(settings: ProviderSettings, pushSecret: string): Ac
       }),
 
     async revoke(bearer) {
-      await callProvider(settings, `${urls.api}/user/registration`, { method: "DELETE", bearer });
+      await callProvider(settings, `${userUrl}/registration`, { method: "DELETE", bearer });
     },
 
     push: {
       secret: pushSecret,
 
       async readAccountId(bearer) {
-        const response = await callProvider(settings, `${urls.api}/user/id`, { bearer });
+        const response = await callProvider(settings, `${userUrl}/id`, { bearer });
         return z.object({ userId: z.string() }).parse(await response.json()).userId;
       },
 
@@ -60,7 +62,7 @@ export function createGarmin(settings: ProviderSettings, pushSecret: string): Ac
           summaryStartTimeInSeconds: String(Math.ceil(fromMs / 1000)),
           summaryEndTimeInSeconds: String(Math.floor(toMs / 1000)),
         });
-        await callProvider(settings, `${urls.api}/backfill/activityDetails?${query}`, { bearer });
+        await callProvider(settings, `${historyUrl}?${query}`, { bearer });
       },
     },
   };
