@@ -11,7 +11,7 @@ import MapView, {
   type Region,
 } from "react-native-maps";
 import { useIsInForeground } from "../../data/hooks";
-import type { MapContent, MapShape, StreetMapProps } from "../../device/streetMap";
+import type { MapContent, MapLine, MapShape, StreetMapProps } from "../../device/streetMap";
 import { boundsSpanning } from "../../ui/map/camera";
 
 const TILES_TIMEOUT_MS = 15_000;
@@ -101,14 +101,8 @@ function Content({ shapes, lines, pins }: MapContent) {
       {shapes?.map((shape) => (
         <Shape key={shape.key} shape={shape} />
       ))}
-      {lines?.map(({ key, points, colour, width }) => (
-        <Polyline
-          key={key}
-          coordinates={points.map(latLngOf)}
-          strokeColor={colour}
-          strokeWidth={width}
-          zIndex={1}
-        />
+      {lines?.map((line) => (
+        <Line key={line.key} line={line} />
       ))}
       {pins?.map(({ key, position, colour, label }) => (
         <Marker key={key} coordinate={latLngOf(position)} title={label} anchor={{ x: 0.5, y: 0.5 }}>
@@ -128,6 +122,17 @@ const Shape = memo(function Shape({ shape }: { shape: MapShape }) {
       strokeColor={shape.stroke}
       strokeWidth={shape.strokeWidth ?? 1.5}
       lineDashPattern={shape.isDashed ? DASH_PATTERN : undefined}
+    />
+  );
+});
+
+const Line = memo(function Line({ line }: { line: MapLine }) {
+  return (
+    <Polyline
+      coordinates={line.points.map(latLngOf)}
+      strokeColor={line.colour}
+      strokeWidth={line.width}
+      zIndex={1}
     />
   );
 });
