@@ -2,6 +2,7 @@ import type { RecordedSport } from "@stomp/contract/recording/preferences";
 import { readLine, writeLine } from "@stomp/contract/watch/lines";
 import {
   HANDOVER_MS,
+  hasPhoneFallenBehind,
   phoneMessage,
   type PhoneMessage,
   type WatchMessage,
@@ -118,6 +119,8 @@ export class FakeWatchApp {
       case "recording": {
         const mayBegin = !journal || this.nowMs() - journal.startAtMs <= HANDOVER_MS;
         if (phoneFigures || mayBegin) this.phoneFigures = message;
+        if (journal && hasPhoneFallenBehind(message.distanceM, journal.figures.distanceM))
+          this.phoneFigures = null;
         return;
       }
       case "cells":

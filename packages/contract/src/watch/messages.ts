@@ -4,7 +4,14 @@ import { RECORDED_SPORTS } from "../recording/preferences";
 
 /** A phone that starts recording this soon after the watch has obeyed its start. */
 export const HANDOVER_MS = 15_000;
+const MAX_PHONE_LAG_M = 400;
+const MAX_PHONE_LAG_SHARE = 0.2;
 const MAX_READING = 1e7;
+
+/** Whether the watch's recording counts instead, as when the phone stays at home or lies by the track. */
+export function hasPhoneFallenBehind(phoneM: number, watchM: number): boolean {
+  return watchM - phoneM > Math.max(MAX_PHONE_LAG_M, watchM * MAX_PHONE_LAG_SHARE);
+}
 
 const sport = z.enum(RECORDED_SPORTS);
 const amount = z.number().min(0).max(MAX_READING);

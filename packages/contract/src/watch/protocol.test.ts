@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { readLine, writeLine } from "./lines";
-import { phoneMessage, watchMessage, workoutLine } from "./messages";
+import { hasPhoneFallenBehind, phoneMessage, watchMessage, workoutLine } from "./messages";
 import { readWorkoutFile } from "./workoutFile";
 
 const exampleFile = (name: string) =>
@@ -55,4 +55,13 @@ test("a line that a flat battery cut off is left out", () => {
   const whole = exampleFile("workout.txt");
 
   expect(readWorkoutFile(`${whole}1 sample atMs=18038`)).toEqual(readWorkoutFile(whole));
+});
+
+test.each([
+  { phoneM: 0, watchM: 400, isBehind: false },
+  { phoneM: 0, watchM: 401, isBehind: true },
+  { phoneM: 8000, watchM: 10_000, isBehind: false },
+  { phoneM: 7999, watchM: 10_000, isBehind: true },
+])("a phone at $phoneM m of $watchM m is behind: $isBehind", ({ phoneM, watchM, isBehind }) => {
+  expect(hasPhoneFallenBehind(phoneM, watchM)).toBe(isBehind);
 });

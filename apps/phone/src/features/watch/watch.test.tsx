@@ -8,6 +8,7 @@ import { act, waitFor } from "@testing-library/react-native";
 import { listRecords } from "../../data/records";
 import { deleteActivity } from "../activities/localActivities";
 import { recorderOf } from "../recording/recorder";
+import { greetWatch } from "./tellWatch";
 
 const KILOMETRE = trackFrom().east(1000).build();
 
@@ -105,6 +106,19 @@ describe("with the phone recording", () => {
     await watch.app.press("finish");
 
     expect(await syncedActivities(phone)).toMatchObject([{ source: "watch", distanceM: 1000 }]);
+    expect(progressOf(phone)).toBeNull();
+  });
+
+  test("a phone that stops measuring on the way gives way to the watch's recording", async () => {
+    const phone = await startedFromWatch();
+    const { watch } = phone.device;
+    await travel(phone, trackFrom().east(1200).build());
+    await watch.app.travel(trackFrom().east(2000).build());
+    greetWatch(phone.session);
+
+    await watch.app.press("finish");
+
+    expect(await syncedActivities(phone)).toMatchObject([{ source: "watch", distanceM: 2000 }]);
     expect(progressOf(phone)).toBeNull();
   });
 

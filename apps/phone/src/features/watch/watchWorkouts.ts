@@ -1,6 +1,6 @@
 import { importedDetails } from "@stomp/contract/imports/schemas";
 import { writeLine } from "@stomp/contract/watch/lines";
-import { HANDOVER_MS } from "@stomp/contract/watch/messages";
+import { HANDOVER_MS, hasPhoneFallenBehind } from "@stomp/contract/watch/messages";
 import { readWorkoutFile, type WatchWorkout } from "@stomp/contract/watch/workoutFile";
 import { ImportError } from "@stomp/rules/imports/importError";
 import { prepareWorkout } from "@stomp/rules/imports/prepareWorkout";
@@ -19,8 +19,6 @@ export const watchMigrations: Migrations = {
     "CREATE TABLE watchWorkout (activityId TEXT PRIMARY KEY, receivedAtMs INTEGER NOT NULL)",
   ],
 };
-
-const LEFT_BEHIND_BELOW_SHARE = 0.5;
 
 const deliveriesOf = perSession(oneAtATime);
 
@@ -57,7 +55,7 @@ async function receive(session: Session, text: string): Promise<void> {
 }
 
 /**
- * A phone that obeyed the watch's start and then stayed at home is still recording. Saved, that
+ * A phone that obeyed the watch's start and then fell behind is still recording. Saved, that
  * recording would replace the watch's as its duplicate.
  */
 async function discardIfLeftBehind(session: Session, activityId: string): Promise<void> {
@@ -66,8 +64,8 @@ async function discardIfLeftBehind(session: Session, activityId: string): Promis
   const { header, progress } = recorder.state.getState();
   if (!saved || !header || !progress) return;
   const isSameStart = Math.abs(header.startAtMs - Date.parse(saved.startAt)) <= HANDOVER_MS;
-  const hasStayed = progress.distanceM < saved.distanceM * LEFT_BEHIND_BELOW_SHARE;
-  if (isSameStart && hasStayed) await recorder.discard();
+  const isBehind = hasPhoneFallenBehind(progress.distanceM, saved.distanceM);
+  if (isSameStart && isBehind) await recorder.discard();
 }
 
 async function saveUnlessEmpty(
