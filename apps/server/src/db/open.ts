@@ -3,16 +3,14 @@ import { readdir } from "node:fs/promises";
 import { join, parse } from "node:path";
 import Sqlite from "better-sqlite3";
 import { Kysely, Migrator, PostgresDialect, SqliteAdapter, SqliteDialect } from "kysely";
-import type { Dialect, Migration, SqliteDatabase } from "kysely";
+import type { Dialect, Migration } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
 import type { Settings } from "../settings";
 import type { Db } from "./database";
+import { keepingPostgresStatements, keepingSqliteStatements } from "./keptStatements";
 
 const MIGRATIONS_FOLDER = new URL("./migrations/", import.meta.url);
-const MAX_KEPT_STATEMENTS = 1000;
-/** Longer ones carry long lists, and seldom come again. */
-const MAX_KEPT_STATEMENT_LENGTH = 4000;
 
 export async function openDatabase(
   { dataDir, databaseUrl }: Pick<Settings, "dataDir" | "databaseUrl">,
@@ -40,21 +38,7 @@ function sqlite(dataDir: string): Dialect {
   // An acknowledged run must survive a power cut, since the phone stops resending it.
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
-  return new AtomicSqliteDialect({ database: reusingStatements(database) });
-}
-
-/** Kysely would have SQLite compile each query anew, which costs more than running most of them. */
-function reusingStatements(database: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, Sqlite.Statement>();
-  return {
-    close: () => database.close(),
-    prepare(sql) {
-      if (sql.length > MAX_KEPT_STATEMENT_LENGTH) return database.prepare(sql);
-      if (statements.size > MAX_KEPT_STATEMENTS) statements.clear();
-      if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
-      return statements.get(sql)!;
-    },
-  };
+  return new AtomicSqliteDialect({ database: keepingSqliteStatements(database) });
 }
 
 function postgres(connectionString: string, logger: Logger): Dialect {
@@ -65,7 +49,7 @@ function postgres(connectionString: string, logger: Logger): Dialect {
   // Without listeners, a connection that is cut would end the process.
   const logLoss = (error: Error) => logger.warn({ error }, "database connection lost");
   pool.on("error", logLoss).on("connect", (client) => client.on("error", logLoss));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({ pool: keepingPostgresStatements(pool) });
 }
 
 async function getMigrations(): Promise<Record<string, Migration>> {

@@ -1,7 +1,6 @@
 import { namedAthleteOf, type Appearance } from "@stomp/contract/account/schemas";
-import { chunksOf } from "@stomp/rules/lists";
-import { ROWS_PER_STATEMENT } from "../../db/columns";
 import type { Db } from "../../db/database";
+import { isAnyOf } from "../../db/lists";
 
 const ANONYMOUS: Appearance = { kind: "anonymous", name: "Athlete" };
 
@@ -19,21 +18,18 @@ export async function readAppearances(
   db: Db,
   { viewerId, athleteIds, place }: Sighting,
 ): Promise<(athleteId: string) => Appearance> {
-  const named = new Map<string, Appearance>();
-  for (const ids of chunksOf([...new Set(athleteIds)], ROWS_PER_STATEMENT)) {
-    const users = await db
-      .selectFrom("user")
-      .select(["id", "handle", "displayName", "avatarId"])
-      .where("id", "in", ids)
-      .where((user) =>
-        user.or([
-          user(NAMING_CONSENT[place], "=", 1).and("suspensionReason", "is", null),
-          user("id", "=", viewerId),
-        ]),
-      )
-      .execute();
-    for (const user of users) named.set(user.id, namedAthleteOf(user));
-  }
+  const users = await db
+    .selectFrom("user")
+    .select(["id", "handle", "displayName", "avatarId"])
+    .where(isAnyOf(db, "id", [...new Set(athleteIds)]))
+    .where((user) =>
+      user.or([
+        user(NAMING_CONSENT[place], "=", 1).and("suspensionReason", "is", null),
+        user("id", "=", viewerId),
+      ]),
+    )
+    .execute();
+  const named = new Map(users.map((user) => [user.id, namedAthleteOf(user)]));
   return (athleteId) => named.get(athleteId) ?? ANONYMOUS;
 }
 

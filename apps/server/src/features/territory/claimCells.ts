@@ -1,14 +1,14 @@
-import { chunksOf } from "@stomp/rules/lists";
 import type { CellMetres } from "@stomp/rules/territory/cellMeter";
 import type { CellKey } from "@stomp/rules/territory/grid";
 import { countOutcomes, fadedBeforeMs, outcomeOf } from "@stomp/rules/territory/shares";
 import type { CellOutcome, Contribution, OutcomeCounts } from "@stomp/rules/territory/shares";
 import { isPrivateCell } from "@stomp/rules/territory/zones";
-import { ROWS_PER_STATEMENT, toFlag } from "../../db/columns";
+import { toFlag } from "../../db/columns";
 import type { Db } from "../../db/database";
+import { insertRows } from "../../db/lists";
 import type { TerritoryTables } from "../../db/tables/territory";
 import { ApiError } from "../../http/errors";
-import { recordLosses } from "./losses";
+import { recordLosses } from "./recordLosses";
 import { readContributions, refreshSummaries, storeSummaries } from "./standings";
 import { readActiveZones } from "./zones";
 
@@ -43,9 +43,7 @@ export async function claimCells(db: Db, claim: Claim, nowMs: number): Promise<O
     (await findOutcomes(db, activityId)) ??
     (await fixOutcomes(db, claim, outcomesOf(liveShares, contributions, nowMs)));
 
-  for (const chunk of chunksOf(shares, ROWS_PER_STATEMENT)) {
-    await db.insertInto("cellShare").values(chunk).execute();
-  }
+  if (shares.length > 0) await insertRows(db, "cellShare", shares).execute();
   for (const share of competing)
     contributions.set(share.cellKey, [...(contributions.get(share.cellKey) ?? []), share]);
   const losses = await storeSummaries(db, keys, contributions, nowMs);

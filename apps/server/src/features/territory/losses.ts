@@ -1,43 +1,15 @@
 import { territoryLost } from "@stomp/contract/territory/notifications";
-import { chunksOf, groupBy } from "@stomp/rules/lists";
+import { groupBy } from "@stomp/rules/lists";
 import { DAY_MS, MINUTE_MS, utcDayNumber } from "@stomp/rules/time";
-import { ROWS_PER_STATEMENT } from "../../db/columns";
 import type { Db } from "../../db/database";
-import type { TerritoryTables } from "../../db/tables/territory";
 import { inBatches, type Job } from "../../jobs/job";
 import { notify } from "../../notifications/notify";
-import { refreshSummaries, type Loss } from "./standings";
+import { recordLosses } from "./recordLosses";
+import { refreshSummaries } from "./standings";
 
 const DECAY_BATCH_CELLS = 200;
 /** The wait gathers losses into one notice, and hides the minute at which a rival finished. */
 const ANNOUNCE_EVERY_MS = 15 * MINUTE_MS;
-
-type Cause = TerritoryTables["cellLoss"]["cause"];
-
-export async function recordLosses(db: Db, losses: Loss[], cause: Cause): Promise<void> {
-  for (const chunk of chunksOf(losses, ROWS_PER_STATEMENT)) {
-    // A deleted account can still own cells.
-    const users = await db
-      .selectFrom("user")
-      .select("id")
-      .where(
-        "id",
-        "in",
-        chunk.map(({ userId }) => userId),
-      )
-      .execute();
-    const userIds = new Set(users.map(({ id }) => id));
-    const rows = chunk
-      .filter(({ userId }) => userIds.has(userId))
-      .map((loss) => ({ ...loss, cause }));
-    if (rows.length === 0) continue;
-    await db
-      .insertInto("cellLoss")
-      .values(rows)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
-}
 
 export const decayTerritory: Job = {
   name: "decayTerritory",

@@ -1,16 +1,17 @@
-import { chunksOf, groupBy } from "@stomp/rules/lists";
+import { groupBy } from "@stomp/rules/lists";
 import { zOrderOf } from "@stomp/rules/territory/blocks";
 import type { CellKey } from "@stomp/rules/territory/grid";
 import {
   fadedBeforeMs,
   ownerOf,
   standingOf,
-  type CellStanding,
   type Contribution,
 } from "@stomp/rules/territory/shares";
 import { utcDayNumber } from "@stomp/rules/time";
-import { ROWS_PER_STATEMENT } from "../../db/columns";
-import type { Db } from "../../db/database";
+import type { Db, Tables } from "../../db/database";
+import { insertRows, isAnyOf } from "../../db/lists";
+
+type SummaryRow = Tables["cellSummary"];
 
 /** A cell that has left its owner's hands. */
 export type Loss = { userId: string; cellKey: CellKey };
@@ -21,18 +22,15 @@ export async function readContributions(
   keys: readonly CellKey[],
   nowMs: number,
 ): Promise<Map<CellKey, Contribution[]>> {
-  const chunks = [];
-  for (const chunk of chunksOf([...new Set(keys)], ROWS_PER_STATEMENT)) {
-    const shares = await db
-      .selectFrom("cellShare")
-      .select(["cellKey", "holderId", "metres", "endAtMs"])
-      .where("cellKey", "in", chunk)
-      .where("endAtMs", ">=", fadedBeforeMs(nowMs))
-      .where("isPrivate", "=", 0)
-      .execute();
-    chunks.push(shares);
-  }
-  return groupBy(chunks.flat(), (share) => share.cellKey);
+  if (keys.length === 0) return new Map();
+  const shares = await db
+    .selectFrom("cellShare")
+    .select(["cellKey", "holderId", "metres", "endAtMs"])
+    .where(isAnyOf(db, "cellKey", keys))
+    .where("endAtMs", ">=", fadedBeforeMs(nowMs))
+    .where("isPrivate", "=", 0)
+    .execute();
+  return groupBy(shares, (share) => share.cellKey);
 }
 
 /** Derives the cells' summaries anew from their shares, and says who lost a cell by that. */
@@ -51,41 +49,50 @@ export async function storeSummaries(
   contributions: Map<CellKey, Contribution[]>,
   nowMs: number,
 ): Promise<Loss[]> {
-  const losses: Loss[] = [];
-  for (const chunk of chunksOf([...new Set(keys)], ROWS_PER_STATEMENT)) {
-    const standings = new Map<CellKey, CellStanding>();
-    for (const key of chunk) {
-      const shares = contributions.get(key);
-      if (shares) standings.set(key, standingOf(shares, nowMs));
-    }
-    const former = await db
-      .deleteFrom("cellSummary")
-      .where("cellKey", "in", chunk)
-      .returning(["cellKey", "ownerId"])
-      .execute();
-    await insertSummaries(db, standings, nowMs);
+  if (keys.length === 0) return [];
+  const former = await db
+    .selectFrom("cellSummary")
+    .select(["cellKey", "ownerId"])
+    .where(isAnyOf(db, "cellKey", keys))
+    .execute();
 
-    for (const { cellKey, ownerId } of former) {
-      const standing = standings.get(cellKey);
-      if (ownerId && ownerId !== (standing && ownerOf(standing)))
-        losses.push({ userId: ownerId, cellKey });
-    }
-  }
-  return losses;
+  const summaries = Array.from(contributions, ([key, shares]) => summaryOf(key, shares, nowMs));
+  await upsertSummaries(db, summaries);
+  const emptyKeys = keys.filter((key) => !contributions.has(key));
+  if (emptyKeys.length > 0)
+    await db
+      .deleteFrom("cellSummary")
+      .where(isAnyOf(db, "cellKey", emptyKeys))
+      .execute();
+
+  const ownerIds = new Map(summaries.map(({ cellKey, ownerId }) => [cellKey, ownerId]));
+  return former.flatMap(({ cellKey, ownerId }) =>
+    ownerId && ownerId !== ownerIds.get(cellKey) ? { userId: ownerId, cellKey } : [],
+  );
 }
 
-async function insertSummaries(
-  db: Db,
-  standings: Map<CellKey, CellStanding>,
-  nowMs: number,
-): Promise<void> {
-  const summaries = [...standings].map(([cellKey, standing]) => ({
+function summaryOf(cellKey: CellKey, shares: Contribution[], nowMs: number): SummaryRow {
+  const standing = standingOf(shares, nowMs);
+  return {
     cellKey,
     zOrder: zOrderOf(cellKey),
     ownerId: ownerOf(standing),
     totalWeight: standing.totalWeight,
     holders: JSON.stringify(standing.holders),
     utcDay: utcDayNumber(nowMs),
-  }));
-  if (summaries.length > 0) await db.insertInto("cellSummary").values(summaries).execute();
+  };
+}
+
+async function upsertSummaries(db: Db, summaries: SummaryRow[]): Promise<void> {
+  if (summaries.length === 0) return;
+  await insertRows(db, "cellSummary", summaries)
+    .onConflict((conflict) =>
+      conflict.column("cellKey").doUpdateSet(({ ref }) => ({
+        ownerId: ref("excluded.ownerId"),
+        totalWeight: ref("excluded.totalWeight"),
+        holders: ref("excluded.holders"),
+        utcDay: ref("excluded.utcDay"),
+      })),
+    )
+    .execute();
 }

@@ -1,12 +1,12 @@
 import type { Rival, Viewport } from "@stomp/contract/territory/endpoints";
 import { packCell } from "@stomp/contract/territory/packedCell";
-import { chunksOf, groupBy } from "@stomp/rules/lists";
+import { groupBy } from "@stomp/rules/lists";
 import { emptyCell, type CellView } from "@stomp/rules/territory/cellView";
 import type { CellKey } from "@stomp/rules/territory/grid";
 import { ownerOf, standingOf, weightOf, type CellStanding } from "@stomp/rules/territory/shares";
 import { utcDayNumber } from "@stomp/rules/time";
-import { ROWS_PER_STATEMENT } from "../../db/columns";
 import type { Db } from "../../db/database";
+import { isAnyOf } from "../../db/lists";
 import { readAppearances } from "../account/appearance";
 import { readContributions } from "./standings";
 import { readVisibleCells, type OwnShare, type Summary, type View } from "./visibleCells";
@@ -81,14 +81,10 @@ async function readRivals(db: Db, viewerId: string, standings: CellStanding[]) {
 }
 
 async function readSkins(db: Db, athleteIds: string[]): Promise<Map<string, Rival["skin"]>> {
-  const skins = new Map<string, Rival["skin"]>();
-  for (const ids of chunksOf(athleteIds, ROWS_PER_STATEMENT)) {
-    const rows = await db
-      .selectFrom("progress")
-      .select(["userId", "skin"])
-      .where("userId", "in", ids)
-      .execute();
-    for (const { userId, skin } of rows) skins.set(userId, skin);
-  }
-  return skins;
+  const rows = await db
+    .selectFrom("progress")
+    .select(["userId", "skin"])
+    .where(isAnyOf(db, "userId", athleteIds))
+    .execute();
+  return new Map(rows.map(({ userId, skin }) => [userId, skin]));
 }

@@ -18,6 +18,7 @@ import {
 import type { CellStanding, Share } from "@stomp/rules/territory/shares";
 import { sql } from "kysely";
 import type { Db } from "../../db/database";
+import { rangesTable } from "../../db/lists";
 import type { TerritoryTables } from "../../db/tables/territory";
 import { selectLiveShares } from "./ownTerritory";
 
@@ -28,18 +29,21 @@ type VisibleCells = { summaries: Summary[]; ownShares: OwnShare[]; blockLevel: B
 
 /** Every cell of a view or, where they are too many, one cell for each block. */
 export async function readVisibleCells(db: Db, view: View): Promise<VisibleCells> {
-  const { viewerId, bounds, nowMs } = view;
+  const isNear = spanInCells(view.bounds) <= MAX_VIEW_SPAN_CELLS;
+  const [summaries, ownShares] = await Promise.all([
+    isNear ? readEverySummary(db, keyRangesIn(view.bounds)) : [],
+    readOwnShares(db, view),
+  ]);
+  const cellCount = new Set(keysOf([...summaries, ...ownShares])).size;
+  if (isNear && cellCount <= MAX_CELLS_PER_VIEW) return { summaries, ownShares, blockLevel: null };
+  return readBlocks(db, view, ownShares);
+}
+
+async function readOwnShares(db: Db, { viewerId, bounds, nowMs }: View): Promise<OwnShare[]> {
   const liveShares = await selectLiveShares(db, viewerId, nowMs)
     .select(["metres", "endAtMs", "isPrivate"])
     .execute();
-  const ownShares = liveShares.filter(({ cellKey }) => touchesBounds(cellKey, bounds));
-
-  if (spanInCells(bounds) <= MAX_VIEW_SPAN_CELLS) {
-    const summaries = await readEverySummary(db, keyRangesIn(bounds));
-    const cellCount = new Set(keysOf([...summaries, ...ownShares])).size;
-    if (cellCount <= MAX_CELLS_PER_VIEW) return { summaries, ownShares, blockLevel: null };
-  }
-  return readBlocks(db, view, ownShares);
+  return liveShares.filter(({ cellKey }) => touchesBounds(cellKey, bounds));
 }
 
 /** A block shows a cell that the viewer holds if it has one, so those never vanish from afar. */
@@ -63,10 +67,10 @@ async function readBlocks(db: Db, view: View, ownShares: OwnShare[]): Promise<Vi
 /** They come as one JSON text, since a driver takes far longer to hand over thousands of rows. */
 async function readEverySummary(db: Db, keyRanges: KeyRange[]): Promise<Summary[]> {
   const { rows } = await sql<{ list: string | null }>`
-    ${withSpans(keyRanges)}
     select string_agg('[' || "cellKey" || ',' || "utcDay" || ',' || "totalWeight" || ',' || holders || ']', ',') as list
     from (
-      select * from span cross join "cellSummary" where "cellKey" between span."first" and span."last"
+      select * from ${rangesTable(db, keyRanges)} as span cross join "cellSummary"
+      where "cellKey" between span."first" and span."last"
       limit ${MAX_CELLS_PER_VIEW + 1}
     ) as summary`.execute(db);
   const list: [CellKey, number, number, Share[]][] = JSON.parse(`[${rows[0]?.list ?? ""}]`);
@@ -81,11 +85,10 @@ async function readEverySummary(db: Db, keyRanges: KeyRange[]): Promise<Summary[
 /** One index probe a block, so a country costs the same however many cells are held in it. */
 async function readFirstSummaries(db: Db, zOrderRanges: KeyRange[]): Promise<Summary[]> {
   const { rows } = await sql<{ key: number | null }>`
-    ${withSpans(zOrderRanges)}
     select (
       select "cellKey" from "cellSummary" where "zOrder" between span."first" and span."last"
       order by "zOrder", "cellKey" limit 1
-    ) as "key" from span`.execute(db);
+    ) as "key" from ${rangesTable(db, zOrderRanges)} as span`.execute(db);
   const keyRanges = rows.flatMap(({ key }) => (key === null ? [] : { first: key, last: key }));
   return keyRanges.length > 0 ? readEverySummary(db, keyRanges) : [];
 }
@@ -101,12 +104,6 @@ async function readHeldSummaries(db: Db, { viewerId, bounds, nowMs }: View): Pro
   return held
     .filter(({ cellKey }) => touchesBounds(cellKey, bounds))
     .map((summary) => ({ ...summary, holders: JSON.parse(summary.holders) }));
-}
-
-function withSpans(ranges: KeyRange[]) {
-  // The ranges are numbers that the grid computed, so they are safe to write into the statement.
-  const values = sql.raw(ranges.map(({ first, last }) => `(${first}, ${last})`).join(","));
-  return sql`with span ("first", "last") as (values ${values})`;
 }
 
 function keysOf(rows: { cellKey: number }[]): number[] {
