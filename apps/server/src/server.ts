@@ -1,12 +1,11 @@
 import { once } from "node:events";
-import { createServer as createHttpServer } from "node:http";
 import type { AddressInfo } from "node:net";
-import { getRequestListener } from "@hono/node-server";
 import { areas, router } from "./areas/areas";
 import type { ServerContext } from "./context";
 import { openDatabase } from "./db/open";
 import { findCaller } from "./features/auth/sessions";
 import { createApp } from "./http/app";
+import { createHttpServer } from "./http/httpServer";
 import { startJobs } from "./jobs/runner";
 import { startRealtime } from "./realtime/startRealtime";
 import type { Services } from "./services/services";
@@ -37,7 +36,7 @@ export async function createServer(settings: Settings, services: Services): Prom
     findCaller: identify,
   });
 
-  const httpServer = createHttpServer(getRequestListener(app.fetch));
+  const httpServer = createHttpServer(app);
   const channels = areas.flatMap((area) => area.channels ?? []);
   const realtime = await startRealtime(httpServer, { context, channels, findCaller: identify });
   const stopAreas = await Promise.all(areas.map((area) => area.start?.(context, httpServer)));

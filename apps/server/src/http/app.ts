@@ -3,7 +3,6 @@ import { OpenAPIHandler } from "@orpc/openapi/fetch";
 import { onError, type AnyRouter } from "@orpc/server";
 import type { Context, MiddlewareHandler } from "hono";
 import { except } from "hono/combine";
-import { compress } from "hono/compress";
 import { cors } from "hono/cors";
 import { requestId } from "hono/request-id";
 import { secureHeaders } from "hono/secure-headers";
@@ -29,8 +28,8 @@ export function createApp(parts: AppParts): RawRoutes {
 
   app.use(requestId({ limitLength: 64 }), logRequests(context));
   if (context.settings.metricsToken) app.use(measureRequests(context.settings.metricsToken));
-  // Only a bearer token signs a request in, never a cookie, so any origin may call.
-  app.use(secureHeaders(), forbidCaching, cors({ maxAge: 3600 }), compress());
+  app.use(secureHeaders(), forbidCaching, allowAnyOrigin);
+  app.options("*", cors({ maxAge: 3600 }));
   app.use(identifyCaller(parts));
   app.use(except(["/health", "/openapi.json", ...publicPaths], requireCaller));
 
@@ -72,25 +71,40 @@ const forbidCaching: MiddlewareHandler = async (http, next) => {
   http.res.headers.set("cache-control", "no-store");
 };
 
+/**
+ * Only a bearer token signs a request in, never a cookie, so any origin may call. `cors` answers
+ * only the preflight, since it would turn every reply into a stream of unknown length.
+ */
+const allowAnyOrigin: MiddlewareHandler = async (http, next) => {
+  await next();
+  http.res.headers.set("access-control-allow-origin", "*");
+};
+
 const requireCaller: MiddlewareHandler<HttpEnvironment> = async (http, next) => {
   callerOf(http.var.context);
   await next();
 };
 
+type ContractContext = RequestContext & { requestId: string; setReply(reply: unknown): void };
+
 function serveContract({ context, router }: AppParts): MiddlewareHandler<HttpEnvironment> {
-  const handler = new OpenAPIHandler<RequestContext & { requestId: string }>(router, {
+  const handler = new OpenAPIHandler<ContractContext>(router, {
     clientInterceptors: [
       onError((thrown, { context: { requestId } }) => {
         throw report(context, thrown, requestId);
       }),
+      // A checked reply is plain JSON. oRPC would copy it value by value, looking for dates and files.
+      async ({ next, context: { setReply } }) => setReply(await next()),
     ],
   });
   return async (http) => {
+    let reply: unknown;
+    const setReply = (checked: unknown) => void (reply = checked);
     const { response } = await handler.handle(http.req.raw, {
-      context: { ...http.var.context, requestId: http.var.requestId },
+      context: { ...http.var.context, requestId: http.var.requestId, setReply },
     });
     if (!response) throw notFound("endpoint");
-    return response;
+    return reply === undefined ? response : Response.json(reply);
   };
 }
 

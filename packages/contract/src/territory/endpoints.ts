@@ -30,7 +30,10 @@ const blockLevel = z
   .nullable()
   .describe("Null for exact cells. Else each cell stands for its Mercator tile of this zoom level");
 
-const viewport = z.object({ cells: z.array(packedCell), athletes: z.array(rival), blockLevel });
+/** Compiled, since a view has tens of thousands of numbers to check. */
+const cells = z.compile(z.array(packedCell));
+
+const viewport = z.object({ cells, athletes: z.array(rival), blockLevel });
 export type Viewport = z.infer<typeof viewport>;
 
 const ownTerritory = z.object({

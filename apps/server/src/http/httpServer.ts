@@ -1,0 +1,16 @@
+import { createServer, type IncomingMessage, type Server, type ServerResponse } from "node:http";
+import { getRequestListener } from "@hono/node-server";
+import compression from "compression";
+import type { RawRoutes } from "./rawRoutes";
+
+/** On a map's reply the usual level of 6 takes over twice as long, and saves 6%. */
+const GZIP_LEVEL = 4;
+
+/** The library's types are written for Express, but it takes Node's own request and reply. */
+type Middleware = (request: IncomingMessage, reply: ServerResponse, next: () => void) => void;
+
+export function createHttpServer(app: RawRoutes): Server {
+  const compress = compression({ level: GZIP_LEVEL }) as Middleware;
+  const answer = getRequestListener(app.fetch);
+  return createServer((request, reply) => compress(request, reply, () => answer(request, reply)));
+}
