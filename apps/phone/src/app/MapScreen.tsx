@@ -12,7 +12,9 @@ import { useLatestPlace } from "../features/activities/useActivities";
 import { useLiveLayer } from "../features/live/useLiveLayer";
 import { placeTexts } from "../features/places/texts";
 import { useCanSearchPlaces } from "../features/places/usePlaces";
-import { useCurrentFix, useLocationAccess } from "../features/recording/useLocation";
+import { HereMap } from "../features/recording/HereMap";
+import { useFirstFix, useLiveFix, type LiveFix } from "../features/recording/liveFix";
+import { useLocationAccess } from "../features/recording/useLocation";
 import { useRoutesLayer } from "../features/routes/useRoutesLayer";
 import { territoryTexts } from "../features/territory/texts";
 import { refetchCells } from "../features/territory/useCells";
@@ -25,11 +27,9 @@ import { Column, Row } from "../ui/layout";
 import { scaledBounds } from "../ui/map/camera";
 import type { MapLayer, MapTabView } from "../ui/map/mapLayer";
 import { MapPanel } from "../ui/map/MapPanel";
-import { MapView } from "../ui/map/MapView";
 import { Pill } from "../ui/Pill";
 import { FloatingBar, Screen } from "../ui/Screen";
 import { EmptyState } from "../ui/states";
-import { useTheme } from "../ui/theme";
 
 const VIEW_RADIUS_M = 1400;
 
@@ -40,16 +40,17 @@ function useLayers(view: MapTabView): MapLayer[] {
 
 export function MapScreen({ route }: { route: { params?: TabRoutes["Map"] } }) {
   const session = useSession();
-  const here = useCurrentFix();
+  const liveFix = useLiveFix();
+  const firstFix = useFirstFix(liveFix);
   const latestPlace = useLatestPlace();
   const target = route.params?.centre;
-  const firstCentre = target ?? here ?? latestPlace;
+  const firstCentre = target ?? firstFix ?? latestPlace;
   useFocusEffect(useCallback(() => refetchCells(session), [session]));
 
   return (
     <Screen layout="bare">
       {firstCentre ? (
-        <LayeredMap firstCentre={firstCentre} target={target} here={here} />
+        <LayeredMap firstCentre={firstCentre} target={target} liveFix={liveFix} />
       ) : (
         <NoPlace />
       )}
@@ -57,10 +58,9 @@ export function MapScreen({ route }: { route: { params?: TabRoutes["Map"] } }) {
   );
 }
 
-type LayeredMapProps = { firstCentre: Position; target?: Position; here: Position | null };
+type LayeredMapProps = { firstCentre: Position; target?: Position; liveFix: LiveFix };
 
-function LayeredMap({ firstCentre, target, here }: LayeredMapProps) {
-  const { colours } = useTheme();
+function LayeredMap({ firstCentre, target, liveFix }: LayeredMapProps) {
   const [focus, show] = useState(() => boundsAround(firstCentre, VIEW_RADIUS_M));
   const [bounds, setBounds] = useState(focus);
   const [layerName, setLayerName] = useState(TERRITORY_LAYER);
@@ -72,22 +72,17 @@ function LayeredMap({ firstCentre, target, here }: LayeredMapProps) {
 
   const view = { layerName, bounds, show };
   const layers = useLayers(view);
-  const {
-    shapes,
-    lines,
-    pins = [],
-    panel,
-    onPress,
-  } = layers.find(({ name }) => name === layerName)!;
+  const { shapes, lines, pins, panel, onPress } = layers.find(({ name }) => name === layerName)!;
   return (
     <>
       <Column fills>
-        <MapView
+        <HereMap
+          liveFix={liveFix}
           isInteractive
           focus={focus}
           shapes={shapes}
           lines={lines}
-          pins={here ? [...pins, { key: "here", position: here, colour: colours.blue }] : pins}
+          pins={pins}
           onBoundsChange={setBounds}
           onPress={onPress}
         />
@@ -103,23 +98,25 @@ function LayeredMap({ firstCentre, target, here }: LayeredMapProps) {
             />
           ))}
         </Row>
-        <MapControls view={view} here={here} />
+        <MapControls view={view} liveFix={liveFix} />
       </FloatingBar>
       <MapPanel>{panel}</MapPanel>
     </>
   );
 }
 
-function MapControls({
-  view: { bounds, show },
-  here,
-}: {
-  view: MapTabView;
-  here: Position | null;
-}) {
+type MapControlsProps = { view: MapTabView; liveFix: LiveFix };
+
+function MapControls({ view: { bounds, show }, liveFix }: MapControlsProps) {
   const t = useTexts(territoryTexts);
   const location = useLocationAccess();
-  const locate = () => (here ? show(boundsAround(here, VIEW_RADIUS_M)) : location.request());
+
+  function locate(): void {
+    const here = liveFix.getState();
+    if (here) show(boundsAround(here, VIEW_RADIUS_M));
+    else location.request();
+  }
+
   return (
     <Column gap={8} style={styles.overMap}>
       <SearchButton near={centreOf(bounds)} />

@@ -1,7 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
-import type { LocatedFix } from "@stomp/rules/recording/track";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
 import { useDevice } from "../../device/context";
 import type { LocationAccess } from "../../device/recording";
 
@@ -36,14 +33,4 @@ export function useLocationAccess() {
   });
   const isGranted = isPrecise(access) || access === "approximate";
   return { access, isGranted, ask, request: () => widen.mutate() };
-}
-
-/** Where the athlete is, followed only while the screen is in front. */
-export function useCurrentFix(): LocatedFix | null {
-  const { location } = useDevice();
-  const isFocused = useIsFocused();
-  const mayWatch = useLocationAccess().isGranted && isFocused;
-  const [fix, setFix] = useState<LocatedFix | null>(null);
-  useEffect(() => (mayWatch ? location.watch(setFix) : undefined), [location, mayWatch]);
-  return fix;
 }

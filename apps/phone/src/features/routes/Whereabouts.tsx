@@ -1,10 +1,11 @@
 import type { Position } from "@stomp/rules/geo";
 import MapPin from "lucide-react-native/icons/map-pin";
-import { useState, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { useTexts } from "../../i18n/wording";
 import { EmptyState, LoadingState } from "../../ui/states";
 import { useLatestPlace } from "../activities/useActivities";
-import { useCurrentFix, useLocationAccess } from "../recording/useLocation";
+import { useFirstFix, useLiveFix } from "../recording/liveFix";
+import { useLocationAccess } from "../recording/useLocation";
 import { routeTexts } from "./texts";
 
 type WhereaboutsProps = { near?: Position; children(place: Position): ReactNode };
@@ -18,10 +19,7 @@ function OwnWhereabouts({ children }: WhereaboutsProps) {
   const t = useTexts(routeTexts);
   const { isGranted, request } = useLocationAccess();
   const latestPlace = useLatestPlace();
-  const fix = useCurrentFix();
-  // Following every fix would search again each second.
-  const [firstFix, setFirstFix] = useState<Position | null>(null);
-  if (fix && !firstFix) setFirstFix({ lat: fix.lat, lon: fix.lon });
+  const firstFix = useFirstFix(useLiveFix());
 
   const place = firstFix ?? latestPlace;
   if (place) return children(place);

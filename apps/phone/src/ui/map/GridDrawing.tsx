@@ -1,5 +1,6 @@
 import type { Position } from "@stomp/rules/geo";
 import { cellAt, cellBounds } from "@stomp/rules/territory/grid";
+import { memo } from "react";
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from "react-native-svg";
 import type { MapContent } from "../../device/streetMap";
 import { NUMBER_FONT } from "../Text";
@@ -11,6 +12,38 @@ const MIN_GRID_SPACING_POINTS = 12;
 /** Shapes, lines and pins on the blank grid. */
 export function GridDrawing({ camera, shapes, lines, pins }: MapContent & { camera: Camera }) {
   const { colours } = useTheme();
+  return (
+    <Svg width={camera.width} height={camera.height}>
+      <Ground camera={camera} shapes={shapes} lines={lines} />
+      {pins?.map(({ key, position, colour, label }) => {
+        const { x, y } = pointOf(camera, position);
+        return (
+          <G key={key}>
+            <Circle cx={x} cy={y} r={8} fill={colour} stroke="white" strokeWidth={3} />
+            {label ? (
+              <SvgText
+                x={x}
+                y={y - 15}
+                fill={colours.text}
+                fontFamily={NUMBER_FONT}
+                fontSize={15}
+                textAnchor="middle"
+              >
+                {label}
+              </SvgText>
+            ) : null}
+          </G>
+        );
+      })}
+    </Svg>
+  );
+}
+
+type GroundProps = Omit<MapContent, "pins"> & { camera: Camera };
+
+/** A pin that follows an athlete moves each second, while all this stays. */
+const Ground = memo(function Ground({ camera, shapes, lines }: GroundProps) {
+  const { colours } = useTheme();
   const pathOf = (positions: Position[]) =>
     positions
       .map((position, index) => {
@@ -20,7 +53,7 @@ export function GridDrawing({ camera, shapes, lines, pins }: MapContent & { came
       .join("");
 
   return (
-    <Svg width={camera.width} height={camera.height}>
+    <>
       <Rect width={camera.width} height={camera.height} fill={colours.map} />
       <Path d={gridPath(camera)} stroke={colours.text} strokeOpacity={0.06} />
       {shapes?.map(({ key, ring, holes, fill, stroke, strokeWidth = 1.5, isDashed }) => (
@@ -46,29 +79,9 @@ export function GridDrawing({ camera, shapes, lines, pins }: MapContent & { came
           strokeLinejoin="round"
         />
       ))}
-      {pins?.map(({ key, position, colour, label }) => {
-        const { x, y } = pointOf(camera, position);
-        return (
-          <G key={key}>
-            <Circle cx={x} cy={y} r={8} fill={colour} stroke="white" strokeWidth={3} />
-            {label ? (
-              <SvgText
-                x={x}
-                y={y - 15}
-                fill={colours.text}
-                fontFamily={NUMBER_FONT}
-                fontSize={15}
-                textAnchor="middle"
-              >
-                {label}
-              </SvgText>
-            ) : null}
-          </G>
-        );
-      })}
-    </Svg>
+    </>
   );
-}
+});
 
 /** The cells' borders, or every second, fourth and so on where they would crowd. */
 function gridPath(camera: Camera): string {
