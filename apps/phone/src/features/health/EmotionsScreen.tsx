@@ -89,7 +89,7 @@ export function MoodSheet({ route: { params } }: ScreenProps<"Mood">) {
       form={form}
       {...useEntryEditor("mood", params.id, day)}
     >
-      <Card>
+      <Card style={{ paddingHorizontal: 0 }}>
         <MoodPicker {...useField(form.control, "mood")} />
       </Card>
       <FormText control={form.control} name="note" label={t("note")} multiline />

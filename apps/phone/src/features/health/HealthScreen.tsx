@@ -1,11 +1,9 @@
 import { cycleTrackingPreference } from "@stomp/contract/health/preferences";
 import Footprints from "lucide-react-native/icons/footprints";
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
-import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { usePreference, useSession } from "../../data/hooks";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
-import { IconButton } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Row } from "../../ui/layout";
 import { ListRow } from "../../ui/ListRow";
@@ -15,6 +13,7 @@ import { WaterCard } from "../nutrition/WaterCard";
 import { ReportsMenuRow } from "../reports/ReportsScreen";
 import { BestTimeCard } from "./BestTimeCard";
 import { CycleRow } from "./CycleScreen";
+import { HealthSettingsButton } from "./HealthSettingsScreen";
 import { MoodCard } from "./MoodCard";
 import { healthTexts } from "./texts";
 import { TrainingLoadCard } from "./TrainingLoadScreen";
@@ -29,13 +28,7 @@ export function HealthScreen({ navigation }: ScreenProps<"Health">) {
   return (
     <Screen
       title={t("health")}
-      actions={
-        <IconButton
-          icon={SlidersHorizontal}
-          label={t("settings")}
-          onPress={() => navigation.navigate("HealthSettings")}
-        />
-      }
+      actions={<HealthSettingsButton />}
       onRefresh={useSession().sync.run}
     >
       <WeightCard />

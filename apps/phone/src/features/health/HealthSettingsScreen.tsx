@@ -7,10 +7,12 @@ import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import Flame from "lucide-react-native/icons/flame";
 import Footprints from "lucide-react-native/icons/footprints";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Utensils from "lucide-react-native/icons/utensils";
 import { usePreference } from "../../data/hooks";
 import { useFormat, useTexts } from "../../i18n/wording";
-import type { ScreenProps } from "../../navigation/navigation";
+import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
+import { IconButton } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { ListRow, SwitchRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
@@ -67,5 +69,16 @@ export function HealthSettingsScreen({ navigation }: ScreenProps<"HealthSettings
         />
       </Card>
     </Screen>
+  );
+}
+
+export function HealthSettingsButton() {
+  const navigation = useAppNavigation();
+  return (
+    <IconButton
+      icon={SlidersHorizontal}
+      label={useTexts(healthTexts)("settings")}
+      onPress={() => navigation.navigate("HealthSettings")}
+    />
   );
 }

@@ -59,7 +59,13 @@ export function MoodPicker({
 }) {
   const t = useTexts(moodTexts);
   return (
-    <Row gap={0} align="flex-start" role="radiogroup" aria-label={t("question")}>
+    <Row
+      gap={0}
+      align="flex-start"
+      role="radiogroup"
+      aria-label={t("question")}
+      style={{ paddingHorizontal: 8 }}
+    >
       {MOODS.map((mood) => (
         <Touchable
           key={mood}
@@ -73,7 +79,13 @@ export function MoodPicker({
             colour={mood === value ? MOOD_LOOKS[mood].colour : "muted"}
             size={32}
           />
-          <Text variant={mood === value ? "label" : "caption"} isCentred>
+          <Text
+            variant={mood === value ? "label" : "caption"}
+            isCentred
+            isConfined
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {t(`mood${mood}`)}
           </Text>
         </Touchable>

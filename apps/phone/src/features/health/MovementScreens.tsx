@@ -13,6 +13,7 @@ import { Segmented } from "../../ui/Segmented";
 import { Loaded } from "../../ui/states";
 import { Text } from "../../ui/Text";
 import { DailyChart } from "./DailyChart";
+import { HealthSettingsButton } from "./HealthSettingsScreen";
 import { StepAccessBanner } from "./StepAccessBanner";
 import { healthTexts } from "./texts";
 import { useMovement } from "./useHealth";
@@ -36,7 +37,7 @@ function MovementScreen({ measure }: { measure: Measure }) {
   const t = useTexts(healthTexts);
   const [dayCount, setDayCount] = useState(7);
   return (
-    <Screen title={t(measure)}>
+    <Screen title={t(measure)} actions={<HealthSettingsButton />}>
       <StepAccessBanner />
       <Segmented
         options={DAY_COUNTS.map((count) => ({ value: count, label: t("days", { count }) }))}
@@ -53,18 +54,22 @@ function MovementScreen({ measure }: { measure: Measure }) {
 
 function MovementCards({ measure, movement }: { measure: Measure; movement: MovementDay[] }) {
   const t = useTexts(healthTexts);
+  const common = useTexts(commonTexts);
   const format = useFormat();
   const [goal] = usePreference(MEASURES[measure].goalPreference);
   const unit = t(`${measure}Unit`);
   const days = movement.map((each) => ({ day: each.day, value: each[measure] }));
+  const todayValue = days.at(-1)?.value ?? 0;
   const counted = days.map(({ value }) => value).filter((value) => value > 0);
   const average = sumOf(counted, (value) => value / counted.length);
   return (
     <>
       <Card>
         <Column gap={0}>
-          <Text variant="caption">{useTexts(commonTexts)("today")}</Text>
-          <BigFigure value={format.number(days.at(-1)?.value ?? 0)} unit={unit} />
+          <Text variant="caption">
+            {common("today")} · {t("ofGoal", { percent: format.percent(todayValue / goal) })}
+          </Text>
+          <BigFigure value={format.number(todayValue)} unit={unit} />
         </Column>
         <DailyChart
           label={t(measure)}

@@ -46,10 +46,12 @@ function FitnessCards({ days }: { days: FitnessDay[] }) {
   const dayName = useDayName();
   const today = days.at(-1)!;
   const status = trainingStatusOf(today);
+  // Fitness is zero only before the first activity.
+  const trainedDays = days.filter(({ fitness }) => fitness > 0);
   const series = MEASURES.map((measure) => ({
     name: t(measure),
     colour: COLOURS[measure],
-    points: days.map((each) => ({ x: Date.parse(each.day), y: each[measure] })),
+    points: trainedDays.map((each) => ({ x: Date.parse(each.day), y: each[measure] })),
   }));
   return (
     <>
@@ -58,15 +60,14 @@ function FitnessCards({ days }: { days: FitnessDay[] }) {
           <Text variant="numberLarge">{t(status)}</Text>
           <Text colour="muted">{t(`${status}Detail`)}</Text>
         </Column>
-        {days.some(({ fitness }) => fitness > 0) && (
-          <LineChart
-            label={t("trainingLoad")}
-            height={180}
-            series={series}
-            formatX={(atMs) => dayName(utcDay(atMs), "withYear")}
-            formatValue={format.number}
-          />
-        )}
+
+        <LineChart
+          label={t("trainingLoad")}
+          height={180}
+          series={series}
+          formatX={(atMs) => dayName(utcDay(atMs), "withYear")}
+          formatValue={format.number}
+        />
       </Card>
       <Card isFlush>
         {MEASURES.map((measure) => (

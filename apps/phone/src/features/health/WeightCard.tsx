@@ -73,7 +73,7 @@ export function TrendHeadline({ trendKg, rateKg, caption }: TrendHeadlineProps) 
           variant="numberLarge"
         />
       </Column>
-      <Column gap={0} align="flex-end">
+      <Column gap={0} align="flex-end" style={{ flexGrow: 1 }}>
         {rateKg !== null && (
           <Text variant="label" colour="accent">
             {t("perWeek", { change: signed(rateKg, format.weight) })}

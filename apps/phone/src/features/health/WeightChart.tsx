@@ -17,6 +17,7 @@ export function WeightChart({ points, height }: { points: TrendPoint[]; height?:
     <LineChart
       label={t("weight")}
       height={height}
+      minSpan={2}
       series={[
         { points: pointsOf("kg"), look: "dots", colour: "grey" },
         { points: pointsOf("trendKg"), name: t("trend") },
@@ -40,6 +41,7 @@ export function BodyFatChart({ weighIns }: { weighIns: WeighIn[] }) {
     <LineChart
       label={useTexts(weightTexts)("bodyFat")}
       height={100}
+      minSpan={2}
       series={[{ points, colour: "violet" }]}
       formatX={(atMs) => dayName(utcDay(atMs), "withYear")}
       formatValue={(percent) => `${format.number(percent, 1)}%`}

@@ -112,12 +112,13 @@ function LimitBanner({
     return <Banner tone="danger" title={t("underweight", { weight: format.weight(lowestKg) })} />;
   }
   const earliest = earliestGoalDay(goal, today);
-  const label = t("useEarliest", { day: format.day(earliest, "withYear") });
+
   return (
     <Banner
       tone="warning"
       title={t("tooFast")}
-      action={{ label, onPress: () => onPickDay(earliest) }}
+      body={t("earliest", { day: format.day(earliest, "withYear") })}
+      action={{ label: t("useEarliest"), onPress: () => onPickDay(earliest) }}
     />
   );
 }

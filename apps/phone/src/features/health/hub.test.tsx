@@ -69,7 +69,7 @@ test("a goal that is too fast can take the earliest safe day", async () => {
   const { session, device } = await openHub();
   await tryGoalFrom100Kg("80");
 
-  await press(/^Use the earliest/);
+  await press("Use that date");
   await press("Save");
   await see("Weigh-ins");
 

@@ -100,9 +100,10 @@ export const weightTexts = defineTexts("weight", {
     pt: "Isso é mais de 1% do seu peso por semana.",
     es: "Eso es más del 1% de tu peso por semana.",
   },
-  useEarliest: {
-    en: "Use the earliest: {{day}}",
-    pt: "Usar a mais próxima: {{day}}",
-    es: "Usar la más próxima: {{day}}",
+  earliest: {
+    en: "The earliest safe day is {{day}}.",
+    pt: "A data segura mais próxima é {{day}}.",
+    es: "La fecha segura más cercana es el {{day}}.",
   },
+  useEarliest: { en: "Use that date", pt: "Usar essa data", es: "Usar esa fecha" },
 });

@@ -67,7 +67,7 @@ export function MacroBars({ eaten, plan }: { eaten: Nutrients; plan: NutritionPl
     <Row align="flex-start">
       {MACROS.map((macro) => (
         <Column key={macro} gap={4} fills>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" isConfined numberOfLines={1}>
             {t(macro)}
           </Text>
           <ProgressBar
@@ -75,7 +75,7 @@ export function MacroBars({ eaten, plan }: { eaten: Nutrients; plan: NutritionPl
             label={t(macro)}
             colour={MACRO_COLOURS[macro]}
           />
-          <Text variant="tiny">
+          <Text variant="tiny" isConfined>
             {t("gramsOf", {
               eaten: format.number(eaten[macro]),
               target: format.number(targets[macro]),

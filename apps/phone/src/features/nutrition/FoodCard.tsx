@@ -28,7 +28,7 @@ export function FoodCard() {
         onPress={() => navigation.navigate("FoodDiary")}
         style={{ gap: 8, padding: 16, paddingBottom: latest ? 0 : 16 }}
       >
-        <Row justify="space-between">
+        <Row gap={0} justify="space-between" wraps>
           <Text variant="heading">{t("food")}</Text>
           <Text variant="caption">
             {t("kcalOf", { eaten: format.number(eaten.kcal), target: format.number(plan.kcal) })}

@@ -9,7 +9,7 @@ export const mealTexts = defineTexts("meals", {
   dinner: { en: "Dinner", pt: "Jantar", es: "Cena" },
   calories: { en: "Calories", pt: "Calorias", es: "Calorías" },
   proteinG: { en: "Protein", pt: "Proteína", es: "Proteína" },
-  carbG: { en: "Carbs", pt: "Carboidratos", es: "Hidratos" },
+  carbG: { en: "Carbs", pt: "Carbos", es: "Hidratos" },
   fatG: { en: "Fat", pt: "Gordura", es: "Grasa" },
   kcal: { en: "{{kcal}} kcal", pt: "{{kcal}} kcal", es: "{{kcal}} kcal" },
   grams: { en: "{{grams}} g", pt: "{{grams}} g", es: "{{grams}} g" },

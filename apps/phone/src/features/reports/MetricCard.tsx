@@ -55,7 +55,7 @@ export function MetricCard({ metric, report }: MetricProps) {
             <BigFigure value={figure(value)} unit={unit} variant="numberLarge" />
           )}
           {before !== null && (
-            <Column gap={0} align="flex-end">
+            <Column gap={0} align="flex-end" style={{ flexGrow: 1 }}>
               {value !== null && (
                 <Text variant="label">{signed(shown(value) - shown(before), textOf)}</Text>
               )}
@@ -73,7 +73,7 @@ export function MetricCard({ metric, report }: MetricProps) {
 
 function MetricChart({ metric, report: { period, parts } }: MetricProps) {
   const format = useFormat();
-  const { name, colour, isLevel, isInverted, figure, textOf, valueIn } = useMetric(metric);
+  const { name, colour, isLevel, isInverted, minSpan, figure, textOf, valueIn } = useMetric(metric);
   const { full, short } = DAY_STYLES[period.kind];
   const chart = { label: name, formatValue: textOf, formatTick: figure, height: 120 };
 
@@ -87,6 +87,7 @@ function MetricChart({ metric, report: { period, parts } }: MetricProps) {
         {...chart}
         series={[{ points, colour }]}
         isInverted={isInverted}
+        minSpan={minSpan}
         formatX={(x) => format.day(parts[x]!.day, full)}
       />
     );

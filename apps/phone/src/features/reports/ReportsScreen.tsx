@@ -1,6 +1,5 @@
 import { reportCsv } from "@stomp/rules/reports/csv";
 import { PERIOD_KINDS, periodOf, stepPeriod, type Period } from "@stomp/rules/reports/periods";
-import { BODY_METRICS, TRAINING_METRICS } from "@stomp/rules/reports/totals";
 import type { Day } from "@stomp/rules/time";
 import { useMutation } from "@tanstack/react-query";
 import ChartColumn from "lucide-react-native/icons/chart-column";
@@ -12,6 +11,7 @@ import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
 import type { ReportTopic } from "../../navigation/routes/reports";
 import { IconButton } from "../../ui/Button";
+import { Column, Row } from "../../ui/layout";
 import { ListRow } from "../../ui/ListRow";
 import { Pager } from "../../ui/Pager";
 import { Screen } from "../../ui/Screen";
@@ -20,12 +20,11 @@ import { Select } from "../../ui/Select";
 import { Loaded } from "../../ui/states";
 import { useToday } from "../../ui/useNow";
 import { PremiumGate } from "../subscription/PremiumGate";
-import { MetricCard } from "./MetricCard";
 import { readEveryDay, readReport, REPORTED_KINDS } from "./readReport";
 import { reportTexts } from "./texts";
+import { TopicCards } from "./TopicCards";
 
 const TOPICS = ["training", "body"] as const;
-const METRICS_BY_TOPIC = { training: TRAINING_METRICS, body: BODY_METRICS };
 
 export function ReportsScreen({ route }: ScreenProps<"Reports">) {
   return (
@@ -53,37 +52,31 @@ function Reports({ firstTopic }: { firstTopic: ReportTopic }) {
   const report = useReport(period);
   // Adds up the months while the athlete still looks at the week, so that the year opens at once.
   useReport(periodOf("year", today));
-  const actions = (
-    <>
-      <Select
-        look="pill"
-        label={t("period")}
-        options={PERIOD_KINDS.map((value) => ({ value, label: t(value) }))}
-        value={period.kind}
-        onChange={(kind) => setPeriod(periodOf(kind, today))}
-      />
-      <ExportButton period={period} />
-    </>
-  );
+
   return (
-    <Screen title={t("reports")} actions={actions}>
+    <Screen title={t("reports")} actions={<ExportButton period={period} />}>
       <Segmented
         options={TOPICS.map((value) => ({ value, label: t(value) }))}
         value={topic}
         onChange={setTopic}
       />
-      <Pager
-        title={periodName(period, today, format)}
-        hasLater={period.to < today}
-        onStep={(step) => setPeriod(stepPeriod(period, step))}
-      />
-      <Loaded query={report}>
-        {(report) =>
-          METRICS_BY_TOPIC[topic].map((metric) => (
-            <MetricCard key={metric} metric={metric} report={report} />
-          ))
-        }
-      </Loaded>
+      <Row gap={4}>
+        <Column fills>
+          <Pager
+            title={periodName(period, today, format)}
+            hasLater={period.to < today}
+            onStep={(step) => setPeriod(stepPeriod(period, step))}
+          />
+        </Column>
+        <Select
+          look="pill"
+          label={t("period")}
+          options={PERIOD_KINDS.map((value) => ({ value, label: t(value) }))}
+          value={period.kind}
+          onChange={(kind) => setPeriod(periodOf(kind, today))}
+        />
+      </Row>
+      <Loaded query={report}>{(report) => <TopicCards topic={topic} report={report} />}</Loaded>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ export type MetricLook = {
   /** A level, such as weight, is a line. An amount is bars. */
   isLevel?: boolean;
   isInverted?: boolean;
+  minSpan?: number;
   unit?: string;
   /** To the unit that is shown, so that an axis falls on round numbers. */
   convert?(value: number): number;
@@ -36,6 +37,7 @@ export function metricLooks(format: Format): Record<Metric, MetricLook> {
       colour: "blue",
       isLevel: true,
       isInverted: true,
+      minSpan: 30,
       unit: format.tempoUnit("run"),
       convert: (speedMps) => format.distanceUnitM / speedMps,
       figure: format.duration,
@@ -46,6 +48,7 @@ export function metricLooks(format: Format): Record<Metric, MetricLook> {
     weightKg: {
       colour: "accent",
       isLevel: true,
+      minSpan: 2,
       unit: format.weightUnit,
       convert: (kg) => kg / format.weightUnitKg,
       ...tenths,

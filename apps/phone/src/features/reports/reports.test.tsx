@@ -34,6 +34,25 @@ test("a week is shown against the week before", async () => {
   expect(await see("Week before: 1.0 L")).toBeOnTheScreen();
 });
 
+test("an empty training report leads to recording", async () => {
+  await openApp();
+  await openFromMenu("Reports");
+
+  await press("Record");
+
+  expect(await see("Start")).toBeOnTheScreen();
+});
+
+test("an empty report of body and habits leads to the Health hub", async () => {
+  await openApp();
+  await openFromMenu("Reports");
+  await press("Body and habits");
+
+  await press("Open Health");
+
+  expect(await see("Log weight")).toBeOnTheScreen();
+});
+
 test("a screen reader can step through a chart's values", async () => {
   await openWaterReport();
   const chart = await screen.findByRole("adjustable", { name: "Water a day" });

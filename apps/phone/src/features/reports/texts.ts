@@ -25,6 +25,18 @@ export const reportTexts = defineTexts("reports", {
   body: { en: "Body and habits", pt: "Corpo e hábitos", es: "Cuerpo y hábitos" },
   export: { en: "Export as CSV", pt: "Exportar como CSV", es: "Exportar como CSV" },
   nothingLogged: { en: "Nothing logged", pt: "Sem registros", es: "Sin registros" },
+  trainingEmpty: {
+    en: "Record an activity to see your distance, time and pace here.",
+    pt: "Grave uma atividade para ver aqui sua distância, seu tempo e seu ritmo.",
+    es: "Graba una actividad para ver aquí tu distancia, tu tiempo y tu ritmo.",
+  },
+  bodyEmpty: {
+    en: "Log your weight, a meal or a drink to see your habits here.",
+    pt: "Registre seu peso, uma refeição ou um copo de água para ver aqui seus hábitos.",
+    es: "Anota tu peso, una comida o un vaso de agua para ver aquí tus hábitos.",
+  },
+  record: { en: "Record", pt: "Gravar", es: "Grabar" },
+  openHealth: { en: "Open Health", pt: "Abrir Saúde", es: "Abrir Salud" },
   distanceM: { en: "Distance", pt: "Distância", es: "Distancia" },
   movingS: { en: "Moving time", pt: "Tempo em movimento", es: "Tiempo en movimiento" },
   runSpeedMps: { en: "Running pace", pt: "Ritmo de corrida", es: "Ritmo de carrera" },

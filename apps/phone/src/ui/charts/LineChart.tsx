@@ -20,10 +20,12 @@ type LineChartProps = ChartProps & {
   formatX(x: number): string;
   /** Puts low values at the top, as for pace. */
   isInverted?: boolean;
+  /** The least that the axis covers, so that a tiny change does not look like a leap. */
+  minSpan?: number;
 };
 
 /** Draws nothing while it has no points. */
-export function LineChart({ series, formatX, isInverted, ...chart }: LineChartProps) {
+export function LineChart({ series, formatX, isInverted, minSpan = 0, ...chart }: LineChartProps) {
   const points = series.flatMap(({ name, points }) => points.map((point) => ({ ...point, name })));
   if (points.length === 0) return null;
 
@@ -31,7 +33,7 @@ export function LineChart({ series, formatX, isInverted, ...chart }: LineChartPr
   const [firstX, lastX] = [columns[0]![0], columns.at(-1)![0]];
   const positionOf = scaleLinear([firstX, lastX], [0, 1]);
   const values = points.map(({ y }) => y).concat(chart.goal ?? []);
-  const [low, high] = [Math.min(...values), Math.max(...values)];
+  const [low, high] = spanOf(values, minSpan);
   const textOf = ({ name = "", y }: (typeof points)[number]) =>
     `${name} ${chart.formatValue(y)}`.trim();
   const stops = columns.map(([x, column]) => ({
@@ -63,6 +65,12 @@ export function LineChart({ series, formatX, isInverted, ...chart }: LineChartPr
       }
     </ChartFrame>
   );
+}
+
+function spanOf(values: number[], minSpan: number): [number, number] {
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  const margin = Math.max(0, minSpan - (high - low)) / 2;
+  return [low - margin, high + margin];
 }
 
 type SeriesPathProps = Pick<Series, "colour" | "look"> & {
