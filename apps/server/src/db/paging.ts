@@ -24,6 +24,22 @@ export function oldestFirstPage<Schema, Table extends keyof Schema, Row>(
   return readPage(query, { ...columns, direction: "asc" }, cursor);
 }
 
+/** Part of a list that no time orders. */
+export type Slice = { offset: number; limit: number };
+
+/** One page of such a list. Its cursor is a position, so rows that move meanwhile can come twice or not at all. */
+export async function pageByPosition<Row>(
+  read: (slice: Slice) => Promise<Row[]>,
+  cursor = "0",
+): Promise<Page<Row & { position: number }>> {
+  const offset = Number.parseInt(cursor);
+  const rows = await read({ offset, limit: PAGE_SIZE + 1 });
+  return {
+    items: rows.slice(0, PAGE_SIZE).map((row, index) => ({ ...row, position: offset + index })),
+    nextCursor: rows.length > PAGE_SIZE ? `${offset + PAGE_SIZE}_position` : null,
+  };
+}
+
 async function readPage<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   { direction, ...columns }: OrderColumns & { direction: "asc" | "desc" },

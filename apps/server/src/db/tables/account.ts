@@ -19,6 +19,8 @@ export type AccountTables = {
     suspensionReason: string | null;
     createdAtMs: number;
   };
+  /** For search. Words are UTF-8 bytes, which sort alike whatever the database's collation. */
+  nameWord: { word: Buffer; userId: string };
   userRole: { userId: string; role: Role };
   /** The random ids under which deleted accounts' cell shares are fading. */
   formerHolder: { id: string; leftAtMs: number };
@@ -26,6 +28,7 @@ export type AccountTables = {
 
 export const accountExports: ExportRules<AccountTables> = {
   user: { ownedBy: ["id"] },
+  nameWord: { notExported: "It repeats the words of the handle and the display name." },
   userRole: { ownedBy: ["userId"] },
   formerHolder: { notExported: "Its rows no longer belong to an account." },
 };

@@ -11,8 +11,11 @@ export type RankingsTables = {
     region: string | null;
     xp: number;
   };
+  /** How many athletes of a long ranking had this much XP or more when it was last counted. */
+  rankMark: { board: string; xp: number; athleteCount: number };
 };
 
 export const rankingsExports: ExportRules<RankingsTables> = {
   score: { ownedBy: ["userId"] },
+  rankMark: { notExported: "It holds only counts." },
 };

@@ -4,6 +4,7 @@ import type { Db } from "../../db/database";
 import { ApiError } from "../../http/errors";
 import { publishRecord } from "../../records/records";
 import { requireOwnMedia } from "../media/access";
+import { storeNameWords } from "./nameWords";
 
 export async function readProfile(db: Db, userId: string): Promise<Profile> {
   const user = await db
@@ -57,6 +58,7 @@ export async function updateProfile(
     .set({ handle, displayName, avatarId, region })
     .where("id", "=", userId)
     .execute();
+  await storeNameWords(db, { id: userId, handle, displayName });
   return publishProfile(db, userId);
 }
 

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import type { Db } from "../../db/database";
+import { storeNameWords } from "./nameWords";
 import { publishProfile } from "./profile";
 
 export async function findOrCreateUser(db: Db, email: string, nowMs: number): Promise<string> {
@@ -20,6 +21,7 @@ export async function createUser(db: Db, email: string | null, nowMs: number): P
   // The first handle is random, so that it gives nothing of the address away.
   const handle = randomHandle();
   await db.insertInto("user").values({ id, email, handle, createdAtMs: nowMs }).execute();
+  await storeNameWords(db, { id, handle, displayName: null });
   await publishProfile(db, id);
   return id;
 }

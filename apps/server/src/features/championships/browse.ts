@@ -24,7 +24,7 @@ import {
 } from "./entries";
 import { listSubmissions } from "./evidence";
 import { listAnnouncements } from "./organise";
-import { findLineOf, hasWon, readLines, showLines, type Line } from "./standings";
+import { findLineOf, hasWon, readLines, showLines } from "./standings";
 
 const LEADER_COUNT = 5;
 
@@ -73,15 +73,15 @@ export async function readDetail(context: CallerContext, id: string): Promise<Ch
   const { entrantCount, entryState } = await selectSummaries(context)
     .where("championship.id", "=", id)
     .executeTakeFirstOrThrow();
-  const lines = await readLines(db, championship);
+  const leaders = await readLines(db, championship, { offset: 0, limit: LEADER_COUNT });
   return {
     ...championship,
     entrantCount,
     entryState,
     canManage,
     canEdit: canManage && (await canEditTerms(db, championship)),
-    entry: entry && (await showOwnEntry(context, { championship, entry }, lines)),
-    leaders: await showLines(db, entry ?? { userId, teamId: null }, lines.slice(0, LEADER_COUNT)),
+    entry: entry && (await showOwnEntry(context, { championship, entry })),
+    leaders: await showLines(db, entry ?? { userId, teamId: null }, leaders),
     announcements: entry || canManage ? await listAnnouncements(db, id) : [],
   };
 }
@@ -89,9 +89,8 @@ export async function readDetail(context: CallerContext, id: string): Promise<Ch
 async function showOwnEntry(
   { db, clock }: CallerContext,
   { championship, entry }: Participation,
-  lines: Line[],
 ): Promise<OwnEntry> {
-  const line = findLineOf(entry, lines);
+  const line = await findLineOf(db, { championship, entry });
   const reviews = await listReviews(db, { entryId: entry.id });
   return {
     ...entry,

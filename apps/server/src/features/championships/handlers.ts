@@ -15,7 +15,7 @@ import {
   saveChampionship,
 } from "./organise";
 import { claimPrize, listClaims } from "./prizes";
-import { pageOfLines, readLines, readTeamResult } from "./standings";
+import { pageOfLines, readTeamResult } from "./standings";
 import { issueProofCode, submitResult, weighIn } from "./submissions";
 
 const athlete = signedIn.championships;
@@ -33,12 +33,7 @@ export const athleteHandlers = {
   listStandings: athlete.listStandings.handler(async ({ input, context }) => {
     const { db, userId } = context;
     const { championship, entry } = await readViewed(context, input.id);
-    return pageOfLines(
-      db,
-      entry ?? { userId, teamId: null },
-      await readLines(db, championship),
-      input.cursor,
-    );
+    return pageOfLines(db, entry ?? { userId, teamId: null }, championship, input.cursor);
   }),
 
   getTeamResult: athlete.getTeamResult.handler(async ({ input, context }) => {

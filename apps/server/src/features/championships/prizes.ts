@@ -7,7 +7,7 @@ import { notify } from "../../notifications/notify";
 import { readAppearances } from "../account/appearance";
 import { readManaged } from "./championships";
 import { readOwnParticipation } from "./entries";
-import { findLineOf, hasWon, readLines } from "./standings";
+import { findLineOf, hasWon } from "./standings";
 
 /** The organiser learns only what the winner writes. A second claim corrects the first. */
 export async function claimPrize(
@@ -16,7 +16,7 @@ export async function claimPrize(
 ): Promise<void> {
   const { db, clock } = context;
   const { championship, entry } = await readOwnParticipation(context, id);
-  const line = findLineOf(entry, await readLines(db, championship));
+  const line = await findLineOf(db, { championship, entry });
   if (!line || !hasWon(championship, line)) throw notFound("prize");
 
   const claim = { place: line.place, text, atMs: clock.nowMs() };

@@ -46,7 +46,7 @@ export async function listAttendees(
   const attendees = selectSeenAthletes(db, viewerId)
     .innerJoin("eventAttendee", "eventAttendee.userId", "user.id")
     .where("eventId", "=", id);
-  return namedPageOf(await oldestFirstPage(attendees, { time: "sinceMs", id: "user.id" }, cursor));
+  return namedPageOf(await oldestFirstPage(attendees, { time: "sinceMs", id: "userId" }, cursor));
 }
 
 function selectVisibleEvents(db: Db, viewerId: string) {

@@ -34,7 +34,7 @@ export const postHandlers = {
         .innerJoin("cheer", "cheer.userId", "user.id")
         .where("postId", "=", id);
       return namedPageOf(
-        await newestFirstPage(athletes, { time: "cheer.createdAtMs", id: "user.id" }, cursor),
+        await newestFirstPage(athletes, { time: "cheer.createdAtMs", id: "cheer.userId" }, cursor),
       );
     },
   ),

@@ -42,9 +42,10 @@ export async function searchGroups(
   viewerId: string,
   { query, cursor }: { query: string; cursor?: string },
 ): Promise<Page<Group>> {
+  const ownIds = db.selectFrom("groupMember").select("groupId").where("userId", "=", viewerId);
   const matches = selectVisibleGroups(db, viewerId)
     .where("isOpen", "=", 1)
-    .where("viewer.state", "is", null)
+    .where("socialGroup.id", "not in", ownIds)
     .where(holdsWords(sql.ref("socialGroup.name"), query));
   const page = await newestFirstPage(matches, GROUP_ORDER, cursor);
   return { ...page, items: page.items.map(groupOf) };
@@ -60,7 +61,7 @@ export async function listMembers(
     .innerJoin("groupMember", "groupMember.userId", "user.id")
     .where("groupId", "=", id)
     .where("state", "=", "member");
-  const page = await oldestFirstPage(members, { time: "sinceMs", id: "user.id" }, cursor);
+  const page = await oldestFirstPage(members, { time: "sinceMs", id: "userId" }, cursor);
   return {
     ...page,
     items: page.items.map((user) => ({ ...namedAthleteOf(user), isOwner: user.id === ownerId })),

@@ -6,25 +6,24 @@ import type {
   TieRequest,
 } from "@stomp/contract/social/athletes";
 import { levelOf } from "@stomp/rules/progress/xp";
-import { sql, type SelectQueryBuilder } from "kysely";
+import type { SelectQueryBuilder } from "kysely";
 import type { Db, Tables } from "../../db/database";
-import { newestFirstPage, type Page } from "../../db/paging";
+import { newestFirstPage, pageByPosition, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
+import { selectNamesMatching } from "../account/nameWords";
 import { hasTie, isSeenBy } from "./conditions";
 import { readStanding, type Pair } from "./standing";
-import { holdsWords } from "./textSearch";
+
+const NAME_COLUMNS = ["user.id", "handle", "displayName", "avatarId"] as const;
 
 type AthleteRow = Parameters<typeof namedAthleteOf>[0];
 
-/** Every list of athletes starts here. It leaves out those whom the viewer cannot see by name. */
+/** The start of a list of athletes. It leaves out those whom the viewer cannot see by name. */
 export function selectSeenAthletes(
   db: Db,
   viewerId: string,
 ): SelectQueryBuilder<Tables, "user", AthleteRow> {
-  return db
-    .selectFrom("user")
-    .select(["user.id", "handle", "displayName", "avatarId"])
-    .where(isSeenBy(viewerId, "user.id"));
+  return db.selectFrom("user").select(NAME_COLUMNS).where(isSeenBy(viewerId, "user.id"));
 }
 
 export function namedPageOf(page: Page<AthleteRow>): Page<NamedAthlete> {
@@ -36,14 +35,31 @@ export async function searchAthletes(
   viewerId: string,
   { query, cursor }: { query: string; cursor?: string },
 ): Promise<Page<NamedAthlete>> {
-  const others = selectSeenAthletes(db, viewerId).where("user.id", "!=", viewerId);
-  const matches = query
-    ? others.where(holdsWords(sql`'@' || handle || ' ' || coalesce("displayName", '')`, query))
-    : others
-        .where("publicProfile", "=", 1)
-        .where(({ not }) => not(hasTie(viewerId, ["follow", "friend"], "user.id")));
+  if (!query) return suggestAthletes(db, viewerId, cursor);
+  const matches = selectNamesMatching(db, query)
+    .innerJoin("user", "user.id", "nameWord.userId")
+    .select(NAME_COLUMNS)
+    .where("user.id", "!=", viewerId)
+    .where(isSeenBy(viewerId, "user.id"));
   return namedPageOf(
-    await newestFirstPage(matches, { time: "user.createdAtMs", id: "user.id" }, cursor),
+    await pageByPosition(
+      ({ offset, limit }) => matches.limit(limit).offset(offset).execute(),
+      cursor,
+    ),
+  );
+}
+
+async function suggestAthletes(
+  db: Db,
+  viewerId: string,
+  cursor?: string,
+): Promise<Page<NamedAthlete>> {
+  const strangers = selectSeenAthletes(db, viewerId)
+    .where("user.id", "!=", viewerId)
+    .where("publicProfile", "=", 1)
+    .where(({ not }) => not(hasTie(viewerId, ["follow", "friend"], "user.id")));
+  return namedPageOf(
+    await newestFirstPage(strangers, { time: "user.createdAtMs", id: "user.id" }, cursor),
   );
 }
 

@@ -6,25 +6,22 @@ import type { TieKind } from "../../db/tables/social";
 
 export type Condition = Expression<SqlBool>;
 
-const { and, exists, not, selectFrom } = expressionBuilder<Tables, never>();
+const { and, eb, exists, not, selectFrom } = expressionBuilder<Tables, never>();
 
 /** The athlete has opted in and is not suspended, and neither of the two has blocked the other. */
 export function isSeenBy(viewerId: string, athleteColumn: string): Condition {
-  const takingPart = selectFrom("user as seen")
-    .select("seen.id")
+  const optIn = selectFrom("user as seen")
+    .select("seen.social")
     .where("seen.id", "=", sql.ref<string>(athleteColumn))
-    .where("seen.social", "=", 1)
     .where("seen.suspensionReason", "is", null);
-  return and([exists(takingPart), hasNoBlockWith(viewerId, athleteColumn)]);
+  // Not `exists`, which PostgreSQL may answer by reading every athlete.
+  return and([eb(optIn, "=", 1), hasNoBlockWith(viewerId, athleteColumn)]);
 }
 
 export function hasNoBlockWith(viewerId: string, athleteColumn: string): Condition {
-  const athlete = sql.ref<string>(athleteColumn);
-  const blocks = selectFrom("block").select("block.id");
-  return and([
-    not(exists(blocks.where("blockerId", "=", viewerId).where("blockedId", "=", athlete))),
-    not(exists(blocks.where("blockerId", "=", athlete).where("blockedId", "=", viewerId))),
-  ]);
+  const blocked = selectFrom("block").select("blockedId as id").where("blockerId", "=", viewerId);
+  const blockers = selectFrom("block").select("blockerId as id").where("blockedId", "=", viewerId);
+  return eb(sql.ref<string>(athleteColumn), "not in", blocked.unionAll(blockers));
 }
 
 export function hasTie(fromId: string, kinds: TieKind[], athleteColumn: string): Condition {

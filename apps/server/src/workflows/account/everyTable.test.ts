@@ -10,7 +10,7 @@ const ATHLETE_COLUMN =
 /** Columns without a reference, which a step of `deleteAccount` clears instead. */
 const CLEARED_BY_A_STEP = ["user.id", "cellShare.holderId", "cellSummary.ownerId"];
 /** Columns that only repeat what an exported table says. */
-const DERIVED = ["cellSummary.ownerId"];
+const DERIVED = ["cellSummary.ownerId", "nameWord.userId"];
 
 const nameOf = ({ table, column }) => `${table}.${column}`;
 
