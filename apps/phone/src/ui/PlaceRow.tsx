@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useFormat } from "../i18n/wording";
 import { Column, Row } from "./layout";
-import { Text } from "./Text";
-import { useTheme, withOpacity, type ColourName } from "./theme";
+import { FittedText, Text } from "./Text";
+import { HIGHLIGHT_OPACITY, useTheme, withOpacity, type ColourName } from "./theme";
 
 const PODIUM_COLOURS: ColourName[] = ["gold", "muted", "orange"];
 
@@ -20,7 +20,7 @@ type PlaceRowProps = {
 /** One line of a ranking or of standings. */
 export function PlaceRow({ place, picture, name, note, value, unit, isMine }: PlaceRowProps) {
   const format = useFormat();
-  const highlight = { backgroundColor: withOpacity(useTheme().colours.accent, 0.12) };
+  const highlight = { backgroundColor: withOpacity(useTheme().colours.accent, HIGHLIGHT_OPACITY) };
   return (
     <Row accessible gap={10} style={[styles.line, isMine && highlight]}>
       <Text
@@ -33,9 +33,9 @@ export function PlaceRow({ place, picture, name, note, value, unit, isMine }: Pl
       </Text>
       {picture}
       <Column gap={0} fills>
-        <Text variant="strong" numberOfLines={1}>
+        <FittedText variant="strong" numberOfLines={1}>
           {name}
-        </Text>
+        </FittedText>
         {note ? <Text variant="tiny">{note}</Text> : null}
       </Column>
       <Row gap={6} align="baseline">

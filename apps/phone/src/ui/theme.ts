@@ -6,6 +6,9 @@ export const SCREEN_PADDING = 16;
 export const CARD_RADIUS = 18;
 export const TOUCH_SIZE = Platform.OS === "android" ? 48 : 44;
 
+/** Of the accent behind the athlete's own line on a card. */
+export const HIGHLIGHT_OPACITY = 0.1;
+
 const DARK = {
   background: "#0e1116",
   card: "#191e26",
