@@ -4,18 +4,19 @@ import { takeServerVersion } from "../data/exchange";
 import { useOutbox, useSession } from "../data/hooks";
 import { OUTBOX, setRefusal, type OutboxItem } from "../data/outbox";
 import { commonTexts } from "../i18n/commonTexts";
-import { useFormat, useTexts } from "../i18n/wording";
+import { refusalText } from "../i18n/failureText";
+import { useTexts, useWording } from "../i18n/wording";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { useConfirm } from "../ui/feedback";
 import { Column, Row } from "../ui/layout";
 import { List } from "../ui/List";
+import { ListRow } from "../ui/ListRow";
 import { Screen } from "../ui/Screen";
 import { SyncBadge } from "../ui/states";
 import { Text } from "../ui/Text";
 import { appTexts } from "./texts";
-
-const NAMED_KINDS = ["activity", "liveShareEnd", "media", "message", "preference"] as const;
+import { unsentKindOf, unsentKindTexts } from "./unsentKinds";
 
 export function UnsentScreen() {
   const t = useTexts(appTexts);
@@ -34,9 +35,30 @@ export function UnsentScreen() {
 }
 
 function UnsentCard({ item }: { item: OutboxItem }) {
+  const kindName = useTexts(unsentKindTexts);
+  const { language, format } = useWording();
+  const { name, icon } = unsentKindOf(item.kind);
+  return (
+    <Card isFlush>
+      <ListRow
+        icon={icon}
+        title={kindName(name)}
+        detail={format.dateTime(item.editedAtMs)}
+        trailing={<SyncBadge state={item.refusal === null ? "queued" : "refused"} />}
+      />
+      {item.refusal !== null && (
+        <Column style={{ padding: 16, paddingTop: 0 }}>
+          <Text>{refusalText({ code: item.refusalCode, reason: item.refusal }, language)}</Text>
+          <RefusalChoices item={item} />
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+function RefusalChoices({ item }: { item: OutboxItem }) {
   const t = useTexts(appTexts);
   const common = useTexts(commonTexts);
-  const format = useFormat();
   const session = useSession();
   const confirm = useConfirm();
   const retry = useMutation({
@@ -54,30 +76,9 @@ function UnsentCard({ item }: { item: OutboxItem }) {
   });
 
   return (
-    <Card>
-      <Row>
-        <Column gap={0} fills>
-          <Text variant="strong">
-            {t(NAMED_KINDS.find((kind) => kind === item.kind) ?? "entry")}
-          </Text>
-          <Text variant="caption">{format.dateTime(item.editedAtMs)}</Text>
-        </Column>
-        <SyncBadge state={item.refusal === null ? "queued" : "refused"} />
-      </Row>
-      {item.refusal !== null && (
-        <>
-          <Text>{item.refusal}</Text>
-          <Row>
-            <Button flex={1} variant="danger" label={common("discard")} onPress={discard.mutate} />
-            <Button
-              flex={1}
-              variant="secondary"
-              label={common("tryAgain")}
-              onPress={retry.mutate}
-            />
-          </Row>
-        </>
-      )}
-    </Card>
+    <Row align="stretch">
+      <Button flex={1} variant="danger" label={common("discard")} onPress={discard.mutate} />
+      <Button flex={1} variant="secondary" label={common("tryAgain")} onPress={retry.mutate} />
+    </Row>
   );
 }

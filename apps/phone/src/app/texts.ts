@@ -51,14 +51,4 @@ export const appTexts = defineTexts("app", {
     pt: "Descartar de vez?",
     es: "¿Descartarlo para siempre?",
   },
-  activity: { en: "Activity", pt: "Atividade", es: "Actividad" },
-  media: { en: "Photo", pt: "Foto", es: "Foto" },
-  preference: { en: "Setting", pt: "Ajuste", es: "Ajuste" },
-  message: { en: "Message", pt: "Mensagem", es: "Mensaje" },
-  liveShareEnd: {
-    en: "End of live sharing",
-    pt: "Fim da transmissão ao vivo",
-    es: "Fin de la transmisión en vivo",
-  },
-  entry: { en: "Log entry", pt: "Registro", es: "Registro" },
 });

@@ -84,7 +84,8 @@ async function pushRecords(owner: Exchanger, items: OutboxItem[]): Promise<void>
     for (const [index, result] of results.entries()) {
       const item = items[index]!;
       if (result.outcome === "applied") await removeFromOutbox(sql, item);
-      else if (result.outcome === "refused") await setRefusal(sql, item, result.reason);
+      else if (result.outcome === "refused")
+        await setRefusal(sql, item, { code: null, reason: result.reason });
       else superseded.push(item);
     }
   });
@@ -103,7 +104,7 @@ async function sendAlone<Owner extends Exchanger>(
     if (failure.kind !== "refused") throw error;
     // A conflict means that a later edit has won, which is no fault.
     if (failure.code !== "CONFLICT") {
-      return owner.write([OUTBOX, item.kind], (sql) => setRefusal(sql, item, failure.reason));
+      return owner.write([OUTBOX, item.kind], (sql) => setRefusal(sql, item, failure));
     }
   }
   await takeServerVersion(owner, item);

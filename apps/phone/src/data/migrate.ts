@@ -15,6 +15,7 @@ export const dataMigrations: Migrations = {
     `CREATE TABLE localValue (name TEXT PRIMARY KEY, json TEXT NOT NULL)`,
   ],
   "data-2": KEPT_RESULT_SCHEMA,
+  "data-3": ["ALTER TABLE outbox ADD COLUMN refusalCode TEXT"],
 };
 
 export function migrate(db: LocalDb, migrations: Migrations): Promise<void> {

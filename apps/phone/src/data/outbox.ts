@@ -1,4 +1,5 @@
 import type { LocalDb, Sql } from "../device/localDb";
+import type { Refusal } from "./failure";
 
 /** A write that queues something names this topic, which starts a sync. */
 export const OUTBOX = "outbox";
@@ -11,6 +12,7 @@ export type OutboxItem = OutboxKey & {
   editedAtMs: number;
   /** Why the server refused it for good. */
   refusal: string | null;
+  refusalCode: string | null;
 };
 
 /** A later edit replaces the item under a new number, so a reply to the earlier one cannot clear it. */
@@ -35,6 +37,10 @@ export function removeFromOutbox(sql: Sql, item: OutboxItem): Promise<unknown> {
 }
 
 /** Null lets the item be sent again. */
-export function setRefusal(sql: Sql, item: OutboxItem, refusal: string | null): Promise<unknown> {
-  return sql.run("UPDATE outbox SET refusal = ? WHERE sequence = ?", [refusal, item.sequence]);
+export function setRefusal(sql: Sql, item: OutboxItem, refusal: Refusal | null): Promise<unknown> {
+  return sql.run("UPDATE outbox SET refusal = ?, refusalCode = ? WHERE sequence = ?", [
+    refusal?.reason ?? null,
+    refusal?.code ?? null,
+    item.sequence,
+  ]);
 }

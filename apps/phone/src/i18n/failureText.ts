@@ -1,4 +1,5 @@
-import { failureOf } from "../data/failure";
+import type { Language } from "@stomp/contract/account/preferences";
+import { failureOf, type Refusal } from "../data/failure";
 import { defineTexts, type Texts } from "./texts";
 import { useWording } from "./wording";
 
@@ -54,11 +55,15 @@ defineRefusals("refusals", {
   },
 });
 
+export function refusalText({ code, reason }: Refusal, language: Language): string {
+  return (code && refusalTextsByCode.get(code)?.[language](code)) || reason;
+}
+
 export function useFailureText(): (error: unknown) => string {
   const { language } = useWording();
   return (error) => {
     const failure = failureOf(error);
     if (failure.kind !== "refused") return failureTexts[language](failure.kind);
-    return refusalTextsByCode.get(failure.code)?.[language](failure.code) ?? failure.reason;
+    return refusalText(failure, language);
   };
 }

@@ -71,7 +71,7 @@ export function AchievementRow({ code, progress }: { code: Achievement; progress
       detail={describe(feat, { count: target, amount: format[figure](target) })}
       trailing={
         unlockedAtMs ? (
-          <Text variant="caption" style={{ maxWidth: "28%", textAlign: "right" }}>
+          <Text variant="caption">
             {format.day(dayInZone(unlockedAtMs, format.timeZone), "withYear")}
           </Text>
         ) : (

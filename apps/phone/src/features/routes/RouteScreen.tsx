@@ -14,8 +14,7 @@ import { useConfirm, useHaptics } from "../../ui/feedback";
 import { Stat, StatRow } from "../../ui/figures";
 import { Column, Row } from "../../ui/layout";
 import { ListRow } from "../../ui/ListRow";
-import { scaledBounds } from "../../ui/map/camera";
-import { HeroMap } from "../../ui/map/HeroMap";
+import { HeroMap, useHeroView } from "../../ui/map/HeroMap";
 import { Screen } from "../../ui/Screen";
 import { QueryPlaceholder, shownData } from "../../ui/states";
 import { Text } from "../../ui/Text";
@@ -55,8 +54,7 @@ export function RouteScreen({ route: { params } }: ScreenProps<"Route">) {
 
 function RouteMap({ sketch }: Route) {
   const course = useCourseOnMap(sketch);
-  // The map shows more than the route's own bounds wherever their shapes differ.
-  const { shapes } = useTerritoryShapes(scaledBounds(course.focus, 1.5));
+  const { shapes } = useTerritoryShapes(useHeroView(course.focus).bounds);
   return <HeroMap {...course} shapes={shapes} />;
 }
 
