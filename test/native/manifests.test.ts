@@ -37,3 +37,7 @@ test("iOS keeps locating with the screen locked", () => {
 test("iOS embeds the font for numbers", () => {
   expect(infoPlist).toContain("BarlowCondensed_700Bold.ttf");
 });
+
+test("iOS starts in a scene, as Xcode 27 demands", () => {
+  expect(infoPlist).toContain("<string>EXExpoAppSceneDelegate</string>");
+});

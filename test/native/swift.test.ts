@@ -4,8 +4,10 @@ import swift from "@ast-grep/lang-swift";
 import { parse, registerDynamicLanguage, type SgNode } from "@ast-grep/napi";
 import { expect, test } from "vitest";
 
-const FOLDER = "apps/phone/targets/watch";
-const FILES = readdirSync(FOLDER).filter((name) => name.endsWith(".swift"));
+const FOLDERS = ["apps/phone/targets/watch", "apps/phone/modules/database-folder/ios"];
+const FILES = FOLDERS.flatMap((folder) =>
+  readdirSync(folder).map((name) => join(folder, name)),
+).filter((path) => path.endsWith(".swift"));
 
 registerDynamicLanguage({ swift });
 
@@ -18,8 +20,8 @@ function faultsIn(node: SgNode): string[] {
 
 const syntaxErrorsOf = (source: string) => faultsIn(parse("swift", source).root());
 
-test.each(FILES)("%s is valid Swift syntax", (name) => {
-  expect(syntaxErrorsOf(readFileSync(join(FOLDER, name), "utf8"))).toEqual([]);
+test.each(FILES)("%s is valid Swift syntax", (path) => {
+  expect(syntaxErrorsOf(readFileSync(path, "utf8"))).toEqual([]);
 });
 
 test.each(["struct Run { func start() {", "let pace = = 3", "func stop() { end(1 }"])(

@@ -48,10 +48,20 @@ describe("the Apple Watch app", () => {
     expect(await entitlementsOf(WATCH_ID)).toContain("com.apple.developer.healthkit</key><true/>");
   });
 
+  test("gives each reason for a permission in every language", async () => {
+    const reasons = (await infoPlistOf(WATCH_ID)).match(/NS\w+UsageDescription/g)!;
+    const { strings } = JSON.parse(await read("targets/watch/InfoPlist.xcstrings"));
+
+    for (const reason of reasons) {
+      expect(Object.keys(strings[reason].localizations)).toEqual(["en", "pt-BR", "es"]);
+    }
+  });
+
   test.each([
     "<key>NSHealthShareUsageDescription</key>",
     "<key>NSHealthUpdateUsageDescription</key>",
     "<key>NSLocationWhenInUseUsageDescription</key>",
+    "<string>audio</string>",
     "<string>location</string>",
     "<string>workout-processing</string>",
   ])("declares %s", async (entry) => {
@@ -92,6 +102,10 @@ describe("Android", () => {
 
   test("may promote the recording's notification", () => {
     expect(manifest).toContain("android.permission.POST_PROMOTED_NOTIFICATIONS");
+  });
+
+  test("has the icon that the recording's notification names", () => {
+    expect(manifest).toContain("@drawable/notification_icon");
   });
 
   test("opens the widgets' links", () => {

@@ -10,6 +10,8 @@ import type { LockScreen } from "../../device/watch";
 
 const NOTIFICATION_ID = "recording";
 const CHANNEL_ID = "recording";
+/** Made by expo-notifications' plugin. The app's own icon would be a blank shape in the status bar. */
+const STATUS_BAR_ICON = "notification_icon";
 
 let isPrepared = false;
 
@@ -27,6 +29,7 @@ export const lockScreen: LockScreen = {
       {
         notificationId: NOTIFICATION_ID,
         channelId: CHANNEL_ID,
+        smallIcon: STATUS_BAR_ICON,
         deepLinkUrl: url,
         requestPromotedOngoing: true,
       },
