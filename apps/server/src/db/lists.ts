@@ -1,5 +1,5 @@
 import { PostgresAdapter, sql } from "kysely";
-import type { AnyColumn, ExpressionBuilder, StringReference } from "kysely";
+import type { AnyColumn, ExpressionBuilder, Insertable, StringReference } from "kysely";
 import type { Db, Tables } from "./database";
 
 // Here a list is one parameter. So it has no limit, and its statement is the same for any length.
@@ -28,7 +28,7 @@ export function rangesTable(db: Db, ranges: readonly { first: number; last: numb
 export function insertRows<Table extends keyof Tables>(
   db: Db,
   table: Table,
-  rows: readonly Tables[Table][],
+  rows: readonly Insertable<Tables[Table]>[],
 ) {
   const columns = Object.keys(rows[0]!) as AnyColumn<Tables, Table>[];
   const json = JSON.stringify(rows);

@@ -2,14 +2,14 @@ import { randomUUID } from "node:crypto";
 import { notificationsChannel } from "@stomp/contract/notifications/channels";
 import type { NotificationKind } from "@stomp/contract/notifications/kind";
 import type { Preference } from "@stomp/contract/sync/preference";
-import { chunksOf } from "@stomp/rules/lists";
+import { groupBy } from "@stomp/rules/lists";
 import type { Insertable } from "kysely";
-import { ROWS_PER_STATEMENT } from "../db/columns";
 import type { Db, Tables } from "../db/database";
+import { insertRows, isAnyOf } from "../db/lists";
 import type { ActorPlace } from "../db/tables/notifications";
 import { publish } from "../realtime/publish";
 
-type Notice<Params> = {
+type News<Params> = {
   userIds: string[];
   params: Params;
   nowMs: number;
@@ -20,12 +20,24 @@ type Notice<Params> = {
   count?: number;
 };
 
+type Row = Insertable<Tables["notification"]>;
+
+/** For one athlete. */
+export type Notice = { row: Row; isWanted: Preference<boolean> };
+
 /** Adds to the athletes' lists. Inside a transaction, their phones hear of it once that has committed. */
-export async function notify<Params>(
+export function notify<Params>(
   db: Db,
   kind: NotificationKind<Params>,
-  { userIds, params, nowMs, actor, groupKey, count = 1 }: Notice<NoInfer<Params>>,
+  news: News<NoInfer<Params>>,
 ): Promise<void> {
+  return deliver(db, noticesOf(kind, news));
+}
+
+export function noticesOf<Params>(
+  kind: NotificationKind<Params>,
+  { userIds, params, nowMs, actor, groupKey, count = 1 }: News<NoInfer<Params>>,
+): Notice[] {
   const content = {
     kind: kind.name,
     params: JSON.stringify(kind.params.parse(params)),
@@ -35,44 +47,47 @@ export async function notify<Params>(
     actorPlace: actor?.place ?? null,
     atMs: nowMs,
   };
-  const otherIds = [...new Set(userIds)].filter((userId) => userId !== actor?.id);
-  for (const batch of chunksOf(otherIds, ROWS_PER_STATEMENT)) {
-    const recipientIds = await findWilling(db, batch, kind.isWanted);
-    await addOrMerge(
-      db,
-      recipientIds.map((userId) => ({ ...content, id: randomUUID(), userId })),
-    );
-    for (const userId of recipientIds) publish(db, notificationsChannel, userId, {});
-  }
+  return [...new Set(userIds)]
+    .filter((userId) => userId !== actor?.id)
+    .map((userId) => ({ row: { ...content, id: randomUUID(), userId }, isWanted: kind.isWanted }));
+}
+
+/** Like `notify`, for several pieces of news at once. No two of them may merge with each other. */
+export async function deliver(db: Db, notices: Notice[]): Promise<void> {
+  const rows = (await keepWanted(db, notices)).map(({ row }) => row);
+  await addOrMerge(db, rows);
+  for (const userId of new Set(rows.map((row) => row.userId)))
+    publish(db, notificationsChannel, userId, {});
 }
 
 /** Those whose account still exists and whose switch is on. */
-async function findWilling(
-  db: Db,
-  userIds: string[],
-  isWanted: Preference<boolean>,
-): Promise<string[]> {
-  const users = await db
+async function keepWanted(db: Db, notices: Notice[]): Promise<Notice[]> {
+  if (notices.length === 0) return [];
+  const userIds = notices.map(({ row }) => row.userId);
+  const switchNames = [...new Set(notices.map(({ isWanted }) => isWanted.name))];
+  const switches = await db
     .selectFrom("user")
+    .where(isAnyOf(db, "user.id", userIds))
     .leftJoin("record", (join) =>
       join
         .onRef("record.userId", "=", "user.id")
         .on("record.kind", "=", "preference")
-        .on("record.id", "=", isWanted.name),
+        .on("record.id", "in", switchNames),
     )
-    .select(["user.id", "record.body"])
-    .where("user.id", "in", userIds)
+    .select(["user.id as userId", "record.id as name", "record.body"])
     .execute();
-  return users
-    .filter(({ body }) => isWanted.read(JSON.parse(body ?? "{}").value))
-    .map(({ id }) => id);
+
+  const switchesByUser = groupBy(switches, ({ userId }) => userId);
+  return notices.filter(({ row, isWanted }) => {
+    const own = switchesByUser.get(row.userId);
+    const body = own?.find(({ name }) => name === isWanted.name)?.body;
+    return own !== undefined && isWanted.read(JSON.parse(body ?? "{}").value);
+  });
 }
 
-async function addOrMerge(db: Db, rows: Insertable<Tables["notification"]>[]): Promise<void> {
+async function addOrMerge(db: Db, rows: Row[]): Promise<void> {
   if (rows.length === 0) return;
-  await db
-    .insertInto("notification")
-    .values(rows)
+  await insertRows(db, "notification", rows)
     .onConflict((conflict) =>
       conflict.columns(["userId", "kind", "groupKey"]).doUpdateSet((row) => ({
         count: row("notification.count", "+", row.ref("excluded.count")),

@@ -1,3 +1,4 @@
+import type { WireRecord } from "@stomp/contract/sync/endpoints";
 import { weekOf } from "@stomp/rules/calendar";
 import {
   dealMissions,
@@ -12,8 +13,8 @@ import type { Db } from "../../db/database";
 import { listRecords, storeRecords } from "../../records/records";
 import { readMissionEfforts } from "./efforts";
 
-/** Missions that have just been completed, and those that no longer are. */
-type Verdicts = { done: Mission[]; undone: Mission[] };
+/** The missions that have moved: among them those just completed, and those that no longer are. */
+export type Verdicts = { changed: Mission[]; done: Mission[]; undone: Mission[] };
 
 export async function dealMissingMissions(db: Db, userId: string, day: Day): Promise<void> {
   const dealt = await readMissionsOn(db, userId, day);
@@ -24,28 +25,23 @@ export async function dealMissingMissions(db: Db, userId: string, day: Day): Pro
     from: addDays(weekOf(day).from, -SIZING_DAYS),
     to: day,
   });
-  await storeMissions(
-    db,
-    userId,
-    periods.flatMap((period) => dealMissions(period, day, efforts)),
-  );
+  const missions = periods.flatMap((period) => dealMissions(period, day, efforts));
+  await storeRecords(db, userId, missions.map(recordOfMission));
 }
 
 /** Judges the missions that run on a day by the activities that exist now. */
 export async function judgeMissions(db: Db, userId: string, day: Day): Promise<Verdicts> {
-  const verdicts: Verdicts = { done: [], undone: [] };
+  const verdicts: Verdicts = { changed: [], done: [], undone: [] };
   const missions = await readMissionsOn(db, userId, day);
   if (missions.length === 0) return verdicts;
 
   const efforts = await readMissionEfforts(db, userId, weekOf(day));
-  const changed: Mission[] = [];
   for (const before of missions) {
     const after = judgeMission(before, efforts);
-    if (after.progress !== before.progress) changed.push(after);
+    if (after.progress !== before.progress) verdicts.changed.push(after);
     if (after.doneOn && !before.doneOn) verdicts.done.push(after);
     if (before.doneOn && !after.doneOn) verdicts.undone.push(after);
   }
-  await storeMissions(db, userId, changed);
   return verdicts;
 }
 
@@ -58,12 +54,6 @@ async function readMissionsOn(db: Db, userId: string, day: Day): Promise<Mission
   return records.map(({ body }) => body).filter(({ firstDay }) => firstDay <= day);
 }
 
-function storeMissions(db: Db, userId: string, missions: Mission[]): Promise<void> {
-  const records = missions.map((body) => ({
-    kind: "mission",
-    id: missionIdOf(body),
-    day: body.lastDay,
-    body,
-  }));
-  return storeRecords(db, userId, records);
+export function recordOfMission(body: Mission): WireRecord {
+  return { kind: "mission", id: missionIdOf(body), day: body.lastDay, body };
 }

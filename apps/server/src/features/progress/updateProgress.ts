@@ -1,9 +1,4 @@
 import { isDeepStrictEqual } from "node:util";
-import {
-  achievementUnlocked,
-  levelReached,
-  missionDone,
-} from "@stomp/contract/progress/notifications";
 import type { Progress } from "@stomp/contract/progress/records";
 import { stepsByDay } from "@stomp/rules/health/steps";
 import { sumOf } from "@stomp/rules/lists";
@@ -19,12 +14,12 @@ import { dayLogOf, longestStreak } from "@stomp/rules/progress/streak";
 import { levelOf, tierOf } from "@stomp/rules/progress/xp";
 import { addDays, type Day } from "@stomp/rules/time";
 import type { Db } from "../../db/database";
-import { notify } from "../../notifications/notify";
 import { listRecords } from "../../records/records";
 import type { ActivityChange } from "../activities/activityChange";
 import { followLeague } from "../rankings/scores";
+import { congratulate } from "./congratulate";
 import { selectEfforts, selectEffortsAround } from "./efforts";
-import { dealMissingMissions, judgeMissions } from "./missions";
+import { dealMissingMissions, judgeMissions, type Verdicts } from "./missions";
 import { readProgress, storeProgress } from "./storedProgress";
 
 /** The server needs streaks only for achievements, so it looks no further than the longest asks. */
@@ -58,22 +53,24 @@ async function settle(
   stored: Progress,
   draft: Progress,
 ): Promise<void> {
-  const paid = await payMissions(db, occasion, draft);
-  const progress = await unlockRewards(db, occasion, paid);
-  if (isDeepStrictEqual(progress, stored)) return;
+  const { userId, day, nowMs } = occasion;
+  const verdicts = await judgeMissions(db, userId, day);
+  const streakDays = await readStreakAround(db, occasion);
+  const progress = withUnlocks(withMissionsPaid(draft, verdicts), streakDays, nowMs);
+  if (verdicts.changed.length === 0 && isDeepStrictEqual(progress, stored)) return;
 
-  await storeProgress(db, occasion.userId, progress);
-  if (tierOf(progress.xp) !== tierOf(stored.xp)) await followLeague(db, occasion.userId);
+  await storeProgress(db, userId, progress, verdicts.changed);
+  if (tierOf(progress.xp) !== tierOf(stored.xp)) await followLeague(db, userId);
+  await congratulate(db, {
+    userId,
+    nowMs,
+    before: stored,
+    after: progress,
+    doneMissions: verdicts.done,
+  });
 }
 
-async function payMissions(
-  db: Db,
-  { userId, day, nowMs }: Occasion,
-  progress: Progress,
-): Promise<Progress> {
-  const { done, undone } = await judgeMissions(db, userId, day);
-  for (const params of done) await notify(db, missionDone, { userIds: [userId], params, nowMs });
-
+function withMissionsPaid(progress: Progress, { done, undone }: Verdicts): Progress {
   const rewardOf = (missions: Mission[]) => sumOf(missions, ({ rewardXp }) => rewardXp);
   const missionCount = progress.feats.missionCount + done.length - undone.length;
   return {
@@ -83,22 +80,14 @@ async function payMissions(
   };
 }
 
-async function unlockRewards(db: Db, occasion: Occasion, progress: Progress): Promise<Progress> {
-  const { userId, nowMs } = occasion;
-  const peakLevel = Math.max(progress.feats.peakLevel, levelOf(progress.xp));
-  const streakDays = Math.max(progress.feats.streakDays, await readStreakAround(db, occasion));
-  const feats = { ...progress.feats, peakLevel, streakDays };
-
-  // An imported history can unlock a dozen things at once, so unread notices merge.
-  const notice = { userIds: [userId], groupKey: "latest", nowMs };
+function withUnlocks(progress: Progress, streakDays: number, nowMs: number): Progress {
+  const feats = {
+    ...progress.feats,
+    peakLevel: Math.max(progress.feats.peakLevel, levelOf(progress.xp)),
+    streakDays: Math.max(progress.feats.streakDays, streakDays),
+  };
   const unlockedAtMs = { ...progress.unlockedAtMs };
-  for (const code of earnedAchievements(feats).filter((earned) => !(earned in unlockedAtMs))) {
-    unlockedAtMs[code] = nowMs;
-    await notify(db, achievementUnlocked, { ...notice, params: { code } });
-  }
-  if (peakLevel > progress.feats.peakLevel) {
-    await notify(db, levelReached, { ...notice, params: { level: peakLevel } });
-  }
+  for (const code of earnedAchievements(feats)) unlockedAtMs[code] ??= nowMs;
   return { ...progress, feats, unlockedAtMs };
 }
 

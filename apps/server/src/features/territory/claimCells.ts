@@ -2,7 +2,7 @@ import type { CellMetres } from "@stomp/rules/territory/cellMeter";
 import type { CellKey } from "@stomp/rules/territory/grid";
 import { countOutcomes, fadedBeforeMs, outcomeOf } from "@stomp/rules/territory/shares";
 import type { CellOutcome, Contribution, OutcomeCounts } from "@stomp/rules/territory/shares";
-import { isPrivateCell } from "@stomp/rules/territory/zones";
+import { isPrivateCell, type Zone } from "@stomp/rules/territory/zones";
 import { toFlag } from "../../db/columns";
 import type { Db } from "../../db/database";
 import { insertRows } from "../../db/lists";
@@ -10,24 +10,28 @@ import type { TerritoryTables } from "../../db/tables/territory";
 import { ApiError } from "../../http/errors";
 import { recordLosses } from "./recordLosses";
 import { readContributions, refreshSummaries, storeSummaries } from "./standings";
-import { readActiveZones } from "./zones";
 
 /** About 2,500 km without crossing its own track. */
 const MAX_CELLS_PER_ACTIVITY = 20_000;
 
-type Claim = { activityId: string; userId: string; cellMetres: CellMetres; endAtMs: number };
+type Claim = {
+  activityId: string;
+  userId: string;
+  cellMetres: CellMetres;
+  endAtMs: number;
+  activeZones: Zone[];
+};
 type ShareRow = TerritoryTables["cellShare"];
 type Outcomes = Map<CellKey, CellOutcome>;
 
 /** Replaces an activity's metres on the map, and says what they come to. */
 export async function claimCells(db: Db, claim: Claim, nowMs: number): Promise<OutcomeCounts> {
-  const { activityId, userId, cellMetres, endAtMs } = claim;
+  const { activityId, userId, cellMetres, endAtMs, activeZones } = claim;
   if (cellMetres.size > MAX_CELLS_PER_ACTIVITY) {
     throw new ApiError(422, "BAD_TRACK", "An activity can cross at most 20,000 cells.");
   }
-  const zones = await readActiveZones(db, userId);
   const shares = [...cellMetres].map(([cellKey, metres]): ShareRow => {
-    const isPrivate = toFlag(isPrivateCell(cellKey, zones));
+    const isPrivate = toFlag(isPrivateCell(cellKey, activeZones));
     return { activityId, cellKey, holderId: userId, metres, endAtMs, isPrivate };
   });
 

@@ -10,6 +10,7 @@ import {
 } from "@stomp/rules/territory/zones";
 import { toFlag } from "../../db/columns";
 import type { Db } from "../../db/database";
+import { isAnyOf } from "../../db/lists";
 import { ApiError, notFound } from "../../http/errors";
 import { publishRecord } from "../../records/records";
 import { refreshSummaries } from "./standings";
@@ -26,17 +27,23 @@ export function readActiveZones(db: Db, userId: string): Promise<Zone[]> {
 
 type Endpoints = { userId: string; endpoints: readonly Position[]; random: Random; nowMs: number };
 
-/** Puts a zone over each start or finish that has none. One that was switched off stays off. */
+/**
+ * Puts a zone over each start or finish that has none. One that was switched off stays off.
+ * Gives the zones that are active afterwards.
+ */
 export async function hideEndpoints(
   db: Db,
   { userId, endpoints, random, nowMs }: Endpoints,
-): Promise<void> {
-  const existing = await selectZones(db, userId).execute();
-  if (endpoints.every((endpoint) => isPrivatePosition(endpoint, existing))) return;
-  const drawn = await spendZoneDraws(db, userId, random);
-  for (const zone of missingZones(endpoints, existing, drawn)) {
+): Promise<Zone[]> {
+  const existing = await selectZones(db, userId).select("isActive").execute();
+  const active = existing.filter(({ isActive }) => isActive);
+  if (endpoints.every((endpoint) => isPrivatePosition(endpoint, existing))) return active;
+
+  const added = missingZones(endpoints, existing, await spendZoneDraws(db, userId, random));
+  for (const zone of added) {
     await storeZone(db, userId, { id: randomUUID(), isActive: true, ...zone }, nowMs);
   }
+  return [...active, ...added];
 }
 
 type PlaceToHide = { userId: string; place: Position; random: Random; nowMs: number };
@@ -80,25 +87,21 @@ export async function storeZone(
     .execute();
   await publishRecord(db, { userId, kind: "zone", id, body: zone });
 
-  const zones = await readActiveZones(db, userId);
-  const nearbyKeys = keysIn(boundsAround(zone, zone.radiusM));
-  for (const isPrivate of [true, false]) {
-    const keys = nearbyKeys.filter((key) => isPrivateCell(key, zones) === isPrivate);
-    if (keys.length === 0) continue;
-    const changed = await db
-      .updateTable("cellShare")
-      .set({ isPrivate: toFlag(isPrivate) })
-      .where("holderId", "=", userId)
-      .where("cellKey", "in", keys)
-      .where("isPrivate", "=", toFlag(!isPrivate))
-      .returning("cellKey")
-      .execute();
-    await refreshSummaries(
-      db,
-      changed.map(({ cellKey }) => cellKey),
-      nowMs,
-    );
-  }
+  // A zone that goes on can only hide cells. One that goes off shows those that no other zone hides.
+  const zones = zone.isActive ? [zone] : await readActiveZones(db, userId);
+  const keys = keysIn(boundsAround(zone, zone.radiusM)).filter(
+    (key) => isPrivateCell(key, zones) === zone.isActive,
+  );
+  const changed = await db
+    .updateTable("cellShare")
+    .set({ isPrivate: isActive })
+    .where("holderId", "=", userId)
+    .where(isAnyOf(db, "cellKey", keys))
+    .where("isPrivate", "!=", isActive)
+    .returning("cellKey")
+    .execute();
+  const changedKeys = changed.map(({ cellKey }) => cellKey);
+  await refreshSummaries(db, changedKeys, nowMs);
 }
 
 function selectZones(db: Db, userId: string) {

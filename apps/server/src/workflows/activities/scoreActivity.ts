@@ -31,15 +31,17 @@ export async function scoreActivity(
   { userId, facts, analysis, before, write }: Scoring,
 ): Promise<Activity> {
   const nowMs = clock.nowMs();
-  const { endpoints, endAtMs } = analysis;
+  const { endAtMs } = analysis;
   const exertion = exertionOf(analysis, facts, await readPhysiology(db, userId, facts.day));
   const measured = { ...facts, ...measuresOf(analysis, facts.sport), ...exertion };
   if (before) measured.status = statusAfterEdit(before, measured);
 
-  if (endAtMs >= fadedBeforeMs(nowMs))
-    await hideEndpoints(db, { userId, endpoints, random, nowMs });
+  // What has faded is on nobody's map, so it gets its zones only when it is shared.
+  const endpoints = endAtMs >= fadedBeforeMs(nowMs) ? analysis.endpoints : [];
+  const activeZones = await hideEndpoints(db, { userId, endpoints, random, nowMs });
   const cellMetres = territoryMetresOf(measured, analysis);
-  const cells = await claimCells(db, { activityId: facts.id, userId, cellMetres, endAtMs }, nowMs);
+  const claim = { activityId: facts.id, userId, cellMetres, endAtMs, activeZones };
+  const cells = await claimCells(db, claim, nowMs);
 
   const activity = { ...measured, cells, xp: xpOf(measured, cells) };
   await storeActivity(db, { userId, activity, write, nowMs });
