@@ -1,4 +1,4 @@
-import type { Appearance } from "@stomp/contract/account/schemas";
+import type { Appearance, Role } from "@stomp/contract/account/schemas";
 import type { NotificationKind } from "@stomp/contract/notifications/kind";
 import { createContext } from "react";
 import type { Format } from "../i18n/format";
@@ -13,6 +13,8 @@ type Facts<Params> = { params: Params; count: number; actorName: string; format:
 /** How one kind of notification looks and where it leads. */
 export type NotificationView<Params = unknown, Key extends string = string> = {
   kind: NotificationKind<Params>;
+  /** For a kind that only this role gets. Nobody else is offered its switch. */
+  role?: Role;
   icon: IconSource;
   colour?: ColourName;
   texts: Texts<Key>;

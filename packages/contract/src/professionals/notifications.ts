@@ -6,6 +6,8 @@ import { linkState, side } from "./schemas";
 const appointmentChange = z.enum(["booked", "moved", "cancelled"]);
 export type AppointmentChange = z.infer<typeof appointmentChange>;
 
+export const professionalApplied = defineNotification("professionalApplied", z.object({}));
+
 export const professionalDecided = defineNotification(
   "professionalDecided",
   z.object({ isApproved: z.boolean() }),

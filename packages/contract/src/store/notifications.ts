@@ -7,3 +7,5 @@ export const orderChanged = defineNotification(
   "orderChanged",
   z.object({ id, state: z.enum(ORDER_STATES) }),
 );
+
+export const orderToShip = defineNotification("orderToShip", z.object({}));

@@ -8,16 +8,14 @@ import {
   ReviewSheet,
 } from "../../features/professionals/applications/ReviewScreens";
 import { AppointmentSheet } from "../../features/professionals/client/AppointmentSheet";
+import { AskSheet } from "../../features/professionals/client/AskSheet";
 import { AssignedTaskSheet } from "../../features/professionals/client/AssignedTaskSheet";
 import { assignmentsAgenda } from "../../features/professionals/client/assignments";
 import { BookingSheet } from "../../features/professionals/client/BookingSheet";
 import { DirectoryScreen } from "../../features/professionals/client/DirectoryScreen";
 import { LinkScreen } from "../../features/professionals/client/LinkScreen";
 import { PreviewScreen } from "../../features/professionals/client/PreviewScreen";
-import {
-  AskSheet,
-  ProfessionalScreen,
-} from "../../features/professionals/client/ProfessionalScreen";
+import { ProfessionalScreen } from "../../features/professionals/client/ProfessionalScreen";
 import { ProfessionalsScreen } from "../../features/professionals/client/ProfessionalsScreen";
 import { ShareEntriesScreen } from "../../features/professionals/client/ShareEntriesScreen";
 import {
@@ -29,12 +27,13 @@ import { professionalsNotifications } from "../../features/professionals/notific
 import { AgendaScreen } from "../../features/professionals/practice/AgendaScreen";
 import { ClientScreen } from "../../features/professionals/practice/ClientScreen";
 import { ClientsScreen } from "../../features/professionals/practice/ClientsScreen";
+import { InviteSheet } from "../../features/professionals/practice/InviteSheet";
 import {
   ClientMealPlanSheet,
   TemplateSheet,
 } from "../../features/professionals/practice/MealPlanSheets";
 import { NoteSheet } from "../../features/professionals/practice/NoteSheet";
-import { InviteSheet, RequestsScreen } from "../../features/professionals/practice/RequestsScreen";
+import { RequestsScreen } from "../../features/professionals/practice/RequestsScreen";
 import { SlotSheet } from "../../features/professionals/practice/SlotSheet";
 import { TaskSheet } from "../../features/professionals/practice/TaskSheet";
 import { TemplatesScreen } from "../../features/professionals/practice/TemplatesScreen";

@@ -3,12 +3,12 @@ import { AddressSheet } from "../../features/store/AddressSheet";
 import { CartScreen } from "../../features/store/CartScreen";
 import { CheckoutScreen } from "../../features/store/CheckoutScreen";
 import { OperatorMenuRows, StoreMenuRows } from "../../features/store/MenuRows";
+import { storeNotifications } from "../../features/store/notifications";
 import { FulfilOrderScreen } from "../../features/store/operator/FulfilOrderScreen";
 import { InventoryScreen } from "../../features/store/operator/InventoryScreen";
 import { OrderQueueScreen } from "../../features/store/operator/OrderQueueScreen";
 import { ProductSheet } from "../../features/store/operator/ProductSheet";
 import { ShipSheet } from "../../features/store/operator/ShipSheet";
-import { orderNotification } from "../../features/store/orderNotification";
 import { OrderScreen } from "../../features/store/OrderScreen";
 import { OrdersScreen } from "../../features/store/OrdersScreen";
 import { ProductScreen } from "../../features/store/ProductScreen";
@@ -30,5 +30,5 @@ export const store: Area = {
   },
   sheets: { EditAddress: AddressSheet, EditProduct: ProductSheet, ShipOrder: ShipSheet },
   slots: { menuStore: StoreMenuRows, menuWork: OperatorMenuRows },
-  notifications: [orderNotification],
+  notifications: storeNotifications,
 };

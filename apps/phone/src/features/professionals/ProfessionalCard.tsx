@@ -1,13 +1,15 @@
 import { namedAthleteOf, type NamedAthlete } from "@stomp/contract/account/schemas";
 import type { Professional } from "@stomp/contract/professionals/schemas";
 import { findRegion } from "@stomp/rules/account/regions";
-import BadgeCheck from "lucide-react-native/icons/badge-check";
+import BellDot from "lucide-react-native/icons/bell-dot";
+import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import { useTexts } from "../../i18n/wording";
 import { Avatar } from "../../ui/Avatar";
 import { Card } from "../../ui/Card";
-import { Column } from "../../ui/layout";
+import { Icon } from "../../ui/Icon";
+import { Column, Row } from "../../ui/layout";
 import { ListRow } from "../../ui/ListRow";
-import { Text } from "../../ui/Text";
+import { FittedText, Text } from "../../ui/Text";
 import { directoryTexts } from "./texts/directory";
 
 function athleteOf({ id, handle, name, avatarId }: Professional): NamedAthlete {
@@ -18,17 +20,51 @@ function useKindAndRegion({ kind, region }: Professional): string {
   return [useTexts(directoryTexts)(kind), findRegion(region)?.name].join(" · ");
 }
 
-type ProfessionalRowProps = { professional: Professional; status?: string; onPress(): void };
+type ProfessionalRowProps = {
+  professional: Professional;
+  status?: string;
+  awaitsAnswer?: boolean;
+  onPress(): void;
+};
 
-export function ProfessionalRow({ professional, status, onPress }: ProfessionalRowProps) {
+export function ProfessionalRow({
+  professional,
+  status,
+  awaitsAnswer,
+  onPress,
+}: ProfessionalRowProps) {
   const detail = [useKindAndRegion(professional), status].filter(Boolean).join("\n");
   return (
     <ListRow
       title={professional.name}
       detail={detail}
       leading={<Avatar athlete={athleteOf(professional)} size={48} />}
+      trailing={awaitsAnswer ? <Icon icon={BellDot} colour="accent" /> : undefined}
       onPress={onPress}
     />
+  );
+}
+
+/** Enough of a professional to choose among several. */
+export function ProfessionalTeaser({
+  professional,
+  onPress,
+}: Pick<ProfessionalRowProps, "professional" | "onPress">) {
+  return (
+    <Card onPress={onPress}>
+      <Row>
+        <Avatar athlete={athleteOf(professional)} size={48} />
+        <Column gap={0} fills>
+          <FittedText variant="heading">{professional.name}</FittedText>
+          <Text variant="label" colour="accent">
+            {useKindAndRegion(professional)}
+          </Text>
+        </Column>
+      </Row>
+      <Text colour="muted" numberOfLines={2}>
+        {professional.bio}
+      </Text>
+    </Card>
   );
 }
 
@@ -48,12 +84,7 @@ export function ProfessionalCard({ professional }: { professional: Professional 
         <Text>{professional.bio}</Text>
       </Card>
       <Card isFlush>
-        <ListRow
-          icon={BadgeCheck}
-          iconColour="accent"
-          title={t("credentials")}
-          detail={professional.credentials}
-        />
+        <ListRow icon={GraduationCap} title={t("credentials")} detail={professional.credentials} />
       </Card>
     </>
   );

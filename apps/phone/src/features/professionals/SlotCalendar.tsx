@@ -1,6 +1,7 @@
 import type { Slot } from "@stomp/contract/professionals/schemas";
 import { groupBy } from "@stomp/rules/lists";
-import { dayInZone, MINUTE_MS, type Day } from "@stomp/rules/time";
+import { endMsOf, type TimeSpan } from "@stomp/rules/professionals/timeSpan";
+import { dayInZone, type Day } from "@stomp/rules/time";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import type { ReactElement } from "react";
 import type { Format } from "../../i18n/format";
@@ -16,6 +17,7 @@ import { agendaTexts } from "./texts/agenda";
 type SlotCalendarProps = {
   day: Day;
   onSelect(day: Day): void;
+  onMonthChange(day: Day): void;
   /** The slots of the day's month. */
   query: QueryLike<{ slots: Slot[] }>;
   emptyText: string;
@@ -23,7 +25,14 @@ type SlotCalendarProps = {
 };
 
 /** A month with its slots marked, over the list of one day's. */
-export function SlotCalendar({ day, onSelect, query, emptyText, renderSlot }: SlotCalendarProps) {
+export function SlotCalendar({
+  day,
+  onSelect,
+  onMonthChange,
+  query,
+  emptyText,
+  renderSlot,
+}: SlotCalendarProps) {
   const t = useTexts(agendaTexts);
   const dayName = useDayName();
   const { timeZone } = useFormat();
@@ -48,7 +57,7 @@ export function SlotCalendar({ day, onSelect, query, emptyText, renderSlot }: Sl
         month={day}
         selected={day}
         markOf={markOf}
-        onMonthChange={onSelect}
+        onMonthChange={onMonthChange}
         onSelect={onSelect}
       />
       <Section title={dayName(day, "long")}>
@@ -67,9 +76,6 @@ export function SlotCalendar({ day, onSelect, query, emptyText, renderSlot }: Sl
   );
 }
 
-export function timeSpanText(
-  format: Format,
-  { startAtMs, durationMin }: Pick<Slot, "startAtMs" | "durationMin">,
-): string {
-  return `${format.time(startAtMs)} – ${format.time(startAtMs + durationMin * MINUTE_MS)}`;
+export function timeSpanText(format: Format, span: TimeSpan): string {
+  return `${format.time(span.startAtMs)} – ${format.time(endMsOf(span))}`;
 }

@@ -1,14 +1,8 @@
 import type { ApiClient } from "@stomp/contract";
-import { notificationsChannel } from "@stomp/contract/notifications/channels";
-import type { Side } from "@stomp/contract/professionals/schemas";
 import { useMutation } from "@tanstack/react-query";
 import { useSession } from "../../data/hooks";
 import { useRefresh } from "../../data/useRefresh";
-import { useTexts } from "../../i18n/wording";
-import { useAppNavigation } from "../../navigation/navigation";
-import { useChannel } from "../../realtime/useChannel";
-import { useConfirm } from "../../ui/feedback";
-import { linkTexts } from "./texts/links";
+import { useOnNotice } from "../../realtime/useOnNotice";
 
 /** Fetches again what a change may have touched: open screens, and the records that hold assignments. */
 function useCatchUp(): () => Promise<void> {
@@ -22,8 +16,7 @@ function useCatchUp(): () => Promise<void> {
 
 /** What the other side of a link does arrives as a notification. */
 export function useRefreshOnNotice(): void {
-  const refresh = useCatchUp();
-  useChannel(notificationsChannel, useSession().userId, { onEvent: refresh, catchUp: refresh });
+  useOnNotice(useCatchUp());
 }
 
 type Request = (api: ApiClient["professionals"]) => Promise<unknown>;
@@ -44,20 +37,4 @@ export function useSendButton(request: Request, onSent?: () => void): SendButton
     mutationFn: () => send((api) => request(api).then(onSent)),
   });
   return { isBusy: isPending, onPress: () => mutate() };
-}
-
-/** Asks first, and leaves the screen afterwards. */
-export function useEndLink(side: Side, linkId: string): () => Promise<void> {
-  const t = useTexts(linkTexts);
-  const confirm = useConfirm();
-  const end = useSendButton((api) => api[side].closeLink({ linkId }), useAppNavigation().goBack);
-  return async () => {
-    const question = {
-      title: t("endTitle"),
-      message: t("endBody"),
-      confirmLabel: t("end"),
-      isDestructive: true,
-    };
-    if (await confirm(question)) end.onPress();
-  };
 }

@@ -2,6 +2,7 @@ import {
   appointmentChanged,
   linkChanged,
   mealPlanAssigned,
+  professionalApplied,
   professionalDecided,
   taskAssigned,
 } from "@stomp/contract/professionals/notifications";
@@ -21,8 +22,10 @@ export const professionalsNotifications = [
     texts: noticeTexts,
     switchText: "links",
     describe: (t, { params }) => ({ title: t(`${params.recipient}_${params.state}`) }),
-    opens: ({ recipient }) =>
-      recipient === "pro" ? { name: "Clients" } : { name: "Professionals" },
+    opens({ recipient, state }) {
+      if (recipient === "client") return { name: "Professionals" };
+      return { name: state === "requested" ? "ClientRequests" : "Clients" };
+    },
   }),
   defineNotificationView({
     kind: taskAssigned,
@@ -44,8 +47,10 @@ export const professionalsNotifications = [
       title: t(params.change),
       body: format.dateTime(params.startAtMs),
     }),
-    opens: ({ recipient, linkId }) =>
-      recipient === "pro" ? { name: "Agenda" } : { name: "ProfessionalLink", params: { linkId } },
+    opens: ({ recipient, linkId, startAtMs }) =>
+      recipient === "pro"
+        ? { name: "Agenda", params: { atMs: startAtMs } }
+        : { name: "ProfessionalLink", params: { linkId } },
   }),
   defineNotificationView({
     kind: mealPlanAssigned,
@@ -54,6 +59,15 @@ export const professionalsNotifications = [
     switchText: "mealPlans",
     describe: (t) => ({ title: t("newMealPlan") }),
     opens: () => ({ name: "NutritionPlan" }),
+  }),
+  defineNotificationView({
+    kind: professionalApplied,
+    role: "organiser",
+    icon: BadgeCheck,
+    texts: applicationTexts,
+    switchText: "applications",
+    describe: (t, { count }) => ({ title: t("newApplications", { count }) }),
+    opens: () => ({ name: "ProfessionalApplications" }),
   }),
   defineNotificationView({
     kind: professionalDecided,

@@ -1,10 +1,10 @@
 import { signedInPhone } from "@stomp/dev/testing/phone";
 import { pick } from "@stomp/dev/testing/pickers";
 import { pickUp, practicePhones } from "@stomp/dev/testing/practicePhones";
-import { APPLICATION, linkUp, pushRecord } from "@stomp/dev/testing/professionals";
+import { addSlot, APPLICATION, linkUp, pushRecord } from "@stomp/dev/testing/professionals";
 import { answer, openFromMenu, press, see, toggle, type } from "@stomp/dev/testing/screen";
 import { firstOfMonth } from "@stomp/rules/calendar";
-import { utcDay } from "@stomp/rules/time";
+import { DAY_MS, utcDay } from "@stomp/rules/time";
 import { screen, waitFor } from "@testing-library/react-native";
 
 async function openClients() {
@@ -141,9 +141,56 @@ test("a client books an open slot in their own time zone", async () => {
   await press("Later");
   await press("19:00 – 19:45");
   await answer("Book");
-  await press("Appointment");
+  await press(`Appointment with ${APPLICATION.name}`);
+  await see("Move to another time");
 
   expect(await see("19:00 – 19:45")).toBeOnTheScreen();
+});
+
+test("a booking's notice opens the agenda on its day", async () => {
+  const { pro, client, clientName, linkId } = await openClients();
+  const id = await addSlot(pro.session, pro.device.clock.nowMs() + 40 * DAY_MS);
+  await client.session.api.professionals.client.book({ linkId, id });
+  await pickUp(pro);
+
+  await press(/^Notifications/);
+  await press("Appointment booked");
+
+  expect(await see(`${clientName} · Mill Street 12`)).toBeOnTheScreen();
+});
+
+test("a later month opens on its first day with an open slot", async () => {
+  const { pro, client, today } = await openClients();
+  await addSlot(pro.session, Date.parse(firstOfMonth(today, 1)) + 10 * DAY_MS);
+  await pickUp(client);
+  await openFromMenu("Professionals");
+  await press(APPLICATION.name);
+  await press("Book an appointment");
+
+  await press("Later");
+
+  expect(await see("Mill Street 12")).toBeOnTheScreen();
+});
+
+test("the next appointment leads Professionals, also offline", async () => {
+  const { pro, client, linkId } = await openClients();
+  await addSlot(pro.session, pro.device.clock.nowMs() + DAY_MS, linkId);
+  await pickUp(client);
+  await client.setOnline(false);
+
+  await openFromMenu("Professionals");
+
+  expect(await see(`Appointment with ${APPLICATION.name}`)).toBeOnTheScreen();
+});
+
+test("a professional ends a link after a question", async () => {
+  const { clientName } = await openClients();
+  await press(clientName);
+
+  await press("End link");
+  await answer("End link");
+
+  expect(await see("No clients yet")).toBeOnTheScreen();
 });
 
 test("the client reads the note and attachment that the professional added", async () => {

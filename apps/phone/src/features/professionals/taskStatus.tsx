@@ -4,6 +4,7 @@ import ClockAlert from "lucide-react-native/icons/clock-alert";
 import ListTodo from "lucide-react-native/icons/list-todo";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { IconDisc } from "../../ui/Icon";
+import { LeadCard } from "../../ui/LeadCard";
 import { useNowMs } from "../../ui/useNow";
 import { careTexts } from "./texts/care";
 
@@ -22,6 +23,12 @@ function statusOf({ isDone, dueAtMs }: Progress, nowMs: number): keyof typeof LO
 
 export function TaskDisc({ task }: { task: Progress }) {
   return <IconDisc {...LOOKS[statusOf(task, useNowMs())]} />;
+}
+
+export function TaskCard({ task }: { task: Progress & Pick<Task, "title"> }) {
+  return (
+    <LeadCard {...LOOKS[statusOf(task, useNowMs())]} title={task.title} body={useDueText()(task)} />
+  );
 }
 
 export function useDueText(): (task: Progress) => string {

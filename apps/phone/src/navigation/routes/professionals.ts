@@ -35,7 +35,8 @@ type PracticeRoutes = {
   ClientMealPlan: ByLink & { plan: MealPlan | null };
   MealPlanTemplates: undefined;
   MealPlanTemplate: { id?: string; plan: MealPlan | null };
-  Agenda: undefined;
+  /** Opens on the day of `atMs`, or else today. */
+  Agenda: { atMs: number } | undefined;
   AgendaSlot: { day?: Day; linkId?: string; slot?: Slot };
 };
 

@@ -13,6 +13,11 @@ export async function hasRole(db: Db, userId: string, role: Role): Promise<boole
   return row !== undefined;
 }
 
+export async function listRoleHolderIds(db: Db, role: Role): Promise<string[]> {
+  const rows = await db.selectFrom("userRole").select("userId").where("role", "=", role).execute();
+  return rows.map(({ userId }) => userId);
+}
+
 export async function requireRole(db: Db, userId: string, role: Role): Promise<void> {
   if (!(await hasRole(db, userId, role)))
     throw new ApiError(403, "FORBIDDEN", `This takes the ${role} role.`);

@@ -1,12 +1,15 @@
 import type { Replies } from "@stomp/contract";
-import { professionalDecided } from "@stomp/contract/professionals/notifications";
+import {
+  professionalApplied,
+  professionalDecided,
+} from "@stomp/contract/professionals/notifications";
 import type { Application, Professional } from "@stomp/contract/professionals/schemas";
 import type { Call } from "../../call";
 import { toFlag } from "../../db/columns";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { ApiError, notFound } from "../../http/errors";
 import { notify } from "../../notifications/notify";
-import { grantRole, hasRole, requireRole } from "../account/roles";
+import { grantRole, hasRole, listRoleHolderIds, requireRole } from "../account/roles";
 import { NEWEST_PROFESSIONALS, selectProfessionals } from "./directory";
 
 type OwnApplication = Replies["professionals"]["applications"]["getOwn"]["application"];
@@ -40,6 +43,15 @@ export async function apply(call: Call, application: Application): Promise<void>
     .values(values)
     .onConflict((conflict) => conflict.column("userId").doUpdateSet(values))
     .execute();
+  if (!values.isWaiting) return;
+
+  const organiserIds = await listRoleHolderIds(db, "organiser");
+  await notify(db, professionalApplied, {
+    userIds: organiserIds.filter((id) => id !== userId),
+    params: {},
+    groupKey: "queue",
+    nowMs,
+  });
 }
 
 export async function updatePresentation(

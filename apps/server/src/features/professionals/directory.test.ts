@@ -24,6 +24,14 @@ test("applying gives neither the role nor a listing", async () => {
   expect(await namesFound(organiser)).toEqual([]);
 });
 
+test("organisers are told of an application", async () => {
+  const { organiser } = await openApplication();
+
+  const { items } = await organiser.api.notifications.list({});
+
+  expect(items).toMatchObject([{ kind: "professionalApplied" }]);
+});
+
 test("approval gives the role and a listing", async () => {
   const { applicant, organiser, decide } = await openApplication();
 

@@ -4,6 +4,7 @@ import {
 } from "@stomp/contract/professionals/notifications";
 import { MAX_SLOT_MINUTES, type Slot } from "@stomp/contract/professionals/schemas";
 import { firstOfMonth } from "@stomp/rules/calendar";
+import { endMsOf } from "@stomp/rules/professionals/timeSpan";
 import { MINUTE_MS, utcDay, type Day } from "@stomp/rules/time";
 import { instantOf } from "@stomp/rules/wallClock";
 import type { Call } from "../../call";
@@ -89,8 +90,4 @@ export async function announce(
     groupKey: id,
     nowMs,
   });
-}
-
-function endMsOf({ startAtMs, durationMin }: Pick<Slot, "startAtMs" | "durationMin">): number {
-  return startAtMs + durationMin * MINUTE_MS;
 }

@@ -52,6 +52,23 @@ test("the buyer is told of shipping", async () => {
   expect(items.map(({ params }) => params)).toContainEqual({ ...order, state: "shipped" });
 });
 
+test("the operator gets one notice that counts the paid orders", async () => {
+  const shop = await startStore();
+  await (await shop.addBuyer()).buy();
+  await (await shop.addBuyer({ creditsCents: 5000 })).checkOut();
+
+  const { items } = await shop.keeper.api.notifications.list({});
+
+  expect(items).toMatchObject([{ kind: "orderToShip", count: 2 }]);
+});
+
+test("the operator hears nothing of an unpaid order", async () => {
+  const shop = await startStore();
+  await (await shop.addBuyer()).buy("reject");
+
+  expect((await shop.keeper.api.notifications.list({})).items).toEqual([]);
+});
+
 test("the buyer cannot cancel after shipping", async () => {
   const { buyer, order } = await shippedOrder();
 

@@ -1,9 +1,10 @@
-import { orderChanged } from "@stomp/contract/store/notifications";
+import { orderChanged, orderToShip } from "@stomp/contract/store/notifications";
 import type { Tracking } from "@stomp/contract/store/schemas";
 import { canCancel, hasShipped, type CancelReason } from "@stomp/rules/store/order";
 import type { CallerContext, ServerContext } from "../../context";
 import { ApiError } from "../../http/errors";
 import { notify } from "../../notifications/notify";
+import { listRoleHolderIds } from "../account/roles";
 import { oweRefund } from "../payments/payments";
 import { readOrderRow, type OrderRow } from "./orders";
 import { returnCredits, returnStock } from "./reservations";
@@ -12,18 +13,28 @@ export function orderHasMovedOn(): ApiError {
   return new ApiError(409, "ORDER_MOVED_ON", "The order is no longer in a state that allows this.");
 }
 
-/** Tells the buyer of every change that they did not make themselves. */
+/** Tells the operators of a paid order, and the buyer of every change that they did not make. */
 export async function changeOrder(
   context: ServerContext,
   order: OrderRow,
   changes: Partial<OrderRow> & Pick<OrderRow, "state">,
 ): Promise<void> {
   await context.db.updateTable("order").set(changes).where("id", "=", order.id).execute();
+  if (changes.state === "paid") await tellOperators(context);
   if (!order.userId || changes.cancelReason === "byBuyer") return;
   await notify(context.db, orderChanged, {
     userIds: [order.userId],
     params: { id: order.id, state: changes.state },
     nowMs: context.clock.nowMs(),
+  });
+}
+
+async function tellOperators({ db, clock }: ServerContext): Promise<void> {
+  await notify(db, orderToShip, {
+    userIds: await listRoleHolderIds(db, "store"),
+    params: {},
+    groupKey: "queue",
+    nowMs: clock.nowMs(),
   });
 }
 

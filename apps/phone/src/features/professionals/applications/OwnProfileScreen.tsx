@@ -1,16 +1,29 @@
 import { useQuery } from "@tanstack/react-query";
 import Briefcase from "lucide-react-native/icons/briefcase";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import UserSearch from "lucide-react-native/icons/user-search";
 import { useApi } from "../../../data/hooks";
 import { commonTexts } from "../../../i18n/commonTexts";
 import { useTexts } from "../../../i18n/wording";
 import type { ScreenProps } from "../../../navigation/navigation";
 import { Banner } from "../../../ui/Banner";
 import { Button } from "../../../ui/Button";
+import { Card } from "../../../ui/Card";
+import { IconDisc } from "../../../ui/Icon";
+import { LeadCard } from "../../../ui/LeadCard";
+import { ListRow } from "../../../ui/ListRow";
 import { Screen } from "../../../ui/Screen";
-import { EmptyState, Loaded } from "../../../ui/states";
+import { Loaded } from "../../../ui/states";
 import { useRefreshOnNotice } from "../hooks";
 import { ProfessionalCard } from "../ProfessionalCard";
 import { applicationTexts } from "../texts/applications";
+
+const TOOLS = [
+  { name: "directoryPage", icon: UserSearch },
+  { name: "booking", icon: CalendarDays },
+  { name: "care", icon: NotebookPen },
+] as const;
 
 export function OwnProfileScreen({ navigation }: ScreenProps<"ProfessionalProfile">) {
   const t = useTexts(applicationTexts);
@@ -26,12 +39,8 @@ export function OwnProfileScreen({ navigation }: ScreenProps<"ProfessionalProfil
 
   if (!professional) {
     return (
-      <Screen title={t("profile")}>
-        <Loaded query={own}>
-          {() => (
-            <EmptyState icon={Briefcase} title={t("offer")} body={t("offerBody")} action={apply} />
-          )}
-        </Loaded>
+      <Screen title={t("profile")} footer={own.data && <Button {...apply} />}>
+        <Loaded query={own}>{() => <Offer />}</Loaded>
       </Screen>
     );
   }
@@ -53,5 +62,19 @@ export function OwnProfileScreen({ navigation }: ScreenProps<"ProfessionalProfil
       />
       <ProfessionalCard professional={professional} />
     </Screen>
+  );
+}
+
+function Offer() {
+  const t = useTexts(applicationTexts);
+  return (
+    <>
+      <LeadCard icon={Briefcase} title={t("offer")} body={t("offerBody")} />
+      <Card isFlush>
+        {TOOLS.map(({ name, icon }) => (
+          <ListRow key={name} leading={<IconDisc icon={icon} />} title={t(name)} />
+        ))}
+      </Card>
+    </>
   );
 }

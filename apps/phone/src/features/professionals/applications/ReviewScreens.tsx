@@ -8,7 +8,7 @@ import { AnswerButtons } from "../../../ui/AnswerButtons";
 import { PagedList } from "../../../ui/List";
 import { Screen } from "../../../ui/Screen";
 import { useSendButton } from "../hooks";
-import { ProfessionalCard, ProfessionalRow } from "../ProfessionalCard";
+import { ProfessionalCard, ProfessionalTeaser } from "../ProfessionalCard";
 import { applicationTexts } from "../texts/applications";
 
 export function ApplicationsScreen({ navigation }: ScreenProps<"ProfessionalApplications">) {
@@ -23,9 +23,10 @@ export function ApplicationsScreen({ navigation }: ScreenProps<"ProfessionalAppl
     <Screen title={t("applications")} layout="fixed">
       <PagedList
         query={waiting}
+        look="cards"
         keyOf={({ id }) => id}
         renderItem={(professional) => (
-          <ProfessionalRow
+          <ProfessionalTeaser
             professional={professional}
             onPress={() => navigation.navigate("ReviewProfessional", { professional })}
           />

@@ -1,23 +1,16 @@
-import type { RecordBody } from "@stomp/contract/records";
-import { dayInZone } from "@stomp/rules/time";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
-import MapPin from "lucide-react-native/icons/map-pin";
 import { useRecord } from "../../../data/hooks";
-import { useFormat, useTexts } from "../../../i18n/wording";
+import { useTexts } from "../../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../../navigation/navigation";
 import { Button } from "../../../ui/Button";
-import { Card } from "../../../ui/Card";
-import { useDayName } from "../../../ui/DayPager";
 import { useConfirm } from "../../../ui/feedback";
-import { Icon } from "../../../ui/Icon";
-import { Column, Row } from "../../../ui/layout";
 import { Screen } from "../../../ui/Screen";
 import { EmptyState, Loaded } from "../../../ui/states";
 import { Text } from "../../../ui/Text";
 import { useNowMs } from "../../../ui/useNow";
 import { useSendButton } from "../hooks";
-import { timeSpanText } from "../SlotCalendar";
 import { agendaTexts } from "../texts/agenda";
+import { AppointmentCard } from "./AppointmentCard";
 
 export function AppointmentSheet({ route }: ScreenProps<"Appointment">) {
   const { id } = route.params;
@@ -27,7 +20,6 @@ export function AppointmentSheet({ route }: ScreenProps<"Appointment">) {
   const appointment = record.data?.body;
   return (
     <Screen
-      overline={appointment?.professionalName}
       title={t("appointment")}
       footer={
         appointment &&
@@ -37,39 +29,16 @@ export function AppointmentSheet({ route }: ScreenProps<"Appointment">) {
       <Loaded query={record}>
         {() =>
           appointment ? (
-            <TimeAndPlace {...appointment} />
+            <>
+              <AppointmentCard appointment={appointment} />
+              <Text variant="caption">{t("ownZone")}</Text>
+            </>
           ) : (
             <EmptyState icon={CalendarClock} title={t("wasCancelled")} />
           )
         }
       </Loaded>
     </Screen>
-  );
-}
-
-function TimeAndPlace(appointment: RecordBody<"appointment">) {
-  const t = useTexts(agendaTexts);
-  const format = useFormat();
-  return (
-    <>
-      <Card>
-        <Column gap={0}>
-          <Text variant="heading">
-            {useDayName()(dayInZone(appointment.startAtMs, format.timeZone), "long")}
-          </Text>
-          <Text variant="numberLarge">{timeSpanText(format, appointment)}</Text>
-          <Text variant="caption">{t("ownZone")}</Text>
-        </Column>
-      </Card>
-      {appointment.place ? (
-        <Card>
-          <Row>
-            <Icon icon={MapPin} colour="muted" />
-            <Text selectable>{appointment.place}</Text>
-          </Row>
-        </Card>
-      ) : null}
-    </>
   );
 }
 

@@ -5,18 +5,17 @@ import { useTexts } from "../../../i18n/wording";
 import type { ScreenProps } from "../../../navigation/navigation";
 import { Button } from "../../../ui/Button";
 import { Card } from "../../../ui/Card";
-import { ListRow } from "../../../ui/ListRow";
 import { Screen } from "../../../ui/Screen";
 import { EmptyState, Loaded, SyncBadge } from "../../../ui/states";
 import { Text } from "../../../ui/Text";
-import { TaskDisc, useDueText } from "../taskStatus";
+import { TaskCard } from "../taskStatus";
 import { careTexts } from "../texts/care";
 import { useAssignedTasks } from "./assignments";
 
 export function AssignedTaskSheet({ route, navigation }: ScreenProps<"AssignedTask">) {
   const { id } = route.params;
   const t = useTexts(careTexts);
-  const dueText = useDueText();
+
   const { clock } = useDevice();
   const save = useSaveRecord();
   const tasks = useAssignedTasks();
@@ -40,6 +39,7 @@ export function AssignedTaskSheet({ route, navigation }: ScreenProps<"AssignedTa
     <Screen
       overline={task.professionalName}
       title={t("task")}
+      actions={<SyncBadge state={task.syncState} />}
       footer={
         <Button
           variant={task.isDone ? "secondary" : "primary"}
@@ -48,14 +48,7 @@ export function AssignedTaskSheet({ route, navigation }: ScreenProps<"AssignedTa
         />
       }
     >
-      <Card isFlush>
-        <ListRow
-          leading={<TaskDisc task={task} />}
-          title={task.title}
-          detail={dueText(task)}
-          trailing={<SyncBadge state={task.syncState} />}
-        />
-      </Card>
+      <TaskCard task={task} />
       {task.notes ? (
         <Card>
           <Text selectable>{task.notes}</Text>

@@ -21,16 +21,22 @@ export function BookingSheet({ route, navigation }: ScreenProps<"BookAppointment
   const confirm = useConfirm();
   const send = useSend();
   const today = useToday();
+  const [month, setMonth] = useState(firstOfMonth(today));
   const [pickedDay, setPickedDay] = useState<Day>();
-  const month = firstOfMonth(pickedDay ?? today);
   const open = useQuery(
     useApi().professionals.client.listOpenSlots.queryOptions({ input: { linkId, month } }),
   );
   const [soonest] = open.data?.slots ?? [];
+  const firstDay = month === firstOfMonth(today) ? today : month;
   const book = useMutation({
     mutationFn: (id: string) => send((api) => api.client.book({ linkId, id, insteadOfId })),
     onSuccess: navigation.goBack,
   });
+
+  function showMonth(day: Day): void {
+    setMonth(firstOfMonth(day));
+    setPickedDay(undefined);
+  }
 
   async function askToBook({ id, startAtMs }: Slot): Promise<void> {
     if (
@@ -45,7 +51,8 @@ export function BookingSheet({ route, navigation }: ScreenProps<"BookAppointment
   return (
     <Screen title={t("pickTime")}>
       <SlotCalendar
-        day={pickedDay ?? (soonest ? dayInZone(soonest.startAtMs, format.timeZone) : today)}
+        day={pickedDay ?? (soonest ? dayInZone(soonest.startAtMs, format.timeZone) : firstDay)}
+        onMonthChange={showMonth}
         onSelect={setPickedDay}
         query={open}
         emptyText={t("tryMarkedDay")}

@@ -13,7 +13,7 @@ import { Select } from "../../../ui/Select";
 import { SearchField } from "../../../ui/TextField";
 import { useSettledText } from "../../../ui/useSettledText";
 import { RegionPicker } from "../../account/RegionPicker";
-import { ProfessionalRow } from "../ProfessionalCard";
+import { ProfessionalTeaser } from "../ProfessionalCard";
 import { directoryTexts } from "../texts/directory";
 
 export function DirectoryScreen({ navigation }: ScreenProps<"Directory">) {
@@ -45,10 +45,11 @@ export function DirectoryScreen({ navigation }: ScreenProps<"Directory">) {
     <Screen title={t("directory")} layout="fixed">
       <PagedList
         query={found}
+        look="cards"
         header={filters}
         keyOf={({ id }) => id}
         renderItem={(professional) => (
-          <ProfessionalRow
+          <ProfessionalTeaser
             professional={professional}
             onPress={() => navigation.navigate("Professional", { id: professional.id })}
           />

@@ -3,7 +3,6 @@ import type { Category } from "@stomp/rules/professionals/sharing";
 import { useQuery } from "@tanstack/react-query";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Hourglass from "lucide-react-native/icons/hourglass";
-import Unlink from "lucide-react-native/icons/unlink";
 import { useState } from "react";
 import { useApi } from "../../../data/hooks";
 import { useTexts } from "../../../i18n/wording";
@@ -11,21 +10,22 @@ import { useAppNavigation, type ScreenProps } from "../../../navigation/navigati
 import { AnswerButtons } from "../../../ui/AnswerButtons";
 import { Button } from "../../../ui/Button";
 import { Card } from "../../../ui/Card";
-import { ListRow } from "../../../ui/ListRow";
 import { Screen } from "../../../ui/Screen";
 import { EmptyState, QueryPlaceholder, shownData } from "../../../ui/states";
-import { useEndLink, useSendButton } from "../hooks";
+import { EndLinkCard } from "../EndLinkCard";
+import { useRefreshOnNotice, useSendButton } from "../hooks";
 import { ProfessionalRow } from "../ProfessionalCard";
 import { agendaTexts } from "../texts/agenda";
 import { directoryTexts } from "../texts/directory";
 import { linkTexts } from "../texts/links";
-import { AssignmentsCard } from "./AssignmentsCard";
+import { AssignmentCards } from "./AssignmentCards";
 import { FirstChoice, PresentSharing } from "./sharing";
 
 export function LinkScreen({ route }: ScreenProps<"ProfessionalLink">) {
   const query = useQuery(
     useApi().professionals.client.getLink.queryOptions({ input: route.params }),
   );
+  useRefreshOnNotice();
   const link = shownData(query);
   if (!link)
     return (
@@ -72,7 +72,7 @@ function OwnRequest({ link }: { link: OwnLink }) {
 
 function ActiveLink({ link }: { link: OwnLink }) {
   const { navigate } = useAppNavigation();
-  const endLink = useEndLink("client", link.id);
+
   return (
     <Screen
       title={useTexts(directoryTexts)(link.professional.kind)}
@@ -85,11 +85,9 @@ function ActiveLink({ link }: { link: OwnLink }) {
       }
     >
       <LinkedProfessional link={link} />
-      <AssignmentsCard linkId={link.id} />
+      <AssignmentCards linkId={link.id} />
       <PresentSharing link={link} />
-      <Card isFlush>
-        <ListRow isDestructive icon={Unlink} title={useTexts(linkTexts)("end")} onPress={endLink} />
-      </Card>
+      <EndLinkCard side="client" linkId={link.id} />
     </Screen>
   );
 }

@@ -1,17 +1,13 @@
 import type { Professional } from "@stomp/contract/professionals/schemas";
-import type { Category } from "@stomp/rules/professionals/sharing";
 import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
 import { useApi, useSession } from "../../../data/hooks";
 import { useTexts } from "../../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../../navigation/navigation";
 import { Button } from "../../../ui/Button";
 import { Screen } from "../../../ui/Screen";
 import { Loaded, shownData } from "../../../ui/states";
-import { useSendButton } from "../hooks";
 import { ProfessionalCard } from "../ProfessionalCard";
 import { linkTexts } from "../texts/links";
-import { FirstChoice } from "./sharing";
 
 export function ProfessionalScreen({ route }: ScreenProps<"Professional">) {
   const { id } = route.params;
@@ -50,23 +46,4 @@ function LinkButton({
       />
     );
   return <Button label={t("ask")} onPress={() => navigate("AskProfessional", { professional })} />;
-}
-
-export function AskSheet({ route, navigation }: ScreenProps<"AskProfessional">) {
-  const { professional } = route.params;
-  const t = useTexts(linkTexts);
-  const [shared, setShared] = useState<Category[]>([]);
-  const ask = useSendButton(
-    (api) => api.client.ask({ proId: professional.id, shared }),
-    () => navigation.popTo("Professionals"),
-  );
-  return (
-    <Screen
-      overline={professional.name}
-      title={t("request")}
-      footer={<Button label={t("sendRequest")} {...ask} />}
-    >
-      <FirstChoice value={shared} onChange={setShared} />
-    </Screen>
-  );
 }

@@ -9,12 +9,14 @@ import { useAppNavigation, type ScreenProps } from "../../../navigation/navigati
 import { Button } from "../../../ui/Button";
 import { PagedList } from "../../../ui/List";
 import { Screen } from "../../../ui/Screen";
+import { Text } from "../../../ui/Text";
 import { useRefreshOnNotice } from "../hooks";
 import { ProfessionalRow } from "../ProfessionalCard";
 import { applicationTexts } from "../texts/applications";
 import { directoryTexts } from "../texts/directory";
 import { linkTexts } from "../texts/links";
 import { sharingTexts } from "../texts/sharing";
+import { AssignmentCards } from "./AssignmentCards";
 
 export function ProfessionalsScreen({ navigation }: ScreenProps<"Professionals">) {
   const t = useTexts(directoryTexts);
@@ -25,6 +27,7 @@ export function ProfessionalsScreen({ navigation }: ScreenProps<"Professionals">
     }),
   );
   useRefreshOnNotice();
+  const hasLinks = Boolean(links.data?.pages[0]?.items.length);
   const footer = (
     <>
       <Button
@@ -39,6 +42,12 @@ export function ProfessionalsScreen({ navigation }: ScreenProps<"Professionals">
     <Screen title={t("professionals")} layout="fixed" footer={footer}>
       <PagedList
         query={links}
+        header={
+          <>
+            <AssignmentCards />
+            {hasLinks && <Text variant="heading">{t("yours")}</Text>}
+          </>
+        }
         keyOf={({ id }) => id}
         renderItem={(link) => <LinkRow link={link} />}
         empty={{ icon: Stethoscope, title: t("noLinks"), body: t("noLinksBody") }}
@@ -64,6 +73,7 @@ function LinkRow({ link }: { link: OwnLink }) {
     <ProfessionalRow
       professional={link.professional}
       status={status()}
+      awaitsAnswer={link.state === "requested" && link.askedBy === "pro"}
       onPress={() => navigate("ProfessionalLink", { linkId: link.id })}
     />
   );

@@ -128,8 +128,8 @@ function Activities({ activities }: { activities: NonNullable<SharedData["activi
             leading={<IconDisc icon={SPORT_ICONS[activity.sport]} />}
             title={titleOf(activity)}
             detail={[
-              dayName(activity.day),
-              format.duration(activity.movingS),
+              dayName(activity.day, "short"),
+              `${format.number(activity.movingS / 60)} min`,
               `${format.number(activity.calories)} kcal`,
             ].join(" · ")}
             trailing={

@@ -1,5 +1,6 @@
 import type { Slot } from "@stomp/contract/professionals/schemas";
 import { firstOfMonth } from "@stomp/rules/calendar";
+import { dayInZone } from "@stomp/rules/time";
 import { useQuery } from "@tanstack/react-query";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
@@ -12,16 +13,17 @@ import { Button } from "../../../ui/Button";
 import { IconDisc } from "../../../ui/Icon";
 import { ListRow } from "../../../ui/ListRow";
 import { Screen } from "../../../ui/Screen";
-import { useToday } from "../../../ui/useNow";
+import { useNowMs } from "../../../ui/useNow";
 import { useRefreshOnNotice } from "../hooks";
 import { SlotCalendar, timeSpanText } from "../SlotCalendar";
 import { agendaTexts } from "../texts/agenda";
 import { useClients } from "./useClients";
 
-export function AgendaScreen({ navigation }: ScreenProps<"Agenda">) {
+export function AgendaScreen({ route, navigation }: ScreenProps<"Agenda">) {
   const t = useTexts(agendaTexts);
   const format = useFormat();
-  const [day, setDay] = useState(useToday());
+  const nowMs = useNowMs();
+  const [day, setDay] = useState(dayInZone(route.params?.atMs ?? nowMs, format.timeZone));
   const slots = useQuery(
     useApi().professionals.pro.listSlots.queryOptions({ input: { month: firstOfMonth(day) } }),
   );
@@ -30,14 +32,15 @@ export function AgendaScreen({ navigation }: ScreenProps<"Agenda">) {
 
   function renderSlot(slot: Slot): ReactElement {
     const athlete = clients?.find(({ linkId }) => linkId === slot.linkId)?.athlete;
+    const holder = athlete?.name ?? t(slot.linkId ? "appointment" : "open");
     return (
       <ListRow
         key={slot.id}
         leading={
           athlete ? <Avatar athlete={athlete} /> : <IconDisc icon={CalendarClock} colour="muted" />
         }
-        title={athlete?.name ?? t(slot.linkId ? "appointment" : "open")}
-        detail={[timeSpanText(format, slot), slot.place].filter(Boolean).join(" · ")}
+        title={timeSpanText(format, slot)}
+        detail={[holder, slot.place].filter(Boolean).join(" · ")}
         onPress={() => navigation.navigate("AgendaSlot", { slot })}
       />
     );
@@ -58,6 +61,7 @@ export function AgendaScreen({ navigation }: ScreenProps<"Agenda">) {
       <SlotCalendar
         day={day}
         onSelect={setDay}
+        onMonthChange={setDay}
         query={slots}
         emptyText={t("addSlotsHint")}
         renderSlot={renderSlot}

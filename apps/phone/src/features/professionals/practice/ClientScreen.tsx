@@ -4,13 +4,13 @@ import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import ListTodo from "lucide-react-native/icons/list-todo";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Salad from "lucide-react-native/icons/salad";
-import Unlink from "lucide-react-native/icons/unlink";
 import { useState, type ReactNode } from "react";
 import { useApi } from "../../../data/hooks";
 import { BY_CURSOR } from "../../../data/paging";
+import { useRefresh } from "../../../data/useRefresh";
 import { useTexts } from "../../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../../navigation/navigation";
-import { Button, IconButton } from "../../../ui/Button";
+import { Button } from "../../../ui/Button";
 import { Section } from "../../../ui/Card";
 import { PagedList } from "../../../ui/List";
 import { ListRow } from "../../../ui/ListRow";
@@ -18,19 +18,18 @@ import { Screen } from "../../../ui/Screen";
 import { Segmented } from "../../../ui/Segmented";
 import { QueryPlaceholder, shownData } from "../../../ui/states";
 import { NutrientStats } from "../../nutrition/NutrientStats";
+import { EndLinkCard } from "../EndLinkCard";
 import { CareNotes } from "../file/CareNotes";
 import { SharedFood } from "../file/SharedFood";
 import { SharedProgress } from "../file/SharedProgress";
-import { useEndLink } from "../hooks";
 import { TaskDisc, useDueText } from "../taskStatus";
 import { agendaTexts } from "../texts/agenda";
 import { careTexts } from "../texts/care";
-import { linkTexts } from "../texts/links";
 
 const PARTS = ["progress", "food", "tasks", "careFile"] as const;
 type Part = (typeof PARTS)[number];
 
-type PartProps = { linkId: string; tabs: ReactNode; frame: { title: string; actions: ReactNode } };
+type PartProps = { linkId: string; tabs: ReactNode; title: string };
 
 const PART_SCREENS = {
   progress: ProgressPart,
@@ -42,8 +41,7 @@ const PART_SCREENS = {
 export function ClientScreen({ route }: ScreenProps<"Client">) {
   const { linkId } = route.params;
   const t = useTexts(careTexts);
-  const endLabel = useTexts(linkTexts)("end");
-  const endLink = useEndLink("pro", linkId);
+
   const [part, setPart] = useState<Part>("progress");
   const query = useQuery(useApi().professionals.pro.getClient.queryOptions({ input: { linkId } }));
   const client = shownData(query);
@@ -58,10 +56,7 @@ export function ClientScreen({ route }: ScreenProps<"Client">) {
   return (
     <PartScreen
       linkId={linkId}
-      frame={{
-        title: client.athlete.name,
-        actions: <IconButton icon={Unlink} label={endLabel} onPress={endLink} />,
-      }}
+      title={client.athlete.name}
       tabs={
         <Segmented
           options={PARTS.map((value) => ({ value, label: t(value) }))}
@@ -73,12 +68,13 @@ export function ClientScreen({ route }: ScreenProps<"Client">) {
   );
 }
 
-function ProgressPart({ linkId, tabs, frame }: PartProps) {
+function ProgressPart({ linkId, tabs, title }: PartProps) {
   const { navigate } = useAppNavigation();
   const label = useTexts(agendaTexts)("addAppointment");
   return (
     <Screen
-      {...frame}
+      title={title}
+      onRefresh={useRefresh("professionals")}
       footer={
         <Button
           icon={CalendarPlus}
@@ -89,11 +85,12 @@ function ProgressPart({ linkId, tabs, frame }: PartProps) {
     >
       {tabs}
       <SharedProgress side="pro" linkId={linkId} />
+      <EndLinkCard side="pro" linkId={linkId} />
     </Screen>
   );
 }
 
-function FoodPart({ linkId, tabs, frame }: PartProps) {
+function FoodPart({ linkId, tabs, title }: PartProps) {
   const t = useTexts(careTexts);
   const { navigate } = useAppNavigation();
   const plan = useQuery(useApi().professionals.pro.getMealPlan.queryOptions({ input: { linkId } }))
@@ -106,7 +103,7 @@ function FoodPart({ linkId, tabs, frame }: PartProps) {
     />
   );
   return (
-    <Screen {...frame} footer={footer}>
+    <Screen title={title} onRefresh={useRefresh("professionals")} footer={footer}>
       {tabs}
       <SharedFood side="pro" linkId={linkId} />
       {plan && (
@@ -118,7 +115,7 @@ function FoodPart({ linkId, tabs, frame }: PartProps) {
   );
 }
 
-function TasksPart({ linkId, tabs, frame }: PartProps) {
+function TasksPart({ linkId, tabs, title }: PartProps) {
   const t = useTexts(careTexts);
   const dueText = useDueText();
   const { navigate } = useAppNavigation();
@@ -130,7 +127,7 @@ function TasksPart({ linkId, tabs, frame }: PartProps) {
   );
   return (
     <Screen
-      {...frame}
+      title={title}
       layout="fixed"
       footer={
         <Button
@@ -158,12 +155,12 @@ function TasksPart({ linkId, tabs, frame }: PartProps) {
   );
 }
 
-function CareFilePart({ linkId, tabs, frame }: PartProps) {
+function CareFilePart({ linkId, tabs, title }: PartProps) {
   const { navigate } = useAppNavigation();
   const label = useTexts(careTexts)("addNote");
   return (
     <Screen
-      {...frame}
+      title={title}
       layout="fixed"
       footer={
         <Button icon={NotebookPen} label={label} onPress={() => navigate("CareNote", { linkId })} />

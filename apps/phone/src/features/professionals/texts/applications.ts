@@ -9,9 +9,24 @@ export const applicationTexts = defineTexts("professionalApplications", {
     es: "Atiende a tus clientes en Stomp",
   },
   offerBody: {
-    en: "Trainers, nutritionists, gyms and schools get a page in the directory, an agenda and care files.",
-    pt: "Treinadores, nutricionistas, academias e escolas ganham página no diretório, agenda e prontuários.",
-    es: "Entrenadores, nutricionistas, gimnasios y escuelas tienen página en el directorio, agenda y fichas.",
+    en: "For trainers, nutritionists, gyms and schools.",
+    pt: "Para treinadores, nutricionistas, academias e escolas.",
+    es: "Para entrenadores, nutricionistas, gimnasios y escuelas.",
+  },
+  directoryPage: {
+    en: "A page in the directory",
+    pt: "Uma página no diretório",
+    es: "Una página en el directorio",
+  },
+  booking: {
+    en: "An agenda that clients book",
+    pt: "Horários que os clientes reservam",
+    es: "Horarios que tus clientes reservan",
+  },
+  care: {
+    en: "Tasks, nutrition plans and care files",
+    pt: "Tarefas, planos alimentares e prontuários",
+    es: "Tareas, planes de nutrición y fichas",
   },
   apply: { en: "Apply", pt: "Candidatar-se", es: "Solicitar" },
   application: { en: "Application", pt: "Candidatura", es: "Solicitud" },
@@ -43,6 +58,16 @@ export const applicationTexts = defineTexts("professionalApplications", {
     en: "Professional applications",
     pt: "Candidaturas de profissionais",
     es: "Solicitudes de profesionales",
+  },
+  newApplications_one: {
+    en: "A professional has applied",
+    pt: "Um profissional se candidatou",
+    es: "Un profesional envió su solicitud",
+  },
+  newApplications_other: {
+    en: "{{count}} professionals have applied",
+    pt: "{{count}} profissionais se candidataram",
+    es: "{{count}} profesionales enviaron su solicitud",
   },
   noApplications: {
     en: "No applications are waiting",

@@ -2,6 +2,7 @@ import { defineTexts } from "../../../i18n/texts";
 
 export const directoryTexts = defineTexts("directory", {
   professionals: { en: "Professionals", pt: "Profissionais", es: "Profesionales" },
+  yours: { en: "Your professionals", pt: "Seus profissionais", es: "Tus profesionales" },
   directory: { en: "Directory", pt: "Diretório", es: "Directorio" },
   find: { en: "Find a professional", pt: "Encontrar profissional", es: "Buscar profesional" },
   trainer: { en: "Trainer", pt: "Treinador", es: "Entrenador" },

@@ -2,6 +2,16 @@ import { defineTexts } from "../../../i18n/texts";
 
 export const operatorTexts = defineTexts("storeOperator", {
   queue: { en: "Order queue", pt: "Fila de pedidos", es: "Cola de pedidos" },
+  newOrders_one: {
+    en: "A new order to ship",
+    pt: "Um novo pedido para enviar",
+    es: "Un pedido nuevo por enviar",
+  },
+  newOrders_other: {
+    en: "{{count}} new orders to ship",
+    pt: "{{count}} novos pedidos para enviar",
+    es: "{{count}} pedidos nuevos por enviar",
+  },
   noOrders: { en: "No orders here", pt: "Nenhum pedido aqui", es: "No hay pedidos aquí" },
   noOrdersDetail: {
     en: "Orders join the queue once they are paid.",
