@@ -103,12 +103,16 @@ export function FittedText({ style, ...props }: TextProps & { children: string }
   return <Text onLayout={measure} style={[font, style]} {...props} />;
 }
 
+export function useReadableWidth(text: string, look: TextProps): number {
+  return readableWidth(text, useDrawnFontSize(look));
+}
+
 /**
  * The style for a text's column in a `Row` that `wraps`. The column fills the row, and its
  * neighbours move to the next line before they squeeze its words.
  */
 export function useRoomFor(text: string, variant: TextVariant): ViewStyle {
-  const width = readableWidth(text, useDrawnFontSize({ variant }));
+  const width = useReadableWidth(text, { variant });
   // Yoga ignores the size of a row's only child that both grows and shrinks, so this one only grows.
   return { width, maxWidth: "100%", flexGrow: 1 };
 }

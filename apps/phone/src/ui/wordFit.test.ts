@@ -31,9 +31,9 @@ describe("the room that a text asks for", () => {
     );
   });
 
-  test("stops growing for an address", () => {
-    expect(readableWidth("a-very-long-address@example.com", 20)).toBe(
-      readableWidth("address@example.com", 20),
+  test("is that of an ordinary line for an address", () => {
+    expect(readableWidth("riverloop@example.com", 20)).toBe(
+      readableWidth("Go to the top of it", 20),
     );
   });
 });

@@ -3,18 +3,19 @@
 
 /** Of the font size. A little above the average of bold system fonts. */
 const LETTER_WIDTH = 0.58;
-/** Anything longer is an address or a code, which may break. */
-const MAX_WORD_LETTERS = 16;
+/** Anything longer is an address or a code, for which no neighbour gives way. */
+const MAX_WORD_LETTERS = 15;
 const MIN_LINE_LETTERS = 12;
 
 function longestWordLetters(text: string): number {
-  const longest = text.split(/\s/).reduce((most, word) => Math.max(most, word.length), 0);
-  return Math.min(longest, MAX_WORD_LETTERS);
+  return text.split(/\s/).reduce((most, word) => Math.max(most, word.length), 0);
 }
 
 /** The least width at which a text keeps its words whole and has more than a short one a line. */
 export function readableWidth(text: string, fontSize: number): number {
-  const letters = Math.max(longestWordLetters(text), Math.min(text.length, MIN_LINE_LETTERS));
+  const longest = longestWordLetters(text);
+  const lineLetters = Math.min(text.length, MIN_LINE_LETTERS);
+  const letters = longest > MAX_WORD_LETTERS ? lineLetters : Math.max(longest, lineLetters);
   return letters * LETTER_WIDTH * fontSize;
 }
 
