@@ -11,6 +11,19 @@ function gpxOf(track, title = null) {
 
 const plainGpx = gpxOf(trackFrom().east(100).build());
 
+test("times keep their milliseconds across the end of a minute and of a year", () => {
+  const times = [
+    "2026-12-31T23:59:09.050Z",
+    "2026-12-31T23:59:59.999Z",
+    "2027-01-01T00:00:00.000Z",
+  ];
+  const line = times.map((time) => ({ lat: 38.7, lon: -9.1, atMs: Date.parse(time) }));
+
+  const gpx = writeGpx({ title: null, sport: "run", lines: [line] });
+
+  expect(gpx.match(/(?<=<time>)[^<]+/g)).toEqual(times);
+});
+
 test("a pause survives export and import", () => {
   const track = trackFrom().east(200).event("pause").east(250).event("resume").east(200).build();
 

@@ -22,6 +22,8 @@ export type AccountTables = {
   /** For search. Words are UTF-8 bytes, which sort alike whatever the database's collation. */
   nameWord: { word: Buffer; userId: string };
   userRole: { userId: string; role: Role };
+  /** Accounts that are closed and not yet erased. */
+  accountDeletion: { userId: string; askedAtMs: number };
   /** The random ids under which deleted accounts' cell shares are fading. */
   formerHolder: { id: string; leftAtMs: number };
 };
@@ -30,5 +32,6 @@ export const accountExports: ExportRules<AccountTables> = {
   user: { ownedBy: ["id"] },
   nameWord: { notExported: "It repeats the words of the handle and the display name." },
   userRole: { ownedBy: ["userId"] },
+  accountDeletion: { ownedBy: ["userId"] },
   formerHolder: { notExported: "Its rows no longer belong to an account." },
 };

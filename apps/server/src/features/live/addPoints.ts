@@ -12,6 +12,7 @@ import { toFlag } from "../../db/columns";
 import type { Db } from "../../db/database";
 import type { LiveShare } from "../../db/tables/live";
 import { inTransaction } from "../../db/transaction";
+import { notFound } from "../../http/errors";
 import { notify } from "../../notifications/notify";
 import { publish, recheckChannel } from "../../realtime/publish";
 import { readAppearanceToOthers } from "../account/appearance";
@@ -30,12 +31,15 @@ export async function addPoints(
   asker: Asker,
   sent: SentPoints,
 ): Promise<number> {
-  const before = await readOwnShare(db, asker, sent.id);
-  const isFull = before.pointCount + sent.points.length > MAX_POINTS_PER_SHARE;
-  if (isFull || !(await mayShareTo(db, asker, before))) {
-    await inTransaction(db, (db) => stopShare(db, asker, sent.id));
-  }
-  const share = await inTransaction(db, (db) => advance({ db, random }, asker, sent));
+  const share = await inTransaction(db, async (db) => {
+    const before = await readOwnShare(db, asker, sent.id);
+    const hasRoom = before.pointCount + sent.points.length <= MAX_POINTS_PER_SHARE;
+    if (hasRoom && (await mayShareTo(db, asker, before)))
+      return advance({ db, random }, asker, before, sent);
+    await stopShare(db, asker, sent.id);
+    return null;
+  });
+  if (!share) throw notFound("live run");
   // Outside the transaction, where all runners of one map would conflict over each other's rows.
   if (share.state === "visible") await refreshMapIfDue(db, share, asker.nowMs);
   return share.receivedUntilMs;
@@ -44,9 +48,9 @@ export async function addPoints(
 async function advance(
   { db, random }: Context,
   asker: Asker,
+  share: LiveShare,
   sent: SentPoints,
 ): Promise<LiveShare> {
-  const share = await readOwnShare(db, asker, sent.id);
   const points = thinPoints(sent.points, share.receivedUntilMs);
   const latest = points.at(-1);
   if (!latest) return share;

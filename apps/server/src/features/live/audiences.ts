@@ -64,16 +64,14 @@ export async function announceMapChange(
   for (const key of keys) publish(db, mapChannels[audienceKind], key, {});
 }
 
-async function listOpenEvents(
-  db: Db,
-  { userId, nowMs }: Asker,
-): Promise<{ id: string; name: string }[]> {
-  if (!(await hasOptedIn(db, userId))) return [];
+function listOpenEvents(db: Db, { userId, nowMs }: Asker): Promise<{ id: string; name: string }[]> {
   return db
     .selectFrom("eventAttendee")
     .innerJoin("socialEvent", "socialEvent.id", "eventAttendee.eventId")
-    .select(["id", "title as name"])
+    .innerJoin("user", "user.id", "eventAttendee.userId")
+    .select(["socialEvent.id", "title as name"])
     .where("userId", "=", userId)
+    .where("social", "=", 1)
     .where("startAtMs", "<=", nowMs + EVENT_OPENS_BEFORE_MS)
     .where("startAtMs", ">", nowMs - EVENT_STAYS_OPEN_MS)
     .orderBy("startAtMs", "desc")

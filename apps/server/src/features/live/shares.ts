@@ -2,15 +2,18 @@ import { liveChannel } from "@stomp/contract/live/channels";
 import type { NewShare } from "@stomp/contract/live/schemas";
 import { SHARE_LASTS_MS } from "@stomp/rules/live/timing";
 import { HOUR_MS } from "@stomp/rules/time";
+import { sql } from "kysely";
 import type { Caller } from "../../context";
 import type { Db } from "../../db/database";
+import { deleteSome } from "../../db/deleteSome";
 import type { LiveShare } from "../../db/tables/live";
 import { notFound } from "../../http/errors";
 import { inBatches, type Job } from "../../jobs/job";
 import { recheckChannel } from "../../realtime/publish";
 import { announceMapChange, mayShareTo, type Asker } from "./audiences";
 
-const SHARES_FORGOTTEN_AT_ONCE = 10;
+const SHARES_FORGOTTEN_AT_ONCE = 200;
+const POINTS_FORGOTTEN_AT_ONCE = 2000;
 
 /** An athlete shares one activity with one audience, so this ends any earlier share. */
 export async function startShare(
@@ -94,21 +97,31 @@ export async function leaveSight(db: Db, share: LiveShare): Promise<void> {
 export const forgetExpiredShares: Job = {
   name: "forgetExpiredShares",
   everyMs: HOUR_MS,
-  run: ({ db, clock }) =>
-    inBatches(db, async (db) => {
-      const expiredIds = db
-        .selectFrom("liveShare")
-        .select("id")
-        .where("expiresAtMs", "<=", clock.nowMs())
-        .limit(SHARES_FORGOTTEN_AT_ONCE);
-      const forgotten = await db
-        .deleteFrom("liveShare")
-        .where("id", "in", expiredIds)
-        .returning("id")
-        .execute();
-      return forgotten.length;
-    }),
+  run: ({ db, clock }) => inBatches(db, (db) => forgetSomeShares(db, clock.nowMs())),
 };
+
+/** Points go first, since a share that was never stopped can have thousands. */
+async function forgetSomeShares(db: Db, nowMs: number): Promise<number> {
+  const expiredIds = db
+    .selectFrom("liveShare")
+    .select("id")
+    .where("expiresAtMs", "<=", nowMs)
+    .orderBy("expiresAtMs")
+    .limit(SHARES_FORGOTTEN_AT_ONCE);
+  const pointCount = await deleteSome(db, {
+    table: "livePoint",
+    primaryKey: ["shareId", "sequence"],
+    where: sql`"shareId" in ${expiredIds}`,
+    limit: POINTS_FORGOTTEN_AT_ONCE,
+  });
+  if (pointCount === POINTS_FORGOTTEN_AT_ONCE) return pointCount;
+  const forgotten = await db
+    .deleteFrom("liveShare")
+    .where("id", "in", expiredIds)
+    .returning("id")
+    .execute();
+  return forgotten.length;
+}
 
 async function endShare(db: Db, share: LiveShare): Promise<void> {
   await db.updateTable("liveShare").set({ state: "ended" }).where("id", "=", share.id).execute();

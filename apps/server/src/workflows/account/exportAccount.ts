@@ -33,7 +33,7 @@ function zipOf(files: ExportFile[]): Readable {
   const fail = (error: Error) => archive.destroy(error);
   for (const { path, read } of files) {
     zip.addReadStreamLazy(path, (supply) =>
-      read().then((content) => supply(null, Readable.from(content)), fail),
+      supply(null, Readable.from(read(), { objectMode: false }).on("error", fail)),
     );
   }
   zip.end();
