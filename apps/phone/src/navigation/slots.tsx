@@ -38,8 +38,8 @@ export type SlotProps = {
   groupActions: { groupId: string };
   /** Above the feed's posts. */
   feedHeader: object;
-  /** Buttons for an event's attendees. */
-  eventActions: { eventId: string; title: string };
+  /** Rows for an event's attendees. */
+  eventActions: { eventId: string };
   /** Round controls of the run screen. */
   runControls: { activityId: string };
   /** Cards above the run screen's figures. */

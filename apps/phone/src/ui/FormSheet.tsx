@@ -30,6 +30,8 @@ type FormSheetProps<Values extends FieldValues, Parsed> = {
   saveLabel?: string;
   form: UseFormReturn<Values, unknown, Parsed>;
   onSave(values: Parsed): Promise<unknown>;
+  /** Runs once the sheet has been closed, to lead on to what was saved. */
+  onSaved?(): void;
   /** Left out for an entry that is new. */
   onDelete?(): Promise<unknown>;
   children: ReactNode;
@@ -40,6 +42,7 @@ export function FormSheet<Values extends FieldValues, Parsed>({
   saveLabel,
   form,
   onSave,
+  onSaved,
   onDelete,
   ...screen
 }: FormSheetProps<Values, Parsed>) {
@@ -47,7 +50,13 @@ export function FormSheet<Values extends FieldValues, Parsed>({
   const common = useTexts(commonTexts);
   const confirm = useConfirm();
   const leave = useDiscardGuard(form.formState.isDirty);
-  const save = useMutation({ mutationFn: onSave, onSuccess: leave });
+  const save = useMutation({
+    mutationFn: onSave,
+    onSuccess() {
+      leave();
+      onSaved?.();
+    },
+  });
   const remove = useMutation({ mutationFn: onDelete, onSuccess: leave });
 
   async function askToDelete(): Promise<void> {

@@ -22,6 +22,9 @@ export type Group = z.infer<typeof group>;
 const member = namedAthlete.extend({ isOwner: z.boolean() });
 export type Member = z.infer<typeof member>;
 
+const invitee = namedAthlete.extend({ membership: z.enum(["none", "invited", "member"]) });
+export type Invitee = z.infer<typeof invitee>;
+
 export const DISCIPLINES = ["onFoot", "ride"] as const;
 export type Discipline = (typeof DISCIPLINES)[number];
 
@@ -46,6 +49,11 @@ export const groupEndpoints = {
   join: oc.route({ method: "PUT", path: "/groups/{id}/membership" }).input(byId).output(done),
   /** It also declines an invitation. */
   leave: oc.route({ method: "DELETE", path: "/groups/{id}/membership" }).input(byId).output(done),
+  /** The viewer's friends, or whoever matches the query, with how each stands to the group. */
+  listInvitees: oc
+    .route({ method: "GET", path: "/groups/{id}/invitees" })
+    .input(searchQuery.extend({ id }))
+    .output(pageOf(invitee)),
   invite: oc
     .route({ method: "PUT", path: "/groups/{id}/members/{athleteId}" })
     .input(groupAndAthlete)

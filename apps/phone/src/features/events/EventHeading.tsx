@@ -2,7 +2,7 @@ import type { SocialEvent } from "@stomp/contract/social/events";
 import { dayInZone, isTimeZone } from "@stomp/rules/time";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { Column, Row } from "../../ui/layout";
-import { Text } from "../../ui/Text";
+import { FittedText, Text } from "../../ui/Text";
 import { useTheme } from "../../ui/theme";
 import { cityOf } from "../account/timeZones";
 import { eventTexts } from "./texts";
@@ -30,11 +30,28 @@ export function EventHeading({ event, isLarge }: { event: SocialEvent; isLarge?:
         <Text variant="number">{format.number(new Date(day).getUTCDate())}</Text>
       </Column>
       <Column gap={2} fills>
-        <Text variant={isLarge ? "title" : "heading"}>{event.title}</Text>
+        <EventStatus event={event} />
+        <FittedText variant={isLarge ? "title" : "heading"}>{event.title}</FittedText>
         <Text>{there === here ? there : t("timeIn", { time: there, city: cityOf(timeZone) })}</Text>
         {there !== here && <Text variant="caption">{t("yourTime", { time: here })}</Text>}
       </Column>
     </Row>
+  );
+}
+
+function EventStatus({ event: { isOver, isAttending, isMine } }: { event: SocialEvent }) {
+  const t = useTexts(eventTexts);
+  if (isOver)
+    return (
+      <Text variant="label" colour="muted">
+        {t("over")}
+      </Text>
+    );
+  if (!isAttending) return null;
+  return (
+    <Text variant="label" colour="accent">
+      {t(isMine ? "youHost" : "youGo")}
+    </Text>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { SocialEvent } from "@stomp/contract/social/events";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Check from "lucide-react-native/icons/check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Plus from "lucide-react-native/icons/plus";
 import Users from "lucide-react-native/icons/users";
@@ -12,7 +11,7 @@ import { useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
-import { Row } from "../../ui/layout";
+import { Column, Row } from "../../ui/layout";
 import { PagedList } from "../../ui/List";
 import { Pill } from "../../ui/Pill";
 import { Text } from "../../ui/Text";
@@ -62,20 +61,12 @@ function EventCard({ event }: { event: SocialEvent }) {
       <EventHeading event={event} />
       <Row gap={8}>
         <Icon icon={MapPin} colour="muted" size={16} />
-        <Text variant="caption" numberOfLines={1}>
-          {[event.placeName, event.groupName].filter(Boolean).join(" · ")}
-        </Text>
-      </Row>
-      <Row gap={8} wraps>
+        <Column fills>
+          <Text variant="caption">
+            {[event.placeName, event.groupName].filter(Boolean).join(" · ")}
+          </Text>
+        </Column>
         <Pill isSmall icon={Users} label={t("going", { count: event.attendeeCount })} />
-        {event.isAttending && (
-          <Pill
-            isSmall
-            icon={Check}
-            iconColour="accent"
-            label={t(event.isMine ? "youHost" : "youGo")}
-          />
-        )}
       </Row>
     </Card>
   );

@@ -11,7 +11,7 @@ import Users from "lucide-react-native/icons/users";
 import { useMemo } from "react";
 import { useApi, usePreference } from "../../data/hooks";
 import { BY_CURSOR } from "../../data/paging";
-import { useFormat, useTexts } from "../../i18n/wording";
+import { useTexts } from "../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
 import { Slot } from "../../navigation/slots";
 import { Button } from "../../ui/Button";
@@ -26,6 +26,7 @@ import { Text } from "../../ui/Text";
 import { useTheme } from "../../ui/theme";
 import { AlertPermissionBanner } from "../notifications/AlertPermissionBanner";
 import { AthleteRow } from "../social/AthleteRow";
+import { FacesRow } from "../social/FacesRow";
 import { useConfirmedChange, useSocialChange } from "../social/hooks";
 import { MenuButton } from "../social/Menu";
 import { useSafetyItems } from "../social/SafetyMenu";
@@ -59,26 +60,31 @@ function PlaceMap({ position, label }: { position: Position; label: string }) {
 
 function EventDetails({ event }: { event: SocialEvent }) {
   const t = useTexts(eventTexts);
-  const format = useFormat();
   const navigation = useAppNavigation();
-  const { id, title, description } = event;
+  const { id, description, groupId } = event;
   const isAwaited = event.isAttending && !event.isOver;
   return (
     <>
       <EventHeading event={event} isLarge />
       {description ? <Text selectable>{description}</Text> : null}
-      {isAwaited && <Slot name="eventActions" eventId={id} title={title} />}
       <Card isFlush>
         <ListRow icon={MapPin} title={event.placeName} />
-        <ListRow
-          icon={Users}
-          title={t("attendees")}
-          value={format.number(event.attendeeCount)}
+        {isAwaited && <ReminderRow />}
+        {isAwaited && <Slot name="eventActions" eventId={id} />}
+      </Card>
+      <Card isFlush>
+        <FacesRow
+          title={t("going", { count: event.attendeeCount })}
+          athletes={useAttendees(id).data}
           onPress={() => navigation.navigate("EventAttendees", { id })}
         />
-        {isAwaited && <ReminderRow />}
-        <ListRow icon={Eye} title={t("audience")} value={event.groupName ?? t(event.audience)} />
         <AthleteRow athlete={event.host} detail={t("host")} />
+        <ListRow
+          icon={Eye}
+          title={t("audience")}
+          value={event.groupName ?? t(event.audience)}
+          onPress={groupId ? () => navigation.navigate("Group", { id: groupId }) : undefined}
+        />
       </Card>
       {isAwaited && <AlertPermissionBanner />}
     </>
@@ -147,12 +153,7 @@ function EventMenu({ event }: { event: SocialEvent }) {
 
 export function AttendeesScreen({ route }: ScreenProps<"EventAttendees">) {
   const t = useTexts(eventTexts);
-  const attendees = useInfiniteQuery(
-    useApi().social.events.listAttendees.infiniteOptions({
-      ...BY_CURSOR,
-      input: (cursor) => ({ ...route.params, cursor }),
-    }),
-  );
+  const attendees = useAttendees(route.params.id);
   return (
     <Screen title={t("attendees")} layout="fixed">
       <PagedList
@@ -162,5 +163,14 @@ export function AttendeesScreen({ route }: ScreenProps<"EventAttendees">) {
         empty={{ icon: Users, title: t("nobodyGoing") }}
       />
     </Screen>
+  );
+}
+
+function useAttendees(id: string) {
+  return useInfiniteQuery(
+    useApi().social.events.listAttendees.infiniteOptions({
+      ...BY_CURSOR,
+      input: (cursor) => ({ id, cursor }),
+    }),
   );
 }

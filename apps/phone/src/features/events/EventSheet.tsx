@@ -32,7 +32,7 @@ const AUDIENCES = ["friends", "everyone"] as const;
 
 type FieldsProps = { control: Control<z.input<typeof eventDraft>, unknown, EventDraft> };
 
-export function EventSheet({ route }: ScreenProps<"EditEvent">) {
+export function EventSheet({ route, navigation }: ScreenProps<"EditEvent">) {
   const { event, groupId = null } = route.params;
   const t = useTexts(eventTexts);
   const save = useSaveSocial();
@@ -50,6 +50,7 @@ export function EventSheet({ route }: ScreenProps<"EditEvent">) {
       title={t(event ? "editEvent" : "newEvent")}
       form={form}
       onSave={(draft) => save(({ events }) => events.save(draft))}
+      onSaved={() => !event && navigation.navigate("Event", { id: blank.id })}
     >
       <FormText control={control} name="title" label={t("name")} />
       <Card isFlush>

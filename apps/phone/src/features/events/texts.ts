@@ -19,6 +19,7 @@ export const eventTexts = defineTexts("events", {
   going_other: { en: "{{count}} going", pt: "{{count}} confirmados", es: "{{count}} apuntados" },
   youGo: { en: "You're going", pt: "Você vai", es: "Vas a ir" },
   youHost: { en: "You're hosting", pt: "Você organiza", es: "Tú organizas" },
+  over: { en: "It's over", pt: "Já terminou", es: "Ya terminó" },
   attend: { en: "I'm going", pt: "Eu vou", es: "Me apunto" },
   leave: { en: "I can't go", pt: "Não posso ir", es: "No puedo ir" },
   attendees: { en: "Going", pt: "Confirmados", es: "Apuntados" },

@@ -11,17 +11,18 @@ import { Slot } from "../../navigation/slots";
 import { PagedList } from "../../ui/List";
 import { Screen } from "../../ui/Screen";
 import { Loaded, shownData } from "../../ui/states";
-import { useSocialChange } from "../social/hooks";
+import { useConfirmedChange } from "../social/hooks";
 import { MenuButton } from "../social/Menu";
 import { ProfileCard } from "../social/ProfileCard";
 import { useSafetyItems } from "../social/SafetyMenu";
 import { safetyTexts } from "../social/safetyTexts";
 import { SocialGate } from "../social/SocialGate";
 import { socialTexts } from "../social/texts";
+import { composerTexts } from "./composerTexts";
 import { PostCard } from "./PostCard";
 import { feedTexts } from "./texts";
 
-export function AthleteScreen({ route }: ScreenProps<"Athlete">) {
+export function AthleteScreen({ route, navigation }: ScreenProps<"Athlete">) {
   const { id } = route.params;
   const t = useTexts(feedTexts);
   const social = useTexts(socialTexts);
@@ -34,11 +35,16 @@ export function AthleteScreen({ route }: ScreenProps<"Athlete">) {
     }),
   );
   const shown = shownData(query);
+  const isOwn = id === userId;
+  const newPost = {
+    label: useTexts(composerTexts)("newPost"),
+    onPress: () => navigation.navigate("EditPost", {}),
+  };
   return (
     <Screen
-      title={shown?.athlete.name ?? social("profile")}
+      title={social(isOwn ? "ownProfile" : "profile")}
       layout="fixed"
-      actions={shown && id !== userId && <AthleteActions {...shown} />}
+      actions={shown && !isOwn && <AthleteActions {...shown} />}
     >
       <SocialGate>
         <Loaded query={query}>
@@ -52,7 +58,7 @@ export function AthleteScreen({ route }: ScreenProps<"Athlete">) {
               renderItem={(post) => <PostCard post={post} />}
               empty={
                 profile.details
-                  ? { icon: Newspaper, title: t("noPosts") }
+                  ? { icon: Newspaper, title: t("noPosts"), action: isOwn ? newPost : undefined }
                   : { icon: Lock, title: t("privateTitle"), body: t("privateBody") }
               }
             />
@@ -65,14 +71,17 @@ export function AthleteScreen({ route }: ScreenProps<"Athlete">) {
 
 function AthleteActions({ athlete, standing }: AthleteProfile) {
   const t = useTexts(feedTexts);
-  const { id } = athlete;
+  const { id, name } = athlete;
   const safetyItems = useSafetyItems({
     target: { kind: "profile", id },
     author: athlete,
     onBlocked: useAppNavigation().goBack,
   });
-  const removeFollower = useSocialChange(({ athletes }) => athletes.removeFollower({ id }));
-  const removal = { title: t("removeFollower"), icon: UserMinus, onPress: removeFollower.mutate };
+  const removeFollower = useConfirmedChange(
+    { title: t("removeFollowerQuestion", { name }), confirmLabel: t("removeFollower") },
+    ({ athletes }) => athletes.removeFollower({ id }),
+  );
+  const removal = { title: t("removeFollower"), icon: UserMinus, onPress: removeFollower };
   return (
     <>
       <Slot name="athleteActions" athlete={athlete} />

@@ -4,12 +4,14 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useApi } from "../../data/hooks";
 import { BY_CURSOR } from "../../data/paging";
 import { useTexts } from "../../i18n/wording";
-import type { ScreenProps } from "../../navigation/navigation";
-import { Section } from "../../ui/Card";
+import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
+import { Card } from "../../ui/Card";
 import { PagedList } from "../../ui/List";
 import { Screen } from "../../ui/Screen";
 import { Loaded, shownData } from "../../ui/states";
+import { Text } from "../../ui/Text";
 import { AthleteRow } from "../social/AthleteRow";
+import { FacesRow } from "../social/FacesRow";
 import { CommentBox, CommentRow } from "./Comments";
 import { PostCard } from "./PostCard";
 import { feedTexts } from "./texts";
@@ -22,10 +24,6 @@ export function PostScreen({ route, navigation }: ScreenProps<"Post">) {
   const comments = useInfiniteQuery(
     posts.listComments.infiniteOptions({ ...BY_CURSOR, input: (cursor) => ({ id, cursor }) }),
   );
-  const seeCheers = {
-    label: t("whoCheered"),
-    onPress: () => navigation.navigate("Cheers", { id }),
-  };
   return (
     <Screen
       title={t("post")}
@@ -40,9 +38,8 @@ export function PostScreen({ route, navigation }: ScreenProps<"Post">) {
             header={
               <>
                 <PostCard post={post} onGone={navigation.goBack} />
-                <Section title={t("comments")} action={post.cheerCount > 0 ? seeCheers : undefined}>
-                  {null}
-                </Section>
+                {post.cheerCount > 0 && <CheersCard postId={id} />}
+                <Text variant="heading">{t("comments")}</Text>
               </>
             }
             keyOf={({ id }) => id}
@@ -55,14 +52,23 @@ export function PostScreen({ route, navigation }: ScreenProps<"Post">) {
   );
 }
 
+function CheersCard({ postId }: { postId: string }) {
+  const t = useTexts(feedTexts);
+  const navigation = useAppNavigation();
+  return (
+    <Card isFlush>
+      <FacesRow
+        title={t("whoCheered")}
+        athletes={useCheers(postId).data}
+        onPress={() => navigation.push("Cheers", { id: postId })}
+      />
+    </Card>
+  );
+}
+
 export function CheersScreen({ route }: ScreenProps<"Cheers">) {
   const t = useTexts(feedTexts);
-  const athletes = useInfiniteQuery(
-    useApi().social.posts.listCheers.infiniteOptions({
-      ...BY_CURSOR,
-      input: (cursor) => ({ ...route.params, cursor }),
-    }),
-  );
+  const athletes = useCheers(route.params.id);
   return (
     <Screen title={t("cheers")} layout="fixed">
       <PagedList
@@ -72,5 +78,14 @@ export function CheersScreen({ route }: ScreenProps<"Cheers">) {
         empty={{ icon: Heart, title: t("noCheers") }}
       />
     </Screen>
+  );
+}
+
+function useCheers(id: string) {
+  return useInfiniteQuery(
+    useApi().social.posts.listCheers.infiniteOptions({
+      ...BY_CURSOR,
+      input: (cursor) => ({ id, cursor }),
+    }),
   );
 }

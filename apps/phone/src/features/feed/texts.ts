@@ -93,4 +93,9 @@ export const feedTexts = defineTexts("feed", {
     es: "Pide seguirle o su amistad para ver sus publicaciones.",
   },
   removeFollower: { en: "Remove follower", pt: "Remover seguidor", es: "Quitar seguidor" },
+  removeFollowerQuestion: {
+    en: "Remove {{name}} from your followers?",
+    pt: "Remover {{name}} dos seus seguidores?",
+    es: "¿Quitar a {{name}} de tus seguidores?",
+  },
 });

@@ -14,6 +14,10 @@ export function useCheer({ id, hasCheered }: Post): () => void {
     // Quick taps must reach the server in their order.
     scope: { id: `cheer:${id}` },
     onMutate: (hasCheered) => showCheer(session, id, hasCheered),
+    onSuccess: () =>
+      session.queryClient.invalidateQueries({
+        queryKey: session.queries.social.posts.listCheers.key(),
+      }),
     onError: (_, hasCheered) => showCheer(session, id, !hasCheered),
   });
   return () => {

@@ -1,7 +1,5 @@
 import { MAX_QUERY_LENGTH } from "@stomp/contract/social/athletes";
-import type { Group } from "@stomp/contract/social/groups";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import Lock from "lucide-react-native/icons/lock";
 import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
 import UsersRound from "lucide-react-native/icons/users-round";
@@ -9,16 +7,14 @@ import { useState } from "react";
 import { useApi } from "../../data/hooks";
 import { BY_CURSOR } from "../../data/paging";
 import { useTexts } from "../../i18n/wording";
-import { useAppNavigation } from "../../navigation/navigation";
-import { Card } from "../../ui/Card";
-import { IconDisc } from "../../ui/Icon";
-import { Column, Row } from "../../ui/layout";
+import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
+import { Row } from "../../ui/layout";
 import { PagedList } from "../../ui/List";
 import { Pill } from "../../ui/Pill";
 import { Screen } from "../../ui/Screen";
-import { Text } from "../../ui/Text";
 import { SearchField } from "../../ui/TextField";
 import { useSettledText } from "../../ui/useSettledText";
+import { GroupCard } from "./GroupCard";
 import { groupTexts } from "./texts";
 
 export function OwnGroups() {
@@ -30,17 +26,14 @@ export function OwnGroups() {
       input: (cursor) => ({ cursor }),
     }),
   );
+  const findGroups = { label: t("findGroups"), onPress: () => navigation.navigate("FindGroups") };
   return (
     <PagedList
       look="cards"
       query={groups}
       header={
-        <Row justify="space-between" wraps>
-          <Pill
-            icon={Search}
-            label={t("findGroups")}
-            onPress={() => navigation.navigate("FindGroups")}
-          />
+        <Row gap={0} justify="space-between" wraps>
+          <Pill icon={Search} {...findGroups} />
           <Pill
             isStrong
             icon={Plus}
@@ -51,12 +44,12 @@ export function OwnGroups() {
       }
       keyOf={({ id }) => id}
       renderItem={(group) => <GroupCard group={group} />}
-      empty={{ icon: UsersRound, title: t("emptyTitle"), body: t("emptyBody") }}
+      empty={{ icon: UsersRound, title: t("emptyTitle"), body: t("emptyBody"), action: findGroups }}
     />
   );
 }
 
-export function FindGroupsScreen() {
+export function FindGroupsScreen({ navigation }: ScreenProps<"FindGroups">) {
   const t = useTexts(groupTexts);
   const [typed, setTyped] = useState("");
   const query = useSettledText(typed);
@@ -66,6 +59,7 @@ export function FindGroupsScreen() {
       input: (cursor) => ({ query, cursor }),
     }),
   );
+  const newGroup = { label: t("newGroup"), onPress: () => navigation.navigate("EditGroup", {}) };
   return (
     <Screen title={t("findGroups")} layout="fixed">
       <PagedList
@@ -81,34 +75,8 @@ export function FindGroupsScreen() {
         }
         keyOf={({ id }) => id}
         renderItem={(group) => <GroupCard group={group} />}
-        empty={{ icon: Search, title: t("noneFound"), body: t("noneFoundBody") }}
+        empty={{ icon: Search, title: t("noneFound"), body: t("noneFoundBody"), action: newGroup }}
       />
     </Screen>
-  );
-}
-
-function GroupCard({
-  group: { id, name, description, isOpen, memberCount, membership },
-}: {
-  group: Group;
-}) {
-  const t = useTexts(groupTexts);
-  const navigation = useAppNavigation();
-  return (
-    <Card onPress={() => navigation.navigate("Group", { id })}>
-      <Row>
-        <IconDisc icon={isOpen ? UsersRound : Lock} colour={isOpen ? "teal" : "violet"} size={48} />
-        <Column gap={0} fills>
-          <Text variant="heading">{name}</Text>
-          <Text variant="caption">{`${t("memberCount", { count: memberCount })} · ${t(isOpen ? "open" : "closed")}`}</Text>
-        </Column>
-        {membership === "invited" && <Pill isSmall isStrong label={t("invited")} />}
-      </Row>
-      {description ? (
-        <Text colour="muted" numberOfLines={2}>
-          {description}
-        </Text>
-      ) : null}
-    </Card>
   );
 }

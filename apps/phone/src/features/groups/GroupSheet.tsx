@@ -12,7 +12,7 @@ import { SwitchRow } from "../../ui/ListRow";
 import { useSaveSocial } from "../social/hooks";
 import { groupTexts } from "./texts";
 
-export function GroupSheet({ route }: ScreenProps<"EditGroup">) {
+export function GroupSheet({ route, navigation }: ScreenProps<"EditGroup">) {
   const { group } = route.params;
   const t = useTexts(groupTexts);
   const device = useDevice();
@@ -28,6 +28,7 @@ export function GroupSheet({ route }: ScreenProps<"EditGroup">) {
       title={t(group ? "editGroup" : "newGroup")}
       form={form}
       onSave={(draft) => save(({ groups }) => groups.save(draft))}
+      onSaved={() => !group && navigation.navigate("Group", { id })}
     >
       <FormText control={form.control} name="name" label={t("name")} />
       <FormText control={form.control} name="description" label={t("description")} multiline />

@@ -83,18 +83,27 @@ export const groupTexts = defineTexts("groups", {
     es: "Graba una actividad esta semana para ocuparlo.",
   },
   join: { en: "Join the group", pt: "Entrar no grupo", es: "Unirme al grupo" },
-  joinMeaning: {
-    en: "Members see the posts, the chat and each other's weekly distance.",
-    pt: "Os membros veem as publicações, a conversa e a distância semanal de cada um.",
-    es: "Los miembros ven las publicaciones, el chat y la distancia semanal de cada uno.",
+  youAreInvited: { en: "You're invited", pt: "Você tem um convite", es: "Tienes una invitación" },
+  forMembers: { en: "For members", pt: "Para os membros", es: "Para los miembros" },
+  leaderboard: {
+    en: "A weekly leaderboard",
+    pt: "Um placar semanal",
+    es: "Una clasificación semanal",
+  },
+  leaderboardMeaning: {
+    en: "Members see each other's distance",
+    pt: "Os membros veem a distância de cada um",
+    es: "Los miembros ven la distancia de cada uno",
+  },
+  postsAndChat: {
+    en: "Posts and a chat",
+    pt: "Publicações e conversa",
+    es: "Publicaciones y un chat",
   },
   invite: { en: "Invite", pt: "Convidar", es: "Invitar" },
-  invited: { en: "Invited", pt: "Convite", es: "Invitación" },
-  wasInvited: {
-    en: "You invited {{name}}",
-    pt: "Você convidou {{name}}",
-    es: "Has invitado a {{name}}",
-  },
+  inviteName: { en: "Invite {{name}}", pt: "Convidar {{name}}", es: "Invitar a {{name}}" },
+  isInvited: { en: "Invitation sent", pt: "Convite enviado", es: "Invitación enviada" },
+  isMember: { en: "Already a member", pt: "Já é membro", es: "Ya es miembro" },
   invitations: { en: "Group invitations", pt: "Convites para grupos", es: "Invitaciones a grupos" },
   invitedYou: {
     en: "{{name}} invited you to a group",
@@ -121,6 +130,7 @@ export const groupTexts = defineTexts("groups", {
     pt: "As publicações, a conversa e os eventos são excluídos para todos.",
     es: "Sus publicaciones, chat y eventos se eliminan para todos.",
   },
+  removeName: { en: "Remove {{name}}", pt: "Remover {{name}}", es: "Quitar a {{name}}" },
   removeQuestion: {
     en: "Remove {{name}} from the group?",
     pt: "Remover {{name}} do grupo?",

@@ -55,7 +55,7 @@ type RunnerPillsProps = Pick<RunnersPanelProps, "selected" | "onSelect"> & {
   runners: NamedRunner[];
 };
 
-export function RunnerPills({ runners, selected, onSelect }: RunnerPillsProps) {
+function RunnerPills({ runners, selected, onSelect }: RunnerPillsProps) {
   return (
     <FlatList
       horizontal

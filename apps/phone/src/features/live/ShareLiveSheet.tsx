@@ -1,25 +1,21 @@
 import type { NamedGathering } from "@stomp/contract/live/schemas";
 import { useMutation } from "@tanstack/react-query";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import Radio from "lucide-react-native/icons/radio";
 import { useState } from "react";
-import { View } from "react-native";
 import { useSession } from "../../data/hooks";
 import { useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
-import { Icon, IconDisc } from "../../ui/Icon";
-import { ListRow } from "../../ui/ListRow";
+import { ChoiceRow } from "../../ui/ChoiceRow";
 import { Screen } from "../../ui/Screen";
 import { Loaded } from "../../ui/states";
 import { Text } from "../../ui/Text";
 import { useConsent } from "../account/profile";
 import { AUDIENCE_ICONS } from "./audienceIcons";
 import { liveSenderOf } from "./liveSender";
+import { PrivacyNotes } from "./PrivacyNotes";
 import { shareTexts } from "./shareTexts";
 import { ShareUnderWay } from "./ShareUnderWay";
 import { useGatherings, useOwnShare } from "./useOwnShare";
@@ -72,29 +68,22 @@ function AudienceChoice() {
           </Card>
         )}
       </Loaded>
-      <Banner icon={MapPinOff} title={t("startIsHidden")} body={t("startIsHiddenBody")} />
-      <Banner tone="warning" title={t("newFinish")} body={t("newFinishBody")} />
+      <PrivacyNotes />
     </Screen>
   );
 }
 
 type AudienceRowProps = { gathering: NamedGathering | null; isChosen: boolean; onChoose(): void };
 
-function AudienceRow({ gathering, isChosen, onChoose }: AudienceRowProps) {
+function AudienceRow({ gathering, ...choice }: AudienceRowProps) {
   const t = useTexts(shareTexts);
   const kind = gathering?.kind ?? "friends";
-  const tick = (
-    <View aria-label={t("chosen")}>
-      <Icon icon={CircleCheck} colour="accent" size={24} />
-    </View>
-  );
   return (
-    <ListRow
-      leading={<IconDisc icon={AUDIENCE_ICONS[kind]} colour="accent" />}
+    <ChoiceRow
+      {...choice}
+      icon={AUDIENCE_ICONS[kind]}
       title={gathering?.name ?? t("friends")}
-      detail={t(`${kind}Detail`)}
-      trailing={isChosen ? tick : <Icon icon={Circle} colour="muted" size={24} />}
-      onPress={onChoose}
+      detail={choice.isChosen ? t(`${kind}Detail`) : undefined}
     />
   );
 }

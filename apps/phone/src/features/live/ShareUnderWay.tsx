@@ -1,6 +1,7 @@
 import type { Watchers } from "@stomp/contract/live/schemas";
 import { useMutation } from "@tanstack/react-query";
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import Radio from "lucide-react-native/icons/radio";
 import { useStore } from "zustand";
 import { useSession } from "../../data/hooks";
 import { useAthleteName } from "../../i18n/athleteName";
@@ -10,12 +11,15 @@ import { Avatar } from "../../ui/Avatar";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
-import { BigFigure } from "../../ui/figures";
+import { Icon } from "../../ui/Icon";
+import { Row } from "../../ui/layout";
 import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { Loaded } from "../../ui/states";
 import { Text } from "../../ui/Text";
+import { useTheme } from "../../ui/theme";
 import { liveSenderOf, type OwnShare } from "./liveSender";
+import { PrivacyNotes } from "./PrivacyNotes";
 import { shareTexts } from "./shareTexts";
 import { useWatchers } from "./useOwnShare";
 
@@ -38,7 +42,7 @@ export function ShareUnderWay({ share }: { share: OwnShare }) {
         <Banner icon={CloudOff} title={t("interrupted")} body={t("interruptedBody")} />
       )}
       <Loaded query={useWatchers(share)}>{(watchers) => <WatcherList {...watchers} />}</Loaded>
-      <Banner tone="warning" title={t("newFinish")} body={t("newFinishBody")} />
+      <PrivacyNotes />
     </Screen>
   );
 }
@@ -49,13 +53,25 @@ function WatcherList({ count, athletes }: Watchers) {
   const nameOf = useAthleteName();
   return (
     <>
-      <BigFigure value={format.number(count)} unit={t("watching")} />
-      <Text colour="muted">{t(count === 0 ? "startIsHiddenBody" : "watchingBody")}</Text>
-      <Card isFlush>
-        {athletes.map((athlete, index) => (
-          <ListRow key={index} leading={<Avatar athlete={athlete} />} title={nameOf(athlete)} />
-        ))}
+      <Card style={{ backgroundColor: useTheme().colours.accent }}>
+        <Row gap={16} accessible>
+          <Icon icon={Radio} colour="onAccent" size={44} />
+          <Text variant="numberHero" colour="onAccent">
+            {format.number(count)}
+          </Text>
+          <Text variant="heading" colour="onAccent">
+            {t("watching")}
+          </Text>
+        </Row>
       </Card>
+      {athletes.length > 0 && (
+        <Card isFlush>
+          {athletes.map((athlete, index) => (
+            <ListRow key={index} leading={<Avatar athlete={athlete} />} title={nameOf(athlete)} />
+          ))}
+        </Card>
+      )}
+      <Text variant="caption">{t("watchingBody")}</Text>
     </>
   );
 }

@@ -30,7 +30,6 @@ export const shareTexts = defineTexts("shareLive", {
     pt: "Inscritos e o organizador. Você aparece como nos rankings.",
     es: "Los inscritos y el organizador. Apareces como en las clasificaciones.",
   },
-  chosen: { en: "Selected", pt: "Selecionado", es: "Seleccionado" },
   socialIsOff: {
     en: "Social features are off",
     pt: "Os recursos sociais estão desligados",
@@ -67,9 +66,9 @@ export const shareTexts = defineTexts("shareLive", {
   sharing: { en: "You are live", pt: "Você está ao vivo", es: "Estás en vivo" },
   watching: { en: "watching", pt: "vendo", es: "mirando" },
   watchingBody: {
-    en: "They have your track open. The rest of your audience can see your dot on the map.",
-    pt: "Estão com seu trajeto aberto. O resto do seu público pode ver seu ponto no mapa.",
-    es: "Tienen abierto tu recorrido. El resto de tu público puede ver tu punto en el mapa.",
+    en: "This counts who has your track open. The rest of your audience can see your dot on the map.",
+    pt: "Conta quem está com seu trajeto aberto. O resto do seu público pode ver seu ponto no mapa.",
+    es: "Cuenta a quien tiene abierto tu recorrido. El resto de tu público puede ver tu punto en el mapa.",
   },
   interrupted: {
     en: "Your position is not getting through",

@@ -5,15 +5,12 @@ import { useSession } from "../../data/hooks";
 import { useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import type { SlotProps } from "../../navigation/slots";
-import { Button } from "../../ui/Button";
-import { Section } from "../../ui/Card";
+import { ListRow } from "../../ui/ListRow";
 import { RoundControl } from "../../ui/RoundControl";
 import { useRecording } from "../recording/useRecording";
 import { liveSenderOf } from "./liveSender";
-import { RunnerPills } from "./RunnersPanel";
 import { shareTexts } from "./shareTexts";
 import { liveTexts } from "./texts";
-import { useLiveMap } from "./useLiveMap";
 import { useWatchers } from "./useOwnShare";
 
 export function ShareLiveControl() {
@@ -36,29 +33,13 @@ export function ShareLiveControl() {
   );
 }
 
-export function LiveFriends() {
-  const t = useTexts(liveTexts);
-  const navigation = useAppNavigation();
-  const runners = useLiveMap(null).data?.runners ?? [];
-  if (runners.length === 0) return null;
-  return (
-    <Section title={t("liveNow")}>
-      <RunnerPills
-        runners={runners}
-        onSelect={({ activityId }) => navigation.navigate("LiveRun", { activityId })}
-      />
-    </Section>
-  );
-}
-
-export function EventMapButton({ eventId: id }: SlotProps["eventActions"]) {
+export function EventMapRow({ eventId: id }: SlotProps["eventActions"]) {
   const t = useTexts(liveTexts);
   const navigation = useAppNavigation();
   return (
-    <Button
-      variant="secondary"
+    <ListRow
       icon={Radio}
-      label={t("liveMap")}
+      title={t("liveMap")}
       onPress={() => navigation.navigate("LiveMap", { kind: "event", id })}
     />
   );

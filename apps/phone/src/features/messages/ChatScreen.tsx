@@ -6,7 +6,7 @@ import { useEffect } from "react";
 import { useApi, useSession } from "../../data/hooks";
 import { useTexts } from "../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
-import { Avatar } from "../../ui/Avatar";
+import { Avatar, Emblem } from "../../ui/Avatar";
 import { Banner } from "../../ui/Banner";
 import { Screen } from "../../ui/Screen";
 import { Loaded, shownData } from "../../ui/states";
@@ -16,27 +16,18 @@ import { Composer } from "./Composer";
 import { MessageList } from "./MessageList";
 import { messageTexts } from "./texts";
 
-export function ChatScreen({ navigation, route: { params: chat } }: ScreenProps<"Chat">) {
+export function ChatScreen({ route: { params: chat } }: ScreenProps<"Chat">) {
   const t = useTexts(messageTexts);
   const detailsQuery = useQuery(useApi().messages.getChat.queryOptions({ input: chat }));
   const details = shownData(detailsQuery);
   const history = useInfiniteQuery(historyOptions(useSession(), chat));
   useMarkRead(chat, history.data?.pages[0]?.items[0]?.sequence);
 
-  const athlete = details?.athlete;
-  const profileButton = athlete && (
-    <Touchable
-      label={t("openProfile")}
-      onPress={() => navigation.navigate("Athlete", { id: athlete.id })}
-    >
-      <Avatar athlete={athlete} size={44} />
-    </Touchable>
-  );
   return (
     <Screen
       layout="fixed"
       title={details?.name ?? t("title")}
-      actions={profileButton}
+      actions={details && <PartnerButton chat={chat} details={details} />}
       footer={details && <ChatFooter key={chat.id} chat={chat} details={details} />}
     >
       <Loaded query={history}>
@@ -55,7 +46,23 @@ export function ChatScreen({ navigation, route: { params: chat } }: ScreenProps<
   );
 }
 
-function ChatFooter({ chat, details }: { chat: Chat; details: ChatDetails }) {
+type ChatProps = { chat: Chat; details: ChatDetails };
+
+/** Leads to the athlete or the group at the other end. */
+function PartnerButton({ chat: { id }, details: { name, athlete } }: ChatProps) {
+  const t = useTexts(messageTexts);
+  const navigation = useAppNavigation();
+  return (
+    <Touchable
+      label={t(athlete ? "openProfile" : "openGroup")}
+      onPress={() => navigation.navigate(athlete ? "Athlete" : "Group", { id })}
+    >
+      {athlete ? <Avatar athlete={athlete} size={44} /> : <Emblem group={{ id, name }} size={44} />}
+    </Touchable>
+  );
+}
+
+function ChatFooter({ chat, details }: ChatProps) {
   const t = useTexts(messageTexts);
   const navigation = useAppNavigation();
   const { name, maySend, mayReceive } = details;

@@ -3,16 +3,14 @@ import { dayInZone, type Day } from "@stomp/rules/time";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import SquarePen from "lucide-react-native/icons/square-pen";
-import Users from "lucide-react-native/icons/users";
 import { useApi, useSession } from "../../data/hooks";
 import { BY_CURSOR } from "../../data/paging";
 import { useAthleteName } from "../../i18n/athleteName";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
-import { Avatar } from "../../ui/Avatar";
+import { Avatar, Emblem } from "../../ui/Avatar";
 import { CountBadge, IconButton } from "../../ui/Button";
-import { IconDisc } from "../../ui/Icon";
 import { Column, Row } from "../../ui/layout";
 import { PagedList } from "../../ui/List";
 import { Screen } from "../../ui/Screen";
@@ -75,7 +73,7 @@ function ChatRow({ summary, today }: { summary: ChatSummary; today: Day }) {
         {athlete ? (
           <Avatar athlete={athlete} size={48} />
         ) : (
-          <IconDisc icon={Users} colour="violet" size={48} />
+          <Emblem group={{ id: chat.id, name }} size={48} />
         )}
         <Column gap={2} fills>
           <Row justify="space-between">

@@ -2,12 +2,12 @@ import type { Message } from "@stomp/contract/messages/schemas";
 import { useMutation } from "@tanstack/react-query";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
-import { useIsOnline, useSession } from "../../data/hooks";
+import { useApi, useIsOnline } from "../../data/hooks";
+import { useRefresh } from "../../data/useRefresh";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
-import { BottomSheet } from "../../ui/BottomSheet";
-import { ListRow } from "../../ui/ListRow";
+import { MenuSheet } from "../social/Menu";
 import { Bubble } from "./Bubble";
 import { messageTexts } from "./texts";
 import type { UnsentMessage } from "./unsentMessages";
@@ -15,13 +15,9 @@ import type { UnsentMessage } from "./unsentMessages";
 export function OwnMessage({ message: { id, text, sentAtMs } }: { message: Message }) {
   const t = useTexts(messageTexts);
   const format = useFormat();
-  const { queries, queryClient } = useSession();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const removal = useMutation(
-    queries.messages.remove.mutationOptions({
-      onMutate: () => setIsMenuOpen(false),
-      onSuccess: () => queryClient.invalidateQueries({ queryKey: queries.messages.key() }),
-    }),
+    useApi().messages.remove.mutationOptions({ onSuccess: useRefresh("messages") }),
   );
   return (
     <>
@@ -32,14 +28,18 @@ export function OwnMessage({ message: { id, text, sentAtMs } }: { message: Messa
         onPress={() => setIsMenuOpen(true)}
       />
       {isMenuOpen && (
-        <BottomSheet title={t("options")} onClose={() => setIsMenuOpen(false)}>
-          <ListRow
-            isDestructive
-            icon={Trash}
-            title={t("deleteForAll")}
-            onPress={() => removal.mutate({ id })}
-          />
-        </BottomSheet>
+        <MenuSheet
+          title={t("options")}
+          items={[
+            {
+              title: t("deleteForAll"),
+              icon: Trash,
+              isDestructive: true,
+              onPress: () => removal.mutate({ id }),
+            },
+          ]}
+          onClose={() => setIsMenuOpen(false)}
+        />
       )}
     </>
   );

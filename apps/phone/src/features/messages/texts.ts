@@ -1,3 +1,4 @@
+import { defineRefusals } from "../../i18n/failureText";
 import { defineTexts } from "../../i18n/texts";
 
 export const messageTexts = defineTexts("messages", {
@@ -37,6 +38,7 @@ export const messageTexts = defineTexts("messages", {
   options: { en: "Message options", pt: "Opções da mensagem", es: "Opciones del mensaje" },
   deleteForAll: { en: "Delete for everyone", pt: "Apagar para todos", es: "Eliminar para todos" },
   openProfile: { en: "Open profile", pt: "Abrir perfil", es: "Abrir perfil" },
+  openGroup: { en: "Open the group", pt: "Abrir o grupo", es: "Abrir el grupo" },
   cannotSend: {
     en: "{{name}} doesn't take messages from you.",
     pt: "{{name}} não recebe mensagens suas.",
@@ -70,5 +72,13 @@ export const messageTexts = defineTexts("messages", {
     en: "Your groups' chats still reach you",
     pt: "As conversas dos grupos continuam chegando",
     es: "Los chats de tus grupos siguen llegando",
+  },
+});
+
+defineRefusals("messageRefusals", {
+  MESSAGES_NOT_ALLOWED: {
+    en: "This athlete doesn't take messages from you.",
+    pt: "Essa pessoa não recebe mensagens suas.",
+    es: "Esta persona no acepta mensajes tuyos.",
   },
 });

@@ -1,21 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { REPORT_REASONS } from "@stomp/contract/social/kinds";
 import { reportDraft, type ReportDraft } from "@stomp/contract/social/moderation";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useForm } from "react-hook-form";
 import { useTexts } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
 import { Button } from "../../ui/Button";
 import { Card, Section } from "../../ui/Card";
+import { ChoiceRow } from "../../ui/ChoiceRow";
 import { useDiscardGuard } from "../../ui/feedback";
 import { FormText } from "../../ui/formFields";
 import { useField } from "../../ui/FormSheet";
-import { Icon } from "../../ui/Icon";
-import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { useToast } from "../../ui/Toast";
-import { Touchable } from "../../ui/Touchable";
 import { useSocialChange } from "../social/hooks";
 import { moderationTexts } from "./texts";
 
@@ -50,11 +46,11 @@ export function ReportSheet({ route }: ScreenProps<"ReportAbuse">) {
       <Section title={t("whatIsWrong")}>
         <Card isFlush>
           {REPORT_REASONS.map((value) => (
-            <ReasonRow
+            <ChoiceRow
               key={value}
               title={t(value)}
               isChosen={value === reason.value}
-              onPress={() => reason.onChange(value)}
+              onChoose={() => reason.onChange(value)}
             />
           ))}
         </Card>
@@ -67,26 +63,5 @@ export function ReportSheet({ route }: ScreenProps<"ReportAbuse">) {
         multiline
       />
     </Screen>
-  );
-}
-
-function ReasonRow({
-  title,
-  isChosen,
-  onPress,
-}: {
-  title: string;
-  isChosen: boolean;
-  onPress(): void;
-}) {
-  return (
-    <Touchable role="radio" aria-checked={isChosen} onPress={onPress}>
-      <ListRow
-        title={title}
-        trailing={
-          <Icon icon={isChosen ? CircleCheck : Circle} colour={isChosen ? "accent" : "muted"} />
-        }
-      />
-    </Touchable>
   );
 }

@@ -1,3 +1,4 @@
+import type { OwnTag } from "@stomp/contract/social/partners";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import Ban from "lucide-react-native/icons/ban";
 import Tag from "lucide-react-native/icons/tag";
@@ -16,7 +17,7 @@ import { Screen } from "../../ui/Screen";
 import { useConsent } from "../account/profile";
 import { sportTexts } from "../activities/sports";
 import { AthleteRow } from "./AthleteRow";
-import { useSocialChange } from "./hooks";
+import { useConfirmedChange, useSocialChange } from "./hooks";
 import { partnerTexts } from "./partnerTexts";
 import { safetyTexts } from "./safetyTexts";
 
@@ -70,28 +71,36 @@ export function BlockedAthletesScreen() {
 
 export function OwnTagsScreen() {
   const t = useTexts(partnerTexts);
-  const common = useTexts(commonTexts);
-  const sportName = useTexts(sportTexts);
-  const format = useFormat();
   const tags = useInfiniteQuery(
     useApi().social.partners.listOwnTags.infiniteOptions({
       ...BY_CURSOR,
       input: (cursor) => ({ cursor }),
     }),
   );
-  const remove = useSocialChange(({ partners }, id: string) => partners.removeOwnTag({ id }));
   return (
     <Screen title={t("ownTags")} layout="fixed">
       <PagedList
         query={tags}
         keyOf={({ activityId }) => activityId}
-        renderItem={({ activityId, athlete, sport, day }) => (
-          <AthleteRow athlete={athlete} detail={`${sportName(sport)} · ${format.day(day)}`}>
-            <Pill label={common("remove")} onPress={() => remove.mutate(activityId)} />
-          </AthleteRow>
-        )}
+        renderItem={(tag) => <OwnTagRow tag={tag} />}
         empty={{ icon: Tag, title: t("noTags"), body: t("noTagsBody") }}
       />
     </Screen>
+  );
+}
+
+function OwnTagRow({ tag: { activityId, athlete, sport, day } }: { tag: OwnTag }) {
+  const t = useTexts(partnerTexts);
+  const common = useTexts(commonTexts);
+  const sportName = useTexts(sportTexts);
+  const format = useFormat();
+  const remove = useConfirmedChange(
+    { title: t("removeQuestion"), message: t("removeMeaning"), confirmLabel: common("remove") },
+    ({ partners }) => partners.removeOwnTag({ id: activityId }),
+  );
+  return (
+    <AthleteRow athlete={athlete} detail={`${sportName(sport)} · ${format.day(day)}`}>
+      <Pill label={common("remove")} onPress={remove} />
+    </AthleteRow>
   );
 }

@@ -10,7 +10,7 @@ import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Stat } from "../../ui/figures";
 import { Column, Row } from "../../ui/layout";
-import { Text } from "../../ui/Text";
+import { FittedText, Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { useConfirmedChange, useSocialChange } from "./hooks";
 import { RequestRow } from "./Requests";
@@ -22,7 +22,9 @@ export function ProfileCard(profile: AthleteProfile) {
   const navigation = useAppNavigation();
   const { athlete, standing, details } = profile;
   const isOwn = athlete.id === useSession().userId;
+  const handle = `@${athlete.handle}`;
   const facts = [
+    handle !== athlete.name && handle,
     details?.region && findRegion(details.region)?.name,
     standing.followedBy === "approved" && t("followsYou"),
   ];
@@ -30,10 +32,16 @@ export function ProfileCard(profile: AthleteProfile) {
     <>
       <Card>
         <Row gap={16}>
-          <Avatar athlete={athlete} size={80} />
+          <Avatar athlete={athlete} size={72} />
           <Column gap={0} fills>
-            {details && <Text variant="number">{t("level", { level: details.level })}</Text>}
-            <Text variant="strong">@{athlete.handle}</Text>
+            <FittedText variant="title" numberOfLines={2}>
+              {athlete.name}
+            </FittedText>
+            {details && (
+              <Text variant="numberSmall" colour="accent">
+                {t("level", { level: details.level })}
+              </Text>
+            )}
             <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>
           </Column>
         </Row>
@@ -77,7 +85,10 @@ export function ProfileCard(profile: AthleteProfile) {
   );
 }
 
-function FollowButton({ athlete: { id, name }, standing: { following } }: AthleteProfile) {
+function FollowButton({
+  athlete: { id, name },
+  standing: { following, friendship },
+}: AthleteProfile) {
   const t = useTexts(socialTexts);
   const isFollowing = following === "approved";
   const follow = useSocialChange(({ athletes }) => athletes.follow({ id }));
@@ -87,6 +98,8 @@ function FollowButton({ athlete: { id, name }, standing: { following } }: Athlet
       : { title: t("withdrawQuestion"), confirmLabel: t("withdraw") },
     ({ athletes }) => athletes.unfollow({ id }),
   );
+  // Friendship gives all that following would.
+  if (following === "none" && friendship === "friends") return null;
   if (following === "none")
     return (
       <Button flex={1} label={t("follow")} isBusy={follow.isPending} onPress={follow.mutate} />

@@ -24,6 +24,16 @@ export const partnerTexts = defineTexts("trainingPartners", {
     pt: "Quando um amigo marcar você em uma atividade, dá para remover a marcação aqui.",
     es: "Cuando un amigo te etiquete en una actividad, podrás quitar la etiqueta aquí.",
   },
+  removeQuestion: {
+    en: "Remove this tag?",
+    pt: "Remover esta marcação?",
+    es: "¿Quitar esta etiqueta?",
+  },
+  removeMeaning: {
+    en: "You can't be tagged in this activity again.",
+    pt: "Ninguém poderá marcar você de novo nesta atividade.",
+    es: "No podrán volver a etiquetarte en esta actividad.",
+  },
   taggedYou: {
     en: "{{name}} tagged you in an activity",
     pt: "{{name}} marcou você em uma atividade",

@@ -1,3 +1,4 @@
+import { say } from "@stomp/dev/testing/messages";
 import { openApp, signedInPhone, type Phone } from "@stomp/dev/testing/phone";
 import { pick } from "@stomp/dev/testing/pickers";
 import { answer, openFromMenu, openTab, press, see, toggle, type } from "@stomp/dev/testing/screen";
@@ -58,7 +59,7 @@ test("a post with a photo and a run reaches a friend", async () => {
   await press("Activity");
   await press("Run");
   await press("Post");
-  await see("Just now · Friends");
+  await see("Open photo 1 of 1");
 
   expect((await friend.api.social.posts.feed({})).items).toMatchObject([
     { text: "Felt good", photoIds: [expect.any(String)], activity: { sport: "run" } },
@@ -81,6 +82,19 @@ test("a cheer and a comment reach the post's author", async () => {
     cheerCount: 1,
     commentCount: 1,
   });
+});
+
+test("an unsent comment is not left behind without a question", async () => {
+  const { phone, friend } = await startWithFriend();
+  await createPost(friend);
+  await openSocial(phone);
+  await press("Comment");
+  await type("Add a comment", "Strong finish");
+
+  await press("Back");
+  await answer("Keep editing");
+
+  expect(await see("Add a comment")).toHaveDisplayValue("Strong finish");
 });
 
 test("blocking from a post takes its author out of the feed", async () => {
@@ -134,6 +148,35 @@ test("joining a group shows its week", async () => {
   expect(await see("km")).toBeTruthy();
 });
 
+test("a new group opens, and its owner invites a friend", async () => {
+  const { phone, friend } = await startWithFriend();
+  await openSocial(phone);
+  await openTab("Groups");
+  await press("New group");
+  await type("Group name", "Owls");
+  await press("Save");
+
+  await press("Invite");
+  await press("Invite Pacer");
+
+  await see("Invitation sent");
+  expect((await friend.api.social.groups.listOwn({})).items).toMatchObject([
+    { name: "Owls", membership: "invited" },
+  ]);
+});
+
+test("a group's chat leads to the group", async () => {
+  const { phone, me, friend } = await startWithFriend();
+  await say(friend, { kind: "group", id: await createGroup(friend, me) }, "Who is in?");
+  await openSocial(phone);
+  await press(/^Messages/);
+  await press("Dawn patrol");
+
+  await press("Open the group");
+
+  expect(await see("2 members")).toBeOnTheScreen();
+});
+
 test("an event at 9:00 in Tokyo has its reminder an hour before that", async () => {
   const phone = await openApp(OPTED_IN);
   await phone.device.notifier.requestPermission();
@@ -170,6 +213,20 @@ test("a friend who ran alongside is suggested on the activity and tagged with on
   await see("Tagged");
 
   expect((await friend.api.social.partners.listOwnTags({})).items).toHaveLength(1);
+});
+
+test("a tagged friend removes the tag after a question", async () => {
+  const { phone, friendPhone, me, friend } = await startWithFriend();
+  const { id } = await uploadRun(friendPhone, { distanceM: 3000 });
+  await friend.api.social.partners.tag({ id, athleteId: me.id });
+  await phone.show();
+  await openFromMenu("Privacy and data");
+  await press("Tags of you");
+
+  await press("Remove");
+  await answer("Remove");
+
+  expect(await see("No tags")).toBeOnTheScreen();
 });
 
 test("offline, the feed says to connect", async () => {

@@ -89,6 +89,11 @@ export const socialTexts = defineTexts("social", {
     pt: "Retirar seu pedido?",
     es: "¿Retirar tu solicitud?",
   },
+  openPhoto: {
+    en: "Open photo {{number}} of {{total}}",
+    pt: "Abrir foto {{number}} de {{total}}",
+    es: "Abrir foto {{number}} de {{total}}",
+  },
 });
 
 defineRefusals("socialRefusals", {

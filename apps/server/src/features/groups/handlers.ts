@@ -8,6 +8,7 @@ import {
   removeMember,
   saveGroup,
 } from "./changeGroups";
+import { listInvitees } from "./invitees";
 import { readLeaderboard } from "./leaderboard";
 import { listMembers, listOwnGroups, readGroup, searchGroups } from "./readGroups";
 
@@ -23,6 +24,9 @@ export const groupHandlers = {
   get: groups.get.handler(({ input, context: { db, userId } }) => readGroup(db, userId, input.id)),
   listMembers: groups.listMembers.handler(({ input, context: { db, userId } }) =>
     listMembers(db, userId, input),
+  ),
+  listInvitees: groups.listInvitees.handler(({ input, context: { db, userId } }) =>
+    listInvitees(db, userId, input),
   ),
   leaderboard: groups.leaderboard.handler(async ({ input, context }) => ({
     items: await readLeaderboard(callOf(context), input),

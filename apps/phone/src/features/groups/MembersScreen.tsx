@@ -1,32 +1,28 @@
 import type { Group, Member } from "@stomp/contract/social/groups";
-import type { NamedAthlete } from "@stomp/contract/account/schemas";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import UserMinus from "lucide-react-native/icons/user-minus";
+import UserPlus from "lucide-react-native/icons/user-plus";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { useApi } from "../../data/hooks";
 import { BY_CURSOR } from "../../data/paging";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useTexts } from "../../i18n/wording";
-import type { ScreenProps } from "../../navigation/navigation";
+import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
 import { IconButton } from "../../ui/Button";
+import { Card } from "../../ui/Card";
+import { Column, Row } from "../../ui/layout";
 import { PagedList } from "../../ui/List";
 import { Screen } from "../../ui/Screen";
-import { useToast } from "../../ui/Toast";
-import { AthletePicker } from "../social/AthletePicker";
 import { AthleteRow } from "../social/AthleteRow";
-import { useConfirmedChange, useSocialChange } from "../social/hooks";
+import { FacesRow } from "../social/FacesRow";
+import { useConfirmedChange } from "../social/hooks";
 import { socialTexts } from "../social/texts";
 import { groupTexts } from "./texts";
 
 export function MembersScreen({ route }: ScreenProps<"GroupMembers">) {
   const { group } = route.params;
   const t = useTexts(groupTexts);
-  const members = useInfiniteQuery(
-    useApi().social.groups.listMembers.infiniteOptions({
-      ...BY_CURSOR,
-      input: (cursor) => ({ id: group.id, cursor }),
-    }),
-  );
+  const members = useMembers(group.id);
   return (
     <Screen title={t("members")} overline={group.name} layout="fixed">
       <PagedList
@@ -53,23 +49,49 @@ function MemberRow({ group, member }: { group: Group; member: Member }) {
   return (
     <AthleteRow athlete={member} detail={member.isOwner ? t("owner") : undefined}>
       {group.membership === "owner" && !member.isOwner && (
-        <IconButton variant="plain" icon={UserMinus} label={common("remove")} onPress={remove} />
+        <IconButton
+          variant="plain"
+          icon={UserMinus}
+          label={t("removeName", { name: member.name })}
+          onPress={remove}
+        />
       )}
     </AthleteRow>
   );
 }
 
-export function InviteSheet({ route }: ScreenProps<"InviteToGroup">) {
+/** Leads to the members and, for whoever may invite, to the invitations. */
+export function MembersCard({ group }: { group: Group }) {
   const t = useTexts(groupTexts);
-  const toast = useToast();
-  const invite = useSocialChange(
-    ({ groups }, athlete: NamedAthlete) =>
-      groups.invite({ id: route.params.id, athleteId: athlete.id }),
-    ({ name }) => toast(t("wasInvited", { name })),
-  );
+  const navigation = useAppNavigation();
+  const { id, memberCount, isOpen, membership } = group;
   return (
-    <Screen title={t("invite")} layout="fixed">
-      <AthletePicker onPick={invite.mutate} />
-    </Screen>
+    <Card isFlush>
+      <Row gap={0} style={{ paddingRight: 8 }}>
+        <Column fills>
+          <FacesRow
+            title={t("memberCount", { count: memberCount })}
+            athletes={useMembers(id).data}
+            onPress={() => navigation.navigate("GroupMembers", { group })}
+          />
+        </Column>
+        {(isOpen || membership === "owner") && (
+          <IconButton
+            icon={UserPlus}
+            label={t("invite")}
+            onPress={() => navigation.navigate("InviteToGroup", { id })}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function useMembers(id: string) {
+  return useInfiniteQuery(
+    useApi().social.groups.listMembers.infiniteOptions({
+      ...BY_CURSOR,
+      input: (cursor) => ({ id, cursor }),
+    }),
   );
 }
