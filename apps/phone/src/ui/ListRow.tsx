@@ -19,6 +19,8 @@ type ListRowProps = {
   /** In place of the chevron. On a row that can be pressed it must not be a control. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** Tells screen readers of a choice that the row marks with an icon. */
+  isSelected?: boolean;
   onPress?(): void;
 };
 
@@ -32,6 +34,7 @@ export function ListRow({
   value,
   trailing,
   isDestructive,
+  isSelected,
   onPress,
 }: ListRowProps) {
   const colour = isDestructive ? "danger" : "text";
@@ -58,7 +61,7 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable aria-selected={isSelected} onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   );

@@ -58,6 +58,7 @@ export function Select<Value>({
               title={option.label}
               detail={option.detail}
               icon={option.icon}
+              isSelected={option.value === value}
               trailing={option.value === value && <Icon icon={Check} colour="accent" />}
               onPress={() => choose(option)}
             />

@@ -4,9 +4,12 @@ import { useApi } from "../../data/hooks";
 import { BY_CURSOR } from "../../data/paging";
 import { useFormat, useTexts } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
+import { Card } from "../../ui/Card";
+import { IconDisc } from "../../ui/Icon";
+import { Column, Row } from "../../ui/layout";
 import { PagedList } from "../../ui/List";
-import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
+import { FittedText, Text } from "../../ui/Text";
 import { partnerTexts } from "./partnerTexts";
 
 export function ApplicationsScreen({ navigation }: ScreenProps<"PartnerApplications">) {
@@ -22,14 +25,21 @@ export function ApplicationsScreen({ navigation }: ScreenProps<"PartnerApplicati
     <Screen title={t("applications")} layout="fixed">
       <PagedList
         query={applications}
+        look="cards"
         keyOf={({ id }) => id}
         renderItem={(application) => (
-          <ListRow
-            icon={Handshake}
-            title={application.name}
-            detail={format.dateTime(application.appliedAtMs)}
-            onPress={() => navigation.navigate("ReviewPartner", { application })}
-          />
+          <Card onPress={() => navigation.navigate("ReviewPartner", { application })}>
+            <Row>
+              <IconDisc icon={Handshake} size={48} />
+              <Column gap={0} fills>
+                <FittedText variant="heading">{application.name}</FittedText>
+                <Text variant="caption">{format.dateTime(application.appliedAtMs)}</Text>
+              </Column>
+            </Row>
+            <Text colour="muted" numberOfLines={2}>
+              {application.pitch}
+            </Text>
+          </Card>
         )}
         empty={{ icon: Handshake, title: t("noApplications") }}
       />

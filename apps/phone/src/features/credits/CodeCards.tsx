@@ -7,7 +7,7 @@ import { useFormat, useTexts } from "../../i18n/wording";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Stat, StatRow } from "../../ui/figures";
-import { IconDisc } from "../../ui/Icon";
+import { LeadCard } from "../../ui/LeadCard";
 import { Text } from "../../ui/Text";
 import { creditTexts } from "./texts";
 
@@ -18,15 +18,15 @@ export function CodeCards({ report }: { report: CodeReport }) {
   const money = (cents: number) => format.money(cents, report.currency);
   return (
     <>
-      <Card style={{ alignItems: "center", paddingVertical: 24 }}>
-        <IconDisc icon={Gift} colour="accent" size={64} />
-        <Text variant="numberHero" selectable>
-          {inTwoHalves(report.code)}
-        </Text>
-        <Text colour="muted" isCentred>
-          {t("terms", { reward: money(report.rewardCents), welcome: money(report.welcomeCents) })}
-        </Text>
-      </Card>
+      <LeadCard
+        icon={Gift}
+        title={inTwoHalves(report.code)}
+        titleVariant="numberHero"
+        body={t("terms", {
+          reward: money(report.rewardCents),
+          welcome: money(report.welcomeCents),
+        })}
+      />
       <Card>
         <StatRow>
           <Stat value={format.number(report.signUpCount)} label={t("signUps")} />

@@ -11,6 +11,7 @@ import { BY_CURSOR } from "../../data/paging";
 import { useRefresh } from "../../data/useRefresh";
 import { useFormat, useTexts } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
+import { useOnNotice } from "../../realtime/useOnNotice";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Stat } from "../../ui/figures";
@@ -18,6 +19,7 @@ import { IconDisc, type IconSource } from "../../ui/Icon";
 import { PagedList } from "../../ui/List";
 import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
+import { signed } from "../../ui/signed";
 import { Loaded } from "../../ui/states";
 import { Text } from "../../ui/Text";
 import { creditTexts } from "./texts";
@@ -33,6 +35,7 @@ const REASON_ICONS: Record<CreditReason, IconSource> = {
 export function CreditsScreen({ navigation }: ScreenProps<"Credits">) {
   const t = useTexts(creditTexts);
   const balance = useQuery(useApi().credits.getBalance.queryOptions());
+  useOnNotice(useRefresh("credits"));
   const footer = balance.data?.balanceCents ? (
     <Button label={t("spend")} onPress={() => navigation.navigate("Store")} />
   ) : (
@@ -71,10 +74,9 @@ function Ledger({ balanceCents, currency }: { balanceCents: number; currency: st
           title={t(reason)}
           detail={format.dateTime(createdAtMs)}
           trailing={
-            <Text
-              variant="numberSmall"
-              colour={amountCents > 0 ? "accent" : "text"}
-            >{`${amountCents > 0 ? "+" : ""}${format.money(amountCents, currency)}`}</Text>
+            <Text variant="numberSmall" colour={amountCents > 0 ? "accent" : "text"}>
+              {signed(amountCents, (cents) => format.money(cents, currency))}
+            </Text>
           }
         />
       )}

@@ -8,9 +8,24 @@ export const partnerTexts = defineTexts("partners", {
     es: "Trae a tu comunidad a Stomp",
   },
   offerDetail: {
-    en: "Clubs, coaches and creators get a code with its own reward, and earn credits for each athlete who subscribes.",
-    pt: "Clubes, treinadores e criadores recebem um código com recompensa própria e ganham créditos por atleta que assinar.",
-    es: "Clubes, entrenadores y creadores reciben un código con su propia recompensa y ganan créditos por cada atleta que se suscribe.",
+    en: "For clubs, coaches and creators.",
+    pt: "Para clubes, treinadores e criadores.",
+    es: "Para clubes, entrenadores y creadores.",
+  },
+  ownCode: {
+    en: "A code of your own to share",
+    pt: "Um código só seu para divulgar",
+    es: "Un código propio para compartir",
+  },
+  ownReward: {
+    en: "Credits for each athlete who subscribes",
+    pt: "Créditos por atleta que assinar",
+    es: "Créditos por cada atleta que se suscribe",
+  },
+  ownFigures: {
+    en: "Sign-ups and earnings at a glance",
+    pt: "Cadastros e ganhos em um só lugar",
+    es: "Registros y ganancias de un vistazo",
   },
   apply: { en: "Apply", pt: "Candidatar-se", es: "Solicitar" },
   applied: { en: "Application sent", pt: "Candidatura enviada", es: "Solicitud enviada" },

@@ -16,11 +16,12 @@ import { FormSheet } from "../../ui/FormSheet";
 import { Column, Row } from "../../ui/layout";
 import { SearchSelect } from "../../ui/SearchSelect";
 import { Text } from "../../ui/Text";
+import { useProfile } from "../account/profile";
 import { PlaceSearch } from "../places/PlaceSearch";
 import { countryName } from "./addressLines";
 import { addressTexts } from "./addressTexts";
 
-const BLANK = { recipient: "", line1: "", line2: "", city: "", postcode: "", country: "" };
+const BLANK = { line1: "", line2: "", city: "", postcode: "", country: "" };
 
 export function AddressSheet({ route }: ScreenProps<"EditAddress">) {
   const { address } = route.params;
@@ -28,9 +29,10 @@ export function AddressSheet({ route }: ScreenProps<"EditAddress">) {
   const { api } = useSession();
   const refresh = useRefresh("store");
   const [newId] = useState(useDevice().newId);
+  const recipient = useProfile()?.displayName ?? "";
   const form = useForm({
     resolver: zodResolver(savedAddress),
-    defaultValues: address ?? { ...BLANK, id: newId },
+    defaultValues: address ?? { ...BLANK, id: newId, recipient },
   });
   const { control, formState, setValue } = form;
 

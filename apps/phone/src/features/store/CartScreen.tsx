@@ -1,20 +1,17 @@
-import { MAX_QUANTITY, type Quote } from "@stomp/contract/store/schemas";
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
+import { type Quote } from "@stomp/contract/store/schemas";
 import ShoppingCart from "lucide-react-native/icons/shopping-cart";
-import Trash from "lucide-react-native/icons/trash";
+import { commonTexts } from "../../i18n/commonTexts";
 import { useFormat, useTexts } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
-import { Button, IconButton } from "../../ui/Button";
+import { Banner } from "../../ui/Banner";
+import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { ProgressBar } from "../../ui/figures";
-import { Column, Row } from "../../ui/layout";
 import { Screen } from "../../ui/Screen";
 import { EmptyState, Loaded } from "../../ui/states";
 import { Text } from "../../ui/Text";
-import { useCart, useQuote, withQuantity } from "./hooks";
-import { titleOf } from "./LinesCard";
-import { ProductPhoto } from "./ProductPhoto";
+import { CartLine } from "./CartLine";
+import { useCart, useQuote } from "./hooks";
 import { storeTexts } from "./texts";
 import { TotalsCard } from "./TotalsCard";
 
@@ -32,6 +29,7 @@ export function CartScreen({ navigation }: ScreenProps<"Cart">) {
   const browse = { label: t("browse"), onPress: () => navigation.popTo("Store") };
   return (
     <Screen title={t("cart")} footer={footer}>
+      {query.data && !query.isPlaceholderData && <WithdrawnNotice quote={query.data} />}
       <Loaded query={query}>
         {(quote) =>
           lines.length > 0 ? (
@@ -45,6 +43,25 @@ export function CartScreen({ navigation }: ScreenProps<"Cart">) {
   );
 }
 
+/** The quote leaves out what the store no longer sells, which the cart's badge would go on counting. */
+function WithdrawnNotice({ quote }: { quote: Quote }) {
+  const t = useTexts(storeTexts);
+  const common = useTexts(commonTexts);
+  const [cart, setCart] = useCart();
+  const onSale = cart.filter((item) =>
+    quote.lines.some(({ variantId }) => variantId === item.variantId),
+  );
+  const count = cart.length - onSale.length;
+  if (count === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      title={t("withdrawn", { count })}
+      action={{ label: common("remove"), onPress: () => setCart(onSale) }}
+    />
+  );
+}
+
 function CartContent({ quote }: { quote: Quote }) {
   const t = useTexts(storeTexts);
   const format = useFormat();
@@ -53,7 +70,7 @@ function CartContent({ quote }: { quote: Quote }) {
     <>
       <Card style={{ gap: 16 }}>
         {quote.lines.map((line) => (
-          <CartLine key={line.variantId} quote={quote} line={line} />
+          <CartLine key={line.variantId} line={line} currency={quote.currency} />
         ))}
       </Card>
       {quote.shippingCents > 0 && (
@@ -67,45 +84,5 @@ function CartContent({ quote }: { quote: Quote }) {
       )}
       <TotalsCard totals={quote} />
     </>
-  );
-}
-
-function CartLine({ quote, line }: { quote: Quote; line: Quote["lines"][number] }) {
-  const t = useTexts(storeTexts);
-  const format = useFormat();
-  const [, setCart] = useCart();
-  const { quantity, stock } = line;
-  const name = titleOf(line);
-  const change = (step: number) =>
-    setCart(withQuantity(quote.lines, line.variantId, quantity + step));
-  return (
-    <Row>
-      <ProductPhoto id={line.photoId} />
-      <Column gap={0} fills>
-        <Text variant="strong">{name}</Text>
-        <Text variant="caption">{format.money(line.priceCents, quote.currency)}</Text>
-        {quantity > stock && (
-          <Text variant="label" colour="danger">
-            {t(stock > 0 ? "onlyLeft" : "soldOut", { count: stock })}
-          </Text>
-        )}
-      </Column>
-      <Row gap={0}>
-        <IconButton
-          variant="plain"
-          icon={quantity > 1 ? Minus : Trash}
-          label={t("oneFewer", { name })}
-          onPress={() => change(-1)}
-        />
-        <Text variant="numberSmall">{format.number(quantity)}</Text>
-        <IconButton
-          variant="plain"
-          icon={Plus}
-          label={t("oneMore", { name })}
-          isDisabled={quantity >= Math.min(stock, MAX_QUANTITY)}
-          onPress={() => change(1)}
-        />
-      </Row>
-    </Row>
   );
 }

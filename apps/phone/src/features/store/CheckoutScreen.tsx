@@ -6,7 +6,6 @@ import Coins from "lucide-react-native/icons/coins";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useApi } from "../../data/hooks";
-import { useRefresh } from "../../data/useRefresh";
 import { useDevice } from "../../device/context";
 import { useFormat, useTexts, useWording } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
@@ -14,13 +13,12 @@ import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { Card, Section } from "../../ui/Card";
 import { ListRow, SwitchRow } from "../../ui/ListRow";
-import { Pill } from "../../ui/Pill";
 import { Screen } from "../../ui/Screen";
 import { Loaded } from "../../ui/states";
 import { paymentTexts } from "../payments/texts";
 import { addressLines } from "./addressLines";
 import { addressTexts } from "./addressTexts";
-import { useCart, useQuote } from "./hooks";
+import { useCart, useQuote, useRefreshOrders } from "./hooks";
 import { LinesCard } from "./LinesCard";
 import { storeTexts } from "./texts";
 import { TotalsCard } from "./TotalsCard";
@@ -97,7 +95,8 @@ function AddressChoice({ addresses, value, onChange }: AddressChoiceProps) {
           iconColour={address.id === value ? "accent" : "muted"}
           title={address.recipient}
           detail={addressLines(address, language)}
-          trailing={address.id === value && <Pill isSmall label={t("chosen")} />}
+          trailing={false}
+          isSelected={address.id === value}
           onPress={() => onChange(address.id)}
         />
       ))}
@@ -119,7 +118,7 @@ function PlaceOrder({
   const paymentText = useTexts(paymentTexts);
   const format = useFormat();
   const navigation = useAppNavigation();
-  const refresh = useRefresh("store");
+  const refresh = useRefreshOrders();
   const [, setCart] = useCart();
   // One id for every tap on this screen, so that a repeat cannot order twice.
   const [id] = useState(useDevice().newId);

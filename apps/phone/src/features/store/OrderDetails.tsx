@@ -33,6 +33,7 @@ export function OrderDetails({ order }: { order: Order }) {
               {t("reservedUntil", { time: format.time(order.createdAtMs + RESERVATION_MS) })}
             </Text>
           )}
+          {order.state === "paid" && <Text colour="muted">{t("beingPacked")}</Text>}
           {order.cancelReason && <Text colour="muted">{t(order.cancelReason)}</Text>}
         </Column>
         {order.state === "cancelled" ? <Refunds order={order} /> : <Steps order={order} />}
@@ -54,11 +55,13 @@ function Steps({ order }: { order: Order }) {
         return (
           <Column key={step} gap={4} fills>
             <ProgressBar label={t(`${step}Step`)} fraction={atMs ? 1 : 0} />
-            <Text variant="label" colour={atMs ? "text" : "muted"}>
+            <Text variant="label" isConfined colour={atMs ? "text" : "muted"}>
               {t(`${step}Step`)}
             </Text>
             {atMs !== null && (
-              <Text variant="tiny">{format.day(dayInZone(atMs, format.timeZone), "short")}</Text>
+              <Text variant="tiny" isConfined>
+                {format.day(dayInZone(atMs, format.timeZone), "short")}
+              </Text>
             )}
           </Column>
         );

@@ -2,13 +2,14 @@ import { canCancel, referenceOf } from "@stomp/rules/store/order";
 import { MINUTE_MS } from "@stomp/rules/time";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useApi } from "../../data/hooks";
-import { useRefresh } from "../../data/useRefresh";
 import { useTexts } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
+import { useOnNotice } from "../../realtime/useOnNotice";
 import { Screen } from "../../ui/Screen";
 import { Loaded } from "../../ui/states";
 import { PayFlow } from "../payments/PayFlow";
 import { CancelOrderButton } from "./CancelOrderButton";
+import { useRefreshOrders } from "./hooks";
 import { OrderDetails } from "./OrderDetails";
 import { orderTexts } from "./orderTexts";
 
@@ -16,7 +17,8 @@ export function OrderScreen({ route }: ScreenProps<"Order">) {
   const { id, paysAtOnce } = route.params;
   const t = useTexts(orderTexts);
   const { store } = useApi();
-  const refresh = useRefresh("store");
+  const refresh = useRefreshOrders();
+  useOnNotice(refresh);
   const query = useQuery(
     store.getOrder.queryOptions({ input: { id }, refetchInterval: MINUTE_MS }),
   );

@@ -4,9 +4,10 @@ import { useApi } from "../../data/hooks";
 import { BY_CURSOR } from "../../data/paging";
 import { useTexts } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
+import { useOnNotice } from "../../realtime/useOnNotice";
 import { PagedList } from "../../ui/List";
 import { Screen } from "../../ui/Screen";
-import { OrderRow } from "./OrderRow";
+import { OrderCard } from "./OrderCard";
 import { orderTexts } from "./orderTexts";
 import { storeTexts } from "./texts";
 
@@ -19,15 +20,18 @@ export function OrdersScreen({ navigation }: ScreenProps<"Orders">) {
     label: useTexts(storeTexts)("browse"),
     onPress: () => navigation.navigate("Store"),
   };
+  useOnNotice(orders.refetch);
+
   return (
     <Screen title={t("orders")} layout="fixed">
       <PagedList
         query={orders}
+        look="cards"
         keyOf={({ id }) => id}
         renderItem={(order) => (
-          <OrderRow order={order} onPress={() => navigation.navigate("Order", { id: order.id })} />
+          <OrderCard order={order} onPress={() => navigation.navigate("Order", { id: order.id })} />
         )}
-        empty={{ icon: Package, title: t("none"), action: browse }}
+        empty={{ icon: Package, title: t("none"), body: t("noneDetail"), action: browse }}
       />
     </Screen>
   );

@@ -37,6 +37,7 @@ export function ProductScreen({ route }: ScreenProps<"Product">) {
   const sizes = variants.filter(({ size }) => size !== "" || variants.length > 1);
   return (
     <Screen
+      title={product.name}
       hero={<ProductGallery photoIds={product.photoIds} />}
       actions={<CartButton />}
       footer={<AddToCart variant={variant} />}

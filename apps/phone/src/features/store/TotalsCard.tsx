@@ -2,6 +2,7 @@ import type { Totals } from "@stomp/rules/store/totals";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { Card } from "../../ui/Card";
 import { Divider, Row } from "../../ui/layout";
+import { signed } from "../../ui/signed";
 import { Text } from "../../ui/Text";
 import { storeTexts } from "./texts";
 
@@ -17,7 +18,7 @@ export function TotalsCard({ totals }: { totals: Totals & { currency: string } }
         value={totals.shippingCents > 0 ? money(totals.shippingCents) : t("free")}
       />
       {totals.creditsCents > 0 && (
-        <Amount label={t("credits")} value={money(-totals.creditsCents)} />
+        <Amount label={t("credits")} value={signed(-totals.creditsCents, money)} />
       )}
       <Divider />
       <Row justify="space-between" accessible>

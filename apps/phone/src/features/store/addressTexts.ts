@@ -10,7 +10,6 @@ export const addressTexts = defineTexts("storeAddresses", {
   },
   newAddress: { en: "New address", pt: "Novo endereço", es: "Nueva dirección" },
   editAddress: { en: "Edit address", pt: "Editar endereço", es: "Editar dirección" },
-  chosen: { en: "Chosen", pt: "Escolhido", es: "Elegida" },
   search: { en: "Search for your address", pt: "Busque seu endereço", es: "Busca tu dirección" },
   recipient: { en: "Recipient", pt: "Destinatário", es: "Destinatario" },
   line1: { en: "Street and number", pt: "Rua e número", es: "Calle y número" },

@@ -1,6 +1,7 @@
 import { cartPreference, type Cart, type Quote } from "@stomp/contract/store/schemas";
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useApi, usePreference } from "../../data/hooks";
+import { useRefresh } from "../../data/useRefresh";
 
 export function useCart(): [Cart, (cart: Cart) => void] {
   return usePreference(cartPreference);
@@ -26,4 +27,11 @@ export function useQuote(usesCredits: boolean): UseQueryResult<Quote> {
       placeholderData: keepPreviousData,
     }),
   );
+}
+
+/** An order that changes also moves stock and credits. */
+export function useRefreshOrders(): () => Promise<unknown> {
+  const refreshStore = useRefresh("store");
+  const refreshCredits = useRefresh("credits");
+  return () => Promise.all([refreshStore(), refreshCredits()]);
 }

@@ -4,10 +4,10 @@ export const orderTexts = defineTexts("storeOrders", {
   orders: { en: "Orders", pt: "Pedidos", es: "Pedidos" },
   order: { en: "Order", pt: "Pedido", es: "Pedido" },
   none: { en: "No orders yet", pt: "Nenhum pedido ainda", es: "Aún no hay pedidos" },
-  andMore: {
-    en: "{{name}} and {{more}} more",
-    pt: "{{name}} e mais {{more}}",
-    es: "{{name}} y {{more}} más",
+  noneDetail: {
+    en: "What you buy is tracked here, up to your door.",
+    pt: "Acompanhe aqui suas compras, até a entrega.",
+    es: "Sigue aquí tus compras, hasta la entrega.",
   },
   pending: { en: "Awaiting payment", pt: "Aguardando pagamento", es: "Pendiente de pago" },
   paid: { en: "Paid", pt: "Pago", es: "Pagado" },
@@ -22,6 +22,11 @@ export const orderTexts = defineTexts("storeOrders", {
     en: "Reserved until {{time}}",
     pt: "Reservado até {{time}}",
     es: "Reservado hasta las {{time}}",
+  },
+  beingPacked: {
+    en: "It ships as soon as it is packed.",
+    pt: "Será enviado assim que for embalado.",
+    es: "Se enviará en cuanto esté empaquetado.",
   },
   byBuyer: {
     en: "At the buyer's request.",

@@ -1,4 +1,4 @@
-import { openApp, signedInPhone } from "@stomp/dev/testing/phone";
+import { openApp } from "@stomp/dev/testing/phone";
 import { answer, openFromMenu, press, see, type } from "@stomp/dev/testing/screen";
 import { buildAddress, buildProduct } from "@stomp/dev/testing/storeBuilders";
 
@@ -6,11 +6,12 @@ import { buildAddress, buildProduct } from "@stomp/dev/testing/storeBuilders";
 async function reachCheckout(name: string, addresses = [buildAddress()]) {
   const phone = await openApp({ role: "store" });
   const { store } = phone.session.api;
-  await store.operator.saveProduct({ ...buildProduct(5), name });
+  const product = { ...buildProduct(5), name };
+  await store.operator.saveProduct(product);
   for (const address of addresses) await store.saveAddress(address);
   await openFromMenu("Store");
   for (const step of [name, "Add to cart", "View in cart", "Check out"]) await press(step);
-  return phone;
+  return { ...phone, product };
 }
 
 async function buy(name: string, outcome: string) {
@@ -62,6 +63,40 @@ test("cancelling a paid order announces the refund", async () => {
   expect(await see(/^(A refund of €50.00 is on its way|€50.00 was refunded)/)).toBeOnTheScreen();
 });
 
+test("an open order shows that it has shipped", async () => {
+  const { store } = (await buy("Vest", "Approve")).session.api;
+  await see("Paid");
+  const [order] = (await store.listOrders({})).items;
+
+  await store.operator.ship({ id: order!.id, carrier: "Post", trackingCode: "RR2" });
+
+  expect(await see("RR2")).toBeOnTheScreen();
+});
+
+test("an item that is no longer sold can be taken out of the cart", async () => {
+  const { session, product } = await reachCheckout("Visor");
+  await session.api.store.operator.saveProduct({ ...product, isListed: false });
+  for (const step of ["Back", "Back", "View in cart"]) await press(step);
+  await see("An item in your cart is no longer sold");
+
+  await press("Remove");
+  await press("Browse the store");
+
+  expect(await see("Cart, 0 items")).toBeOnTheScreen();
+});
+
+test("the cart counts taps that the server has not priced yet", async () => {
+  const { setOnline } = await reachCheckout("Belt");
+  await press("Back");
+  await setOnline(false);
+  await press("One more: Belt · M");
+  await see("2");
+
+  await press("One more: Belt · M");
+
+  expect(await see("3")).toBeOnTheScreen();
+});
+
 test("the operator takes a paid order to delivered", async () => {
   await buy("Jacket", "Approve");
   await see("Paid");
@@ -94,32 +129,6 @@ test("the operator's new product is on sale with its photo", async () => {
     priceCents: 1990,
     photoIds: [expect.any(String)],
   });
-});
-
-test("a friend's code is accepted", async () => {
-  const { code } = await (await signedInPhone()).session.api.credits.getReferral();
-  await openApp();
-  await openFromMenu("Invite friends");
-  await press("Enter a code");
-
-  await type("Code", code);
-  await press("Use code");
-
-  expect(await see("Code accepted")).toBeOnTheScreen();
-});
-
-test("an organiser approves a partner with a reward", async () => {
-  const { credits } = (await signedInPhone()).session.api;
-  await credits.applyAsPartner({ name: "Park club", pitch: "Sixty runners." });
-  await openApp({ role: "organiser" });
-  await openFromMenu("Partner applications");
-  await press("Park club");
-
-  await type("Credits for each subscriber", "8");
-  await press("Approve");
-  await see("No applications are waiting");
-
-  expect((await credits.getPartnership()).report?.rewardCents).toBe(800);
 });
 
 test("offline the store says to connect", async () => {

@@ -43,6 +43,16 @@ export const storeTexts = defineTexts("store", {
     pt: "Seu carrinho está vazio",
     es: "Tu carrito está vacío",
   },
+  withdrawn_one: {
+    en: "An item in your cart is no longer sold",
+    pt: "Um item do carrinho não é mais vendido",
+    es: "Un artículo del carrito ya no se vende",
+  },
+  withdrawn_other: {
+    en: "{{count}} items in your cart are no longer sold",
+    pt: "{{count}} itens do carrinho não são mais vendidos",
+    es: "{{count}} artículos del carrito ya no se venden",
+  },
   oneFewer: { en: "One fewer: {{name}}", pt: "Um a menos: {{name}}", es: "Uno menos: {{name}}" },
   oneMore: { en: "One more: {{name}}", pt: "Mais um: {{name}}", es: "Uno más: {{name}}" },
   toFreeShipping: {

@@ -31,6 +31,16 @@ test("the Menu shows the trial's days left", async () => {
   expect(await see("14 days of trial left")).toBeOnTheScreen();
 });
 
+test("Home warns in the trial's last days, and leads to the offer", async () => {
+  const phone = await openApp();
+  await phone.tools.moveClockTo(phone.tools.clock.nowMs() + 12 * DAY_MS);
+  await comeBackAfter(phone, 0);
+
+  await press("2 days of trial left");
+
+  expect(await see("Subscribe for €4.99 a month")).toBeOnTheScreen();
+});
+
 test("after the trial a premium screen opens again on subscribing", async () => {
   const { tools } = await openApp();
   await tools.moveClockTo(tools.clock.nowMs() + 15 * DAY_MS);

@@ -2,7 +2,8 @@ import { trialDaysLeft } from "@stomp/rules/subscription/subscription";
 import Crown from "lucide-react-native/icons/crown";
 import { useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
-import { Banner } from "../../ui/Banner";
+import { Card } from "../../ui/Card";
+import { IconDisc } from "../../ui/Icon";
 import { ListRow } from "../../ui/ListRow";
 import { useNowMs } from "../../ui/useNow";
 import { useKnownSubscription } from "./knownSubscription";
@@ -10,15 +11,16 @@ import { subscriptionTexts } from "./texts";
 
 const TRIAL_NOTICE_DAYS = 3;
 
-function useStatus(): { text: string; needsAttention: boolean } | null {
+function useStatus(): { text: string; warning?: string } | null {
   const t = useTexts(subscriptionTexts);
   const subscription = useKnownSubscription();
   const nowMs = useNowMs();
   if (!subscription) return null;
-  if (subscription.state !== "trial")
-    return { text: t(subscription.state), needsAttention: subscription.state === "grace" };
+  if (subscription.state === "grace") return { text: t("grace"), warning: t("graceWarning") };
+  if (subscription.state !== "trial") return { text: t(subscription.state) };
   const count = trialDaysLeft(subscription, nowMs);
-  return { text: t("trialStatus", { count }), needsAttention: count <= TRIAL_NOTICE_DAYS };
+  const text = t("trialStatus", { count });
+  return count <= TRIAL_NOTICE_DAYS ? { text, warning: t("trialWarning") } : { text };
 }
 
 export function SubscriptionMenuRow() {
@@ -36,16 +38,17 @@ export function SubscriptionMenuRow() {
 
 /** On Home, in the trial's last days and when a renewal has failed. */
 export function SubscriptionNotice() {
-  const t = useTexts(subscriptionTexts);
   const navigation = useAppNavigation();
   const status = useStatus();
-  if (!status?.needsAttention) return null;
+  if (!status?.warning) return null;
   return (
-    <Banner
-      tone="warning"
-      icon={Crown}
-      title={status.text}
-      action={{ label: t("seeSubscription"), onPress: () => navigation.navigate("Subscription") }}
-    />
+    <Card isFlush>
+      <ListRow
+        leading={<IconDisc icon={Crown} colour="orange" />}
+        title={status.text}
+        detail={status.warning}
+        onPress={() => navigation.navigate("Subscription")}
+      />
+    </Card>
   );
 }

@@ -13,6 +13,7 @@ import { Card } from "../../ui/Card";
 import { BigFigure, ProgressBar } from "../../ui/figures";
 import { Icon, IconDisc } from "../../ui/Icon";
 import { Column } from "../../ui/layout";
+import { LeadCard } from "../../ui/LeadCard";
 import { LegalLinks } from "../../ui/LegalLinks";
 import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
@@ -97,14 +98,11 @@ function StateCard({
   const format = useFormat();
   const date = format.day(dayInZone(endsAtMs, format.timeZone), "withYear");
   return (
-    <Card style={{ alignItems: "center", paddingVertical: 24 }}>
-      <IconDisc icon={Crown} colour={state === "grace" ? "orange" : "accent"} size={64} />
-      <Text variant="title" isCentred>
-        {t(state)}
-      </Text>
-      <Text colour="muted" isCentred>
-        {t(state === "active" && !willRenew ? "endingDetail" : `${state}Detail`, { date })}
-      </Text>
-    </Card>
+    <LeadCard
+      icon={Crown}
+      colour={state === "grace" ? "orange" : "accent"}
+      title={t(state)}
+      body={t(state === "active" && !willRenew ? "endingDetail" : `${state}Detail`, { date })}
+    />
   );
 }

@@ -23,6 +23,11 @@ export const subscriptionTexts = defineTexts("subscription", {
     pt: "Tudo está liberado, e nada é cobrado no final.",
     es: "Todo está abierto y no se cobra nada al terminar.",
   },
+  trialWarning: {
+    en: "Subscribe to keep plans, championships and reports.",
+    pt: "Assine para manter planos, campeonatos e relatórios.",
+    es: "Suscríbete para conservar planes, campeonatos e informes.",
+  },
   active: { en: "Subscribed", pt: "Assinatura ativa", es: "Suscripción activa" },
   activeDetail: {
     en: "Renews on {{date}}",
@@ -35,6 +40,11 @@ export const subscriptionTexts = defineTexts("subscription", {
     es: "Termina el {{date}} y no se renovará",
   },
   grace: { en: "Your renewal failed", pt: "A renovação falhou", es: "La renovación falló" },
+  graceWarning: {
+    en: "Update how you pay to keep full access.",
+    pt: "Atualize o pagamento para manter o acesso.",
+    es: "Actualiza tu pago para mantener el acceso.",
+  },
   graceDetail: {
     en: "Update how you pay by {{date}} to keep full access.",
     pt: "Atualize o pagamento até {{date}} para manter o acesso.",

@@ -4,18 +4,17 @@ import {
   noteDetails,
   type NoteDetails,
 } from "@stomp/contract/professionals/schemas";
-import { withPresence } from "@stomp/rules/lists";
 import { useForm } from "react-hook-form";
 import { useSession } from "../../../data/hooks";
 import { forgetPhotos, uploadPhotos } from "../../../data/photos";
 import { useTexts } from "../../../i18n/wording";
 import type { ScreenProps } from "../../../navigation/navigation";
-import { Card, Section } from "../../../ui/Card";
+import { Card } from "../../../ui/Card";
 import { DayField } from "../../../ui/dateFields";
 import { dayTexts } from "../../../ui/DayPager";
 import { FormText } from "../../../ui/formFields";
 import { FormSheet, useField } from "../../../ui/FormSheet";
-import { PhotoField } from "../../../ui/PhotoField";
+import { PhotosField } from "../../../ui/PhotosField";
 import { useToday } from "../../../ui/useNow";
 import { useSend } from "../hooks";
 import { careTexts } from "../texts/care";
@@ -62,20 +61,11 @@ export function NoteSheet({ route }: ScreenProps<"CareNote">) {
           {...useField(form.control, "day")}
         />
       </Card>
-      <Attachments {...useField(form.control, "attachmentIds")} />
+      <PhotosField
+        label={t("attachments")}
+        maxCount={MAX_ATTACHMENTS}
+        {...useField(form.control, "attachmentIds")}
+      />
     </FormSheet>
-  );
-}
-
-function Attachments({ value: ids, onChange }: { value: string[]; onChange(ids: string[]): void }) {
-  return (
-    <Section title={useTexts(careTexts)("attachments")}>
-      {ids.map((id) => (
-        <PhotoField key={id} value={id} onChange={() => onChange(withPresence(ids, id, false))} />
-      ))}
-      {ids.length < MAX_ATTACHMENTS && (
-        <PhotoField value={null} onChange={(id) => id && onChange([...ids, id])} />
-      )}
-    </Section>
   );
 }

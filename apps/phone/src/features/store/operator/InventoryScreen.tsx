@@ -14,11 +14,11 @@ import { ListRow } from "../../../ui/ListRow";
 import { Pill } from "../../../ui/Pill";
 import { Screen } from "../../../ui/Screen";
 import { ProductPhoto } from "../ProductPhoto";
+import { storeTexts } from "../texts";
 import { operatorTexts } from "./texts";
 
 export function InventoryScreen({ navigation }: ScreenProps<"Inventory">) {
   const t = useTexts(operatorTexts);
-  const format = useFormat();
   const products = useInfiniteQuery(
     useApi().store.operator.listProducts.infiniteOptions({
       ...BY_CURSOR,
@@ -35,22 +35,31 @@ export function InventoryScreen({ navigation }: ScreenProps<"Inventory">) {
       <PagedList
         query={products}
         keyOf={({ id }) => id}
-        renderItem={(product) => (
-          <ListRow
-            leading={<ProductPhoto id={product.photoIds[0]} />}
-            title={product.name}
-            detail={t("inStock", {
-              units: format.number(sumOf(product.variants, ({ stock }) => stock)),
-            })}
-            value={format.money(product.priceCents, product.currency)}
-            trailing={
-              product.isListed ? undefined : <Pill isSmall icon={EyeOff} label={t("hidden")} />
-            }
-            onPress={() => edit(product)}
-          />
-        )}
+        renderItem={(product) => <StockRow product={product} onPress={() => edit(product)} />}
         empty={{ icon: Boxes, title: t("noProducts") }}
       />
     </Screen>
+  );
+}
+
+function StockRow({ product, onPress }: { product: Product; onPress(): void }) {
+  const t = useTexts(operatorTexts);
+  const soldOut = useTexts(storeTexts)("soldOut");
+  const format = useFormat();
+  const units = sumOf(product.variants, ({ stock }) => stock);
+  const goneSizes = product.variants.filter(({ stock }) => stock === 0).map(({ size }) => size);
+  const notes = [
+    units > 0 ? t("inStock", { units: format.number(units) }) : soldOut,
+    units > 0 && goneSizes.length > 0 && `${soldOut}: ${goneSizes.join(", ")}`,
+  ];
+  return (
+    <ListRow
+      leading={<ProductPhoto id={product.photoIds[0]} />}
+      title={product.name}
+      detail={notes.filter(Boolean).join("\n")}
+      value={format.money(product.priceCents, product.currency)}
+      trailing={product.isListed ? undefined : <Pill isSmall icon={EyeOff} label={t("hidden")} />}
+      onPress={onPress}
+    />
   );
 }

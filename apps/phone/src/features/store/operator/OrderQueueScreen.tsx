@@ -6,10 +6,11 @@ import { useApi } from "../../../data/hooks";
 import { BY_CURSOR } from "../../../data/paging";
 import { useTexts } from "../../../i18n/wording";
 import type { ScreenProps } from "../../../navigation/navigation";
+import { useOnNotice } from "../../../realtime/useOnNotice";
 import { PagedList } from "../../../ui/List";
 import { Screen } from "../../../ui/Screen";
 import { Segmented } from "../../../ui/Segmented";
-import { OrderRow } from "../OrderRow";
+import { OrderCard } from "../OrderCard";
 import { orderTexts } from "../orderTexts";
 import { operatorTexts } from "./texts";
 
@@ -26,14 +27,17 @@ export function OrderQueueScreen({ navigation }: ScreenProps<"OrderQueue">) {
     }),
   );
   const options = SHOWN_STATES.map((value) => ({ value, label: stateName(value) }));
+  useOnNotice(orders.refetch);
+
   return (
     <Screen title={t("queue")} layout="fixed">
       <PagedList
         query={orders}
+        look="cards"
         header={<Segmented options={options} value={state} onChange={setState} />}
         keyOf={({ id }) => id}
         renderItem={(order) => (
-          <OrderRow
+          <OrderCard
             order={order}
             onPress={() => navigation.navigate("FulfilOrder", { id: order.id })}
           />

@@ -7,18 +7,18 @@ import {
   type ProductDraft,
 } from "@stomp/contract/store/schemas";
 import { useState } from "react";
-import { useController, useForm, type Control } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useSession } from "../../../data/hooks";
 import { uploadPhotos } from "../../../data/photos";
 import { useRefresh } from "../../../data/useRefresh";
 import { useTexts } from "../../../i18n/wording";
 import type { ScreenProps } from "../../../navigation/navigation";
-import { Card, Section } from "../../../ui/Card";
+import { Card } from "../../../ui/Card";
 import { FormNumber, FormText } from "../../../ui/formFields";
 import { FormSheet, useField } from "../../../ui/FormSheet";
-import { Column, Row } from "../../../ui/layout";
 import { SwitchRow } from "../../../ui/ListRow";
-import { PhotoField } from "../../../ui/PhotoField";
+import { PhotosField } from "../../../ui/PhotosField";
+import { useQuote } from "../hooks";
 import { blankVariant, SizesField } from "./SizesField";
 import { operatorTexts } from "./texts";
 
@@ -27,6 +27,7 @@ export function ProductSheet({ route }: ScreenProps<"EditProduct">) {
   const t = useTexts(operatorTexts);
   const refresh = useRefresh("store");
   const session = useSession();
+  const currency = useQuote(false).data?.currency;
   const [defaultValues] = useState(() =>
     product ? draftOf(product) : blankDraft(session.device.newId),
   );
@@ -44,19 +45,23 @@ export function ProductSheet({ route }: ScreenProps<"EditProduct">) {
 
   return (
     <FormSheet title={t(product ? "editProduct" : "newProduct")} form={form} onSave={save}>
+      <PhotosField
+        label={t("photos")}
+        maxCount={MAX_PRODUCT_PHOTOS}
+        {...useField(control, "photoIds")}
+      />
       <FormText control={control} name="name" label={t("name")} />
       <FormNumber
         control={control}
         name="priceCents"
         label={t("price")}
-        unit={product?.currency}
+        unit={currency}
         range={PRICE_CENTS}
         scale={100}
         isWhole
       />
       <FormText control={control} name="description" label={t("description")} multiline />
       <SizesField control={control} />
-      <PhotosField control={control} />
       <Card isFlush>
         <SwitchRow
           title={t("listed")}
@@ -66,28 +71,6 @@ export function ProductSheet({ route }: ScreenProps<"EditProduct">) {
         />
       </Card>
     </FormSheet>
-  );
-}
-
-function PhotosField({ control }: { control: Control<ProductDraft> }) {
-  const t = useTexts(operatorTexts);
-  const { value: photoIds, onChange } = useController({ control, name: "photoIds" }).field;
-  return (
-    <Section title={t("photos")}>
-      <Row gap={8} justify="space-between" wraps>
-        {photoIds.map((id) => (
-          <Column key={id} style={{ width: "48%" }}>
-            <PhotoField
-              value={id}
-              onChange={() => onChange(photoIds.filter((other) => other !== id))}
-            />
-          </Column>
-        ))}
-      </Row>
-      {photoIds.length < MAX_PRODUCT_PHOTOS && (
-        <PhotoField value={null} onChange={(id) => onChange([...photoIds, id])} />
-      )}
-    </Section>
   );
 }
 

@@ -13,6 +13,7 @@ export function ShipSheet({ route: { params } }: ScreenProps<"ShipOrder">) {
   const t = useTexts(operatorTexts);
   const { api } = useSession();
   const refresh = useRefresh("store");
+  const isCorrection = params.tracking.trackingCode !== "";
   const form = useForm({
     resolver: zodResolver(tracking),
     defaultValues: params.tracking,
@@ -20,7 +21,7 @@ export function ShipSheet({ route: { params } }: ScreenProps<"ShipOrder">) {
   return (
     <FormSheet
       title={t("tracking")}
-      saveLabel={t("markShipped")}
+      saveLabel={isCorrection ? undefined : t("markShipped")}
       form={form}
       onSave={(values) => api.store.operator.ship({ ...values, id: params.id }).finally(refresh)}
     >
