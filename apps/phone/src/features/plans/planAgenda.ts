@@ -12,7 +12,8 @@ export const planAgenda: AgendaSource = {
     const plan = await readActivePlan(session);
     if (!plan) return [];
     return plan.sessions
-      .filter(({ day, status }) => isInRange(day, days) && status !== "missed")
+      .filter(({ day }) => isInRange(day, days))
+      .filter(({ status, run }) => status === "todo" || status === "done" || run)
       .map((planned): AgendaItem => {
         const { key, day, kind, status } = planned;
         const week = plan.weeks.find((each) => isInRange(day, each))!;

@@ -42,7 +42,7 @@ export function NextWorkoutCard() {
             }
             leading={<IconDisc icon={Calendar} />}
             trailing={isToday ? false : undefined}
-            onPress={() => navigation.navigate("Schedule")}
+            onPress={() => navigation.navigate("Schedule", { day: next?.day ?? today })}
           />
         </Column>
         {isToday && next.sport && <StartPill sport={next.sport} start={next.start} />}

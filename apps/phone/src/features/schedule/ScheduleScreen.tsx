@@ -1,6 +1,7 @@
 import { monthOf } from "@stomp/rules/calendar";
 import { groupBy } from "@stomp/rules/lists";
 import { addDays, type Day } from "@stomp/rules/time";
+import { instantOf } from "@stomp/rules/wallClock";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CircleCheck from "lucide-react-native/icons/circle-check";
@@ -31,12 +32,20 @@ const USUAL_WORKOUT = {
   reminderMin: 30,
 } as const;
 
-export function ScheduleScreen({ navigation }: ScreenProps<"Schedule">) {
+export function ScheduleScreen({ navigation, route }: ScreenProps<"Schedule">) {
   const t = useTexts(scheduleTexts);
-  const [day, setDay] = useState(useToday());
+  const { timeZone } = useFormat();
+  const today = useToday();
+  const [day, setDay] = useState(route.params?.day ?? today);
   const listed = useAgenda({ from: day, to: addDays(day, LISTED_DAYS - 1) });
   const addWorkout = () =>
     navigation.navigate("Workout", { body: { ...USUAL_WORKOUT, day, weekdays: [] } });
+
+  function logActivity(): void {
+    const startAtMs = instantOf({ day, minuteOfDay: USUAL_WORKOUT.minuteOfDay }, timeZone);
+    navigation.navigate("LogActivity", { values: day < today ? { startAtMs } : {} });
+  }
+
   return (
     <Screen
       title={t("schedule")}
@@ -49,12 +58,7 @@ export function ScheduleScreen({ navigation }: ScreenProps<"Schedule">) {
       }
       footer={
         <Row align="stretch">
-          <Button
-            label={t("logActivity")}
-            variant="secondary"
-            flex={1}
-            onPress={() => navigation.navigate("LogActivity")}
-          />
+          <Button label={t("logActivity")} variant="secondary" flex={1} onPress={logActivity} />
           <Button label={t("addWorkout")} flex={1} onPress={addWorkout} />
         </Row>
       }

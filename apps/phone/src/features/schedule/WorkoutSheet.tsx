@@ -13,7 +13,6 @@ import { DayField, TimeField } from "../../ui/dateFields";
 import { dayTexts } from "../../ui/DayPager";
 import { FormText } from "../../ui/formFields";
 import { FormSheet, useField } from "../../ui/FormSheet";
-import { MultiChoice } from "../../ui/MultiChoice";
 import { Segmented } from "../../ui/Segmented";
 import { Select } from "../../ui/Select";
 import { useToday } from "../../ui/useNow";
@@ -21,7 +20,7 @@ import { askToRemind } from "./reminders";
 import { DistanceField } from "./DistanceField";
 import { SportSelect } from "./SportSelect";
 import { reminderTexts, scheduleTexts } from "./texts";
-import { useWeekdayOptions } from "./useAgenda";
+import { WeekdaysField } from "./WeekdaysField";
 import { saveWorkout } from "./workouts";
 
 export function WorkoutSheet({ route: { params } }: ScreenProps<"Workout">) {
@@ -61,7 +60,6 @@ function WhenFields({ control }: { control: Control<Workout> }) {
   const t = useTexts(scheduleTexts);
   const reminderText = useTexts(reminderTexts);
   const dayLabel = useTexts(dayTexts)("day");
-  const weekdayOptions = useWeekdayOptions();
   const day = useField(control, "day");
   const weekdays = useField(control, "weekdays");
   const isWeekly = weekdays.value.length > 0;
@@ -86,9 +84,7 @@ function WhenFields({ control }: { control: Control<Workout> }) {
           repeats !== isWeekly && weekdays.onChange(repeats ? [weekdayOf(day.value)] : [])
         }
       />
-      {isWeekly && (
-        <MultiChoice label={t("weekdays")} options={weekdayOptions} showsInitials {...weekdays} />
-      )}
+      {isWeekly && <WeekdaysField label={t("weekdays")} {...weekdays} />}
       <Card isFlush>
         {!isWeekly && <DayField label={dayLabel} {...day} />}
         <TimeField label={t("time")} {...useField(control, "minuteOfDay")} />

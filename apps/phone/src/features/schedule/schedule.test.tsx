@@ -61,6 +61,27 @@ test("a scheduled workout is the next one on Home", async () => {
   expect(await see("Tomorrow 18:30")).toBeOnTheScreen();
 });
 
+test("Home's next workout opens the Schedule on its day", async () => {
+  const phone = await signedInPhone();
+  await planRun(phone, { title: "Hill repeats", day: dayIn(phone, 20) });
+  await phone.show();
+
+  await press("Hill repeats");
+
+  expect(await see("18:00")).toBeOnTheScreen();
+});
+
+test("a logged activity shows in the Schedule as done", async () => {
+  const phone = await signedInPhone();
+  await phone.tools.moveClockTo(Date.parse(`${dayIn(phone, 1)}T12:00Z`));
+  await phone.show();
+
+  await logRide("50");
+
+  expect(await see("Ride · 20 km")).toBeOnTheScreen();
+  expect(await see(/ · Done$/)).toBeOnTheScreen();
+});
+
 test("a reminder keeps its time on the clock after a flight", async () => {
   const phone = await signedInPhone();
   await planRun(phone);

@@ -1,9 +1,9 @@
+import type { Activity } from "@stomp/contract/activities/schemas";
 import type { Workout } from "@stomp/contract/schedule/schemas";
 import type { DayRange } from "@stomp/rules/calendar";
 import { occurrencesIn } from "@stomp/rules/schedule/occurrences";
 import { MINUTE_MS, type Day } from "@stomp/rules/time";
 import { instantOf } from "@stomp/rules/wallClock";
-import { listEntries } from "../../data/entries";
 import { listRecords, saveRecords, type LocalRecord } from "../../data/records";
 import type { Session } from "../../data/session";
 import type { Wording } from "../../i18n/wording";
@@ -25,7 +25,7 @@ export function listWeeklyWorkouts({ db }: Session): Promise<LocalRecord<"workou
 }
 
 export function workoutTitle(
-  { title, sport, distanceM }: Workout,
+  { title, sport, distanceM }: Workout | Activity,
   { language, format }: Wording,
 ): string {
   const name = title || sportTexts[language](sport);
@@ -43,18 +43,16 @@ async function readWorkoutItems(
   wording: Wording,
 ): Promise<AgendaItem[]> {
   const workouts = await listRecords(db, "workout", { days: { from: days.from, to: NEVER_ENDS } });
-  const unmatched = await listEntries(db, "activity", days);
+  const unmatched = await listRecords(db, "activity", { days });
 
   /** Each activity completes one workout of its day and sport. */
   function takeActivity(day: Day, { sport }: Workout): boolean {
-    const index = unmatched.findIndex(
-      (activity) => activity.day === day && activity.sport === sport,
-    );
+    const index = unmatched.findIndex(({ body }) => body.day === day && body.sport === sport);
     if (index >= 0) unmatched.splice(index, 1);
     return index >= 0;
   }
 
-  return workouts
+  const planned = workouts
     .sort((a, b) => a.body.minuteOfDay - b.body.minuteOfDay)
     .flatMap((workout) =>
       occurrencesIn(workout.body, days).map((day) => ({
@@ -62,6 +60,26 @@ async function readWorkoutItems(
         isDone: takeActivity(day, workout.body),
       })),
     );
+  const logged = unmatched.filter(({ body }) => body.source === "manual");
+  return [...planned, ...logged.map((activity) => loggedItemOf(activity, wording))];
+}
+
+/** An activity that was logged by hand and completed no workout. */
+function loggedItemOf(
+  { id, body, syncState }: LocalRecord<"activity">,
+  wording: Wording,
+): AgendaItem {
+  return {
+    key: `logged:${id}`,
+    day: body.day,
+    startAtMs: Date.parse(body.startAt),
+    remindAtMs: null,
+    title: workoutTitle(body, wording),
+    icon: SPORT_ICONS[body.sport],
+    isDone: true,
+    syncState,
+    open: (navigation) => navigation.navigate("Activity", { id }),
+  };
 }
 
 function itemOf(

@@ -1,7 +1,8 @@
 import type { ManualActivity, Workout } from "@stomp/contract/schedule/schemas";
+import type { Day } from "@stomp/rules/time";
 
 export type ScheduleRoutes = {
-  Schedule: undefined;
+  Schedule: { day: Day } | undefined;
   /** Starts from `body`, and adds a workout unless it is given the id of one. */
   Workout: { id?: string; body: Workout };
   Reminders: undefined;

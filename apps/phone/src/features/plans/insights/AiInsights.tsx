@@ -39,6 +39,7 @@ export function AiConsentCard() {
   return (
     <Card isFlush>
       <SwitchRow
+        icon={Sparkles}
         title={t("title")}
         detail={t("consent")}
         isOn={consent.data.isGiven}

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { planRequest, type Plan } from "@stomp/contract/plans/schemas";
 import { lastDays, weekOf } from "@stomp/rules/calendar";
 import { latestRaceDay, makePlan } from "@stomp/rules/plans/makePlan";
-import { GOALS_M } from "@stomp/rules/plans/plan";
+import { DAYS_A_WEEK, GOALS_M } from "@stomp/rules/plans/plan";
 import {
   presentRunningOf,
   RECENT_RESULT_DAYS,
@@ -25,11 +25,11 @@ import { Loaded } from "../../../ui/states";
 import { useToday } from "../../../ui/useNow";
 import { useDistanceName } from "../../activities/records/texts";
 import { useActivitiesIn } from "../../activities/useActivities";
+import { WeekdaysField } from "../../schedule/WeekdaysField";
 import { replacePlan } from "../activePlan";
 import { PlanPreview, TooSoonBanner } from "./PlanPreview";
 import { PresentRunningFields, type PlanControl } from "./PresentRunningFields";
 import { newPlanTexts } from "./texts";
-import { WeekdaysField } from "./WeekdaysField";
 
 const SUGGESTED = { goalM: GOALS_M[0], weekdays: [1, 3, 6] };
 const SUGGESTED_WEEKS = 12;
@@ -81,7 +81,12 @@ function NewPlanForm({ recent, today }: { recent: Training[]; today: Day }) {
       }
     >
       <RaceFields control={control} today={today} />
-      <WeekdaysField control={control} />
+      <WeekdaysField
+        label={t("weekdays")}
+        hint={t("weekdaysHint")}
+        error={formState.errors.weekdays && t("weekdaysProblem", DAYS_A_WEEK)}
+        {...useField(control, "weekdays")}
+      />
       <PresentRunningFields control={control} isFromHistory={present.longestM > 0} />
       {programme && <PlanPreview request={request} programme={programme} />}
     </Screen>
