@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { Icon, type IconSource } from "./Icon";
 import { Column, Row } from "./layout";
 import { useRaisedColour } from "./surface";
-import { Text } from "./Text";
+import { NUMBER_FONT, Text } from "./Text";
 import { useTheme } from "./theme";
 
 export type FieldProps = { label: string; hint?: string; error?: string };
@@ -32,11 +32,13 @@ type InputProps = TextInputProps & {
   icon?: IconSource;
   unit?: string;
   hasError?: boolean;
+  /** For the one figure that a sheet is about. */
+  isLeading?: boolean;
   ref?: Ref<TextInput>;
 };
 
 /** A text box whose label only screen readers get. */
-export function Input({ label, icon, unit, hasError, onBlur, ...props }: InputProps) {
+export function Input({ label, icon, unit, hasError, isLeading, onBlur, ...props }: InputProps) {
   const { colours, fontScale, isDark } = useTheme();
   const backgroundColor = useRaisedColour();
   const [isFocused, setIsFocused] = useState(false);
@@ -60,6 +62,7 @@ export function Input({ label, icon, unit, hasError, onBlur, ...props }: InputPr
         style={[
           styles.input,
           { color: colours.text, fontSize: 16 * fontScale },
+          isLeading && styles.leading,
           props.multiline && styles.multiline,
           props.style,
         ]}
@@ -103,5 +106,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
+  leading: { fontFamily: NUMBER_FONT, fontSize: 44 },
   multiline: { minHeight: 104, textAlignVertical: "top" },
 });

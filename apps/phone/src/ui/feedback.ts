@@ -21,21 +21,26 @@ export function useConfirm(): (
   return (question) => dialogs.confirm({ cancelLabel: common("cancel"), ...question });
 }
 
-/** Asks before unsaved changes are left behind. Returns the way back for after a save. */
-export function useDiscardGuard(hasChanges: boolean): () => void {
-  const navigation = useNavigation();
+export function useConfirmDiscard(): () => Promise<boolean> {
   const common = useTexts(commonTexts);
   const confirm = useConfirm();
-  const isSaved = useRef(false);
-
-  usePreventRemove(hasChanges, async ({ data }) => {
-    const question = {
+  return () =>
+    confirm({
       title: common("discardTitle"),
       confirmLabel: common("discard"),
       cancelLabel: common("keepEditing"),
       isDestructive: true,
-    };
-    if (isSaved.current || (await confirm(question))) navigation.dispatch(data.action);
+    });
+}
+
+/** Asks before unsaved changes are left behind. Returns the way back for after a save. */
+export function useDiscardGuard(hasChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isSaved = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return () => {

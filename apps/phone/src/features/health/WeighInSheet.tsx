@@ -37,6 +37,7 @@ export function WeighInSheet({ route: { params } }: ScreenProps<"WeighIn">) {
         range={WEIGHT_RANGE_KG}
         autoFocus={!params.id}
         selectTextOnFocus
+        isLeading
       />
       <FormNumber
         control={control}

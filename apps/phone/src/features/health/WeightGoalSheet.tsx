@@ -74,6 +74,7 @@ function GoalForm({ currentKg, goal, body }: HealthRoutes["WeightGoal"] & { body
         unit={format.weightUnit}
         scale={format.weightUnitKg}
         range={WEIGHT_RANGE_KG}
+        isLeading
       />
       <FormNumber
         control={control}

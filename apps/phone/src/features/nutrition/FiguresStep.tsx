@@ -1,18 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  ITEM_RANGE_KCAL,
-  MACRO_RANGE_G,
-  mealItem,
-  type MealItem,
-} from "@stomp/contract/nutrition/schemas";
-import { MACROS } from "@stomp/rules/nutrition/nutrients";
-import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { ITEM_RANGE_KCAL, mealItem, type MealItem } from "@stomp/contract/nutrition/schemas";
+import { useEffect, type ReactNode } from "react";
+import { FormProvider, useForm } from "react-hook-form";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useTexts } from "../../i18n/wording";
 import { Button } from "../../ui/Button";
 import { FormNumber, FormText } from "../../ui/formFields";
 import { Screen } from "../../ui/Screen";
+import { MacroFields } from "./MacroFields";
 import { foodTexts, mealTexts } from "./texts";
 
 const macroOrNone = mealItem.shape.fatG.nullish().transform((grams) => grams ?? 0);
@@ -25,17 +20,22 @@ const formSchema = mealItem.extend({
 type FiguresStepProps = {
   actions: ReactNode;
   item: Partial<MealItem>;
+  onDirtyChange(isDirty: boolean): void;
   onPick(item: MealItem): void;
 };
 
-export function FiguresStep({ actions, item, onPick }: FiguresStepProps) {
+export function FiguresStep({ actions, item, onDirtyChange, onPick }: FiguresStepProps) {
   const t = useTexts(foodTexts);
   const nutrientName = useTexts(mealTexts);
   const common = useTexts(commonTexts);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { ...item, grams: null },
   });
+  const { control, handleSubmit } = form;
+  const { isDirty } = form.formState;
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
   return (
     <Screen
       title={t("typeFigures")}
@@ -50,17 +50,9 @@ export function FiguresStep({ actions, item, onPick }: FiguresStepProps) {
         unit="kcal"
         range={ITEM_RANGE_KCAL}
       />
-      {MACROS.map((macro) => (
-        <FormNumber
-          key={macro}
-          control={control}
-          name={macro}
-          label={nutrientName(macro)}
-          placeholder="0"
-          unit="g"
-          range={MACRO_RANGE_G}
-        />
-      ))}
+      <FormProvider {...form}>
+        <MacroFields placeholder="0" />
+      </FormProvider>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { Modal } from "react-native";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useTexts } from "../../i18n/wording";
 import { IconButton } from "../../ui/Button";
+import { useConfirmDiscard } from "../../ui/feedback";
 import { PlacementContext } from "../../ui/Screen";
 import { BarcodeStep } from "./BarcodeStep";
 import { FiguresStep } from "./FiguresStep";
@@ -29,7 +30,15 @@ export function FoodPicker({ item, onPick, onRemove, onClose }: FoodPickerProps)
   const [firstStep] = useState(() => firstStepFor(item));
   const [step, setStep] = useState(firstStep);
   const [query, setQuery] = useState("");
-  const goBack = () => (step === firstStep ? onClose() : setStep(firstStep));
+  const [hasTypedFigures, setHasTypedFigures] = useState(false);
+  const confirmDiscard = useConfirmDiscard();
+
+  async function goBack(): Promise<void> {
+    if (step.name === "figures" && hasTypedFigures && !(await confirmDiscard())) return;
+    if (step === firstStep) onClose();
+    else setStep(firstStep);
+  }
+
   const actions = (
     <>
       {item && (
@@ -70,7 +79,12 @@ export function FoodPicker({ item, onPick, onRemove, onClose }: FoodPickerProps)
           />
         )}
         {step.name === "figures" && (
-          <FiguresStep actions={actions} item={item ?? { name: query }} onPick={onPick} />
+          <FiguresStep
+            actions={actions}
+            item={item ?? { name: query }}
+            onDirtyChange={setHasTypedFigures}
+            onPick={onPick}
+          />
         )}
       </PlacementContext>
     </Modal>

@@ -1,18 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
-  MACRO_RANGE_G,
   nutritionPlan,
   PLAN_RANGE_KCAL,
   WATER_GOAL_RANGE_ML,
   type NutritionPlan,
 } from "@stomp/contract/nutrition/schemas";
-import { MACROS } from "@stomp/rules/nutrition/nutrients";
 import { FormProvider, useForm, useFormContext } from "react-hook-form";
 import { useTexts } from "../../i18n/wording";
 import { FormNumber, FormText } from "../../ui/formFields";
 import { FormSheet } from "../../ui/FormSheet";
-import { Column, Row } from "../../ui/layout";
 import { Text } from "../../ui/Text";
+import { MacroFields } from "./MacroFields";
 import { mealTexts, nutritionPlanTexts, waterTexts } from "./texts";
 
 type NutritionPlanFormProps = {
@@ -46,20 +44,7 @@ export function TargetFields() {
         range={PLAN_RANGE_KCAL}
         isWhole
       />
-      <Row align="flex-start">
-        {MACROS.map((macro) => (
-          <Column key={macro} fills>
-            <FormNumber
-              control={control}
-              name={macro}
-              label={nutrientName(macro)}
-              unit="g"
-              range={MACRO_RANGE_G}
-              isWhole
-            />
-          </Column>
-        ))}
-      </Row>
+      <MacroFields isWhole />
       <Text variant="caption">{t("macroHint")}</Text>
       <FormNumber
         control={control}

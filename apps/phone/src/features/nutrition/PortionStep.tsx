@@ -68,6 +68,7 @@ export function PortionStep({ actions, food, firstGrams, onPick }: PortionStepPr
         unit={portion ? `× ${format.number(portion.grams)} g` : "g"}
         range={{ min: PORTION_RANGE_G.min, max: PORTION_RANGE_G.max / unitGrams }}
         selectTextOnFocus
+        isLeading
       />
     </Screen>
   );

@@ -110,6 +110,8 @@ export function DrinkSheet({ route: { params } }: ScreenProps<"Drink">) {
         unit="ml"
         range={DRINK_RANGE_ML}
         isWhole
+        isLeading
+        autoFocus={!params.id}
         selectTextOnFocus
       />
       <Card isFlush>

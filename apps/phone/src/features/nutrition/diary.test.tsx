@@ -3,6 +3,7 @@ import { pick } from "@stomp/dev/testing/pickers";
 import { MEAL_PLAN } from "@stomp/dev/testing/professionals";
 import { answer, openFromMenu, press, see, toggle, type } from "@stomp/dev/testing/screen";
 import { addDays, utcDay } from "@stomp/rules/time";
+import { screen } from "@testing-library/react-native";
 import { storeRecord } from "../../data/records";
 
 async function openDiary(): Promise<Phone> {
@@ -109,6 +110,28 @@ test("editing a meal can change its items and move it to another day", async () 
   expect(await see("No meals on this day")).toBeOnTheScreen();
   await press("Earlier");
   expect(await see("Soup · 450 kcal")).toBeOnTheScreen();
+});
+
+test("typed figures are not lost without a question", async () => {
+  await openDiary();
+  await startMealWithFood();
+  await press("Type the figures");
+  await type("Name", "Soup");
+
+  await press("Cancel");
+  await answer("Keep editing");
+
+  expect(screen.getByDisplayValue("Soup")).toBeOnTheScreen();
+});
+
+test("untouched figures are left without a question", async () => {
+  await openDiary();
+  await startMealWithFood();
+  await press("Type the figures");
+
+  await press("Cancel");
+
+  expect(await see("Search foods")).toBeOnTheScreen();
 });
 
 test("an empty meal is refused with what it needs", async () => {

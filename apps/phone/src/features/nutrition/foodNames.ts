@@ -5,8 +5,10 @@ import foodNames from "../../../assets/foodNames.data.json";
 type ByEnglishName = Record<string, Partial<Record<Language, string>>>;
 
 const FOOD_NAMES: ByEnglishName = foodNames.foods;
-const LISTED_FOODS = Object.keys(FOOD_NAMES);
 const PORTION_NAMES: ByEnglishName = foodNames.portions;
+
+/** The everyday foods by their English names. Of each kind, the commonest has the lowest place. */
+export const LISTED_PLACES = new Map(Object.keys(FOOD_NAMES).map((name, place) => [name, place]));
 
 /** Null unless it is one of the everyday foods that have a name in that language. */
 export function translatedFood(food: Food, language: Language): Food | null {
@@ -19,9 +21,4 @@ export function translatedFood(food: Food, language: Language): Food | null {
     return measure ? { name: measure, grams } : [];
   });
   return { ...food, name, portions };
-}
-
-/** Of each kind of food, the commonest has the lowest place. */
-export function listedPlaceOf(englishName: string): number {
-  return LISTED_FOODS.indexOf(englishName);
 }

@@ -25,6 +25,7 @@ test("a food comes with its figures and portions", () => {
 
 test.each([
   ["eggs", /^Egg, whole/],
+  ["rice", /^Rice, white.*cooked/],
   ["strawberry", /^Strawberries, raw/],
   ["cooked white rice", /^Rice, white.*cooked/],
   ["brocoli", /^Broccoli/],

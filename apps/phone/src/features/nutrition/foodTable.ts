@@ -3,7 +3,7 @@ import { chunksOf, groupBy } from "@stomp/rules/lists";
 import type { Food } from "@stomp/rules/nutrition/nutrients";
 import { plainLetters } from "@stomp/rules/textSearch";
 import MiniSearch from "minisearch";
-import { listedPlaceOf, translatedFood } from "./foodNames";
+import { LISTED_PLACES, translatedFood } from "./foodNames";
 
 const MAX_RESULTS = 40;
 const INDEXED_PER_TURN = 400;
@@ -19,7 +19,14 @@ const PORTION_REMARK = /,?\s*\(.*\)/;
 
 export type FoodSearch = (query: string) => Food[];
 
-type Entry = { food: Food; kind: string; englishName?: string; boost: number };
+type Entry = {
+  food: Food;
+  kind: string;
+  boost: number;
+  listedPlace: number | undefined;
+  /** Only a translated food has one. */
+  englishName?: string;
+};
 
 /** Indexes the bundled table's rows in small turns, so that typing goes on meanwhile. */
 export async function createFoodSearch(rows: string[], language: Language): Promise<FoodSearch> {
@@ -49,13 +56,13 @@ export async function createFoodSearch(rows: string[], language: Language): Prom
   };
 }
 
-/** The index prefers short names, which for "arroz" would put rice pudding before boiled rice. */
+/** The index prefers short names, which would put raw rice and rice pudding before boiled rice. */
 function withEverydayFoodsFirst(matches: Entry[], query: string): Entry[] {
   const typedTerms = query.split(WORD_BREAK).map(termOf);
-  const placeOf = ({ kind, englishName }: Entry) =>
-    englishName && typedTerms.includes(termOf(kind))
-      ? listedPlaceOf(englishName)
-      : Number.MAX_SAFE_INTEGER;
+  const placeOf = ({ kind, listedPlace }: Entry) =>
+    listedPlace !== undefined && typedTerms.includes(termOf(kind))
+      ? listedPlace
+      : LISTED_PLACES.size;
   return matches.sort((a, b) => placeOf(a) - placeOf(b));
 }
 
@@ -72,6 +79,7 @@ function parseRow(row: string): Entry {
     food: { name, per100G: { kcal, proteinG, carbG, fatG }, portions },
     // The table's names start with the kind of food: "Rice, white, cooked".
     kind: name.split(",")[0]!,
+    listedPlace: LISTED_PLACES.get(name),
     boost: (surveyMark ? COMMON_FOOD_BOOST : 1) * PLAIN_FOOD_BOOST ** plainWordCount,
   };
 }
@@ -81,7 +89,7 @@ function inLanguage(entry: Entry, language: Language): Entry {
   if (!food) return entry;
   // Portuguese and Spanish put the kind in the first word: "Suco de laranja".
   const kind = food.name.split(WORD_BREAK)[0]!;
-  return { food, kind, englishName: entry.food.name, boost: TRANSLATED_FOOD_BOOST };
+  return { ...entry, food, kind, englishName: entry.food.name, boost: TRANSLATED_FOOD_BOOST };
 }
 
 function withDistinctPortions(food: Food): Food {

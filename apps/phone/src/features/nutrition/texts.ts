@@ -85,8 +85,8 @@ export const foodTexts = defineTexts("foods", {
   },
   tableCredit: {
     en: "Works offline. Data: USDA National Nutrient Database, release 28 (public domain).",
-    pt: "Funciona offline. Dados: USDA National Nutrient Database, versão 28 (domínio público). Os alimentos do dia a dia têm nomes traduzidos por IA; os demais estão em inglês.",
-    es: "Funciona sin conexión. Datos: USDA National Nutrient Database, versión 28 (dominio público). Los alimentos cotidianos tienen nombres traducidos por IA; el resto está en inglés.",
+    pt: "Funciona offline. Dados: USDA National Nutrient Database, versão 28 (domínio público). Nomes comuns traduzidos por IA.",
+    es: "Funciona sin conexión. Datos: USDA National Nutrient Database, versión 28 (dominio público). Nombres comunes traducidos por IA.",
   },
   per100G: {
     en: "{{kcal}} kcal per 100 g",
