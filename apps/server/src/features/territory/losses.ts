@@ -3,11 +3,12 @@ import { groupBy } from "@stomp/rules/lists";
 import { DAY_MS, MINUTE_MS, utcDayNumber } from "@stomp/rules/time";
 import type { Db } from "../../db/database";
 import { inBatches, type Job } from "../../jobs/job";
-import { notify } from "../../notifications/notify";
+import { deliver, noticesOf } from "../../notifications/notify";
 import { recordLosses } from "./recordLosses";
 import { refreshSummaries } from "./standings";
 
 const DECAY_BATCH_CELLS = 200;
+const ANNOUNCE_BATCH_LOSSES = 500;
 /** The wait gathers losses into one notice, and hides the minute at which a rival finished. */
 const ANNOUNCE_EVERY_MS = 15 * MINUTE_MS;
 
@@ -20,7 +21,7 @@ export const decayTerritory: Job = {
 export const announceLosses: Job = {
   name: "announceLosses",
   everyMs: ANNOUNCE_EVERY_MS,
-  run: ({ db, clock }) => inBatches(db, (db) => announceToOneAthlete(db, clock.nowMs())),
+  run: ({ db, clock }) => inBatches(db, (db) => announceSomeLosses(db, clock.nowMs())),
 };
 
 async function decaySomeCells(db: Db, nowMs: number): Promise<number> {
@@ -39,34 +40,40 @@ async function decaySomeCells(db: Db, nowMs: number): Promise<number> {
   return stale.length;
 }
 
-async function announceToOneAthlete(db: Db, nowMs: number): Promise<number> {
-  const first = await db
+/** A batch ends with all the losses of its last athlete, who so gets one notice. */
+async function announceSomeLosses(db: Db, nowMs: number): Promise<number> {
+  const batch = await db
     .selectFrom("cellLoss")
     .select("userId")
     .orderBy("userId")
-    .limit(1)
-    .executeTakeFirst();
-  if (!first) return 0;
+    .limit(ANNOUNCE_BATCH_LOSSES)
+    .execute();
+  const lastUserId = batch.at(-1)?.userId;
+  if (!lastUserId) return 0;
 
-  const { userId } = first;
   const stillLost = await db
     .selectFrom("cellLoss")
-    .leftJoin("cellSummary", "cellSummary.cellKey", "cellLoss.cellKey")
-    .select(["cellLoss.cellKey", "cause"])
-    .where("userId", "=", userId)
-    .where("ownerId", "is distinct from", userId)
-    .orderBy("cellLoss.cellKey")
+    .selectAll()
+    .where("userId", "<=", lastUserId)
+    .where("userId", "is distinct from", ({ selectFrom }) =>
+      selectFrom("cellSummary")
+        .select("ownerId")
+        .whereRef("cellSummary.cellKey", "=", "cellLoss.cellKey"),
+    )
+    .orderBy("cellKey")
     .execute();
-  for (const [cause, losses] of groupBy(stillLost, (loss) => loss.cause)) {
-    const middle = losses[Math.floor(losses.length / 2)]!;
-    await notify(db, territoryLost, {
+  const groups = groupBy(stillLost, ({ userId, cause }) => `${userId} ${cause}`);
+  const notices = [...groups.values()].flatMap((losses) => {
+    const { userId, ...middle } = losses[Math.floor(losses.length / 2)]!;
+    return noticesOf(territoryLost, {
       userIds: [userId],
       params: middle,
       count: losses.length,
-      groupKey: cause,
+      groupKey: middle.cause,
       nowMs,
     });
-  }
-  await db.deleteFrom("cellLoss").where("userId", "=", userId).execute();
-  return 1;
+  });
+  await deliver(db, notices);
+  await db.deleteFrom("cellLoss").where("userId", "<=", lastUserId).execute();
+  return batch.length;
 }
