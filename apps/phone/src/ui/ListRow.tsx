@@ -46,7 +46,7 @@ export function ListRow({
         (icon && (
           <Icon icon={icon} size={22} colour={iconColour ?? (isDestructive ? "danger" : "muted")} />
         ))}
-      <Row fills wraps style={styles.middle}>
+      <Row fills wraps style={{ rowGap: 2 }}>
         <Column gap={0} style={room}>
           <FittedText variant="strong" colour={colour}>
             {title}
@@ -109,7 +109,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
-  middle: { rowGap: 2 },
   switchRow: { paddingRight: 16 },
   switchText: { flex: 1 },
 });

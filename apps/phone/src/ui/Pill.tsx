@@ -57,7 +57,12 @@ export function Pill({
   );
   if (!onPress) return pill;
   return (
-    <Touchable label={spokenLabel ?? label} aria-selected={isSelected} onPress={() => onPress()}>
+    <Touchable
+      label={spokenLabel ?? label}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
       {pill}
     </Touchable>
   );
@@ -73,5 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 8,
   },
+  // At large fonts a pill fills its target, and wrapped rows of them would touch.
+  target: { paddingVertical: 3 },
   small: { gap: 4, paddingHorizontal: 8, paddingVertical: 2 },
 });

@@ -1,13 +1,13 @@
 import { StyleSheet } from "react-native";
 import { Row } from "./layout";
 import type { Option } from "./Select";
-import { Text, useReadableWidth } from "./Text";
-import { useTheme } from "./theme";
+import { Text, useDrawnFontSize } from "./Text";
+import { TOUCH_SIZE, useTheme } from "./theme";
 import { Touchable } from "./Touchable";
 import { useSize } from "./useSize";
+import { lineWidth } from "./wordFit";
 
-const BORDER = 3;
-const PADDING = 3;
+const ROOM_AROUND_LABEL = 20;
 const LABEL_LOOK = { variant: "label", isConfined: true } as const;
 
 type SegmentedProps<Value> = {
@@ -20,9 +20,12 @@ type SegmentedProps<Value> = {
 export function Segmented<Value>({ options, value, onChange }: SegmentedProps<Value>) {
   const { colours } = useTheme();
   const [size, measure] = useSize();
-  const [longestLabel = ""] = options.map(({ label }) => label).sort((a, b) => b.length - a.length);
-  const evenWidth = useReadableWidth(longestLabel, LABEL_LOOK) + 2 * (BORDER + PADDING);
-  const fitsEvenly = evenWidth * options.length <= (size?.width ?? Infinity);
+  const fontSize = useDrawnFontSize(LABEL_LOOK);
+  const widest =
+    Math.max(...options.map(({ label }) => lineWidth(label, fontSize))) + ROOM_AROUND_LABEL;
+  // Equal widths where there is room for them, and else each as wide as its label needs.
+  const minWidth =
+    size && widest * options.length <= size.width ? Math.max(widest, TOUCH_SIZE) : TOUCH_SIZE;
   return (
     <Row
       gap={0}
@@ -42,8 +45,7 @@ export function Segmented<Value>({ options, value, onChange }: SegmentedProps<Va
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              fitsEvenly && styles.even,
-              { borderColor: colours.line },
+              { minWidth, borderColor: colours.line },
               isSelected && { backgroundColor: colours.raised },
             ]}
           >
@@ -58,12 +60,5 @@ export function Segmented<Value>({ options, value, onChange }: SegmentedProps<Va
 }
 
 const styles = StyleSheet.create({
-  segment: {
-    flexGrow: 1,
-    flexShrink: 1,
-    borderRadius: 14,
-    borderWidth: BORDER,
-    paddingHorizontal: PADDING,
-  },
-  even: { flexBasis: 0 },
+  segment: { flexGrow: 1, flexShrink: 1, borderRadius: 14, borderWidth: 3, paddingHorizontal: 3 },
 });

@@ -53,7 +53,7 @@ function useFont(props: TextProps): { fontSize: number; lineHeight: number } {
   return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
 
-function useDrawnFontSize(props: TextProps): number {
+export function useDrawnFontSize(props: TextProps): number {
   const systemScale = Math.min(useWindowDimensions().fontScale, maxScaleOf(props) ?? Infinity);
   return useFont(props).fontSize * systemScale;
 }
@@ -103,16 +103,12 @@ export function FittedText({ style, ...props }: TextProps & { children: string }
   return <Text onLayout={measure} style={[font, style]} {...props} />;
 }
 
-export function useReadableWidth(text: string, look: TextProps): number {
-  return readableWidth(text, useDrawnFontSize(look));
-}
-
 /**
  * The style for a text's column in a `Row` that `wraps`. The column fills the row, and its
  * neighbours move to the next line before they squeeze its words.
  */
 export function useRoomFor(text: string, variant: TextVariant): ViewStyle {
-  const width = useReadableWidth(text, { variant });
+  const width = readableWidth(text, useDrawnFontSize({ variant }));
   // Yoga ignores the size of a row's only child that both grows and shrinks, so this one only grows.
   return { width, maxWidth: "100%", flexGrow: 1 };
 }

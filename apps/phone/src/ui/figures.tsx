@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { Column, Row } from "./layout";
+import { filledPart, progressProps } from "./progress";
 import { Text, type TextVariant } from "./Text";
 import { useTheme, type ColourName } from "./theme";
 
@@ -62,20 +63,15 @@ export function ProgressBar({
   colour?: ColourName;
 }) {
   const { colours } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, fraction || 0)) * 100);
+
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
+      {...progressProps(label, fraction)}
       style={{ borderRadius: 4, backgroundColor: colours.line }}
     >
       <View
         style={{
-          width: `${percent}%`,
+          width: `${filledPart(fraction) * 100}%`,
           height: 8,
           borderRadius: 4,
           backgroundColor: colours[colour],

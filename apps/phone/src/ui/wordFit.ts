@@ -11,6 +11,10 @@ function longestWordLetters(text: string): number {
   return text.split(/\s/).reduce((most, word) => Math.max(most, word.length), 0);
 }
 
+export function lineWidth(text: string, fontSize: number): number {
+  return text.length * LETTER_WIDTH * fontSize;
+}
+
 /** The least width at which a text keeps its words whole and has more than a short one a line. */
 export function readableWidth(text: string, fontSize: number): number {
   const longest = longestWordLetters(text);
