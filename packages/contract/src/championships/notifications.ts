@@ -13,6 +13,11 @@ export const championshipChanged = defineNotification(
   championship.extend({ event }),
 );
 
+const task = z.enum(["review", "close"]);
+export type OrganiserTask = z.infer<typeof task>;
+
+export const organiserNeeded = defineNotification("organiserNeeded", championship.extend({ task }));
+
 export const championshipAnnounced = defineNotification(
   "championshipAnnounced",
   championship.extend({ text: z.string() }),

@@ -59,6 +59,11 @@ export const reviewEndpoints = {
     .route({ method: "GET", path: "/organiser/reviews" })
     .input(pageQuery.extend({ championshipId: id.optional() }))
     .output(pageOf(queuedReview)),
+  /** A championship's entries that await a decision, the caller's own included. */
+  countFlags: oc
+    .route({ method: "GET", path: "/organiser/championships/{id}/flags" })
+    .input(byId)
+    .output(z.object({ count: z.int() })),
   get: oc.route({ method: "GET", path: "/organiser/reviews/{id}" }).input(byId).output(reviewCase),
   getRecording: oc
     .route({ method: "GET", path: "/organiser/reviews/{id}/activities/{activityId}" })

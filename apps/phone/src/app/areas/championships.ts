@@ -1,4 +1,4 @@
-import { WeightLossCard, WeightLossScreen } from "../../features/championships/Championships";
+import { KindScreen, WeightLossCard } from "../../features/championships/Championships";
 import { ChampionshipScreen } from "../../features/championships/ChampionshipScreen";
 import { EntryActivitiesScreen } from "../../features/championships/EntryActivitiesScreen";
 import {
@@ -23,6 +23,7 @@ import {
 import { ActivityReviewCard, RequestReviewSheet } from "../../features/reviews/ActivityReview";
 import { CaseScreen } from "../../features/reviews/CaseScreen";
 import { QueueScreen } from "../../features/reviews/QueueScreen";
+import { RulingSheet } from "../../features/reviews/RulingSheet";
 import { TeamScreen } from "../../features/teams/Teams";
 import { CreateTeamSheet, JoinTeamSheet } from "../../features/teams/teamSheets";
 
@@ -31,7 +32,7 @@ import type { Area } from "./area";
 
 export const championships: Area = {
   screens: {
-    WeightLossChampionships: WeightLossScreen,
+    ChampionshipsOfKind: KindScreen,
     Championship: ChampionshipScreen,
     Standings: StandingsScreen,
     TeamResult: TeamResultScreen,
@@ -54,6 +55,7 @@ export const championships: Area = {
     CreateTeam: CreateTeamSheet,
     JoinTeam: JoinTeamSheet,
     RequestReview: RequestReviewSheet,
+    RuleOnCase: RulingSheet,
   },
   slots: {
     activityCards: ActivityReviewCard,

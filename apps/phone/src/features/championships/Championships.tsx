@@ -7,7 +7,7 @@ import { useState, type ReactNode } from "react";
 import { useApi } from "../../data/hooks";
 import { BY_CURSOR } from "../../data/paging";
 import { useTexts } from "../../i18n/wording";
-import { useAppNavigation } from "../../navigation/navigation";
+import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
 import { Card } from "../../ui/Card";
 import { Row } from "../../ui/layout";
 import { PagedList } from "../../ui/List";
@@ -62,13 +62,14 @@ export function Championships() {
   );
 }
 
-export function WeightLossScreen() {
+export function KindScreen({ route }: ScreenProps<"ChampionshipsOfKind">) {
+  const { kind } = route.params;
   const t = useTexts(championshipTexts);
   return (
     <PremiumGate feature="championships">
-      <Screen overline={t("title")} title={t("weightLoss")} layout="fixed">
+      <Screen overline={t("title")} title={t(kind)} layout="fixed">
         <ChampionshipList
-          filter={{ shelf: "current", kind: "weightLoss" }}
+          filter={{ shelf: "current", kind }}
           empty={{ icon: Trophy, title: t("none"), body: t("currentEmpty") }}
         />
       </Screen>
@@ -86,7 +87,7 @@ export function WeightLossCard() {
         iconColour="gold"
         title={t("weightLossEntry")}
         detail={t("weightLossPitch")}
-        onPress={() => navigate("WeightLossChampionships")}
+        onPress={() => navigate("ChampionshipsOfKind", { kind: "weightLoss" })}
       />
     </Card>
   );

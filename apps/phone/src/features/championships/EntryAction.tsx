@@ -9,6 +9,7 @@ import { Button } from "../../ui/Button";
 import { useConfirm } from "../../ui/feedback";
 import { PayFlow } from "../payments/PayFlow";
 import { entryTexts } from "./entryTexts";
+import { lacksOnlyPhoto } from "./lacksOnlyPhoto";
 import { useFeeText } from "./wording";
 
 /** The athlete's next step, if there is one. */
@@ -49,6 +50,8 @@ export function EntryAction({ championship }: { championship: ChampionshipDetail
   if (kind === "weightLoss")
     return <Button label={t("weighIn")} onPress={() => navigate("ProofWeighIn", { id })} />;
 
+  if (lacksOnlyPhoto(championship))
+    return <Button label={t("addPhoto")} onPress={() => navigate("SubmitResult", { id })} />;
   const hasSubmitted = entry.submissions.length > 0;
   return (
     <Button

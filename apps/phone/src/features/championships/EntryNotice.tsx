@@ -9,28 +9,38 @@ import { Banner } from "../../ui/Banner";
 import { reasonTexts } from "../reviews/reasons";
 import { reviewTexts } from "../reviews/texts";
 import { entryTexts } from "./entryTexts";
+import { lacksOnlyPhoto } from "./lacksOnlyPhoto";
 
 /** What the entrant most needs to know about their entry. */
-export function EntryNotice({
-  championship: { id, kind, state, prize, feeCents, entry },
-}: {
-  championship: ChampionshipDetail;
-}) {
+export function EntryNotice({ championship }: { championship: ChampionshipDetail }) {
+  const { id, state, prize, feeCents, entry } = championship;
   const t = useTexts(entryTexts);
   const reviewText = useTexts(reviewTexts);
   const reasonText = useTexts(reasonTexts);
-  const format = useFormat();
   const { navigate } = useAppNavigation();
   if (!entry) return null;
   if (state === "cancelled") return feeCents === null ? null : <Banner title={t("refunded")} />;
 
   const { review, reasons } = entry;
-  if (entry.prize) return <Banner icon={Trophy} title={t(entry.prize)} body={prize} />;
+  if (entry.prize) {
+    const correct = { label: t("correctClaim"), onPress: () => navigate("ClaimPrize", { id }) };
+    return (
+      <Banner
+        icon={Trophy}
+        title={t(entry.prize)}
+        body={prize}
+        action={entry.prize === "claimed" ? correct : undefined}
+      />
+    );
+  }
   if (entry.state === "withdrawn") return <Banner title={t("withdrawn")} />;
   if (entry.state === "pending")
     return <Banner icon={Hourglass} title={t("pending")} body={t("pendingBody")} />;
   if (entry.state === "flagged") {
-    const sentences = [...reasons.map((reason) => reasonText(`${reason}Why`)), t("flaggedBody")];
+    const sentences = [
+      ...reasons.map((reason) => reasonText(`${reason}Why`)),
+      t(lacksOnlyPhoto(championship) ? "photoLiftsFlag" : "flaggedBody"),
+    ];
     return <Banner tone="warning" title={t("flagged")} body={sentences.join(" ")} />;
   }
   if (entry.state === "rejected") {
@@ -47,8 +57,30 @@ export function EntryNotice({
   if (review.note)
     return <Banner icon={CircleCheck} title={reviewText("cleared")} body={review.note} />;
 
-  const submission = entry.submissions.at(-1);
-  if (!submission || kind === "weightLoss") return null;
+  return <ProgressNotice championship={championship} />;
+}
+
+/** For an entry with nothing against it. */
+function ProgressNotice({
+  championship: { kind, state, needsPhoto, entry },
+}: {
+  championship: ChampionshipDetail;
+}) {
+  const t = useTexts(entryTexts);
+  const format = useFormat();
+  const submission = entry?.submissions.at(-1);
+  if (state !== "open" && !entry?.canSubmit) return null;
+  if (!submission) {
+    const advice = needsPhoto ? "enteredNeedsPhoto" : "enteredBody";
+    return (
+      <Banner
+        icon={CircleCheck}
+        title={t("entered")}
+        body={t(kind === "weightLoss" ? "enteredWeightLoss" : advice)}
+      />
+    );
+  }
+  if (kind === "weightLoss") return null;
   return (
     <Banner
       icon={CircleCheck}

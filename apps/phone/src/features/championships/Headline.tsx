@@ -10,13 +10,14 @@ import { useTheme } from "../../ui/theme";
 import { championshipTexts } from "./texts";
 import { useScoreFigure, useStateText } from "./wording";
 
-/** The athlete's place once there is one, and until then the prize. */
+/** The athlete's place once it means something, and until then the prize. */
 export function Headline({ championship }: { championship: ChampionshipDetail }) {
   const { kind, state, prize, entry } = championship;
   const t = useTexts(championshipTexts);
   const format = useFormat();
   const { value, unit } = useScoreFigure(kind, entry?.score ?? 0);
-  const place = state !== "open" && state !== "cancelled" && entry?.place;
+  const hasScore = kind === "team" ? state !== "open" : Boolean(entry?.score);
+  const place = hasScore && state !== "cancelled" && entry?.place;
   return (
     <Card style={{ backgroundColor: useTheme().colours.accent }}>
       <Row gap={16} accessible>

@@ -4,7 +4,7 @@ import { useAthleteName } from "../../i18n/athleteName";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
-import { Avatar } from "../../ui/Avatar";
+import { Avatar, Emblem } from "../../ui/Avatar";
 import { IconDisc } from "../../ui/Icon";
 import { PlaceRow } from "../../ui/PlaceRow";
 import { Touchable } from "../../ui/Touchable";
@@ -35,14 +35,14 @@ export function StandingLine({
     );
   }
 
-  const teamId = competitor.id;
+  const { id: teamId, name } = competitor;
+  if (!teamId)
+    return (
+      <PlaceRow {...row} picture={<IconDisc icon={Users} colour="muted" size={36} />} name={name} />
+    );
   return (
-    <Touchable disabled={!teamId} onPress={() => teamId && navigate("TeamResult", { id, teamId })}>
-      <PlaceRow
-        {...row}
-        picture={<IconDisc icon={Users} colour="violet" size={36} />}
-        name={competitor.name}
-      />
+    <Touchable onPress={() => navigate("TeamResult", { id, teamId })}>
+      <PlaceRow {...row} picture={<Emblem group={{ id: teamId, name }} size={36} />} name={name} />
     </Touchable>
   );
 }

@@ -1,53 +1,87 @@
 import type { ChampionshipDetail } from "@stomp/contract/championships/schemas";
 import { deadlineMs } from "@stomp/rules/championships/championship";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Camera from "lucide-react-native/icons/camera";
+import Flag from "lucide-react-native/icons/flag";
+import Ticket from "lucide-react-native/icons/ticket";
+import Trophy from "lucide-react-native/icons/trophy";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { Card, Section } from "../../ui/Card";
-import { Divider, Row } from "../../ui/layout";
+import { Row } from "../../ui/layout";
+import { ListRow } from "../../ui/ListRow";
+import { Pill } from "../../ui/Pill";
 import { Text } from "../../ui/Text";
-import { sportTexts } from "../activities/sports";
+import { SPORT_ICONS, sportTexts } from "../activities/sports";
 import { termsTexts } from "./termsTexts";
-import { championshipTexts } from "./texts";
 import { useFeeText } from "./wording";
 
-export function Terms({ championship }: { championship: ChampionshipDetail }) {
-  const { kind, sports, prize, prizePlaces, countedMembers, needsPhoto, rules } = championship;
+type TermsProps = { championship: ChampionshipDetail };
+
+export function Terms({ championship }: TermsProps) {
   const t = useTexts(termsTexts);
-  const general = useTexts(championshipTexts);
-  const sportName = useTexts(sportTexts);
-  const format = useFormat();
-  const places = {
-    taken: format.number(championship.entrantCount),
-    total: format.number(championship.capacity),
-  };
   return (
     <Section title={t("rules")}>
-      <Card>
-        <Term label={t("start")} value={format.dateTime(championship.startAtMs)} />
-        <Term label={t("end")} value={format.dateTime(championship.endAtMs)} />
-        <Term label={t("deadline")} value={format.dateTime(deadlineMs(championship))} />
-        {sports.length > 0 && (
-          <Term label={t("sports")} value={sports.map((sport) => sportName(sport)).join(", ")} />
-        )}
-        <Term label={t("fee")} value={useFeeText(championship)} />
-        <Term label={t("entrants")} value={general("taken", places)} />
-        <Term label={t("prizeFor", { count: prizePlaces })} value={prize} />
-        <Term label={t("photo")} value={t(needsPhoto ? "required" : "optional")} />
-        <Divider />
-        <Text>{t(kind, { members: countedMembers })}</Text>
-        {rules ? <Text>{rules}</Text> : null}
-        <Text variant="caption">{t(kind === "weightLoss" ? "weightPrivacy" : "fairPlay")}</Text>
-      </Card>
+      <HowToWin championship={championship} />
+      <Facts championship={championship} />
+      <Text variant="caption">
+        {t(championship.kind === "weightLoss" ? "weightPrivacy" : "fairPlay")}
+      </Text>
+      {/* The App Store requires this of a contest's rules. */}
+      <Text variant="caption">{t("noStoreSponsor")}</Text>
     </Section>
   );
 }
 
-function Term({ label, value }: { label: string; value: string }) {
+function HowToWin({
+  championship: { kind, sports, countedMembers, needsPhoto, rules },
+}: TermsProps) {
+  const t = useTexts(termsTexts);
+  const sportName = useTexts(sportTexts);
   return (
-    <Row accessible align="flex-start" gap={16}>
-      <Text colour="muted">{label}</Text>
-      <Text variant="strong" style={{ flex: 1, textAlign: "right" }}>
-        {value}
-      </Text>
-    </Row>
+    <Card>
+      <Text>{t(kind, { members: countedMembers })}</Text>
+      {rules ? <Text>{rules}</Text> : null}
+      <Row gap={8} wraps>
+        {sports.map((sport) => (
+          <Pill key={sport} isSmall icon={SPORT_ICONS[sport]} label={sportName(sport)} />
+        ))}
+        {needsPhoto && <Pill isSmall icon={Camera} label={t("needsPhoto")} />}
+      </Row>
+    </Card>
+  );
+}
+
+function Facts({ championship }: TermsProps) {
+  const { startAtMs, endAtMs, prize, prizePlaces, entrantCount, capacity } = championship;
+  const t = useTexts(termsTexts);
+  const format = useFormat();
+  const places = { taken: format.number(entrantCount), total: format.number(capacity) };
+  return (
+    <Card isFlush>
+      <ListRow
+        icon={CalendarDays}
+        iconColour="green"
+        title={format.dateTime(startAtMs)}
+        detail={t("start")}
+      />
+      <ListRow
+        icon={Flag}
+        iconColour="orange"
+        title={format.dateTime(endAtMs)}
+        detail={t("endAndDeadline", { time: format.dateTime(deadlineMs(championship)) })}
+      />
+      <ListRow
+        icon={Trophy}
+        iconColour="gold"
+        title={prize}
+        detail={t("prizeFor", { count: prizePlaces })}
+      />
+      <ListRow
+        icon={Ticket}
+        iconColour="blue"
+        title={useFeeText(championship)}
+        detail={t("placesTaken", places)}
+      />
+    </Card>
   );
 }

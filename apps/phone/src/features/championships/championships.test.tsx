@@ -32,9 +32,7 @@ test("an organiser drafts and publishes a paid championship", async () => {
   await type("Name", "Harbour week");
   await type("Entry fee", "12,50");
   await type("Prize", "A watch");
-  await press("Save");
-
-  await press("Draft");
+  await press("Save as a draft");
   await press("Publish");
   await answer("Confirm");
 
@@ -56,6 +54,76 @@ test("an entry stays pending after a failed payment, until one succeeds", async 
   await answer("Approve");
 
   expect(await see("Submit result")).toBeOnTheScreen();
+});
+
+test("joining before the start says that the athlete is in", async () => {
+  const phone = await signedInPhone();
+  const startAtMs = phone.device.clock.nowMs() + DAY_MS;
+  const { name } = await hostChampionship({ name: "Next week", startAtMs });
+  await phone.show();
+  await openChampionship(name);
+
+  await press("Join");
+
+  expect(await see("You're in")).toBeOnTheScreen();
+});
+
+test("the rules say that Apple is no sponsor", async () => {
+  const { name } = await hostChampionship({ name: "Small print" });
+  await openApp();
+
+  await openChampionship(name);
+
+  expect(await see(/Apple and Google do not sponsor/)).toBeOnTheScreen();
+});
+
+test("an entrant lifts the flag for a missing photo by adding one", async () => {
+  const { id, name } = await hostChampionship({ name: "Say cheese", needsPhoto: true });
+  const phone = await entrantOf(id);
+  await phone.session.api.championships.submit({ id, photoId: null });
+  await phone.show();
+  await openChampionship(name);
+
+  await press("Add the photo");
+  await press("Take photo");
+  await see("Remove photo");
+  await press("Submit");
+
+  expect(await see("Result submitted")).toBeOnTheScreen();
+});
+
+test("an organiser is led from the last flag to closing", async () => {
+  const { id, name, endAtMs, host } = await hostChampionship({ name: "Last call" });
+  await (await entrantOf(id, 10)).session.api.championships.submit({ id, photoId: null });
+  await host.tools.moveClockTo(endAtMs + 2 * DAY_MS);
+  await host.show();
+  await openFromMenu("Your championships");
+  await press(name);
+
+  await press("Review 1 entry");
+  await press("Vehicle speed");
+  await press("Mark valid");
+  await type("Note to the athlete", "A steep road");
+  await press("Send");
+  await see("Nothing to review");
+  await press("Back");
+  await press("Close and name the winners");
+  await answer("Confirm");
+
+  expect(await see("Prize claims")).toBeOnTheScreen();
+});
+
+test("a new team is led to the team championships", async () => {
+  const { name } = await hostChampionship({ name: "Relay month", kind: "team" });
+  const phone = await signedInPhone();
+  await phone.session.api.championships.teams.create({ name: "Larks" });
+  await phone.show();
+  await openTab("Compete");
+  await openTab("Teams");
+
+  await press("Find a team championship");
+
+  expect(await see(name)).toBeOnTheScreen();
 });
 
 test("an athlete creates a team on the way into a team championship", async () => {
@@ -110,10 +178,11 @@ test("a moderator rejects a flagged entry with a note", async () => {
   await press(/^Fast week/);
   await see("points excluded");
 
-  await type("Note to the athlete", "That was a tram");
   await press("Reject");
+  await type("Note to the athlete", "That was a tram");
+  await press("Send");
 
-  await see("Nothing to review");
+  await see("Review queue");
   expect((await championships.get({ id })).entry).toMatchObject({
     state: "rejected",
     review: { note: "That was a tram" },

@@ -11,10 +11,31 @@ export const entryTexts = defineTexts("championshipEntry", {
     pt: "Você entra quando o pagamento for confirmado. A vaga fica reservada por 30 minutos.",
     es: "Entras cuando se confirme el pago. La plaza se reserva 30 minutos.",
   },
+  entered: { en: "You're in", pt: "Você está dentro", es: "Ya estás dentro" },
+  enteredBody: {
+    en: "What you record between the start and the end counts by itself.",
+    pt: "O que você gravar entre o início e o fim conta automaticamente.",
+    es: "Lo que grabes entre el inicio y el fin cuenta automáticamente.",
+  },
+  enteredNeedsPhoto: {
+    en: "Your activities count by themselves. Submit your result with a photo before uploads end.",
+    pt: "Suas atividades contam automaticamente. Envie seu resultado com foto antes do fim dos envios.",
+    es: "Tus actividades cuentan automáticamente. Envía tu resultado con foto antes de que acaben los envíos.",
+  },
+  enteredWeightLoss: {
+    en: "Your first weigh-in after the start sets your starting weight.",
+    pt: "Sua primeira pesagem após o início define seu peso inicial.",
+    es: "Tu primer pesaje tras el inicio fija tu peso inicial.",
+  },
   flaggedBody: {
     en: "You keep your place until a moderator decides.",
     pt: "Você mantém sua posição até um moderador decidir.",
     es: "Conservas tu puesto hasta que decida un moderador.",
+  },
+  photoLiftsFlag: {
+    en: "Adding it lifts the flag.",
+    pt: "Enviá-la retira a sinalização.",
+    es: "Si la añades, se quita la marca.",
   },
   refunded: {
     en: "Every fee is refunded in full",
@@ -67,6 +88,7 @@ export const entryTexts = defineTexts("championshipEntry", {
   },
   submitResult: { en: "Submit result", pt: "Enviar resultado", es: "Enviar resultado" },
   submitAgain: { en: "Submit again", pt: "Enviar de novo", es: "Volver a enviar" },
+  addPhoto: { en: "Add the photo", pt: "Enviar a foto", es: "Añadir la foto" },
   yourResult: { en: "Your result", pt: "Seu resultado", es: "Tu resultado" },
   submit: { en: "Submit", pt: "Enviar", es: "Enviar" },
   proofPhoto: { en: "Proof photo", pt: "Foto de prova", es: "Foto de prueba" },
@@ -100,6 +122,7 @@ export const entryTexts = defineTexts("championshipEntry", {
     es: "El organizador tiene tu solicitud",
   },
   claim: { en: "Claim your prize", pt: "Resgatar seu prêmio", es: "Reclamar tu premio" },
+  correctClaim: { en: "Correct it", pt: "Corrigir", es: "Corregirla" },
   claimLabel: {
     en: "How can the prize reach you?",
     pt: "Como o prêmio pode chegar até você?",

@@ -21,11 +21,17 @@ export const newsTexts = defineTexts("championshipNews", {
     pt: "Revisões das suas atividades",
     es: "Revisiones de tus actividades",
   },
+  organiserSwitch: {
+    en: "Championships that you organise",
+    pt: "Campeonatos que você organiza",
+    es: "Campeonatos que organizas",
+  },
   started: { en: "{{name}} has started", pt: "{{name}} começou", es: "{{name}} ha empezado" },
-  ended: {
-    en: "{{name}} has ended. Uploads close 24 hours after the end.",
-    pt: "{{name}} terminou. Os envios fecham 24 horas após o fim.",
-    es: "{{name}} ha terminado. Los envíos cierran 24 horas después.",
+  ended: { en: "{{name}} has ended", pt: "{{name}} terminou", es: "{{name}} ha terminado" },
+  endedBody: {
+    en: "Uploads close 24 hours after the end.",
+    pt: "Os envios fecham 24 horas após o fim.",
+    es: "Los envíos cierran 24 horas después.",
   },
   closed: {
     en: "The results of {{name}} are final",
@@ -46,6 +52,16 @@ export const newsTexts = defineTexts("championshipNews", {
     en: "A winner of {{name}} claimed the prize",
     pt: "Um vencedor de {{name}} pediu o prêmio",
     es: "Un ganador de {{name}} reclamó el premio",
+  },
+  reviewTask: {
+    en: "Flagged entries await your review",
+    pt: "Há inscrições sinalizadas para você revisar",
+    es: "Hay inscripciones marcadas que revisar",
+  },
+  closeTask: {
+    en: "Your championship has ended, and is yours to close",
+    pt: "Seu campeonato terminou e cabe a você encerrá-lo",
+    es: "Tu campeonato ha terminado y te toca cerrarlo",
   },
   flaggedEntry: {
     en: "Your entry was flagged for review",

@@ -3,7 +3,9 @@ import {
   championshipAnnounced,
   championshipChanged,
   entryChecked,
+  organiserNeeded,
 } from "@stomp/contract/championships/notifications";
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Trophy from "lucide-react-native/icons/trophy";
@@ -17,7 +19,10 @@ export const championshipNotifications = [
     colour: "gold",
     texts: newsTexts,
     switchText: "statusSwitch",
-    describe: (t, { params: { event, name } }) => ({ title: t(event, { name }) }),
+    describe: (t, { params: { event, name } }) => ({
+      title: t(event, { name }),
+      body: event === "ended" ? t("endedBody") : undefined,
+    }),
     opens: ({ id, event }) => ({
       name: event === "claimed" ? "PrizeClaims" : "Championship",
       params: { id },
@@ -46,5 +51,17 @@ export const championshipNotifications = [
     switchText: "activitySwitch",
     describe: (t, { params: { decision } }) => ({ title: t(`${decision}Activity`) }),
     opens: ({ id }) => ({ name: "Activity", params: { id } }),
+  }),
+  defineNotificationView({
+    kind: organiserNeeded,
+    icon: ClipboardCheck,
+    colour: "orange",
+    texts: newsTexts,
+    switchText: "organiserSwitch",
+    describe: (t, { params: { task, name } }) => ({ title: t(`${task}Task`), body: name }),
+    opens: ({ id, task }) =>
+      task === "review"
+        ? { name: "ReviewQueue", params: { championshipId: id } }
+        : { name: "ManageChampionship", params: { id } },
   }),
 ];

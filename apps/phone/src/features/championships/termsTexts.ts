@@ -4,19 +4,25 @@ export const termsTexts = defineTexts("championshipTerms", {
   rules: { en: "Rules", pt: "Regras", es: "Reglas" },
   start: { en: "Starts", pt: "Início", es: "Inicio" },
   end: { en: "Ends", pt: "Fim", es: "Fin" },
-  deadline: { en: "Last uploads", pt: "Últimos envios", es: "Últimos envíos" },
+  endAndDeadline: {
+    en: "Ends. Last uploads {{time}}",
+    pt: "Fim. Últimos envios {{time}}",
+    es: "Fin. Últimos envíos el {{time}}",
+  },
   sports: { en: "Sports", pt: "Esportes", es: "Deportes" },
   fee: { en: "Entry fee", pt: "Taxa de inscrição", es: "Inscripción" },
-  entrants: { en: "Places taken", pt: "Vagas ocupadas", es: "Plazas ocupadas" },
-  prizeFor_one: { en: "Winner's prize", pt: "Prêmio do campeão", es: "Premio del ganador" },
-  prizeFor_other: {
-    en: "Prize, top {{count}}",
-    pt: "Prêmio, top {{count}}",
-    es: "Premio, top {{count}}",
+  placesTaken: {
+    en: "{{taken}} of {{total}} places taken",
+    pt: "{{taken}} de {{total}} vagas ocupadas",
+    es: "{{taken}} de {{total}} plazas ocupadas",
   },
-  photo: { en: "Proof photo", pt: "Foto de prova", es: "Foto de prueba" },
-  required: { en: "Required", pt: "Obrigatória", es: "Obligatoria" },
-  optional: { en: "Optional", pt: "Opcional", es: "Opcional" },
+  prizeFor_one: { en: "For the winner", pt: "Para quem vencer", es: "Para quien gane" },
+  prizeFor_other: {
+    en: "For the first {{count}}",
+    pt: "Para os {{count}} primeiros",
+    es: "Para los {{count}} primeros",
+  },
+  needsPhoto: { en: "Photo required", pt: "Foto obrigatória", es: "Foto obligatoria" },
   distance: {
     en: "The greatest distance wins.",
     pt: "Vence a maior distância.",
@@ -46,5 +52,10 @@ export const termsTexts = defineTexts("championshipTerms", {
     en: "Others see only your percentage. A moderator sees your weights and photos only if your entry is flagged.",
     pt: "Os outros veem só o seu percentual. Um moderador só vê seus pesos e fotos se sua inscrição for sinalizada.",
     es: "Los demás solo ven tu porcentaje. Un moderador solo ve tus pesos y fotos si tu inscripción se marca.",
+  },
+  noStoreSponsor: {
+    en: "Apple and Google do not sponsor this championship and are not involved in it in any way.",
+    pt: "A Apple e o Google não patrocinam este campeonato nem participam dele de forma alguma.",
+    es: "Apple y Google no patrocinan este campeonato ni participan en él de ningún modo.",
   },
 });

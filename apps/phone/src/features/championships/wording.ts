@@ -27,7 +27,7 @@ export function useScoreFigure(
   if (kind === "territory")
     return { value: format.number(score), unit: t("cells", { count: score }) };
   if (kind === "weightLoss") return { value: format.number(score, 2), unit: "%" };
-  return { value: format.distanceFigure(score), unit: format.distanceUnit };
+  return { value: format.distanceFigure(score, 1), unit: format.distanceUnit };
 }
 
 /** "Live · 24 days left". */

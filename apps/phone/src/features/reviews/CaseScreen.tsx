@@ -1,19 +1,14 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { statement, type Decision, type ReviewCase } from "@stomp/contract/championships/reviews";
+import { type Decision, type ReviewCase } from "@stomp/contract/championships/reviews";
 import type { Submission } from "@stomp/contract/championships/schemas";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useForm } from "react-hook-form";
 import { useApi } from "../../data/hooks";
-import { useRefresh } from "../../data/useRefresh";
 import { useAthleteName } from "../../i18n/athleteName";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { Card, Section } from "../../ui/Card";
-import { useDiscardGuard } from "../../ui/feedback";
-import { FormText } from "../../ui/formFields";
 import { Row } from "../../ui/layout";
 import { ListRow } from "../../ui/ListRow";
 import { Photo } from "../../ui/Photo";
@@ -23,37 +18,19 @@ import { reasonTexts } from "./reasons";
 import { Recordings } from "./Recordings";
 import { reviewTexts } from "./texts";
 
-export function CaseScreen({ route }: ScreenProps<"ReviewCase">) {
+export function CaseScreen({ route, navigation }: ScreenProps<"ReviewCase">) {
   const { id } = route.params;
   const t = useTexts(reviewTexts);
   const nameOf = useAthleteName();
   const { reviews } = useApi().championships;
   const query = useQuery(reviews.get.queryOptions({ input: { id } }));
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(statement),
-    defaultValues: { text: "" },
-  });
-  const decide = useMutation(
-    reviews.decide.mutationOptions({
-      onSuccess: useDiscardGuard(formState.isDirty),
-      onSettled: useRefresh("championships"),
-    }),
-  );
-
-  const buttonFor = (decision: Decision) => ({
-    flex: 1,
-    isBusy: decide.isPending && decide.variables.decision === decision,
-    onPress: handleSubmit(({ text }) => decide.mutate({ id, decision, text })),
-  });
+  const rule = (decision: Decision) => navigation.navigate("RuleOnCase", { id, decision });
   const shown = shownData(query);
   const footer = shown && (
-    <>
-      <FormText control={control} name="text" label={t("noteToAthlete")} />
-      <Row>
-        <Button variant="danger" label={t("reject")} {...buttonFor("rejected")} />
-        <Button label={t("markValid")} {...buttonFor("valid")} />
-      </Row>
-    </>
+    <Row align="stretch">
+      <Button flex={1} variant="danger" label={t("reject")} onPress={() => rule("rejected")} />
+      <Button flex={1} label={t("markValid")} onPress={() => rule("valid")} />
+    </Row>
   );
   return (
     <Screen

@@ -13,10 +13,11 @@ type StatementSheetProps = {
   hint: string;
   schema: typeof statement;
   onSend(text: string): Promise<unknown>;
+  onSent?(): void;
 };
 
 /** A sheet that sends one text about a championship or a review. */
-export function StatementSheet({ title, schema, onSend, ...field }: StatementSheetProps) {
+export function StatementSheet({ title, schema, onSend, onSent, ...field }: StatementSheetProps) {
   const common = useTexts(commonTexts);
   const refresh = useRefresh("championships");
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { text: "" } });
@@ -26,6 +27,7 @@ export function StatementSheet({ title, schema, onSend, ...field }: StatementShe
       saveLabel={common("send")}
       form={form}
       onSave={({ text }) => onSend(text).then(refresh)}
+      onSaved={onSent}
     >
       <FormText control={form.control} name="text" multiline autoFocus {...field} />
     </FormSheet>

@@ -63,6 +63,11 @@ export const reviewTexts = defineTexts("reviews", {
   },
   noPhoto: { en: "Sent without a photo", pt: "Enviado sem foto", es: "Enviado sin foto" },
   noteToAthlete: { en: "Note to the athlete", pt: "Nota para o atleta", es: "Nota para el atleta" },
+  noteHint: {
+    en: "Give your reason. The athlete reads it with the decision.",
+    pt: "Diga o motivo. O atleta o lê junto com a decisão.",
+    es: "Explica el motivo. El atleta lo lee junto con la decisión.",
+  },
   reject: { en: "Reject", pt: "Rejeitar", es: "Rechazar" },
   markValid: { en: "Mark valid", pt: "Validar", es: "Validar" },
 });

@@ -12,16 +12,15 @@ import { useAthleteName } from "../../i18n/athleteName";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
-import { Avatar } from "../../ui/Avatar";
+import { Avatar, Emblem } from "../../ui/Avatar";
 import { Button, IconButton } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { useConfirm } from "../../ui/feedback";
-import { IconDisc } from "../../ui/Icon";
 import { Column, Row } from "../../ui/layout";
 import { List } from "../../ui/List";
 import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
-import { Text } from "../../ui/Text";
+import { FittedText, Text } from "../../ui/Text";
 import { teamTexts } from "./texts";
 
 /** The Compete tab's section: the athlete's team, or the ways to get one. */
@@ -71,7 +70,7 @@ export function Teams() {
 
 export function TeamScreen() {
   return (
-    <Screen title={useTexts(teamTexts)("title")} layout="fixed">
+    <Screen title={useTexts(teamTexts)("ownTeam")} layout="fixed">
       <Teams />
     </Screen>
   );
@@ -92,28 +91,34 @@ function TeamHeader({
     <>
       <Card>
         <Row>
-          <IconDisc icon={Users} colour="violet" size={56} />
+          <Emblem group={{ id: teamId, name }} size={56} />
           <Column gap={0} fills>
-            <Text variant="title">{name}</Text>
+            <FittedText variant="title">{name}</FittedText>
             <Text variant="caption" selectable>{`${t("code")} ${inviteCode}`}</Text>
           </Column>
         </Row>
         <Button icon={Share} label={t("invite")} onPress={() => invite.mutate()} />
       </Card>
-      {championships.length > 0 && (
-        <Card isFlush>
-          {championships.map(({ id, name }) => (
-            <ListRow
-              key={id}
-              icon={Trophy}
-              iconColour="gold"
-              title={name}
-              detail={t("seeParts")}
-              onPress={() => navigate("TeamResult", { id, teamId })}
-            />
-          ))}
-        </Card>
-      )}
+      <Card isFlush>
+        {championships.map(({ id, name }) => (
+          <ListRow
+            key={id}
+            icon={Trophy}
+            iconColour="gold"
+            title={name}
+            detail={t("seeParts")}
+            onPress={() => navigate("TeamResult", { id, teamId })}
+          />
+        ))}
+        {championships.length === 0 && (
+          <ListRow
+            icon={Trophy}
+            iconColour="gold"
+            title={t("findChampionship")}
+            onPress={() => navigate("ChampionshipsOfKind", { kind: "team" })}
+          />
+        )}
+      </Card>
       <Text variant="heading">{t("members", { count: members.length })}</Text>
     </>
   );
@@ -148,7 +153,12 @@ function MemberRow({ member: { id, athlete, isMe }, role, canRemove }: MemberRow
       detail={role}
       trailing={
         canRemove && (
-          <IconButton icon={UserMinus} label={t("remove", { name })} onPress={() => void ask()} />
+          <IconButton
+            variant="plain"
+            icon={UserMinus}
+            label={t("remove", { name })}
+            onPress={() => void ask()}
+          />
         )
       }
     />

@@ -2,6 +2,7 @@ import { defineTexts } from "../../i18n/texts";
 
 export const teamTexts = defineTexts("teams", {
   title: { en: "Teams", pt: "Equipes", es: "Equipos" },
+  ownTeam: { en: "Your team", pt: "Sua equipe", es: "Tu equipo" },
   none: { en: "No team yet", pt: "Sem equipe ainda", es: "Aún no tienes equipo" },
   noneBody: {
     en: "In a team championship, the best members' distances add up.",
@@ -33,6 +34,11 @@ export const teamTexts = defineTexts("teams", {
     en: "The team's place and each member's part",
     pt: "A posição da equipe e a parte de cada membro",
     es: "El puesto del equipo y la parte de cada miembro",
+  },
+  findChampionship: {
+    en: "Find a team championship",
+    pt: "Buscar um campeonato por equipes",
+    es: "Buscar un campeonato por equipos",
   },
   members_one: { en: "{{count}} member", pt: "{{count}} membro", es: "{{count}} miembro" },
   members_other: { en: "{{count}} members", pt: "{{count}} membros", es: "{{count}} miembros" },

@@ -1,7 +1,9 @@
+import type { Decision } from "@stomp/contract/championships/reviews";
 import type { ChampionshipDraft } from "@stomp/contract/championships/schemas";
+import type { ChampionshipKind } from "@stomp/rules/championships/championship";
 
 export type ChampionshipsRoutes = {
-  WeightLossChampionships: undefined;
+  ChampionshipsOfKind: { kind: ChampionshipKind };
   Championship: { id: string };
   Standings: { id: string };
   TeamResult: { id: string; teamId: string };
@@ -21,5 +23,6 @@ export type ChampionshipsRoutes = {
   JoinTeam: undefined;
   ReviewQueue: { championshipId?: string };
   ReviewCase: { id: string };
+  RuleOnCase: { id: string; decision: Decision };
   RequestReview: { activityId: string; isAppeal: boolean };
 };

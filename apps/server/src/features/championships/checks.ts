@@ -21,6 +21,7 @@ import { dropUndecided, flagsIn, listReviews, openAppeal, openReview } from "../
 import { notInThisState, type Championship, type DbAndClock } from "./championships";
 import { readOwnParticipation, updateEntry, type Participation } from "./entries";
 import { listDecisiveSubmissions, listEnteredActivities, weightChangeOf } from "./evidence";
+import { tellOrganiser } from "./tellOrganiser";
 
 /** Flags an entry for whatever no moderator has cleared, or lifts a flag whose cause has gone. */
 export async function checkEntry(context: DbAndClock, participation: Participation): Promise<void> {
@@ -40,6 +41,7 @@ export async function checkEntry(context: DbAndClock, participation: Participati
   } else {
     await openReview(db, { entryId }, { userId, flags, plea: null, nowMs: clock.nowMs() });
     await ruleOnEntry(context, participation, "flagged");
+    await askForReview(context, participation);
   }
 }
 
@@ -90,6 +92,15 @@ export async function appealEntry(
     throw notInThisState(championship);
   await openAppeal(db, { entryId: entry.id }, { userId, plea: text, nowMs: clock.nowMs() });
   await updateEntry(db, entry.id, { state: "flagged" });
+  await askForReview(context, { championship, entry });
+}
+
+async function askForReview(
+  context: DbAndClock,
+  { championship, entry }: Participation,
+): Promise<void> {
+  if (entry.userId !== championship.organiserId)
+    await tellOrganiser(context, championship, "review");
 }
 
 async function findFlags(db: Db, participation: Participation): Promise<EntryFlag[]> {

@@ -6,6 +6,7 @@ import { championshipOf, readPublished, type Championship, type DbAndClock } fro
 import { checkAllEntries } from "./checks";
 import { tellEntrants } from "./entries";
 import { countCells, storeCellCounts } from "./scoring";
+import { tellOrganiser } from "./tellOrganiser";
 
 export const advanceChampionships: Job = {
   name: "advanceChampionships",
@@ -53,6 +54,7 @@ async function tellOfNewState(context: DbAndClock, championship: Championship): 
     .where("state", "!=", state)
     .returning("id")
     .executeTakeFirst();
-  if (changed && state !== "open")
-    await tellEntrants(context, championship, state === "live" ? "started" : "ended");
+  if (!changed || state === "open") return;
+  await tellEntrants(context, championship, state === "live" ? "started" : "ended");
+  if (state === "review") await tellOrganiser(context, championship, "close");
 }

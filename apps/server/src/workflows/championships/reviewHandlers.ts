@@ -1,5 +1,6 @@
 import { asCommand } from "../../call";
 import { withRole } from "../../features/account/withRole";
+import { countFlags } from "../../features/championships/flagCount";
 import { readActivityReview, requestActivityReview } from "../../features/reviews/activityReviews";
 import { listQueue } from "../../features/reviews/queue";
 import { signedIn } from "../../http/procedures";
@@ -23,6 +24,7 @@ export const reviewHandlers = {
   list: moderator.list.handler(({ input, context }) =>
     listQueue(context.db, context.userId, input),
   ),
+  countFlags: moderator.countFlags.handler(({ input, context }) => countFlags(context, input.id)),
   get: moderator.get.handler(({ input, context }) => readCase(context, input.id)),
   getRecording: moderator.getRecording.handler(({ input, context }) =>
     readRecording(context, input),

@@ -1,55 +1,50 @@
 import type { ChampionshipDetail } from "@stomp/contract/championships/schemas";
-import { deadlineMs, isRunning } from "@stomp/rules/championships/championship";
-import { useMutation } from "@tanstack/react-query";
+import { awaitsClosing, isRunning } from "@stomp/rules/championships/championship";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import Eye from "lucide-react-native/icons/eye";
 import FileDown from "lucide-react-native/icons/file-down";
 import Gift from "lucide-react-native/icons/gift";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import Pencil from "lucide-react-native/icons/pencil";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
-import { useSession } from "../../../data/hooks";
+import { useApi, useSession } from "../../../data/hooks";
 import { useRefresh } from "../../../data/useRefresh";
-import { useFormat, useTexts } from "../../../i18n/wording";
+import { useTexts } from "../../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../../navigation/navigation";
-import { Banner } from "../../../ui/Banner";
 import { Button } from "../../../ui/Button";
 import { Card } from "../../../ui/Card";
-import { useConfirm } from "../../../ui/feedback";
 import { ListRow } from "../../../ui/ListRow";
 import { Screen } from "../../../ui/Screen";
-import { Loaded } from "../../../ui/states";
-import { reviewTexts } from "../../reviews/texts";
-import { ChampionshipCard } from "../ChampionshipCard";
+import { Loaded, shownData } from "../../../ui/states";
+import { useNowMs } from "../../../ui/useNow";
+import { Announcements, Leaders } from "../sections";
 import { useChampionship } from "../useChampionship";
+import { StageCard, type Managed } from "./StageCard";
+import { StepButton } from "./StepButton";
 import { organiserTexts } from "./texts";
 
 export function ManageScreen({ route, navigation }: ScreenProps<"ManageChampionship">) {
   const { id } = route.params;
   const t = useTexts(organiserTexts);
-  const format = useFormat();
   const query = useChampionship(id);
-  const state = query.data?.state;
-  const nextStep = (state === "draft" && "publish") || (state === "review" && "close");
+  const flags = useQuery(useApi().championships.reviews.countFlags.queryOptions({ input: { id } }));
+  const flagCount = flags.data?.count ?? 0;
+  const shown = shownData(query);
+
   return (
     <Screen
-      title={t("manage")}
-      footer={nextStep && <StepButton id={id} step={nextStep} />}
-      onRefresh={query.refetch}
+      overline={shown && t("manage")}
+      title={shown?.name ?? t("manage")}
+      footer={shown && <NextStep championship={shown} flagCount={flagCount} />}
+      onRefresh={useRefresh("championships")}
     >
       <Loaded query={query}>
         {(championship) => (
           <>
-            <ChampionshipCard
-              championship={championship}
-              onPress={() => navigation.navigate("Championship", { id }, { pop: true })}
-            />
-            {state === "review" && (
-              <Banner
-                title={t("beforeClosing")}
-                body={t("beforeClosingBody", { time: format.dateTime(deadlineMs(championship)) })}
-              />
-            )}
+            <StageCard championship={championship} flagCount={flagCount} />
             <Tools championship={championship} />
-            {state === "draft" && (
+            <Leaders championship={championship} />
+            <Announcements championship={championship} />
+            {championship.state === "draft" && (
               <StepButton id={id} step="deleteDraft" onDone={navigation.goBack} />
             )}
             {isRunning(championship.state) && <StepButton id={id} step="cancel" />}
@@ -60,10 +55,32 @@ export function ManageScreen({ route, navigation }: ScreenProps<"ManageChampions
   );
 }
 
+function NextStep({ championship, flagCount }: Managed) {
+  const { id, state, entry } = championship;
+  const t = useTexts(organiserTexts);
+  const { navigate } = useAppNavigation();
+  const canClose = awaitsClosing(championship, useNowMs()) && flagCount === 0;
+  // Nobody reviews their own entry.
+  const count = entry?.state === "flagged" ? flagCount - 1 : flagCount;
+
+  if (state === "draft") return <StepButton id={id} step="publish" />;
+  if (state === "closed")
+    return (
+      <Button icon={Gift} label={t("claims")} onPress={() => navigate("PrizeClaims", { id })} />
+    );
+  if (isRunning(state) && count > 0)
+    return (
+      <Button
+        label={t("reviewEntries", { count })}
+        onPress={() => navigate("ReviewQueue", { championshipId: id })}
+      />
+    );
+  return state === "review" && <StepButton id={id} step="close" isDisabled={!canClose} />;
+}
+
 function Tools({ championship }: { championship: ChampionshipDetail }) {
   const { id, state, canEdit } = championship;
   const t = useTexts(organiserTexts);
-  const reviewText = useTexts(reviewTexts);
   const { navigate } = useAppNavigation();
   const { api, device } = useSession();
   const share = useMutation({
@@ -76,8 +93,14 @@ function Tools({ championship }: { championship: ChampionshipDetail }) {
       });
     },
   });
+
   return (
     <Card isFlush>
+      <ListRow
+        icon={Eye}
+        title={t("view")}
+        onPress={() => navigate("Championship", { id }, { pop: true })}
+      />
       {canEdit && (
         <ListRow
           icon={Pencil}
@@ -85,16 +108,6 @@ function Tools({ championship }: { championship: ChampionshipDetail }) {
           detail={t("editDetail")}
           onPress={() => navigate("EditChampionship", { draft: championship })}
         />
-      )}
-      {isRunning(state) && (
-        <ListRow
-          icon={ShieldCheck}
-          title={reviewText("queue")}
-          onPress={() => navigate("ReviewQueue", { championshipId: id })}
-        />
-      )}
-      {state === "closed" && (
-        <ListRow icon={Gift} title={t("claims")} onPress={() => navigate("PrizeClaims", { id })} />
       )}
       {state !== "draft" && (
         <>
@@ -107,43 +120,5 @@ function Tools({ championship }: { championship: ChampionshipDetail }) {
         </>
       )}
     </Card>
-  );
-}
-
-type StepButtonProps = {
-  id: string;
-  step: "publish" | "close" | "cancel" | "deleteDraft";
-  onDone?(): void;
-};
-
-/** None of the steps can be undone, so each asks first. */
-function StepButton({ id, step, onDone }: StepButtonProps) {
-  const t = useTexts(organiserTexts);
-  const confirm = useConfirm();
-  const { organiser } = useSession().api.championships;
-  const take = useMutation({
-    mutationFn: () => organiser[step]({ id }),
-    onSuccess: onDone,
-    onSettled: useRefresh("championships"),
-  });
-  const isDestructive = step === "cancel" || step === "deleteDraft";
-
-  async function ask(): Promise<void> {
-    const question = {
-      title: t(step),
-      message: t(`${step}Effect`),
-      confirmLabel: t("confirm"),
-      cancelLabel: t("notNow"),
-      isDestructive,
-    };
-    if (await confirm(question)) take.mutate();
-  }
-  return (
-    <Button
-      variant={isDestructive ? "danger" : "primary"}
-      label={t(step)}
-      isBusy={take.isPending}
-      onPress={() => void ask()}
-    />
   );
 }

@@ -35,7 +35,7 @@ import { organiserTexts } from "./texts";
 const USUAL_DAYS = 7;
 const USUAL_CAPACITY = 500;
 
-export function TermsSheet({ route }: ScreenProps<"EditChampionship">) {
+export function TermsSheet({ route, navigation }: ScreenProps<"EditChampionship">) {
   const { draft } = route.params;
   const t = useTexts(organiserTexts);
   const term = useTexts(termsTexts);
@@ -61,8 +61,10 @@ export function TermsSheet({ route }: ScreenProps<"EditChampionship">) {
   return (
     <FormSheet
       title={t(draft ? "edit" : "create")}
+      saveLabel={draft ? undefined : t("saveDraft")}
       form={form}
       onSave={(terms) => organiser.save.call(terms).then(refresh)}
+      onSaved={() => !draft && navigation.navigate("ManageChampionship", { id: blank.id })}
     >
       <FormText control={control} name="name" label={t("name")} />
       <Card isFlush>

@@ -14,6 +14,22 @@ export const organiserTexts = defineTexts("championshipOrganiser", {
   },
   create: { en: "New championship", pt: "Novo campeonato", es: "Nuevo campeonato" },
   manage: { en: "Manage", pt: "Gerenciar", es: "Gestionar" },
+  view: {
+    en: "See it as athletes do",
+    pt: "Ver como os atletas veem",
+    es: "Verlo como los atletas",
+  },
+  reviewEntries_one: {
+    en: "Review {{count}} entry",
+    pt: "Revisar {{count}} inscrição",
+    es: "Revisar {{count}} inscripción",
+  },
+  reviewEntries_other: {
+    en: "Review {{count}} entries",
+    pt: "Revisar {{count}} inscrições",
+    es: "Revisar {{count}} inscripciones",
+  },
+  saveDraft: { en: "Save as a draft", pt: "Salvar como rascunho", es: "Guardar como borrador" },
   edit: { en: "Edit the terms", pt: "Editar os termos", es: "Editar las bases" },
   editDetail: {
     en: "They freeze at the first entry",
@@ -90,12 +106,6 @@ export const organiserTexts = defineTexts("championshipOrganiser", {
   },
   confirm: { en: "Confirm", pt: "Confirmar", es: "Confirmar" },
   notNow: { en: "Not now", pt: "Agora não", es: "Ahora no" },
-  beforeClosing: { en: "Before closing", pt: "Antes de encerrar", es: "Antes de cerrar" },
-  beforeClosingBody: {
-    en: "Every entry is checked once uploads end ({{time}}). You can close when each flag has been decided.",
-    pt: "Toda inscrição é verificada quando os envios terminam ({{time}}). Você pode encerrar quando cada sinalização for decidida.",
-    es: "Cada inscripción se comprueba al terminar los envíos ({{time}}). Podrás cerrar cuando se haya decidido cada marca.",
-  },
   announce: { en: "Announce to entrants", pt: "Avisar os inscritos", es: "Avisar a los inscritos" },
   message: { en: "Message", pt: "Mensagem", es: "Mensaje" },
   messageHint: {
