@@ -11,7 +11,6 @@ import type { MediaRoutes } from "./routes/media";
 import type { MessagesRoutes } from "./routes/messages";
 import type { NotificationsRoutes } from "./routes/notifications";
 import type { NutritionRoutes } from "./routes/nutrition";
-import type { PaymentsRoutes } from "./routes/payments";
 import type { PlansRoutes } from "./routes/plans";
 import type { ProfessionalsRoutes } from "./routes/professionals";
 import type { ProgressRoutes } from "./routes/progress";
@@ -42,7 +41,6 @@ export type RouteList = AccountRoutes &
   MessagesRoutes &
   NotificationsRoutes &
   NutritionRoutes &
-  PaymentsRoutes &
   PlansRoutes &
   ProfessionalsRoutes &
   ProgressRoutes &

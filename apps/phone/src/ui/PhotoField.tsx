@@ -26,6 +26,7 @@ type PhotoFieldProps = {
   value: string | null;
   onChange(id: string | null): void;
   sources?: PhotoSource[];
+  aspectRatio?: number;
 };
 
 export function PhotoField({
@@ -33,6 +34,7 @@ export function PhotoField({
   value,
   onChange,
   sources = ["camera", "library"],
+  aspectRatio = 16 / 10,
 }: PhotoFieldProps) {
   const t = useTexts(photoTexts);
   const backgroundColor = useRaisedColour();
@@ -46,7 +48,7 @@ export function PhotoField({
       ) : null}
       {value ? (
         <View>
-          <Photo id={value} label={label} style={styles.photo} />
+          <Photo id={value} label={label} style={{ aspectRatio, borderRadius: CARD_RADIUS }} />
           <View style={styles.corner}>
             <IconButton icon={X} label={t("remove")} onPress={() => onChange(null)} />
           </View>
@@ -73,7 +75,6 @@ export function PhotoField({
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 16 / 10, borderRadius: CARD_RADIUS },
   corner: { position: "absolute", top: 8, right: 8 },
   source: { flex: 1, alignItems: "center", gap: 4, padding: 16, borderRadius: CARD_RADIUS },
 });

@@ -19,7 +19,11 @@ export function PhotosField({ label, maxCount, value: ids, onChange }: PhotosFie
           <Row gap={8} justify="space-between" wraps>
             {ids.map((id) => (
               <Column key={id} style={{ width: "48%" }}>
-                <PhotoField value={id} onChange={() => onChange(withPresence(ids, id, false))} />
+                <PhotoField
+                  aspectRatio={1}
+                  value={id}
+                  onChange={() => onChange(withPresence(ids, id, false))}
+                />
               </Column>
             ))}
           </Row>

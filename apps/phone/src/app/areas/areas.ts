@@ -11,7 +11,6 @@ import { media } from "./media";
 import { messages } from "./messages";
 import { notifications } from "./notifications";
 import { nutrition } from "./nutrition";
-import { payments } from "./payments";
 import { plans } from "./plans";
 import { professionals } from "./professionals";
 import { progress } from "./progress";
@@ -47,7 +46,6 @@ export const areas: Area[] = [
   messages,
   live,
   championships,
-  payments,
   subscription,
   store,
   credits,

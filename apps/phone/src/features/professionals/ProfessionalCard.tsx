@@ -1,12 +1,10 @@
 import { namedAthleteOf, type NamedAthlete } from "@stomp/contract/account/schemas";
 import type { Professional } from "@stomp/contract/professionals/schemas";
 import { findRegion } from "@stomp/rules/account/regions";
-import BellDot from "lucide-react-native/icons/bell-dot";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import { useTexts } from "../../i18n/wording";
 import { Avatar } from "../../ui/Avatar";
 import { Card } from "../../ui/Card";
-import { Icon } from "../../ui/Icon";
 import { Column, Row } from "../../ui/layout";
 import { ListRow } from "../../ui/ListRow";
 import { FittedText, Text } from "../../ui/Text";
@@ -20,26 +18,16 @@ function useKindAndRegion({ kind, region }: Professional): string {
   return [useTexts(directoryTexts)(kind), findRegion(region)?.name].join(" · ");
 }
 
-type ProfessionalRowProps = {
-  professional: Professional;
-  status?: string;
-  awaitsAnswer?: boolean;
-  onPress(): void;
-};
+type ProfessionalRowProps = { professional: Professional; status?: string; onPress(): void };
 
-export function ProfessionalRow({
-  professional,
-  status,
-  awaitsAnswer,
-  onPress,
-}: ProfessionalRowProps) {
+export function ProfessionalRow({ professional, status, onPress }: ProfessionalRowProps) {
   const detail = [useKindAndRegion(professional), status].filter(Boolean).join("\n");
   return (
     <ListRow
       title={professional.name}
       detail={detail}
       leading={<Avatar athlete={athleteOf(professional)} size={48} />}
-      trailing={awaitsAnswer ? <Icon icon={BellDot} colour="accent" /> : undefined}
+
       onPress={onPress}
     />
   );

@@ -74,6 +74,18 @@ test("a professional found in the directory sees what the athlete chose", async 
   expect(screen.getAllByText("Not shared")).toHaveLength(2);
 });
 
+test("an invitation is answered from the top of Professionals", async () => {
+  const { pro, client, clientName } = await practicePhones();
+  await pro.session.api.professionals.pro.invite({ handle: clientName });
+  await pickUp(client);
+  await openFromMenu("Professionals");
+
+  await press("Answer");
+  await press("Approve");
+
+  expect(await see("Book an appointment")).toBeOnTheScreen();
+});
+
 test("an assigned task is in the client's Schedule with a reminder, and can be done offline", async () => {
   const { client } = await openClients();
   await press("Assign a task");
@@ -227,9 +239,9 @@ test("an emotion entry shows in the preview once it is switched on", async () =>
   await press(APPLICATION.name);
 
   await press("Journal entries");
-  await toggle("Today · Low");
+  await toggle("Today");
   await press("Back");
   await press("As they see it");
 
-  expect(await see("Slept badly")).toBeOnTheScreen();
+  expect(await see("Low · Slept badly")).toBeOnTheScreen();
 });

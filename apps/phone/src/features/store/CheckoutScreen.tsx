@@ -1,8 +1,7 @@
 import type { Quote, SavedAddress } from "@stomp/contract/store/schemas";
 import { useMutation, useQuery } from "@tanstack/react-query";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import Coins from "lucide-react-native/icons/coins";
+import MapPin from "lucide-react-native/icons/map-pin";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useApi } from "../../data/hooks";
@@ -12,6 +11,7 @@ import { useAppNavigation } from "../../navigation/navigation";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { Card, Section } from "../../ui/Card";
+import { ChoiceRow } from "../../ui/ChoiceRow";
 import { ListRow, SwitchRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { Loaded } from "../../ui/states";
@@ -89,15 +89,13 @@ function AddressChoice({ addresses, value, onChange }: AddressChoiceProps) {
   return (
     <Card isFlush>
       {addresses.map((address) => (
-        <ListRow
+        <ChoiceRow
           key={address.id}
-          icon={address.id === value ? CircleCheck : Circle}
-          iconColour={address.id === value ? "accent" : "muted"}
+          icon={MapPin}
           title={address.recipient}
           detail={addressLines(address, language)}
-          trailing={false}
-          isSelected={address.id === value}
-          onPress={() => onChange(address.id)}
+          isChosen={address.id === value}
+          onChoose={() => onChange(address.id)}
         />
       ))}
       <ListRow icon={Plus} title={t("newAddress")} onPress={addAddress} />

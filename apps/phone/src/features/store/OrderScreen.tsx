@@ -44,6 +44,7 @@ export function OrderScreen({ route }: ScreenProps<"Order">) {
             {canCancel(order.state) && (
               <CancelOrderButton
                 label={t("cancel")}
+                question={t("cancelQuestion")}
                 isBusy={cancel.isPending}
                 onConfirm={() => cancel.mutate({ id })}
               />

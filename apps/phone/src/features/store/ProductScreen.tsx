@@ -47,7 +47,7 @@ export function ProductScreen({ route }: ScreenProps<"Product">) {
         <Text variant="number">{format.money(product.priceCents, product.currency)}</Text>
       </Row>
       {sizes.length > 0 && (
-        <Row gap={8} wraps>
+        <Row gap={8} wraps style={{ rowGap: 0 }}>
           {sizes.map(({ id, size, stock }) => (
             <Pill
               key={id}

@@ -11,7 +11,7 @@ import { Column, Row } from "../../ui/layout";
 import { PagedList } from "../../ui/List";
 import { Pill } from "../../ui/Pill";
 import { Screen } from "../../ui/Screen";
-import { Text } from "../../ui/Text";
+import { FittedText, Text } from "../../ui/Text";
 import { CartButton } from "./CartButton";
 import { ProductPhoto } from "./ProductPhoto";
 import { storeTexts } from "./texts";
@@ -61,9 +61,9 @@ function ProductTile({
     <Card isFlush style={{ flex: 1 }} onPress={() => navigation.navigate("Product", { id })}>
       <ProductPhoto id={photoIds[0]} size="full" />
       <Column gap={4} justify="space-between" style={{ flexGrow: 1, padding: 12 }}>
-        <Text variant="strong" numberOfLines={2}>
+        <FittedText variant="strong" numberOfLines={2}>
           {name}
-        </Text>
+        </FittedText>
         <Row gap={4} justify="space-between" wraps>
           <Text variant="numberSmall">{format.money(priceCents, currency)}</Text>
           {variants.every(({ stock }) => stock === 0) && <Pill isSmall label={t("soldOut")} />}

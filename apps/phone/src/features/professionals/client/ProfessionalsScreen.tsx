@@ -1,11 +1,13 @@
 import type { OwnLink } from "@stomp/contract/professionals/schemas";
 import { useInfiniteQuery } from "@tanstack/react-query";
+import MailOpen from "lucide-react-native/icons/mail-open";
 import Search from "lucide-react-native/icons/search";
 import Stethoscope from "lucide-react-native/icons/stethoscope";
 import { useApi } from "../../../data/hooks";
 import { BY_CURSOR } from "../../../data/paging";
 import { useTexts } from "../../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../../navigation/navigation";
+import { Banner } from "../../../ui/Banner";
 import { Button } from "../../../ui/Button";
 import { PagedList } from "../../../ui/List";
 import { Screen } from "../../../ui/Screen";
@@ -27,7 +29,10 @@ export function ProfessionalsScreen({ navigation }: ScreenProps<"Professionals">
     }),
   );
   useRefreshOnNotice();
-  const hasLinks = Boolean(links.data?.pages[0]?.items.length);
+  const loaded = links.data?.pages.flatMap(({ items }) => items) ?? [];
+  const invitations = loaded.filter(
+    ({ state, askedBy }) => state === "requested" && askedBy === "pro",
+  );
   const footer = (
     <>
       <Button
@@ -44,8 +49,11 @@ export function ProfessionalsScreen({ navigation }: ScreenProps<"Professionals">
         query={links}
         header={
           <>
+            {invitations.map((link) => (
+              <InvitationBanner key={link.id} link={link} />
+            ))}
             <AssignmentCards />
-            {hasLinks && <Text variant="heading">{t("yours")}</Text>}
+            {loaded.length > 0 && <Text variant="heading">{t("yours")}</Text>}
           </>
         }
         keyOf={({ id }) => id}
@@ -53,6 +61,21 @@ export function ProfessionalsScreen({ navigation }: ScreenProps<"Professionals">
         empty={{ icon: Stethoscope, title: t("noLinks"), body: t("noLinksBody") }}
       />
     </Screen>
+  );
+}
+
+function InvitationBanner({ link }: { link: OwnLink }) {
+  const t = useTexts(linkTexts);
+  const { navigate } = useAppNavigation();
+  return (
+    <Banner
+      icon={MailOpen}
+      title={t("invitesYou", { name: link.professional.name })}
+      action={{
+        label: t("answer"),
+        onPress: () => navigate("ProfessionalLink", { linkId: link.id }),
+      }}
+    />
   );
 }
 
@@ -73,7 +96,7 @@ function LinkRow({ link }: { link: OwnLink }) {
     <ProfessionalRow
       professional={link.professional}
       status={status()}
-      awaitsAnswer={link.state === "requested" && link.askedBy === "pro"}
+
       onPress={() => navigate("ProfessionalLink", { linkId: link.id })}
     />
   );

@@ -15,19 +15,22 @@ export function useEntryRow(): (entry: JournalEntry) => EntryRow {
   const cycle = useTexts(cycleTexts);
   const dayName = useDayName();
   return ({ kind, body }) => {
-    const day = dayName(body.day, "withYear");
+    const title = dayName(body.day);
     if (kind === "mood") {
       const { icon, colour } = MOOD_LOOKS[body.mood];
       return {
-        title: `${day} · ${mood(`mood${body.mood}`)}`,
-        detail: body.note,
+        title,
+        detail: [mood(`mood${body.mood}`), body.note].filter(Boolean).join(" · "),
         icon,
         iconColour: colour,
       };
     }
     return {
-      title: `${day} · ${cycle("flow")}: ${cycle(body.flow)}`,
-      detail: body.symptoms.map((symptom) => cycle(symptom)).join(", "),
+      title,
+      detail: [
+        `${cycle("flow")}: ${cycle(body.flow)}`,
+        ...body.symptoms.map((symptom) => cycle(symptom)),
+      ].join(" · "),
       icon: Droplet,
       iconColour: "pink",
     };

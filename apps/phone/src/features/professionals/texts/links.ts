@@ -6,6 +6,12 @@ export const linkTexts = defineTexts("professionalLinks", {
   request: { en: "Request", pt: "Pedido", es: "Solicitud" },
   sendRequest: { en: "Send request", pt: "Enviar pedido", es: "Enviar solicitud" },
   invitation: { en: "Invitation", pt: "Convite", es: "Invitación" },
+  invitesYou: {
+    en: "{{name}} invites you",
+    pt: "{{name}} convidou você",
+    es: "{{name}} te invita",
+  },
+  answer: { en: "Answer", pt: "Responder", es: "Responder" },
   openLink: { en: "Manage your link", pt: "Gerenciar vínculo", es: "Gestionar el vínculo" },
   withdraw: { en: "Withdraw request", pt: "Retirar pedido", es: "Retirar solicitud" },
   awaitsYou: {

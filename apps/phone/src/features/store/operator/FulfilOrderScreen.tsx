@@ -34,6 +34,7 @@ export function FulfilOrderScreen({ route }: ScreenProps<"FulfilOrder">) {
             {order.state !== "cancelled" && (
               <CancelOrderButton
                 label={t(hasShipped(order.state) ? "refund" : "cancelAndRefund")}
+                question={t("refundQuestion")}
                 isBusy={refund.isPending}
                 onConfirm={() => refund.mutate({ id })}
               />

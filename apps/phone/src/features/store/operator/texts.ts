@@ -22,6 +22,11 @@ export const operatorTexts = defineTexts("storeOperator", {
   deliver: { en: "Mark as delivered", pt: "Marcar como entregue", es: "Marcar como entregado" },
   markShipped: { en: "Mark as shipped", pt: "Marcar como enviado", es: "Marcar como enviado" },
   refund: { en: "Refund", pt: "Reembolsar", es: "Reembolsar" },
+  refundQuestion: {
+    en: "Refund this order?",
+    pt: "Reembolsar este pedido?",
+    es: "¿Reembolsar este pedido?",
+  },
   cancelAndRefund: {
     en: "Cancel and refund",
     pt: "Cancelar e reembolsar",

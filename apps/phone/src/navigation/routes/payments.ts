@@ -1,1 +1,0 @@
-export type PaymentsRoutes = Record<never, never>;
