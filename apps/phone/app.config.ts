@@ -9,7 +9,11 @@ import { mediaNeeds } from "./config/media";
 import { APP_ID, mergeNeeds } from "./config/nativeNeeds";
 import { notificationsNeeds } from "./config/notifications";
 import { paymentsNeeds } from "./config/payments";
-import { withoutBluetoothLocationLimit, withoutUnusedFacebook } from "./config/plugins";
+import {
+  withBackgroundLaunch,
+  withoutBluetoothLocationLimit,
+  withoutUnusedFacebook,
+} from "./config/plugins";
 import { recordingNeeds } from "./config/recording";
 import { watchNeeds } from "./config/watch";
 
@@ -45,4 +49,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default withoutBluetoothLocationLimit(withoutUnusedFacebook(config));
+export default withBackgroundLaunch(withoutBluetoothLocationLimit(withoutUnusedFacebook(config)));

@@ -2,7 +2,8 @@ import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import swift from "@ast-grep/lang-swift";
 import { parse, registerDynamicLanguage, type SgNode } from "@ast-grep/napi";
-import { expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
+import { prebuild } from "./prebuild";
 
 const FOLDERS = ["apps/phone/targets/watch", "apps/phone/modules/database-folder/ios"];
 const FILES = FOLDERS.flatMap((folder) =>
@@ -30,3 +31,27 @@ test.each(["struct Run { func start() {", "let pace = = 3", "func stop() { end(1
     expect(syntaxErrorsOf(source)).not.toEqual([]);
   },
 );
+
+describe("the generated app delegate", () => {
+  let appDelegate: string;
+
+  beforeAll(async () => {
+    const projects = await prebuild();
+    appDelegate = await projects.read("ios/Stomp/AppDelegate.swift");
+    return projects.remove;
+  });
+
+  test("is valid Swift syntax", () => {
+    expect(syntaxErrorsOf(appDelegate)).toEqual([]);
+  });
+
+  test("starts the JavaScript for a launch without a scene", () => {
+    const [launch] = appDelegate.match(/let factory = .*?return /s)!;
+
+    expect(launch).toContain("factory.rootViewFactory.initializeReactHost(");
+  });
+
+  test("leaves the screens to the scene", () => {
+    expect(appDelegate).not.toContain("startReactNative");
+  });
+});

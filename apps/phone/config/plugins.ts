@@ -1,6 +1,8 @@
 import {
   AndroidConfig,
+  CodeGenerator,
   withAndroidManifest,
+  withAppDelegate,
   withPodfile,
   type ConfigPlugin,
 } from "expo/config-plugins";
@@ -32,3 +34,31 @@ export const withoutUnusedFacebook: ConfigPlugin = (config) => {
     return mod;
   });
 };
+
+// The wait lets a scene go first, since only its start hands over the link that opened the app.
+// The later of the two starts finds the JavaScript running. In debug builds Expo's launcher starts it.
+const START_WITHOUT_SCENE = `#if !DEBUG
+    DispatchQueue.main.asyncAfter(deadline: .now() + 0.5) {
+      factory.rootViewFactory.initializeReactHost(
+        launchOptions: nil,
+        bundleConfiguration: factory.bundleConfiguration,
+        devMenuConfiguration: RCTDevMenuConfiguration.default())
+    }
+#endif`;
+
+/**
+ * Expo starts the JavaScript when a scene connects. iOS may connect none when it launches the app
+ * for a GPS fix or for the watch, and the fixes would then pile up in memory, unsaved.
+ */
+export const withBackgroundLaunch: ConfigPlugin = (config) =>
+  withAppDelegate(config, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      newSrc: START_WITHOUT_SCENE,
+      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
+      offset: 0,
+      tag: "background-launch",
+      comment: "//",
+    }).contents;
+    return mod;
+  });
