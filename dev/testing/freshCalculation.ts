@@ -6,6 +6,7 @@ import { standingOf } from "@stomp/rules/territory/shares";
 import { isPrivateCell } from "@stomp/rules/territory/zones";
 import { DAY_MS } from "@stomp/rules/time";
 import type { Db } from "@stomp/server/db/database";
+import { unpackHolders } from "@stomp/server/features/territory/storedHolders";
 import { listRecords } from "@stomp/server/records/records";
 
 /** XP, all-time ranking scores and cells, as the server has kept them up to date. */
@@ -21,7 +22,7 @@ export async function maintainedTotals(db: Db) {
     cells: new Map(
       summaries.map(({ cellKey, totalWeight, holders }) => [
         cellKey,
-        { totalWeight, holders: JSON.parse(holders) },
+        { totalWeight, holders: unpackHolders(JSON.parse(holders)) },
       ]),
     ),
   };

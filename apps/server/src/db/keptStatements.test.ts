@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { expect, test } from "vitest";
 
 test("statements give their own results after more have run than are kept", async () => {
-  const { db } = (await startTestServer()).context;
+  const { db } = await startTestServer();
   const numbers = Array.from({ length: 1200 }, (_, index) => index);
 
   const results = [];
@@ -16,7 +16,7 @@ test("statements give their own results after more have run than are kept", asyn
 });
 
 test("a kept statement comes to see a column that an upgrade added", async () => {
-  const { db } = (await startTestServer()).context;
+  const { db } = await startTestServer();
   const read = () => db.selectFrom("pair").selectAll().where("one", "=", 1).executeTakeFirst();
   await sql`create table pair as select 1 as one`.execute(db);
   await read();

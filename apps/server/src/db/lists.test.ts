@@ -6,7 +6,7 @@ import { insertRows, isAnyOf } from "./lists";
 const LONG_LIST_LENGTH = 70_000;
 
 async function storeHolders(holders) {
-  const { db } = (await startTestServer()).context;
+  const { db } = await startTestServer();
   await insertRows(db, "formerHolder", holders).execute();
   return (column, values) =>
     db

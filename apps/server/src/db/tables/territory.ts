@@ -11,7 +11,7 @@ export type TerritoryTables = {
     endAtMs: number;
     isPrivate: Flag;
   };
-  /** Derived from the public shares as they stood on `utcDay`. `holders` is a JSON list of shares. */
+  /** Derived from the public shares as they stood on `utcDay`. `holders` is `StoredHolders` as JSON. */
   cellSummary: {
     cellKey: number;
     zOrder: number;

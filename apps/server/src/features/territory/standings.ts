@@ -10,6 +10,7 @@ import {
 import { utcDayNumber } from "@stomp/rules/time";
 import type { Db, Tables } from "../../db/database";
 import { insertRows, isAnyOf } from "../../db/lists";
+import { packHolders } from "./storedHolders";
 
 type SummaryRow = Tables["cellSummary"];
 
@@ -78,7 +79,7 @@ function summaryOf(cellKey: CellKey, shares: Contribution[], nowMs: number): Sum
     zOrder: zOrderOf(cellKey),
     ownerId: ownerOf(standing),
     totalWeight: standing.totalWeight,
-    holders: JSON.stringify(standing.holders),
+    holders: JSON.stringify(packHolders(standing.holders)),
     utcDay: utcDayNumber(nowMs),
   };
 }

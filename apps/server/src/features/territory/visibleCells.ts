@@ -15,12 +15,13 @@ import {
   type CellKey,
   type KeyRange,
 } from "@stomp/rules/territory/grid";
-import type { CellStanding, Share } from "@stomp/rules/territory/shares";
+import type { CellStanding } from "@stomp/rules/territory/shares";
 import { sql } from "kysely";
 import type { Db } from "../../db/database";
 import { rangesTable } from "../../db/lists";
 import type { TerritoryTables } from "../../db/tables/territory";
 import { selectLiveShares } from "./ownTerritory";
+import { unpackHolders, type StoredHolders } from "./storedHolders";
 
 export type View = { viewerId: string; bounds: Bounds; nowMs: number };
 export type Summary = CellStanding & { cellKey: CellKey; utcDay: number };
@@ -73,12 +74,12 @@ async function readEverySummary(db: Db, keyRanges: KeyRange[]): Promise<Summary[
       where "cellKey" between span."first" and span."last"
       limit ${MAX_CELLS_PER_VIEW + 1}
     ) as summary`.execute(db);
-  const list: [CellKey, number, number, Share[]][] = JSON.parse(`[${rows[0]?.list ?? ""}]`);
+  const list: [CellKey, number, number, StoredHolders][] = JSON.parse(`[${rows[0]?.list ?? ""}]`);
   return list.map(([cellKey, utcDay, totalWeight, holders]) => ({
     cellKey,
     utcDay,
     totalWeight,
-    holders,
+    holders: unpackHolders(holders),
   }));
 }
 
@@ -103,7 +104,7 @@ async function readHeldSummaries(db: Db, { viewerId, bounds, nowMs }: View): Pro
     .execute();
   return held
     .filter(({ cellKey }) => touchesBounds(cellKey, bounds))
-    .map((summary) => ({ ...summary, holders: JSON.parse(summary.holders) }));
+    .map((summary) => ({ ...summary, holders: unpackHolders(JSON.parse(summary.holders)) }));
 }
 
 function keysOf(rows: { cellKey: number }[]): number[] {
