@@ -9,7 +9,7 @@ import { deleteActivity, saveActivity } from "@stomp/phone/src/features/activiti
 import { connectHealthStore, syncHealthStore } from "@stomp/phone/src/features/imports/healthSync";
 import { HOME, trackFrom } from "@stomp/rules/testing/tracks";
 import { HOUR_MS, utcDay } from "@stomp/rules/time";
-import { act, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { strToU8, zipSync } from "fflate";
 
 const recentRun = ({ device }: Phone) =>
@@ -195,6 +195,16 @@ describe("the health store", () => {
     expect(phone.device.healthStore.written).toMatchObject([{ id, distanceM: 500 }]);
     expect(await bodiesOf(phone, "activity")).toEqual([]);
   });
+});
+
+test("Home connects the health store of an athlete who has only consented", async () => {
+  const phone = await openApp({ consents: { healthSync: true } });
+  phone.device.healthStore.addWorkout(recentRun(phone));
+
+  await press("Connect");
+
+  expect(await see("2.00 km")).toBeOnTheScreen();
+  expect(screen.queryByText("Connect")).toBeNull();
 });
 
 test("Zepp is connected, synced and disconnected from Integrations", async () => {

@@ -2,6 +2,7 @@ import { ArchiveImportScreen } from "../../features/imports/ArchiveImportScreen"
 import { ExportHelpSheet } from "../../features/imports/ExportHelpSheet";
 import { FileImportsScreen } from "../../features/imports/FileImportsScreen";
 import { healthMigrations } from "../../features/imports/healthLink";
+import { HealthStoreNotice } from "../../features/imports/HealthStoreNotice";
 import { startHealthSync } from "../../features/imports/healthSync";
 import { IntegrationsMenuRow, IntegrationsScreen } from "../../features/imports/IntegrationsScreen";
 import { OpenedFiles } from "../../features/imports/OpenedFiles";
@@ -16,5 +17,5 @@ export const imports: Area = {
     ArchiveImport: ArchiveImportScreen,
   },
   sheets: { ExportHelp: ExportHelpSheet },
-  slots: { menuGear: IntegrationsMenuRow, overlay: OpenedFiles },
+  slots: { homeNotices: HealthStoreNotice, menuGear: IntegrationsMenuRow, overlay: OpenedFiles },
 };

@@ -1,19 +1,24 @@
-import type { Consents } from "@stomp/contract/account/schemas";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { profileDetails, type Consents } from "@stomp/contract/account/schemas";
 import { useMutation } from "@tanstack/react-query";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState } from "react";
+import { useForm } from "react-hook-form";
 import { useSession } from "../../data/hooks";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useTexts } from "../../i18n/wording";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
+import { FormText } from "../../ui/formFields";
 import { SwitchRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { CONSENT_ROWS } from "./consentRows";
 import { consentTexts } from "./consentTexts";
 import { changeConsents } from "./profile";
+
+const nameForm = profileDetails.pick({ displayName: true });
 
 const NO_CONSENTS: Consents = {
   publicProfile: false,
@@ -27,16 +32,22 @@ export function ConsentScreen() {
   const common = useTexts(commonTexts);
   const session = useSession();
   const [consents, setConsents] = useState(NO_CONSENTS);
+  const showsName = consents.publicProfile || consents.social || consents.rankingVisible;
+  const form = useForm({ resolver: zodResolver(nameForm), defaultValues: { displayName: "" } });
   const answer = useMutation({
-    mutationFn: () => changeConsents(session, consents),
+    async mutationFn(displayName: string | null) {
+      if (displayName) await session.api.account.update({ displayName });
+      await changeConsents(session, consents);
+    },
   });
+  const submit = showsName
+    ? form.handleSubmit(({ displayName }) => answer.mutate(displayName))
+    : () => answer.mutate(null);
 
   return (
     <Screen
       title={t("title")}
-      footer={
-        <Button label={common("continue")} isBusy={answer.isPending} onPress={answer.mutate} />
-      }
+      footer={<Button label={common("continue")} isBusy={answer.isPending} onPress={submit} />}
     >
       <Text colour="muted">{t("intro")}</Text>
       <Card isFlush>
@@ -51,6 +62,15 @@ export function ConsentScreen() {
           />
         ))}
       </Card>
+      {showsName && (
+        <FormText
+          control={form.control}
+          name="displayName"
+          label={t("shownName")}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+      )}
       <Banner icon={ShieldCheck} title={t("zones")} body={t("zonesDetail")} />
     </Screen>
   );

@@ -7,7 +7,7 @@ export const consentTexts = defineTexts("consent", {
     es: "Tú decides qué compartir",
   },
   intro: {
-    en: "Everything starts off. You can change each of these at any time.",
+    en: "Everything is off to begin with. You can change each of these at any time.",
     pt: "Tudo começa desligado. Você pode mudar cada opção quando quiser.",
     es: "Todo empieza desactivado. Puedes cambiar cada opción cuando quieras.",
   },
@@ -32,6 +32,11 @@ export const consentTexts = defineTexts("consent", {
     en: "While this is off, others see only “Athlete”.",
     pt: "Enquanto estiver desligado, os outros veem só “Atleta”.",
     es: "Mientras esté desactivado, los demás solo ven “Atleta”.",
+  },
+  shownName: {
+    en: "The name that others see",
+    pt: "O nome que os outros veem",
+    es: "El nombre que ven los demás",
   },
   healthSync: { en: "Health sync", pt: "Sincronizar saúde", es: "Sincronizar salud" },
   healthSyncDetail: {

@@ -12,6 +12,7 @@ import { useTexts, useWording } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
 import { Button } from "../../ui/Button";
 import { FormText } from "../../ui/formFields";
+import { Column } from "../../ui/layout";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { TextField } from "../../ui/TextField";
@@ -47,8 +48,12 @@ export function AddEmailSheet({ navigation }: ScreenProps<"AddEmail">) {
 }
 
 function EmailAndCodeSteps(purpose: Purpose) {
-  const [sentTo, setSentTo] = useState<string | null>(null);
-  return sentTo ? <CodeStep email={sentTo} {...purpose} /> : <EmailStep onSent={setSentTo} />;
+  const [{ email, isSent }, setStep] = useState({ email: "", isSent: false });
+  return isSent ? (
+    <CodeStep {...purpose} email={email} onChangeEmail={() => setStep({ email, isSent: false })} />
+  ) : (
+    <EmailStep typedBefore={email} onSent={(sentTo) => setStep({ email: sentTo, isSent: true })} />
+  );
 }
 
 function useSendCode(onSent: (email: string) => void) {
@@ -57,15 +62,17 @@ function useSendCode(onSent: (email: string) => void) {
   return useMutation({
     mutationFn: (email: string) => api.auth.startEmail({ email, language }),
     onSuccess: (_, email) => onSent(email),
+    meta: { showsOwnError: true },
   });
 }
 
-function EmailStep({ onSent }: { onSent(email: string): void }) {
+function EmailStep({ typedBefore, onSent }: { typedBefore: string; onSent(email: string): void }) {
   const t = useTexts(authTexts);
+  const failureText = useFailureText();
   const sendCode = useSendCode(onSent);
   const form = useForm({
     resolver: zodResolver(z.object({ email: emailAddress })),
-    defaultValues: { email: "" },
+    defaultValues: { email: typedBefore },
   });
   const submit = form.handleSubmit(({ email }) => sendCode.mutate(email));
 
@@ -80,6 +87,7 @@ function EmailStep({ onSent }: { onSent(email: string): void }) {
         name="email"
         label={t("email")}
         invalidText={t("badEmail")}
+        error={sendCode.error ? failureText(sendCode.error) : undefined}
         autoFocus
         inputMode="email"
         autoComplete="email"
@@ -92,16 +100,23 @@ function EmailStep({ onSent }: { onSent(email: string): void }) {
   );
 }
 
-function CodeStep({ email, submitLabel, redeem }: Purpose & { email: string }) {
+type CodeStepProps = Purpose & { email: string; onChangeEmail(): void };
+
+function CodeStep({ email, submitLabel, redeem, onChangeEmail }: CodeStepProps) {
   const t = useTexts(authTexts);
   const failureText = useFailureText();
   const showToast = useToast();
   const [code, setCode] = useState("");
-  const resend = useSendCode(() => showToast(t("codeResent")));
   const verify = useMutation({
     mutationFn: (digits: string) => redeem({ email, code: digits }),
     meta: { showsOwnError: true },
   });
+  const resend = useSendCode(() => {
+    setCode("");
+    verify.reset();
+    showToast(t("codeResent"));
+  });
+  const { error } = resend.submittedAt > verify.submittedAt ? resend : verify;
 
   function type(text: string): void {
     const digits = text.replace(/\D/g, "").slice(0, EMAIL_CODE_LENGTH);
@@ -126,18 +141,21 @@ function CodeStep({ email, submitLabel, redeem }: Purpose & { email: string }) {
         label={t("code")}
         value={code}
         onChangeText={type}
-        error={verify.error ? failureText(verify.error) : undefined}
+        error={error ? failureText(error) : undefined}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
         style={{ fontSize: 28, letterSpacing: 8, textAlign: "center" }}
       />
-      <Button
-        variant="plain"
-        label={t("resend")}
-        isBusy={resend.isPending}
-        onPress={() => resend.mutate(email)}
-      />
+      <Column gap={0}>
+        <Button
+          variant="plain"
+          label={t("resend")}
+          isBusy={resend.isPending}
+          onPress={() => resend.mutate(email)}
+        />
+        <Button variant="plain" label={t("otherAddress")} onPress={onChangeEmail} />
+      </Column>
     </Screen>
   );
 }

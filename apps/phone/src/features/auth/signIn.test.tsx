@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { newPhone, openApp, signedInPhone, type Phone } from "@stomp/dev/testing/phone";
 import { recordAndSave, startRecording, travel } from "@stomp/dev/testing/recording";
-import { openFromMenu, press, see, type } from "@stomp/dev/testing/screen";
+import { openFromMenu, press, see, toggle, type } from "@stomp/dev/testing/screen";
 import { trackFrom } from "@stomp/rules/testing/tracks";
+import { screen } from "@testing-library/react-native";
 
 const oneKilometre = trackFrom().east(1000).build();
 
@@ -39,6 +40,18 @@ test("a newcomer who changes nothing reaches Home with every consent off", async
   ]);
 });
 
+test("a newcomer who chooses to be seen gives a name at once", async () => {
+  const phone = await openSignedOut();
+  await signInByEmail(phone);
+
+  await toggle("Feed and friends");
+  await type("The name that others see", "Morning Miles");
+  await press("Continue");
+
+  await press("Menu");
+  expect(await see("Morning Miles")).toBeOnTheScreen();
+});
+
 test("a wrong code is explained beside the field", async () => {
   const phone = await openSignedOut();
   const email = `${randomUUID()}@example.com`;
@@ -48,6 +61,26 @@ test("a wrong code is explained beside the field", async () => {
   await type("Six-digit code", (await phone.codeSentTo(email)) === "000000" ? "111111" : "000000");
 
   expect(await see("That code is wrong. Check it and try again.")).toBeOnTheScreen();
+});
+
+test("a mistyped address comes back to be corrected", async () => {
+  await openSignedOut();
+  await askForCode("runer@example.com");
+
+  await press("Use another address");
+
+  expect(await screen.findByLabelText("Email")).toHaveDisplayValue("runer@example.com");
+});
+
+test("a new code clears the digits typed for the last", async () => {
+  await openSignedOut();
+  await askForCode(`${randomUUID()}@example.com`);
+  await type("Six-digit code", "123");
+
+  await press("Send a new code");
+
+  await see("A new code is on its way.");
+  expect(screen.getByLabelText("Six-digit code")).toHaveDisplayValue("");
 });
 
 test("a new sign-in without a server is told to try again", async () => {

@@ -38,6 +38,7 @@ export const authTexts = defineTexts("auth", {
     es: "Enviamos un código a {{email}}. Sirve durante 10 minutos.",
   },
   code: { en: "Six-digit code", pt: "Código de seis dígitos", es: "Código de seis cifras" },
+  otherAddress: { en: "Use another address", pt: "Usar outro endereço", es: "Usar otra dirección" },
   resend: { en: "Send a new code", pt: "Enviar outro código", es: "Enviar otro código" },
   codeResent: {
     en: "A new code is on its way.",

@@ -47,6 +47,11 @@ export const connectionTexts = defineTexts("connections", {
     pt: "Treinos, passos e peso",
     es: "Entrenamientos, pasos y peso",
   },
+  needsAccess: {
+    en: "Health sync is on, but this phone has yet to give Stomp access.",
+    pt: "A sincronização de saúde está ligada, mas falta este celular dar acesso ao Stomp.",
+    es: "La sincronización de salud está activa, pero falta que este teléfono dé acceso a Stomp.",
+  },
   consentTitle: {
     en: "Turn on health sync?",
     pt: "Ativar a sincronização de saúde?",

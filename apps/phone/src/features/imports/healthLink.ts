@@ -12,7 +12,7 @@ export const healthMigrations: Migrations = {
   ],
 };
 
-/** Null until the system has been asked for access on this phone. */
+/** Null unless this phone is connected to its health store. */
 export const healthLink = defineLocalValue<{ connectedAtMs: number } | null>("healthLink", null);
 
 export type WorkoutCounts = { importedCount: number; duplicateCount: number };
@@ -20,6 +20,13 @@ export const lastHealthSync = defineLocalValue<(WorkoutCounts & { atMs: number }
   "lastHealthSync",
   null,
 );
+
+export const hasAskedStore = defineLocalValue("hasAskedHealthStore", false);
+
+/** Also true after a refusal or a disconnection, and for any phone that has synced. */
+export async function hasEverAskedStore({ db }: Session): Promise<boolean> {
+  return (await hasAskedStore.read(db)) || (await lastHealthSync.read(db)) !== null;
+}
 
 export async function maySyncHealth({ db }: Session): Promise<boolean> {
   if (!(await healthLink.read(db))) return false;

@@ -5,7 +5,13 @@ import { perSession, type Session } from "../../data/session";
 import type { Unsubscribe } from "../../device/base";
 import type { HealthStore } from "../../device/imports";
 import { changeConsents } from "../account/profile";
-import { healthLink, lastHealthSync, maySyncHealth, type WorkoutCounts } from "./healthLink";
+import {
+  hasAskedStore,
+  healthLink,
+  lastHealthSync,
+  maySyncHealth,
+  type WorkoutCounts,
+} from "./healthLink";
 import { readSteps, readWeights } from "./healthRecords";
 import { readWorkouts, writeRecordings } from "./healthWorkouts";
 
@@ -41,6 +47,7 @@ export async function connectHealthStore(
 ): ReturnType<HealthStore["requestAccess"]> {
   const { healthStore, clock } = session.device;
   const access = await healthStore.requestAccess();
+  await session.write([healthLink.name], (sql) => hasAskedStore.write(sql, true));
   if (access !== "asked") return access;
   await changeConsents(session, { healthSync: true });
   await session.write([healthLink.name], (sql) =>

@@ -1,21 +1,24 @@
 import { boundsAround, centreOf, widthDegrees, type Bounds, type Position } from "@stomp/rules/geo";
 import { isPrivatePosition } from "@stomp/rules/territory/zones";
 import Crosshair from "lucide-react-native/icons/crosshair";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useTexts } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
-import { Button } from "../../ui/Button";
+import { Button, IconButton } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
 import { Column } from "../../ui/layout";
-import { MapView } from "../../ui/map/MapView";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { SCREEN_PADDING, useTheme } from "../../ui/theme";
 import { useLatestPlace } from "../activities/useActivities";
 import { PlaceSearch } from "../places/PlaceSearch";
-import { useFirstFix, useLiveFix } from "../recording/liveFix";
+import { HereMap } from "../recording/HereMap";
+import { useFirstFix, useLiveFix, type LiveFix } from "../recording/liveFix";
+import { useLocationAccess } from "../recording/useLocation";
+import { territoryTexts } from "../territory/texts";
 import { useActiveZones } from "../territory/zones";
 import { useZoneChange } from "./useZones";
 import { zoneShapes } from "./zoneShapes";
@@ -31,7 +34,9 @@ export function AddZoneScreen({ navigation }: ScreenProps<"AddZone">) {
   const { accent } = useTheme().colours;
   const zones = useActiveZones();
   const shapes = useMemo(() => zoneShapes(zones, accent), [zones, accent]);
-  const [focus, focusOn] = useFocusNearAthlete();
+  const locateLabel = useTexts(territoryTexts)("locate");
+  const liveFix = useLiveFix();
+  const { focus, focusOn, locate } = useFocusNearAthlete(liveFix);
   const [view, setView] = useState<Bounds | null>(null);
   const add = useZoneChange((api, position: Position) => api.account.addZone(position));
 
@@ -45,6 +50,7 @@ export function AddZoneScreen({ navigation }: ScreenProps<"AddZone">) {
     <Screen
       title={t("add")}
       layout="fixed"
+      actions={<IconButton icon={LocateFixed} label={locateLabel} onPress={locate} />}
       footer={
         <Button
           label={t(action())}
@@ -57,7 +63,13 @@ export function AddZoneScreen({ navigation }: ScreenProps<"AddZone">) {
       <Column fills gap={8} style={styles.content}>
         <PlaceSearch onPick={({ position }) => focusOn(position)} />
         <Card isFlush style={styles.map}>
-          <MapView isInteractive focus={focus} shapes={shapes} onBoundsChange={setView} />
+          <HereMap
+            liveFix={liveFix}
+            isInteractive
+            focus={focus}
+            shapes={shapes}
+            onBoundsChange={setView}
+          />
           <Column fills align="center" justify="center" style={styles.cross}>
             <Icon icon={Crosshair} size={36} />
           </Column>
@@ -68,16 +80,25 @@ export function AddZoneScreen({ navigation }: ScreenProps<"AddZone">) {
   );
 }
 
+type Focus = { focus: Bounds; focusOn(position: Position): void; locate(): void };
+
 /** Takes the first position that becomes known, so that a later one does not move the map. */
-function useFocusNearAthlete(): [Bounds, (position: Position) => void] {
-  const fix = useFirstFix(useLiveFix());
+function useFocusNearAthlete(liveFix: LiveFix): Focus {
+  const firstFix = useFirstFix(liveFix);
   const latestPlace = useLatestPlace();
+  const location = useLocationAccess();
   const [focus, setFocus] = useState(WORLD);
   const focusOn = (position: Position) => setFocus(boundsAround(position, VIEW_RADIUS_M));
 
-  const known = fix ?? latestPlace;
+  function locate(): void {
+    const here = liveFix.getState();
+    if (here) focusOn(here);
+    else location.request();
+  }
+
+  const known = firstFix ?? latestPlace;
   if (known && focus === WORLD) focusOn(known);
-  return [focus, focusOn];
+  return { focus, focusOn, locate };
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,7 @@
 import { openApp } from "@stomp/dev/testing/phone";
+import { travel } from "@stomp/dev/testing/recording";
 import { answer, openFromMenu, press, see, toggle, type } from "@stomp/dev/testing/screen";
+import { trackFrom } from "@stomp/rules/testing/tracks";
 import { waitFor } from "@testing-library/react-native";
 import { readActiveZones } from "../territory/zones";
 
@@ -45,6 +47,18 @@ test("a searched place gets a zone", async () => {
   await hideTownSquare();
 
   expect(await readActiveZones(session)).toHaveLength(1);
+});
+
+test("a newcomer can hide the place where they stand", async () => {
+  const phone = await openPrivacy();
+  await press("Private zones");
+  await press("Add a zone");
+
+  await press("Show where I am");
+  await travel(phone, trackFrom().east(10).build());
+  await press("Hide this place");
+
+  expect(await see("Zone 1")).toBeOnTheScreen();
 });
 
 test("a zone is switched off after a warning", async () => {
