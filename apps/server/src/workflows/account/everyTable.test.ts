@@ -47,6 +47,18 @@ test("every table that names an athlete is exported", async () => {
   expect(new Set(missed.map(nameOf))).toEqual(new Set(DERIVED));
 });
 
+test("every exported column that can name another athlete is masked or left out", async () => {
+  const { athleteColumns } = await inspect();
+
+  const bare = athleteColumns.filter(({ table, column }) => {
+    const { notExported, ownedBy = [], omit = [], mask = [] } = EXPORT_RULES[table];
+    const isAlwaysOwn = ownedBy.join() === column;
+    return !notExported && !isAlwaysOwn && ![...omit, ...mask].includes(column);
+  });
+
+  expect(bare.map(nameOf)).toEqual([]);
+});
+
 test("every column that names an athlete is tied to the account", async () => {
   const { athleteColumns } = await inspect();
 

@@ -1,7 +1,6 @@
-import { chunksOf } from "@stomp/rules/lists";
 import type { ServerContext } from "../../context";
-import { ROWS_PER_STATEMENT } from "../../db/columns";
 import type { Db } from "../../db/database";
+import { isAnyOf } from "../../db/lists";
 import { selectSeenAthletes } from "../../features/social/athletes";
 import { idsIn } from "../../idsIn";
 import { keyedHash } from "../../keyedHash";
@@ -40,10 +39,9 @@ export async function exportedRowsOf(
 }
 
 async function readHandles(db: Db, viewerId: string, ids: string[]): Promise<Map<string, string>> {
-  const handles = new Map<string, string>();
-  for (const batch of chunksOf([...new Set(ids)], ROWS_PER_STATEMENT)) {
-    const athletes = await selectSeenAthletes(db, viewerId).where("user.id", "in", batch).execute();
-    for (const { id, handle } of athletes) handles.set(id, `@${handle}`);
-  }
-  return handles;
+  if (ids.length === 0) return new Map();
+  const athletes = await selectSeenAthletes(db, viewerId)
+    .where(isAnyOf(db, "user.id", ids))
+    .execute();
+  return new Map(athletes.map(({ id, handle }) => [id, `@${handle}`]));
 }
