@@ -14,6 +14,8 @@ import { onTestFinished } from "vitest";
 import { createApiClient } from "../server/apiClient";
 import { startMailbox } from "../server/mailbox";
 
+const LOAD_TYPESCRIPT = ["--import", "tsx"];
+
 export async function temporaryFolder() {
   const folder = await mkdtemp(join(tmpdir(), "stomp-test-"));
   onTestFinished(() => rm(folder, { recursive: true, force: true }));
@@ -33,14 +35,22 @@ export async function newInstallation(settings: Record<string, string | undefine
     DATA_DIR: await temporaryFolder(),
     ...settings,
   };
-  const argumentsOf = (entry: string) => ["--import", "tsx", `apps/server/src/${entry}.ts`];
 
   async function start(changes = {}) {
-    const child = spawn(process.execPath, argumentsOf("main"), {
-      env: { ...environment, ...changes },
-      stdio: ["ignore", "pipe", "inherit"],
-    });
-    const exited = once(child, "exit").then(([code]) => code);
+    const child = spawn(
+      process.execPath,
+      [
+        ...LOAD_TYPESCRIPT,
+        "--import",
+        "./dev/testing/logPeakMemory.mjs",
+        "apps/server/src/main.ts",
+      ],
+      {
+        env: { ...environment, ...changes },
+        stdio: ["ignore", "pipe", "inherit"],
+      },
+    );
+    const exited = once(child, "close").then(([code]) => code);
     async function stop(signal: NodeJS.Signals) {
       child.kill(signal);
       return exited;
@@ -70,13 +80,23 @@ export async function newInstallation(settings: Record<string, string | undefine
       await auth.startEmail({ email });
       return as(await auth.verifyEmail({ email, code: mailbox.mails[0].text.match(/\d{6}/)[0] }));
     }
-    return { url, port: log[0].port, log, as, signIn, stop };
+    /** Stops the server, and gives the most memory that it ever held: heaps, buffers and libraries. */
+    async function measurePeakMb(): Promise<number> {
+      await stop("SIGTERM");
+      return log.findLast((line) => "peakResidentMb" in line).peakResidentMb;
+    }
+
+    return { url, port: log[0].port, log, as, signIn, stop, measurePeakMb };
   }
 
   const admin = (command: string[], changes = {}) =>
-    promisify(execFile)(process.execPath, [...argumentsOf("admin"), ...command], {
-      env: { ...environment, ...changes },
-    });
+    promisify(execFile)(
+      process.execPath,
+      [...LOAD_TYPESCRIPT, "apps/server/src/admin.ts", ...command],
+      {
+        env: { ...environment, ...changes },
+      },
+    );
 
   async function openOwnDatabase() {
     const db = await openDatabase(readSettings(environment), createLogger("silent"));

@@ -16,6 +16,8 @@ import { expect, test } from "vitest";
 
 const MB = 1024 * 1024;
 const HEAP_CAP_MB = 256;
+/** Buffers, the parser's thread and sharp are outside that heap. */
+const RESIDENT_CAP_MB = 1024;
 
 /** A production process, which dies if it needs more heap than the cap. */
 async function signInToCappedServer() {
@@ -24,7 +26,7 @@ async function signInToCappedServer() {
     NODE_OPTIONS: `--max-old-space-size=${HEAP_CAP_MB}`,
   });
   const server = await installation.start();
-  return { ...(await server.signIn()), url: server.url };
+  return { ...(await server.signIn()), url: server.url, measurePeakMb: server.measurePeakMb };
 }
 
 const daysAgo = (days: number) => trackFrom(HOME, Date.now() - days * DAY_MS);
@@ -47,10 +49,11 @@ function archiveOf(fileCount: number): Uint8Array {
   return zipSync(Object.fromEntries(files), { level: 0 });
 }
 
+const blankImage = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: "white" } });
+
 async function jpegClaiming(width: number, height: number): Promise<Buffer> {
-  const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: "white" } })
-    .jpeg()
-    .toBuffer();
+  const image = await blankImage(8, 8).jpeg().toBuffer();
   const heightOffset = image.indexOf("ffc0", 0, "hex") + 5;
   image.writeUInt16BE(height, heightOffset);
   image.writeUInt16BE(width, heightOffset + 2);
@@ -114,6 +117,7 @@ test("with little memory, whatever is just past a limit is refused with that lim
     expect(message).toContain(limit);
     expect([413, 422, 429]).toContain(status);
   }
+  expect(await athlete.measurePeakMb()).toBeLessThan(RESIDENT_CAP_MB);
 });
 
 test("a connection carries the next request after a body that was too large", async () => {
@@ -133,10 +137,30 @@ test("with little memory, a file of 64 MB and 250,000 points is imported whole",
   const reply = await postFile(athlete, gpxOf(250_000).padEnd(64 * MB));
 
   expect(reply).toMatchObject({ imported: [{ pointCount: 250_000 }] });
+  expect(await athlete.measurePeakMb()).toBeLessThan(RESIDENT_CAP_MB);
+});
+
+test("with little memory, a photo of 200 megapixels is stored", async () => {
+  const athlete = await signInToCappedServer();
+
+  const reply = await putImage(athlete, await blankImage(20_000, 10_000).jpeg().toBuffer());
+
+  expect(reply.status).toBe(200);
+  expect(await athlete.measurePeakMb()).toBeLessThan(RESIDENT_CAP_MB);
+});
+
+test("with little memory, large progressive photos that arrive together are all stored", async () => {
+  const athlete = await signInToCappedServer();
+  const photo = await blankImage(10_000, 10_000).jpeg({ progressive: true }).toBuffer();
+
+  const replies = await Promise.all([1, 2, 3, 4].map(() => putImage(athlete, photo)));
+
+  expect(replies.map(({ status }) => status)).toEqual([200, 200, 200, 200]);
+  expect(await athlete.measurePeakMb()).toBeLessThan(RESIDENT_CAP_MB);
 });
 
 test("with little memory, a view of 5,000 cells is exact and one of 5,001 gets blocks", async () => {
-  const { api } = await signInToCappedServer();
+  const { api, measurePeakMb } = await signInToCappedServer();
   const readView = () =>
     api.territory.listCells({ bbox: bboxOf(boundsAround(moveBy(HOME, 7500, 3750), 8000)) });
   const field = trackFrom(moveBy(HOME, 75, 0), Date.now() - 2 * DAY_MS);
@@ -150,4 +174,5 @@ test("with little memory, a view of 5,000 cells is exact and one of 5,001 gets b
   await api.activities.save(uploadOf(daysAgo(4).east(-100).build()));
 
   expect((await readView()).blockLevel).not.toBeNull();
+  expect(await measurePeakMb()).toBeLessThan(RESIDENT_CAP_MB);
 });
