@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { cutOf, cutsAround } from "../activities/cuts";
-import { moveBy } from "../geo";
+import { distanceM, moveBy } from "../geo";
 import { seededRandom } from "../seededRandom";
 import { cellAt } from "../territory/grid";
 import { HOME, START_MS, trackFrom } from "../testing/tracks";
@@ -14,6 +14,17 @@ function scatterWithin(radiusM, seed) {
   return (spot) => {
     const [offM, angle] = [radiusM * Math.sqrt(random()), 2 * Math.PI * random()];
     return moveBy(spot, offM * Math.cos(angle), offM * Math.sin(angle));
+  };
+}
+
+/** Wanders by up to 2 m a second, and never further than the accuracy that it states. */
+function driftWithin(accuracyM, seed) {
+  const step = scatterWithin(2, seed);
+  let position;
+  return (spot) => {
+    const next = step(position ?? spot);
+    if (distanceM(spot, next) <= accuracyM) position = next;
+    return { ...position, accuracyM };
   };
 }
 
@@ -105,6 +116,12 @@ describe("auto-pause", () => {
     const track = trackFrom().east(100).stand(600, scatterWithin(5, seed)).east(100).build();
 
     expect(analyseTrack(track, "run").distanceM).toBeLessThan(250);
+  });
+
+  test.each(SEEDS)("ten minutes of drift within a stated 20 m add under 50 m (seed %i)", (seed) => {
+    const track = trackFrom().east(100).stand(600, driftWithin(20, seed)).build();
+
+    expect(analyseTrack(track, "run").distanceM).toBeLessThan(150);
   });
 });
 
