@@ -12,7 +12,8 @@ import { ELIGIBLE, runOf } from "./championships";
 import { goLive } from "./live";
 import { chatWith, say } from "./messages";
 import { uploadPhoto } from "./photos";
-import { addSlot, APPLICATION, linkUp, pushRecord } from "./professionals";
+import { addSlot, APPLICATION, linkUp } from "./professionals";
+import { pushRecord } from "./pushRecord";
 import {
   befriend,
   buildEvent,

@@ -1,18 +1,16 @@
 import { randomUUID } from "node:crypto";
-import { rm } from "node:fs/promises";
 import { join } from "node:path";
 import type { Consents, Role } from "@stomp/contract/account/schemas";
 import { App } from "@stomp/phone/src/app/App";
 import { createCore } from "@stomp/phone/src/app/createCore";
 import { act, cleanup, render, screen } from "@testing-library/react-native";
-import Sqlite from "better-sqlite3";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import WebSocket from "ws";
-import { localDbOn } from "../device/localDbOn";
 import { createDeviceStandIns } from "../device/standIns";
 import { createStandInTools } from "../device/standInTools";
 import { SystemDialog } from "../device/SystemDialog";
 import { startDevServer } from "./devServer";
+import { openLocalDb } from "./openLocalDb";
 import "./screen";
 
 const METRICS = {
@@ -119,8 +117,7 @@ function createJestHost() {
     fetch: globalThis.nodeFetch,
     WebSocket,
     newId: randomUUID,
-    openDatabase: async (name: string) =>
-      openDatabaseFile(join(server.folder, `${phoneId}-${name}`)),
+    openDatabase: async (name: string) => openLocalDb(join(server.folder, `${phoneId}-${name}`)),
     locale: { languageTags: ["en-GB"], timeZone: "UTC", usesMiles: false, usesPounds: false },
     storage: {
       getItem: (key: string) => stored.get(key) ?? null,
@@ -128,19 +125,4 @@ function createJestHost() {
       removeItem: (key: string) => void stored.delete(key),
     },
   };
-}
-
-function openDatabaseFile(path: string) {
-  const database = new Sqlite(path);
-  database.pragma("synchronous = OFF");
-  return localDbOn({
-    execute(statement, values) {
-      const prepared = database.prepare(statement);
-      if (prepared.reader) return prepared.all(values);
-      prepared.run(values);
-      return [];
-    },
-    close: () => database.close(),
-    removeFile: () => rm(path),
-  });
 }

@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import type { ApiClient } from "@stomp/contract";
 import type { MealPlan } from "@stomp/contract/nutrition/schemas";
 import type { Application } from "@stomp/contract/professionals/schemas";
-import type { WireRecord } from "@stomp/contract/sync/endpoints";
 import { CATEGORIES, type Category } from "@stomp/rules/professionals/sharing";
 import { utcDay } from "@stomp/rules/time";
+import { pushRecord } from "./pushRecord";
 
 type Athlete = { api: ApiClient };
 
@@ -63,12 +63,6 @@ export async function addSlot(
     linkId,
   });
   return ids[0]!;
-}
-
-export async function pushRecord({ api }: Athlete, record: WireRecord): Promise<void> {
-  const stamp = { writerId: randomUUID(), sequence: 1, ageMs: 0 };
-  const { results } = await api.sync.push({ records: [{ ...record, stamp }] });
-  if (results[0]?.outcome !== "applied") throw new Error(JSON.stringify(results));
 }
 
 export function markPain(athlete: Athlete, markedAtMs: number): Promise<void> {

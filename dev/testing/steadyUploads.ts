@@ -4,7 +4,7 @@ import { HOUR_MS } from "@stomp/rules/time";
 import { uploadOf } from "./testServer";
 
 /** The same three kilometres each time, so that every athlete's runs meet in the same cells. */
-export function uploadRun({ activities }: ApiClient, hoursAgo = 1) {
+export function uploadSameRoute({ activities }: ApiClient, hoursAgo = 1) {
   return activities.save(
     uploadOf(
       trackFrom(HOME, Date.now() - hoursAgo * HOUR_MS)
@@ -21,7 +21,7 @@ export function keepUploading(athletes: { api: ApiClient }[]) {
   const ended = Promise.allSettled(
     athletes.map(async ({ api }) => {
       for (let hoursAgo = 1; !isStopped; hoursAgo++)
-        acknowledgedIds.push((await uploadRun(api, hoursAgo)).id);
+        acknowledgedIds.push((await uploadSameRoute(api, hoursAgo)).id);
     }),
   );
   return {

@@ -12,8 +12,8 @@ import {
   linkUp,
   markPain,
   MEAL_PLAN,
-  pushRecord,
 } from "../testing/professionals";
+import { pushRecord } from "../testing/pushRecord";
 import { TOWN_TIME_ZONE } from "./streets";
 import type { Town, TownAthlete } from "./town";
 

@@ -1,7 +1,7 @@
 import { freshCalculation, maintainedTotals } from "@stomp/dev/testing/freshCalculation";
 import { newInstallation } from "@stomp/dev/testing/serverProcess";
 import { createTestDatabaseUrl } from "@stomp/dev/testing/testDatabase";
-import { keepUploading, uploadRun } from "@stomp/dev/testing/steadyUploads";
+import { keepUploading, uploadSameRoute } from "@stomp/dev/testing/steadyUploads";
 import { sql } from "kysely";
 import { describe, expect, test, vi } from "vitest";
 
@@ -62,7 +62,7 @@ describe.runIf(process.env.TEST_ENGINE === "postgres")(
       where datname = current_database() and pid <> pg_backend_pid()`.execute(db);
 
       const saved = await Promise.all(
-        athletes.map(({ api }) => vi.waitFor(() => uploadRun(api), PATIENCE_MS)),
+        athletes.map(({ api }) => vi.waitFor(() => uploadSameRoute(api), PATIENCE_MS)),
       );
       expect(saved).toMatchObject([{ status: "saved" }, { status: "saved" }]);
     });

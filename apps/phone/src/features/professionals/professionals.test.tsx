@@ -1,7 +1,8 @@
 import { signedInPhone } from "@stomp/dev/testing/phone";
 import { pick } from "@stomp/dev/testing/pickers";
 import { pickUp, practicePhones } from "@stomp/dev/testing/practicePhones";
-import { addSlot, APPLICATION, linkUp, pushRecord } from "@stomp/dev/testing/professionals";
+import { addSlot, APPLICATION, linkUp } from "@stomp/dev/testing/professionals";
+import { pushRecord } from "@stomp/dev/testing/pushRecord";
 import { answer, openFromMenu, press, see, toggle, type } from "@stomp/dev/testing/screen";
 import { firstOfMonth } from "@stomp/rules/calendar";
 import { DAY_MS, utcDay } from "@stomp/rules/time";

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { messagesChannel } from "@stomp/contract/messages/channels";
 import { allowedSendersPreference } from "@stomp/contract/messages/preferences";
 import { chatWith, say, textsIn } from "@stomp/dev/testing/messages";
+import { pushRecord } from "@stomp/dev/testing/pushRecord";
 import { befriend, follow, setConsents, socialAthlete } from "@stomp/dev/testing/social";
 import { openSocket } from "@stomp/dev/testing/socket";
 import { startTestServer } from "@stomp/dev/testing/testServer";
@@ -10,12 +11,9 @@ import { describe, expect, test } from "vitest";
 async function twoAthletes() {
   const server = await startTestServer();
   const [sender, recipient] = [await socialAthlete(server, "sender"), await socialAthlete(server)];
-  async function allow(value: string) {
-    const stamp = { writerId: randomUUID(), sequence: 1, ageMs: 0 };
+  function allow(value: string) {
     const { name: id } = allowedSendersPreference;
-    await recipient.api.sync.push({
-      records: [{ kind: "preference", id, day: null, body: { value }, stamp }],
-    });
+    return pushRecord(recipient, { kind: "preference", id, day: null, body: { value } });
   }
   return {
     server,

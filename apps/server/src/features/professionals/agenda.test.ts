@@ -1,5 +1,6 @@
 import { openPractice } from "@stomp/dev/testing/practice";
-import { addSlot, invite, linkUp, pushRecord } from "@stomp/dev/testing/professionals";
+import { addSlot, invite, linkUp } from "@stomp/dev/testing/professionals";
+import { pushRecord } from "@stomp/dev/testing/pushRecord";
 import { noticesOf, pulled } from "@stomp/dev/testing/pulled";
 import { DAY_MS, HOUR_MS } from "@stomp/rules/time";
 import { expect, test } from "vitest";

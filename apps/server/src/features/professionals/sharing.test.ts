@@ -1,5 +1,6 @@
 import { openPractice } from "@stomp/dev/testing/practice";
-import { linkUp, markPain, MEAL_PLAN, pushRecord } from "@stomp/dev/testing/professionals";
+import { linkUp, markPain, MEAL_PLAN } from "@stomp/dev/testing/professionals";
+import { pushRecord } from "@stomp/dev/testing/pushRecord";
 import { CATEGORIES, type Category } from "@stomp/rules/professionals/sharing";
 import { trackFrom } from "@stomp/rules/testing/tracks";
 import { DAY_MS } from "@stomp/rules/time";

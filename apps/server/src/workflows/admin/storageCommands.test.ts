@@ -1,7 +1,7 @@
 import { uploadPhoto } from "@stomp/dev/testing/photos";
 import { newInstallation, temporaryFolder } from "@stomp/dev/testing/serverProcess";
 import { createTestDatabaseUrl } from "@stomp/dev/testing/testDatabase";
-import { keepUploading, uploadRun } from "@stomp/dev/testing/steadyUploads";
+import { keepUploading, uploadSameRoute } from "@stomp/dev/testing/steadyUploads";
 import { expect, test, vi } from "vitest";
 
 test("a backup taken under load restores every run and photo acknowledged before it", async () => {
@@ -28,12 +28,12 @@ test("a phone that synced after the backup gets what changes after the restore",
   const athlete = await (await installation.start()).signIn();
   const [backup, restored] = [await temporaryFolder(), { DATA_DIR: await temporaryFolder() }];
   await installation.admin(["backup", backup]);
-  await Promise.all([1, 2, 3].map((hoursAgo) => uploadRun(athlete.api, hoursAgo)));
+  await Promise.all([1, 2, 3].map((hoursAgo) => uploadSameRoute(athlete.api, hoursAgo)));
   const { cursor } = await athlete.api.sync.pull({});
   await installation.admin(["restore", backup], restored);
   const { api } = (await installation.start(restored)).as(athlete.tokens);
 
-  const { id } = await uploadRun(api);
+  const { id } = await uploadSameRoute(api);
 
   expect((await api.sync.pull({ cursor })).records).toContainEqual(expect.objectContaining({ id }));
 });
@@ -53,7 +53,7 @@ test.runIf(process.env.TEST_ENGINE === "postgres")(
     const installation = await newInstallation();
     const onSqlite = await installation.start();
     const athlete = await onSqlite.signIn();
-    const { id } = await uploadRun(athlete.api);
+    const { id } = await uploadSameRoute(athlete.api);
     const dataOf = ({ api }) =>
       Promise.all([api.account.get(), api.activities.list({}), api.activities.getTrack({ id })]);
     const before = await dataOf(athlete);
