@@ -1,4 +1,3 @@
-import { cheerNotice } from "@stomp/contract/social/notifications";
 import type { PostDraft } from "@stomp/contract/social/posts";
 import type { Call } from "../../call";
 import type { ServerContext } from "../../context";
@@ -6,7 +5,6 @@ import { toFlag } from "../../db/columns";
 import type { Db } from "../../db/database";
 import { ApiError, notFound } from "../../http/errors";
 import { requireOwnMedia } from "../media/access";
-import { tellAthletes } from "../social/notices";
 import { isGroupMember } from "../social/standing";
 import { makeActivityCard } from "./activityCards";
 import { readVisiblePost } from "./visiblePosts";
@@ -63,28 +61,4 @@ export async function isInChargeOf(
     .where("id", "=", post.groupId)
     .executeTakeFirst();
   return group?.ownerId === userId;
-}
-
-export async function setCheer(
-  call: Call,
-  { id, hasCheered }: { id: string; hasCheered: boolean },
-): Promise<void> {
-  const { db, userId, nowMs } = call;
-  const { authorId } = await readVisiblePost(db, userId, id);
-  if (!hasCheered) {
-    await db.deleteFrom("cheer").where("postId", "=", id).where("userId", "=", userId).execute();
-    return;
-  }
-  const added = await db
-    .insertInto("cheer")
-    .values({ postId: id, userId, createdAtMs: nowMs })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning("postId")
-    .executeTakeFirst();
-  if (added)
-    await tellAthletes(call, cheerNotice, {
-      userIds: [authorId],
-      params: added,
-      groupKey: id,
-    });
 }

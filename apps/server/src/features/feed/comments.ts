@@ -8,8 +8,9 @@ import { notFound } from "../../http/errors";
 import { selectSeenAthletes } from "../social/athletes";
 import { isSeenBy } from "../social/conditions";
 import { tellAthletes } from "../social/notices";
+import { isGroupMember } from "../social/standing";
 import { isInChargeOf } from "./changePosts";
-import { readVisiblePost } from "./visiblePosts";
+import { isReactionSeenBy, readVisiblePost } from "./visiblePosts";
 
 export async function listComments(
   db: Db,
@@ -19,8 +20,10 @@ export async function listComments(
   const isInCharge = await isInChargeOf(db, viewerId, await readVisiblePost(db, viewerId, id));
   const comments = selectSeenAthletes(db, viewerId)
     .innerJoin("comment", "comment.authorId", "user.id")
-    .select(["comment.id as commentId", "text", "isEdited", "comment.createdAtMs"])
-    .where("postId", "=", id);
+    .innerJoin("post", "post.id", "postId")
+    .select(["comment.id as commentId", "comment.text", "comment.isEdited", "comment.createdAtMs"])
+    .where("postId", "=", id)
+    .where(isReactionSeenBy(viewerId, "user.id"));
   const page = await oldestFirstPage(
     comments,
     { time: "comment.createdAtMs", id: "comment.id" },
@@ -55,7 +58,8 @@ export async function readVisibleComment(
 
 export async function saveComment(call: Call, { id, postId, text }: CommentDraft): Promise<void> {
   const { db, userId, nowMs } = call;
-  const post = await readVisiblePost(db, userId, postId);
+  const { authorId, groupId } = await readVisiblePost(db, userId, postId);
+  if (groupId && !(await isGroupMember(db, { userId, groupId }))) throw notFound("group");
   const before = await findComment(db, id);
   if (before && (before.authorId !== userId || before.postId !== postId)) throw notFound("comment");
 
@@ -65,7 +69,7 @@ export async function saveComment(call: Call, { id, postId, text }: CommentDraft
       .values({ id, postId, authorId: userId, text, isEdited: 0, createdAtMs: nowMs })
       .execute();
     await tellAthletes(call, commentNotice, {
-      userIds: [post.authorId],
+      userIds: [authorId],
       params: { postId },
       groupKey: postId,
     });

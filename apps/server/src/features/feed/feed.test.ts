@@ -60,6 +60,15 @@ test("deleting an activity takes its card and leaves the text", async () => {
   expect(await readPost()).toMatchObject({ text: "Out early", activity: null });
 });
 
+test("a post of nothing but an activity leaves the feed with it", async () => {
+  const { author, friend, id, activityId } = await startWithPost();
+  await author.api.social.posts.save({ id, text: "", activityId });
+
+  await author.api.activities.delete({ id: activityId });
+
+  expect((await friend.api.social.posts.feed({})).items).toEqual([]);
+});
+
 test("an edit is marked and keeps the comments", async () => {
   const { author, friend, id, readPost } = await startWithPost();
   await createComment(friend, id);

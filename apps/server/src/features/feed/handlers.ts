@@ -1,12 +1,10 @@
 import { asCommand, transact } from "../../call";
-import { newestFirstPage } from "../../db/paging";
-import { namedPageOf, selectSeenAthletes } from "../social/athletes";
 import { approaching, optedIn } from "../social/procedures";
 import { makeActivityCard } from "./activityCards";
-import { deletePost, savePost, setCheer } from "./changePosts";
+import { deletePost, savePost } from "./changePosts";
+import { listCheers, setCheer } from "./cheers";
 import { deleteComment, listComments, saveComment } from "./comments";
 import { listFeed, listPostsOfAthlete, listPostsOfGroup, readPost } from "./readPosts";
-import { readVisiblePost } from "./visiblePosts";
 
 const { posts } = optedIn.social;
 
@@ -27,16 +25,8 @@ export const postHandlers = {
   ),
 
   cheer: posts.cheer.handler(asCommand(setCheer)),
-  listCheers: posts.listCheers.handler(
-    async ({ input: { id, cursor }, context: { db, userId } }) => {
-      await readVisiblePost(db, userId, id);
-      const athletes = selectSeenAthletes(db, userId)
-        .innerJoin("cheer", "cheer.userId", "user.id")
-        .where("postId", "=", id);
-      return namedPageOf(
-        await newestFirstPage(athletes, { time: "cheer.createdAtMs", id: "cheer.userId" }, cursor),
-      );
-    },
+  listCheers: posts.listCheers.handler(({ input, context: { db, userId } }) =>
+    listCheers(db, userId, input),
   ),
 
   listComments: posts.listComments.handler(({ input, context: { db, userId } }) =>

@@ -6,11 +6,15 @@ import type { Db } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import { readAppearances } from "../account/appearance";
-import { isSeenBy } from "../social/conditions";
 import { readPartners } from "../social/partnerTags";
 import { isGroupMember, readStanding } from "../social/standing";
 import { readActivityCards } from "./activityCards";
-import { readVisiblePost, selectVisiblePosts, type PostQuery } from "./visiblePosts";
+import {
+  isReactionSeenBy,
+  type PostQuery,
+  readVisiblePost,
+  selectVisiblePosts,
+} from "./visiblePosts";
 
 const POST_ORDER = { time: "post.createdAtMs", id: "post.id" };
 /** Sorting only recent posts, while they fill a page, keeps the feed's cost apart from the length of its history. */
@@ -128,9 +132,9 @@ function readPostRows(db: Db, viewerId: string, postIds: string[]) {
         .select(count)
         .whereRef("comment.postId", "=", "post.id");
       return [
-        cheers.where(isSeenBy(viewerId, "cheer.userId")).as("cheerCount"),
+        cheers.where(isReactionSeenBy(viewerId, "cheer.userId")).as("cheerCount"),
         cheers.where("cheer.userId", "=", viewerId).as("ownCheerCount"),
-        comments.where(isSeenBy(viewerId, "comment.authorId")).as("commentCount"),
+        comments.where(isReactionSeenBy(viewerId, "comment.authorId")).as("commentCount"),
       ];
     })
     .where("post.id", "in", postIds)

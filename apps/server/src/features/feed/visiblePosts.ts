@@ -1,8 +1,8 @@
-import type { SelectQueryBuilder } from "kysely";
+import { expressionBuilder, sql, type SelectQueryBuilder } from "kysely";
 import type { Db, Tables } from "../../db/database";
 import { notFound } from "../../http/errors";
 import type { MediaUse } from "../../mediaUse";
-import { hasMember, hasTie, isSeenBy } from "../social/conditions";
+import { type Condition, hasMember, hasTie, isSeenBy } from "../social/conditions";
 import { hasOptedIn } from "../social/standing";
 
 type VisiblePost = Pick<Tables["post"], "id" | "authorId" | "groupId">;
@@ -30,9 +30,37 @@ export function selectVisiblePosts(db: Db, viewerId: string): PostQuery {
         post("audience", "=", "group").and(hasMember(viewerId, "post.groupId")),
       ]);
       return post("post.authorId", "=", viewerId).or(
-        isInAudience.and(isSeenBy(viewerId, "post.authorId")),
+        post.and([isInAudience, isSeenBy(viewerId, "post.authorId"), hasContent()]),
       );
     });
+}
+
+/** Deleting an activity can leave its post empty. */
+function hasContent(): Condition {
+  const post = expressionBuilder<Tables, "post">();
+  const photos = post
+    .selectFrom("postPhoto as photo")
+    .select("photo.postId")
+    .whereRef("photo.postId", "=", "post.id");
+  return post.or([
+    post("post.text", "!=", ""),
+    post("post.activityId", "is not", null),
+    post.exists(photos),
+  ]);
+}
+
+/**
+ * For a cheer or a comment under the query's post. Someone who is no longer in a group still sees
+ * their own post there, but not what its members add.
+ */
+export function isReactionSeenBy(viewerId: string, athleteColumn: string): Condition {
+  const post = expressionBuilder<Tables, "post">();
+  const isOpenToViewer = post.or([
+    post("post.groupId", "is", null),
+    hasMember(viewerId, "post.groupId"),
+    post(sql.ref(athleteColumn), "=", viewerId),
+  ]);
+  return post.and([isOpenToViewer, isSeenBy(viewerId, athleteColumn)]);
 }
 
 export function readVisiblePost(db: Db, viewerId: string, id: string): Promise<VisiblePost> {

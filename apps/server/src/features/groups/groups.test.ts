@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { pulled } from "@stomp/dev/testing/pulled";
-import { buildEvent, createGroup, createPost } from "@stomp/dev/testing/social";
+import { buildEvent, createComment, createGroup, createPost } from "@stomp/dev/testing/social";
 import { NOT_FOUND, startWithAthletes } from "@stomp/dev/testing/socialServer";
 import { trackOfTotals } from "@stomp/rules/activities/summary";
 import { HOME, START_MS, trackFrom } from "@stomp/rules/testing/tracks";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@stomp/rules/time";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 async function startWithGroup() {
   const { server, one: owner, two: member, three: outsider } = await startWithAthletes();
@@ -54,6 +54,40 @@ test("a removed member cannot come back by leaving and joining", async () => {
 
   await expect(member.api.social.groups.join({ id })).rejects.toMatchObject({
     code: "REMOVED_FROM_GROUP",
+  });
+});
+
+describe("under their own post, a removed member", () => {
+  async function removeAuthor() {
+    const { owner, member, id: groupId } = await startWithGroup();
+    const id = await createPost(member, { audience: "group", groupId });
+    await owner.api.social.groups.removeMember({ id: groupId, athleteId: member.id });
+    return { owner, member, id, posts: member.api.social.posts };
+  }
+
+  test("sees no more of the group's comments and cheers", async () => {
+    const { owner, id, posts } = await removeAuthor();
+
+    await createComment(owner, id);
+    await owner.api.social.posts.cheer({ id, hasCheered: true });
+
+    expect((await posts.listComments({ id })).items).toEqual([]);
+    expect((await posts.listCheers({ id })).items).toEqual([]);
+    expect(await posts.get({ id })).toMatchObject({ commentCount: 0, cheerCount: 0 });
+  });
+
+  test("cannot go on writing to the group", async () => {
+    const { member, id } = await removeAuthor();
+
+    await expect(createComment(member, id)).rejects.toMatchObject(NOT_FOUND);
+  });
+
+  test("can still delete that post", async () => {
+    const { owner, id, posts } = await removeAuthor();
+
+    await posts.delete({ id });
+
+    await expect(owner.api.social.posts.get({ id })).rejects.toMatchObject(NOT_FOUND);
   });
 });
 
