@@ -99,6 +99,16 @@ test("an actor who turns anonymous cannot be linked to earlier notifications", a
   expect(JSON.stringify(await list())).not.toContain(rival.id);
 });
 
+test("a block takes the other athlete's notifications out of the list and the count", async () => {
+  const { server, athlete, cheer, list } = await startWithAthlete();
+  const other = await server.signIn({ consents: { social: true } });
+  await cheer({ actor: { id: other.id, place: "social" } });
+
+  await other.api.social.blocks.add({ id: athlete.id });
+
+  expect(await list()).toMatchObject({ items: [], unreadCount: 0 });
+});
+
 test("athletes are not told what they did themselves", async () => {
   const { athlete, cheer, list } = await startWithAthlete();
 

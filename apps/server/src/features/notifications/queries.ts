@@ -4,6 +4,7 @@ import type { Db } from "../../db/database";
 import { newestFirstPage } from "../../db/paging";
 import type { ActorPlace } from "../../db/tables/notifications";
 import { readAppearances } from "../account/appearance";
+import { hasNoBlockWith } from "../social/conditions";
 
 type Acted = { actorId: string | null; actorPlace: ActorPlace | null };
 
@@ -12,8 +13,8 @@ export async function listNotifications(
   userId: string,
   cursor?: string,
 ): Promise<Replies["notifications"]["list"]> {
-  const own = db.selectFrom("notification").where("userId", "=", userId);
-  const page = await newestFirstPage(own.selectAll(), { time: "atMs", id: "id" }, cursor);
+  const own = selectOwn(db, userId).selectAll();
+  const page = await newestFirstPage(own, { time: "atMs", id: "id" }, cursor);
   const actorOf = await readActors(db, userId, page.items);
   const items = page.items.map((row) => ({
     ...row,
@@ -25,13 +26,21 @@ export async function listNotifications(
 }
 
 export async function countUnread(db: Db, userId: string): Promise<number> {
-  const { total } = await db
-    .selectFrom("notification")
+  const { total } = await selectOwn(db, userId)
     .select(db.fn.countAll<number>().as("total"))
-    .where("userId", "=", userId)
     .where("isRead", "=", 0)
     .executeTakeFirstOrThrow();
   return total;
+}
+
+/** A block hides nothing that happened in the game, where a notice that vanished would name its actor. */
+function selectOwn(db: Db, userId: string) {
+  return db
+    .selectFrom("notification")
+    .where("userId", "=", userId)
+    .where((row) =>
+      row("actorPlace", "=", "game").or(hasNoBlockWith(userId, "notification.actorId")),
+    );
 }
 
 async function readActors(
