@@ -10,6 +10,7 @@ import { readEvent } from "./readEvents";
 
 /** A change is written to each attendee's schedule. */
 const MAX_ATTENDEES = 500;
+const TIME_AND_PLACE = ["startAtMs", "placeName", "lat", "lon"] as const;
 
 type StoredEvent = Tables["socialEvent"];
 
@@ -55,7 +56,7 @@ async function editEvent(
     .where("id", "=", id)
     .execute();
   for (const { userId } of await listAttendances(db, id)) await putInSchedule(db, userId, event);
-  if (event.startAtMs !== before.startAtMs || event.placeName !== before.placeName) {
+  if (TIME_AND_PLACE.some((field) => event[field] !== before[field])) {
     await tellGuests(db, event, { isCancelled: false, nowMs });
   }
 }

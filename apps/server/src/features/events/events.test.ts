@@ -22,6 +22,14 @@ test("a new time reaches each guest's schedule and notifications", async () => {
   expect(await noticesOf(guest, "eventChange")).toMatchObject([{ params: { isCancelled: false } }]);
 });
 
+test("guests are told when the meeting point moves under the same name", async () => {
+  const { host, guest, event } = await startWithEvent();
+
+  await host.api.social.events.save({ ...event, position: { lat: 38.7, lon: -9.1 } });
+
+  expect(await noticesOf(guest, "eventChange")).toHaveLength(1);
+});
+
 test("an event that is called off leaves each guest's schedule", async () => {
   const { host, guest, id } = await startWithEvent();
 
