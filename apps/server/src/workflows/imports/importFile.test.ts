@@ -69,9 +69,9 @@ test("the day is the one that the watch showed", async () => {
 test("a track without times can be kept as a route", async () => {
   const { post } = await startImporting();
 
-  expect(await post(withoutTimes(gpx), "/imports/routes?filename=Ridge.gpx")).toMatchObject({
+  expect(await post(withoutTimes(gpx), "/imports/routes?filename=Mt.%20Ridge.gpx")).toMatchObject({
     status: 200,
-    name: "Ridge",
+    name: "Mt. Ridge",
   });
 });
 

@@ -1,3 +1,4 @@
+import { parse } from "node:path";
 import { inTransaction } from "../../db/transaction";
 import { parseInWorker } from "../../features/imports/parseInWorker";
 import { createPrivateRoute } from "../../features/routes/createRoute";
@@ -24,7 +25,7 @@ export const routeImportRoutes = rawRoutes().post(
         : new ApiError(422, "NOT_A_ROUTE", "The track has times, so it is an activity.");
     }
 
-    const [fileTitle] = (http.req.query("filename") ?? "").split(".");
+    const fileTitle = parse(http.req.query("filename") ?? "").name;
     const name = (route.title || fileTitle || "GPX").replaceAll("\0", "");
     const newRoute = { userId, name, lines: [route.points], nowMs: clock.nowMs() };
     return http.json(await inTransaction(db, (db) => createPrivateRoute(db, newRoute)));

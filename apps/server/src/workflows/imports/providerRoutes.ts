@@ -4,6 +4,7 @@ import type { ServerContext } from "../../context";
 import { CALLBACK_PATH } from "../../features/imports/integrations";
 import { parsePushInWorker } from "../../features/imports/parseInWorker";
 import type { ParsedPush } from "../../features/imports/parsePush";
+import { forgetAccount, notePush } from "../../features/imports/providerAccounts";
 import { ApiError, notFound } from "../../http/errors";
 import { limitBody, rawRoutes } from "../../http/rawRoutes";
 import { saveParsed } from "./saveParsed";
@@ -34,21 +35,10 @@ async function receivePush(
   { activities, leftAccountIds }: ParsedPush,
 ): Promise<void> {
   const { db, clock } = context;
-  for (const accountId of leftAccountIds) {
-    await db
-      .deleteFrom("integration")
-      .where("provider", "=", "garmin")
-      .where("accountId", "=", accountId)
-      .execute();
-  }
+  for (const accountId of leftAccountIds)
+    await forgetAccount(db, { provider: "garmin", accountId });
   for (const { accountId, id, parsed } of activities) {
-    const link = await db
-      .updateTable("integration")
-      .set({ syncedAtMs: clock.nowMs() })
-      .where("provider", "=", "garmin")
-      .where("accountId", "=", accountId)
-      .returning("userId")
-      .executeTakeFirst();
+    const link = await notePush(db, { provider: "garmin", accountId }, clock.nowMs());
     if (link) await saveParsed(context, { userId: link.userId, source: "garmin", key: id }, parsed);
   }
 }
