@@ -1,26 +1,21 @@
 import type { Role } from "@stomp/contract/account/schemas";
 import type { Db } from "../../db/database";
-import { ApiError } from "../../http/errors";
+import { holdsRole } from "./holdsRole";
 import { publishProfile } from "./profile";
 
 export async function hasRole(db: Db, userId: string, role: Role): Promise<boolean> {
-  const row = await db
-    .selectFrom("userRole")
-    .select("role")
-    .where("userId", "=", userId)
-    .where("role", "=", role)
+  const user = await db
+    .selectFrom("user")
+    .select("id")
+    .where("id", "=", userId)
+    .where(holdsRole(userId, role))
     .executeTakeFirst();
-  return row !== undefined;
+  return user !== undefined;
 }
 
 export async function listRoleHolderIds(db: Db, role: Role): Promise<string[]> {
   const rows = await db.selectFrom("userRole").select("userId").where("role", "=", role).execute();
   return rows.map(({ userId }) => userId);
-}
-
-export async function requireRole(db: Db, userId: string, role: Role): Promise<void> {
-  if (!(await hasRole(db, userId, role)))
-    throw new ApiError(403, "FORBIDDEN", `This takes the ${role} role.`);
 }
 
 export async function grantRole(db: Db, userId: string, role: Role): Promise<void> {

@@ -1,11 +1,13 @@
 import type { Role } from "@stomp/contract/account/schemas";
+import { ApiError } from "../../http/errors";
 import { signedIn } from "../../http/procedures";
-import { requireRole } from "./roles";
+import { hasRole } from "./roles";
 
 /** For the handlers that only holders of the role may call. */
 export function withRole(role: Role) {
   return signedIn.use(async ({ context, next }) => {
-    await requireRole(context.db, context.userId, role);
+    if (!(await hasRole(context.db, context.userId, role)))
+      throw new ApiError(403, "FORBIDDEN", `This takes the ${role} role.`);
     return next();
   });
 }

@@ -1,9 +1,10 @@
 import type { ChampionshipDraft } from "@stomp/contract/championships/schemas";
 import { stateAt } from "@stomp/rules/championships/championship";
-import { expressionBuilder, type Expression, type SqlBool } from "kysely";
+import { type Expression, expressionBuilder, sql, type SqlBool } from "kysely";
 import type { CallerContext, ServerContext } from "../../context";
 import type { Tables } from "../../db/database";
 import { ApiError, notFound } from "../../http/errors";
+import { holdsRole } from "../account/holdsRole";
 
 export type DbAndClock = Pick<ServerContext, "db" | "clock">;
 
@@ -49,15 +50,12 @@ export async function readManaged(context: CallerContext, id: string): Promise<C
   return championship;
 }
 
-/** Organisers run their own championships, and those whose organiser has gone or lost the role. */
+/** Organisers run their own championships, and those whose organiser has gone, lost the role or is suspended. */
 export function isManagedBy(userId: string): Expression<SqlBool> {
   const row = expressionBuilder<Tables, "championship">();
-  const organisers = row.selectFrom("userRole").select("role").where("role", "=", "organiser");
-  const isOrphaned = row.not(
-    row.exists(organisers.whereRef("userRole.userId", "=", "championship.organiserId")),
-  );
+  const isOrphaned = row.not(holdsRole(sql.ref("championship.organiserId"), "organiser"));
   return row.and([
-    row.exists(organisers.where("userRole.userId", "=", userId)),
+    holdsRole(userId, "organiser"),
     row.or([row("organiserId", "=", userId), isOrphaned]),
   ]);
 }

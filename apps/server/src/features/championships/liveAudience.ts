@@ -1,5 +1,6 @@
 import { COMPETING_STATES, RUNNING_STATES } from "@stomp/rules/championships/championship";
 import type { Db } from "../../db/database";
+import { isManagedBy } from "./championships";
 
 type AthleteNow = { userId: string; nowMs: number };
 
@@ -21,9 +22,7 @@ export async function mayWatchChampionship(
 ): Promise<boolean> {
   const watched = await selectLive(db, athlete)
     .where("championship.id", "=", championshipId)
-    .where((row) =>
-      row("entry.state", "in", COMPETING_STATES).or("organiserId", "=", athlete.userId),
-    )
+    .where((row) => row("entry.state", "in", COMPETING_STATES).or(isManagedBy(athlete.userId)))
     .executeTakeFirst();
   return watched !== undefined;
 }

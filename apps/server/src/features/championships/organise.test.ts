@@ -3,6 +3,7 @@ import { runOf, startChampionship } from "@stomp/dev/testing/championships";
 import { START_MS } from "@stomp/rules/testing/tracks";
 import { DAY_MS } from "@stomp/rules/time";
 import { expect, test } from "vitest";
+import { setSuspension } from "../account/suspension";
 
 const ANONYMOUS = { kind: "anonymous", name: "Athlete" };
 
@@ -77,6 +78,15 @@ test("a deleted organiser's championship passes to the other organisers", async 
     canManage: false,
     state: "live",
   });
+});
+
+test("a suspended organiser's championship passes to the other organisers", async () => {
+  const { server, id, host, addAthlete } = await startChampionship();
+  const colleague = await addAthlete({ role: "organiser" });
+
+  await setSuspension(server.db, host.id, "Spam");
+
+  expect(await colleague.championships.get({ id })).toMatchObject({ canManage: true });
 });
 
 test("an announcement reaches entrants only", async () => {

@@ -10,8 +10,8 @@ import {
   standingOf,
   type Contribution,
 } from "@stomp/rules/territory/shares";
-import { ROWS_PER_STATEMENT } from "../../db/columns";
 import type { Db } from "../../db/database";
+import { isAnyOf } from "../../db/lists";
 import type { ActivityChange } from "../activities/activityChange";
 import { championshipOf, type Championship, type DbAndClock } from "./championships";
 import { updateEntry, type Participation } from "./entries";
@@ -86,8 +86,10 @@ export async function storeCellCounts(
   const entries = db.updateTable("championshipEntry").where("championshipId", "=", championshipId);
   await entries.set({ score: 0 }).execute();
   for (const [score, entryIds] of groupBy(counts.keys(), (entryId) => counts.get(entryId))) {
-    for (const ids of chunksOf(entryIds, ROWS_PER_STATEMENT))
-      await entries.set({ score }).where("id", "in", ids).execute();
+    await entries
+      .set({ score })
+      .where(isAnyOf(db, "id", entryIds))
+      .execute();
   }
 }
 

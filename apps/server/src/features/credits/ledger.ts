@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { CreditReason } from "@stomp/contract/credits/endpoints";
 import type { ServerContext } from "../../context";
-import type { Db } from "../../db/database";
+import type { Db, Tables } from "../../db/database";
+import { newestFirstPage, type Page } from "../../db/paging";
 
 export type Entry = { userId: string; amountCents: number; reason: CreditReason };
 
@@ -25,4 +26,13 @@ export async function addCreditEntry(
     .insertInto("creditEntry")
     .values({ ...entry, id: randomUUID(), createdAtMs: clock.nowMs() })
     .execute();
+}
+
+export function listCreditEntries(
+  db: Db,
+  userId: string,
+  cursor?: string,
+): Promise<Page<Tables["creditEntry"]>> {
+  const entries = db.selectFrom("creditEntry").selectAll().where("userId", "=", userId);
+  return newestFirstPage(entries, { time: "createdAtMs", id: "id" }, cursor);
 }

@@ -2,34 +2,29 @@ import { randomUUID } from "node:crypto";
 import type { Replies } from "@stomp/contract";
 import type { PartnerApplication } from "@stomp/contract/credits/endpoints";
 import { partnerDecided } from "@stomp/contract/credits/notifications";
-import type { ServerContext } from "../../context";
+import type { Call } from "../../call";
+import type { CallerContext } from "../../context";
 import { newestFirstPage } from "../../db/paging";
 import { ApiError, notFound } from "../../http/errors";
 import { notify } from "../../notifications/notify";
-import { requireRole } from "../account/roles";
 import { findOrAddCode, findOwnCode, reportOn } from "./codes";
 
-type Decision = { id: string } & (
-  { state: "approved"; rewardCents: number } | { state: "declined" }
-);
-
 export async function readPartnership(
-  context: ServerContext,
-  userId: string,
+  context: CallerContext,
 ): Promise<Replies["credits"]["getPartnership"]> {
-  const partner = await context.db
+  const { db, userId } = context;
+  const partner = await db
     .selectFrom("partner")
     .select("state")
     .where("userId", "=", userId)
     .executeTakeFirst();
-  const code = await findOwnCode(context.db, { userId, kind: "partner" });
+  const code = await findOwnCode(db, { userId, kind: "partner" });
   return { state: partner?.state ?? null, report: code ? await reportOn(context, code) : null };
 }
 
 /** Only a declined application can be replaced, so an organiser decides on the text that they read. */
 export async function applyAsPartner(
-  { db, clock }: ServerContext,
-  userId: string,
+  { db, userId, nowMs }: Call,
   application: PartnerApplication,
 ): Promise<void> {
   const values = {
@@ -37,7 +32,7 @@ export async function applyAsPartner(
     id: randomUUID(),
     userId,
     state: "applied",
-    appliedAtMs: clock.nowMs(),
+    appliedAtMs: nowMs,
   } as const;
   await db
     .insertInto("partner")
@@ -49,11 +44,9 @@ export async function applyAsPartner(
 }
 
 export async function listApplications(
-  { db, pricing }: ServerContext,
-  organiserId: string,
+  { db, pricing, userId: organiserId }: CallerContext,
   cursor?: string,
 ): Promise<Replies["credits"]["listApplications"]> {
-  await requireRole(db, organiserId, "organiser");
   const waiting = db
     .selectFrom("partner")
     .selectAll()
@@ -63,37 +56,33 @@ export async function listApplications(
   return { ...page, items: page.items.map((item) => ({ ...item, currency: pricing.currency })) };
 }
 
-export async function decideApplication(
-  context: ServerContext,
-  organiserId: string,
-  decision: Decision,
+export async function approveApplication(
+  call: Call,
+  { id, rewardCents }: { id: string; rewardCents: number },
 ): Promise<void> {
-  const { db } = context;
-  await requireRole(db, organiserId, "organiser");
+  const { userId } = await decide(call, id, "approved");
+  await findOrAddCode(call.db, { userId, kind: "partner", rewardCents });
+}
+
+export async function declineApplication(call: Call, { id }: { id: string }): Promise<void> {
+  await decide(call, id, "declined");
+}
+
+async function decide(
+  { db, userId: organiserId, nowMs }: Call,
+  id: string,
+  state: "approved" | "declined",
+): Promise<{ userId: string }> {
   const partner = await db
     .selectFrom("partner")
     .select("userId")
-    .where("id", "=", decision.id)
+    .where("id", "=", id)
     .where("state", "=", "applied")
-    .executeTakeFirst();
-  if (!partner) throw notFound("application");
+    .executeTakeFirstOrThrow(() => notFound("application"));
   if (partner.userId === organiserId)
     throw new ApiError(403, "FORBIDDEN", "Nobody decides on their own application.");
 
-  await db
-    .updateTable("partner")
-    .set({ state: decision.state })
-    .where("id", "=", decision.id)
-    .execute();
-  await notify(db, partnerDecided, {
-    userIds: [partner.userId],
-    params: { state: decision.state },
-    nowMs: context.clock.nowMs(),
-  });
-  if (decision.state === "approved")
-    await findOrAddCode(db, {
-      userId: partner.userId,
-      kind: "partner",
-      rewardCents: decision.rewardCents,
-    });
+  await db.updateTable("partner").set({ state }).where("id", "=", id).execute();
+  await notify(db, partnerDecided, { userIds: [partner.userId], params: { state }, nowMs });
+  return partner;
 }

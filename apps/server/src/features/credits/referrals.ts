@@ -1,13 +1,27 @@
+import type { Replies } from "@stomp/contract";
 import { creditsEarned } from "@stomp/contract/credits/notifications";
-import type { ServerContext } from "../../context";
+import type { Call } from "../../call";
+import type { CallerContext, ServerContext } from "../../context";
 import type { Db } from "../../db/database";
+import { inTransaction } from "../../db/transaction";
 import { ApiError } from "../../http/errors";
 import { notify } from "../../notifications/notify";
-import { findCode } from "./codes";
+import { findCode, findOrAddCode, reportOn } from "./codes";
 import { addCreditEntry, type Entry } from "./ledger";
 
+/** The athlete's code is made when they first look at it. */
+export async function readReferral(
+  context: CallerContext,
+): Promise<Replies["credits"]["getReferral"]> {
+  const { db, userId } = context;
+  const code = await inTransaction(db, (db) =>
+    findOrAddCode(db, { userId, kind: "referral", rewardCents: null }),
+  );
+  return { ...(await reportOn(context, code)), welcome: await readWelcome(db, userId) };
+}
+
 /** An athlete can enter one code, and only before subscribing. */
-export async function readWelcome(db: Db, userId: string): Promise<"open" | "entered" | "closed"> {
+async function readWelcome(db: Db, userId: string): Promise<"open" | "entered" | "closed"> {
   const referral = await db
     .selectFrom("referral")
     .select("rewardedAtMs")
@@ -22,7 +36,10 @@ export async function readWelcome(db: Db, userId: string): Promise<"open" | "ent
   return purchase ? "closed" : "open";
 }
 
-export async function enterCode(db: Db, userId: string, typed: string): Promise<void> {
+export async function enterCode(
+  { db, userId }: Call,
+  { code: typed }: { code: string },
+): Promise<void> {
   if ((await readWelcome(db, userId)) !== "open")
     throw new ApiError(409, "REFERRAL_CLOSED", "A code can be entered once, before subscribing.");
   const code = await findCode(db, typed);

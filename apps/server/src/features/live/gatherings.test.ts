@@ -11,6 +11,7 @@ import {
 import { openSocket } from "@stomp/dev/testing/socket";
 import { startTestServer } from "@stomp/dev/testing/testServer";
 import { describe, expect, test } from "vitest";
+import { revokeRole } from "../account/roles";
 
 const NOT_FOUND = { code: "NOT_FOUND" };
 
@@ -143,6 +144,16 @@ describe("a championship's map", () => {
     await run.pass(1015);
 
     expect(await socket.next()).toMatchObject({ type: "refused" });
+  });
+
+  test("is open to its organiser only while they hold the role", async () => {
+    const { server, id, host } = await startChampionship();
+    const readMap = () => host.api.live.getMap({ kind: "championship", id });
+    await expect(readMap()).resolves.toBeDefined();
+
+    await revokeRole(server.db, host.id, "organiser");
+
+    await expect(readMap()).rejects.toMatchObject(NOT_FOUND);
   });
 
   test("is closed to those who have not entered", async () => {

@@ -2,11 +2,13 @@ import { contract } from "@stomp/contract";
 import { exportOf } from "@stomp/dev/testing/accountExport";
 import { uploadPhoto } from "@stomp/dev/testing/photos";
 import { openPractice } from "@stomp/dev/testing/practice";
-import { addSlot, linkUp, MEAL_PLAN, pushRecord } from "@stomp/dev/testing/professionals";
+import { addSlot, linkUp, MEAL_PLAN } from "@stomp/dev/testing/professionals";
+import { pushRecord } from "@stomp/dev/testing/pushRecord";
 import { DAY_MS } from "@stomp/rules/time";
 import { describe, expect, test } from "vitest";
 import { inTransaction } from "../../db/transaction";
 import { revokeRole } from "../account/roles";
+import { setSuspension } from "../account/suspension";
 
 /** Endpoints that name no client, or that links.test.ts tries in each state. */
 const TRIED_ELSEWHERE = [
@@ -145,6 +147,15 @@ test("losing the role closes everything, though the link is active", async () =>
   const file = await openFullFile();
 
   await inTransaction(file.server.db, (db) => revokeRole(db, file.pro.id, "pro"));
+
+  expect(await viewAll(file.pro, file)).toEqual(all(file.photos, 404));
+  expect(await callAll(file.pro, file)).toEqual(all(file.inputs, 403));
+});
+
+test("a suspension closes everything, though the link is active", async () => {
+  const file = await openFullFile();
+
+  await setSuspension(file.server.db, file.pro.id, "Harassment");
 
   expect(await viewAll(file.pro, file)).toEqual(all(file.photos, 404));
   expect(await callAll(file.pro, file)).toEqual(all(file.inputs, 403));

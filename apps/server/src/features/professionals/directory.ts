@@ -4,6 +4,7 @@ import type { Call } from "../../call";
 import type { Db } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
+import { holdsRole } from "../account/holdsRole";
 import { hasNoBlockWith } from "../social/conditions";
 import { holdsWords } from "../social/textSearch";
 import { findLinkBetween, OPEN_STATES } from "./access";
@@ -29,15 +30,7 @@ export function selectProfessionals(db: Db) {
 
 export function selectListed(db: Db, viewerId: string) {
   return selectProfessionals(db)
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom("userRole")
-          .select("role")
-          .whereRef("userRole.userId", "=", "user.id")
-          .where("role", "=", "pro"),
-      ),
-    )
-    .where("suspensionReason", "is", null)
+    .where(holdsRole(sql.ref("user.id"), "pro"))
     .where(hasNoBlockWith(viewerId, "user.id"));
 }
 

@@ -1,11 +1,13 @@
 import { asCommand, callOf } from "../../call";
 import { signedIn } from "../../http/procedures";
+import { withRole } from "../account/withRole";
 import { apply, decide, findOwnApplication, listWaiting } from "./applications";
 import { clientHandlers } from "./clientHandlers";
 import { readListedProfessional, searchDirectory } from "./directory";
 import { proHandlers } from "./proHandlers";
 
 const { applications, directory } = signedIn.professionals;
+const organiser = withRole("organiser").professionals.applications;
 
 export const professionalsHandlers = {
   directory: {
@@ -21,10 +23,10 @@ export const professionalsHandlers = {
       application: await findOwnApplication(callOf(context)),
     })),
     apply: applications.apply.handler(asCommand(apply)),
-    listWaiting: applications.listWaiting.handler(({ context, input }) =>
+    listWaiting: organiser.listWaiting.handler(({ context, input }) =>
       listWaiting(callOf(context), input.cursor),
     ),
-    decide: applications.decide.handler(asCommand(decide)),
+    decide: organiser.decide.handler(asCommand(decide)),
   },
   client: clientHandlers,
   pro: proHandlers,

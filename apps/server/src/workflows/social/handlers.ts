@@ -1,5 +1,6 @@
 import { HOUR_MS } from "@stomp/rules/time";
 import { asCommand, transact } from "../../call";
+import { withRole } from "../../features/account/withRole";
 import { signedIn } from "../../http/procedures";
 import { spendAllowance, type RateLimit } from "../../http/rateLimit";
 import { listReports } from "./queue";
@@ -13,6 +14,7 @@ const REPORTS: RateLimit = {
 };
 
 const { reports } = signedIn.social;
+const moderator = withRole("organiser").social.reports;
 
 export const reportHandlers = {
   create: reports.create.handler(async ({ input, context }) => {
@@ -20,9 +22,9 @@ export const reportHandlers = {
     await transact(context, (call) => createReport(call, input));
     return {};
   }),
-  list: reports.list.handler(({ input, context: { db, userId } }) =>
+  list: moderator.list.handler(({ input, context: { db, userId } }) =>
     listReports(db, userId, input),
   ),
-  decide: reports.decide.handler(asCommand(decideReport)),
-  liftSuspension: reports.liftSuspension.handler(asCommand(liftSuspension)),
+  decide: moderator.decide.handler(asCommand(decideReport)),
+  liftSuspension: moderator.liftSuspension.handler(asCommand(liftSuspension)),
 };

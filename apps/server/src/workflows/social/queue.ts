@@ -2,7 +2,7 @@ import type { Report, ReportState } from "@stomp/contract/social/moderation";
 import type { Db } from "../../db/database";
 import { newestFirstPage, oldestFirstPage, type Page } from "../../db/paging";
 import { readAppearances } from "../../features/account/appearance";
-import { hasRole, requireRole } from "../../features/account/roles";
+import { hasRole } from "../../features/account/roles";
 import type { MediaUse } from "../../mediaUse";
 
 /** Open reports come in the order that they were made. An anonymous author stays so to moderators. */
@@ -11,7 +11,6 @@ export async function listReports(
   viewerId: string,
   { state, cursor }: { state: ReportState; cursor?: string },
 ): Promise<Page<Report>> {
-  await requireRole(db, viewerId, "organiser");
   const reports = db
     .selectFrom("abuseReport")
     .innerJoin("user", "user.id", "authorId")

@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import type { Decision, ReportDraft } from "@stomp/contract/social/moderation";
 import type { Call } from "../../call";
 import type { Db, Tables } from "../../db/database";
-import { requireRole } from "../../features/account/roles";
 import { setSuspension } from "../../features/account/suspension";
 import { requireOptedIn } from "../../features/social/standing";
 import { ApiError, notFound } from "../../http/errors";
@@ -68,12 +67,7 @@ export async function liftSuspension({ db, userId }: Call, { id }: { id: string 
 }
 
 /** Nobody moderates their own content. */
-async function readReportAsModerator(
-  db: Db,
-  userId: string,
-  id: string,
-): Promise<Tables["abuseReport"]> {
-  await requireRole(db, userId, "organiser");
+function readReportAsModerator(db: Db, userId: string, id: string): Promise<Tables["abuseReport"]> {
   return db
     .selectFrom("abuseReport")
     .selectAll()
