@@ -1,9 +1,7 @@
 import type { Server } from "node:http";
 import { HEARTBEAT_EVERY_MS, REALTIME_PATH } from "@stomp/contract/realtime/messages";
-import { chunksOf } from "@stomp/rules/lists";
 import { WebSocketServer, type WebSocket } from "ws";
 import { receiveBroadcasts } from "../db/broadcast";
-import { ROWS_PER_STATEMENT } from "../db/columns";
 import type { Db } from "../db/database";
 import { Connection, type RealtimeParts } from "./connection";
 import { createHub } from "./hub";
@@ -66,12 +64,10 @@ export async function startRealtime(httpServer: Server, parts: RealtimeParts): P
 /** Catches the sessions that ended with no recheck, such as by an operator's command. */
 async function closeSignedOut(db: Db, connections: Connection[]): Promise<void> {
   const signedIn = connections.filter(({ caller }) => caller);
-  for (const batch of chunksOf(signedIn, ROWS_PER_STATEMENT)) {
-    const openIds = await findOpenSessions(
-      db,
-      batch.map(({ caller }) => caller),
-    );
-    for (const connection of batch)
-      if (!openIds.has(connection.caller!.sessionId)) connection.close("signedOut");
-  }
+  const openIds = await findOpenSessions(
+    db,
+    signedIn.map(({ caller }) => caller),
+  );
+  for (const connection of signedIn)
+    if (!openIds.has(connection.caller!.sessionId)) connection.close("signedOut");
 }

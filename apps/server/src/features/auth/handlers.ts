@@ -1,4 +1,5 @@
 import { PROVIDERS, type SignInMethod } from "@stomp/contract/auth/schemas";
+import { asCommand } from "../../call";
 import { inTransaction } from "../../db/transaction";
 import { anyone, signedIn } from "../../http/procedures";
 import { findOrCreateUser } from "../account/users";
@@ -88,10 +89,9 @@ const methodHandlers = {
     return {};
   }),
 
-  removeMethod: signedIn.auth.removeMethod.handler(async ({ input, context: { db, userId } }) => {
-    await inTransaction(db, (db) => removeMethod(db, userId, input.id));
-    return {};
-  }),
+  removeMethod: signedIn.auth.removeMethod.handler(
+    asCommand(({ db, userId }, { id }) => removeMethod(db, userId, id)),
+  ),
 };
 
 const deviceHandlers = {
@@ -99,10 +99,9 @@ const deviceHandlers = {
     listDevices(context.db, context, input.cursor),
   ),
 
-  signOutDevice: signedIn.auth.signOutDevice.handler(async ({ input, context: { db, userId } }) => {
-    await inTransaction(db, (db) => signOutDevice(db, userId, input.id));
-    return {};
-  }),
+  signOutDevice: signedIn.auth.signOutDevice.handler(
+    asCommand(({ db, userId }, { id }) => signOutDevice(db, userId, id)),
+  ),
 
   signOutOtherDevices: signedIn.auth.signOutOtherDevices.handler(async ({ context }) => {
     await inTransaction(context.db, (db) => signOutOtherDevices(db, context));

@@ -82,7 +82,9 @@ export async function listWatchers(db: Db, runner: Asker, id: string): Promise<W
     athleteIds,
     place: placeOf(share),
   });
-  return { count: watchers.length, athletes: athleteIds.map(appearanceOf) };
+  // In the order of ids, an anonymous watcher's neighbours would narrow theirs down.
+  const athletes = athleteIds.map(appearanceOf).sort((a, b) => a.name.localeCompare(b.name));
+  return { count: watchers.length, athletes };
 }
 
 async function isInAudience(

@@ -1,6 +1,5 @@
 import { MINUTE_MS } from "@stomp/rules/time";
-import { asCommand } from "../../call";
-import { inTransaction } from "../../db/transaction";
+import { asCommand, transact } from "../../call";
 import { signedIn } from "../../http/procedures";
 import { spendAllowance, type RateLimit } from "../../http/rateLimit";
 import { markChatRead, removeOwnMessage } from "./changeMessages";
@@ -31,8 +30,9 @@ export const messagesHandlers = {
   ),
   send: messages.send.handler(async ({ input, context }) => {
     await spendAllowance(context, MESSAGE_LIMIT, context.userId);
-    const sending = { senderId: context.userId, nowMs: context.clock.nowMs() };
-    return inTransaction(context.db, (db) => sendMessage(db, sending, input));
+    return transact(context, ({ db, userId, nowMs }) =>
+      sendMessage(db, { senderId: userId, nowMs }, input),
+    );
   }),
   markRead: messages.markRead.handler(
     asCommand(({ db, userId }, input) => markChatRead(db, userId, input)),

@@ -37,44 +37,29 @@ export function statusOf(reviews: ReviewRow[]): ReviewStatus {
 export async function openReview(
   db: Db,
   subject: Subject,
-  { flags, nowMs, ...request }: Request & { flags: EntryFlag[] },
+  { flags, ...request }: Request & { flags: EntryFlag[] },
 ): Promise<void> {
   await dropUndecided(db, subject);
   const round = (await listReviews(db, subject)).length + 1;
-  await db
-    .insertInto("review")
-    .values({
-      ...subject,
-      ...request,
-      id: randomUUID(),
-      round,
-      flags: JSON.stringify(flags),
-      isAppeal: 0,
-      openedAtMs: nowMs,
-    })
-    .execute();
+  await addReview(db, subject, { ...request, round, flags: JSON.stringify(flags), isAppeal: 0 });
 }
 
-export async function openAppeal(
-  db: Db,
-  subject: Subject,
-  { nowMs, ...request }: Request,
-): Promise<void> {
+export async function openAppeal(db: Db, subject: Subject, request: Request): Promise<void> {
   const reviews = await listReviews(db, subject);
   if (!statusOf(reviews).canAppeal)
     throw new ApiError(409, "NO_APPEAL", "Only a rejection can be appealed, and only once.");
   const { round, flags } = reviews.at(-1)!;
+  await addReview(db, subject, { ...request, round: round + 1, flags, isAppeal: 1 });
+}
+
+async function addReview(
+  db: Db,
+  subject: Subject,
+  { nowMs, ...review }: Request & Pick<ReviewRow, "round" | "flags" | "isAppeal">,
+): Promise<void> {
   await db
     .insertInto("review")
-    .values({
-      ...subject,
-      ...request,
-      id: randomUUID(),
-      round: round + 1,
-      flags,
-      isAppeal: 1,
-      openedAtMs: nowMs,
-    })
+    .values({ ...subject, ...review, id: randomUUID(), openedAtMs: nowMs })
     .execute();
 }
 

@@ -1,5 +1,6 @@
 import type { Route } from "@stomp/contract/routes/schemas";
 import { canBecomeRoute } from "@stomp/rules/routes/course";
+import type { Call } from "../../call";
 import type { ServerContext } from "../../context";
 import type { Db } from "../../db/database";
 import { ApiError, notFound } from "../../http/errors";
@@ -36,7 +37,7 @@ export async function rateRoute(db: Db, { userId, routeId, stars }: Rating): Pro
   return readRoute(db, userId, routeId);
 }
 
-export async function deleteOwnRoute(db: Db, userId: string, id: string): Promise<void> {
+export async function deleteOwnRoute({ db, userId }: Call, { id }: { id: string }): Promise<void> {
   const route = await db
     .selectFrom("route")
     .select("authorId")

@@ -1,4 +1,4 @@
-import { transact } from "../../call";
+import { asCommand, transact } from "../../call";
 import { inTransaction } from "../../db/transaction";
 import { signedIn } from "../../http/procedures";
 import { deleteOwnRoute, publishRoute, rateRoute } from "./changeRoutes";
@@ -22,10 +22,7 @@ export const routeHandlers = {
     readRoute(db, userId, input.id),
   ),
 
-  delete: signedIn.routes.delete.handler(async ({ input, context: { db, userId } }) => {
-    await deleteOwnRoute(db, userId, input.id);
-    return {};
-  }),
+  delete: signedIn.routes.delete.handler(asCommand(deleteOwnRoute)),
 
   rate: signedIn.routes.rate.handler(({ input: { id, stars }, context: { db, userId } }) =>
     inTransaction(db, (db) => rateRoute(db, { userId, routeId: id, stars })),

@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { MAX_TEAM_MEMBERS, type Team } from "@stomp/contract/championships/teams";
+import type { CallerContext } from "../../context";
 import type { Db, Tables } from "../../db/database";
 import { ApiError, notFound } from "../../http/errors";
 import { codeOfTyped, newReadableCode } from "../../readableCode";
 import { readAppearances } from "../account/appearance";
 import { COMPETING_STATES } from "@stomp/rules/championships/championship";
+import { requirePremium } from "../subscription/subscription";
 
 const INVITE_CODE_LENGTH = 8;
 const SHOWN_CHAMPIONSHIPS = 10;
@@ -35,17 +37,24 @@ export async function readOwnTeam(db: Db, viewerId: string): Promise<Team | null
   };
 }
 
-export async function createTeam(db: Db, userId: string, name: string): Promise<void> {
+export async function createTeam(
+  context: CallerContext,
+  { name }: { name: string },
+): Promise<void> {
+  const { db, userId } = context;
+  await requirePremium(context, userId, "championships");
   const team = { id: randomUUID(), name, inviteCode: newReadableCode(INVITE_CODE_LENGTH) };
   await db.insertInto("team").values(team).execute();
   await addMember(db, { teamId: team.id, userId, position: 1 });
 }
 
-export async function joinTeam(db: Db, userId: string, typedCode: string): Promise<void> {
+export async function joinTeam(context: CallerContext, { code }: { code: string }): Promise<void> {
+  const { db, userId } = context;
+  await requirePremium(context, userId, "championships");
   const team = await db
     .selectFrom("team")
     .select("id")
-    .where("inviteCode", "=", codeOfTyped(typedCode))
+    .where("inviteCode", "=", codeOfTyped(code))
     .executeTakeFirst();
   const members = team ? await listMembers(db, team.id) : [];
   const newest = members.at(-1);
@@ -73,7 +82,10 @@ export async function leaveTeam(db: Db, userId: string): Promise<void> {
   if (!entry) await db.deleteFrom("team").where("id", "=", left.teamId).execute();
 }
 
-export async function removeMember(db: Db, userId: string, membershipId: string): Promise<void> {
+export async function removeMember(
+  { db, userId }: CallerContext,
+  { id: membershipId }: { id: string },
+): Promise<void> {
   const team = await findTeamOf(db, userId);
   const [captain, ...others] = team ? await listMembers(db, team.id) : [];
   if (captain?.userId !== userId || !others.some(({ id }) => id === membershipId))

@@ -1,3 +1,4 @@
+import { asCommand } from "../../call";
 import { inTransaction } from "../../db/transaction";
 import { updateProfile } from "../../features/account/profile";
 import { followLeague } from "../../features/rankings/scores";
@@ -16,19 +17,13 @@ export const accountWorkflowHandlers = {
 
   delete: signedIn.account.delete.handler(({ context }) => deleteAccount(context, context.userId)),
 
-  addZone: signedIn.account.addZone.handler(async ({ input, context }) => {
-    const { userId, random, clock } = context;
-    await inTransaction(context.db, (db) =>
-      addZone(db, { userId, place: input, random, nowMs: clock.nowMs() }),
-    );
-    return {};
-  }),
+  addZone: signedIn.account.addZone.handler(
+    asCommand(({ db, userId, random, nowMs }, place) =>
+      addZone(db, { userId, place, random, nowMs }),
+    ),
+  ),
 
-  switchZone: signedIn.account.switchZone.handler(async ({ input, context }) => {
-    const { userId, clock } = context;
-    await inTransaction(context.db, (db) =>
-      switchZone(db, { userId, ...input, nowMs: clock.nowMs() }),
-    );
-    return {};
-  }),
+  switchZone: signedIn.account.switchZone.handler(
+    asCommand(({ db, userId, nowMs }, input) => switchZone(db, { ...input, userId, nowMs })),
+  ),
 };
