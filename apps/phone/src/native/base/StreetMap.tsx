@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { centreOf, widthDegrees, type Bounds, type Position } from "@stomp/rules/geo";
 import { memo, useEffect, useRef, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { PixelRatio, Platform, StyleSheet, View } from "react-native";
 import MapView, {
   Marker,
   Polygon,
@@ -17,7 +17,9 @@ import { boundsSpanning } from "../../ui/map/camera";
 const TILES_TIMEOUT_MS = 15_000;
 const MOVE_DURATION_MS = 300;
 const LAST_LONGITUDE = 179.999_999;
-const DASH_PATTERN = [4, 4];
+// Android measures dashes in the screen's own pixels.
+const DASH_LENGTH = Platform.OS === "android" ? PixelRatio.getPixelSizeForLayoutSize(4) : 4;
+const DASH_PATTERN = [DASH_LENGTH, DASH_LENGTH];
 
 export function StreetMap(props: StreetMapProps) {
   // Google Maps takes its colour scheme only when it is made.
@@ -114,15 +116,31 @@ function Content({ shapes, lines, pins }: MapContent) {
 }
 
 const Shape = memo(function Shape({ shape }: { shape: MapShape }) {
+  const { ring, holes, fill, stroke, strokeWidth = 1.5, isDashed } = shape;
+  // Android dashes lines, but not a polygon's outline.
+  const dashedRings = isDashed ? [ring, ...holes] : [];
   return (
-    <Polygon
-      coordinates={shape.ring.map(latLngOf)}
-      holes={shape.holes.map((hole) => hole.map(latLngOf))}
-      fillColor={shape.fill}
-      strokeColor={shape.stroke}
-      strokeWidth={shape.strokeWidth ?? 1.5}
-      lineDashPattern={shape.isDashed ? DASH_PATTERN : undefined}
-    />
+    <>
+      <Polygon
+        coordinates={ring.map(latLngOf)}
+        holes={holes.map((hole) => hole.map(latLngOf))}
+        fillColor={fill}
+        strokeColor={isDashed ? fill : stroke}
+        strokeWidth={strokeWidth}
+      />
+      {dashedRings.map((corners, index) => (
+        <Polyline
+          key={index}
+          coordinates={[...corners, ...corners.slice(0, 1)].map(latLngOf)}
+          strokeColor={stroke}
+          strokeWidth={strokeWidth}
+          // With round ends, the default, Android draws dots.
+          lineCap="butt"
+          lineDashPattern={DASH_PATTERN}
+          zIndex={1}
+        />
+      ))}
+    </>
   );
 });
 
@@ -132,7 +150,7 @@ const Line = memo(function Line({ line }: { line: MapLine }) {
       coordinates={line.points.map(latLngOf)}
       strokeColor={line.colour}
       strokeWidth={line.width}
-      zIndex={1}
+      zIndex={2}
     />
   );
 });
