@@ -12,6 +12,7 @@ import { PagedList } from "../../ui/List";
 import { ListRow } from "../../ui/ListRow";
 import { Pill } from "../../ui/Pill";
 import { Text } from "../../ui/Text";
+import { AddNameCard } from "../social/AddNameCard";
 import { useRequests } from "../social/hooks";
 import { WaitingRequestsCard } from "../social/Requests";
 import { socialTexts } from "../social/texts";
@@ -27,6 +28,7 @@ export function Feed() {
   const posts = useInfiniteQuery(
     useApi().social.posts.feed.infiniteOptions({ ...BY_CURSOR, input: (cursor) => ({ cursor }) }),
   );
+  const isEmpty = posts.data?.pages[0]?.items.length === 0;
   const findAthletes = {
     label: social("findAthletes"),
     onPress: () => navigation.navigate("FindAthletes"),
@@ -38,6 +40,7 @@ export function Feed() {
       onRefresh={() => Promise.all([posts.refetch(), requests.refetch()])}
       header={
         <>
+          {isEmpty && <AddNameCard />}
           <WaitingRequestsCard />
           <Slot name="feedHeader" />
           <NewPostCard />

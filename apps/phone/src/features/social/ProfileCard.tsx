@@ -27,24 +27,28 @@ export function ProfileCard(profile: AthleteProfile) {
     handle !== athlete.name && handle,
     details?.region && findRegion(details.region)?.name,
     standing.followedBy === "approved" && t("followsYou"),
-  ];
+  ].filter(Boolean);
   return (
     <>
       <Card>
-        <Row gap={16}>
-          <Avatar athlete={athlete} size={72} />
-          <Column gap={0} fills>
-            <FittedText variant="title" numberOfLines={2}>
-              {athlete.name}
-            </FittedText>
-            {details && (
-              <Text variant="numberSmall" colour="accent">
-                {t("level", { level: details.level })}
-              </Text>
-            )}
-            <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>
-          </Column>
-        </Row>
+        <Column gap={0}>
+          <Row justify="center" style={{ marginBottom: 8 }}>
+            <Avatar athlete={athlete} size={80} />
+          </Row>
+          <FittedText variant="title" isCentred>
+            {athlete.name}
+          </FittedText>
+          {details && (
+            <Text variant="numberSmall" colour="accent" isCentred>
+              {t("level", { level: details.level })}
+            </Text>
+          )}
+          {facts.length > 0 && (
+            <Text variant="caption" isCentred>
+              {facts.join(" · ")}
+            </Text>
+          )}
+        </Column>
         {details && (
           <Row gap={0}>
             {ATHLETE_LISTS.map((list) => (

@@ -39,11 +39,20 @@ test("an athlete opts in, finds another and asks to be friends", async () => {
   await type("Name or handle", "Finda");
   await press("@findable");
   await press("Add friend");
-  await see("Request sent");
+  await see("Asked to be friends");
 
   expect((await other.api.social.athletes.listRequests({})).items).toMatchObject([
     { kind: "friendRequest" },
   ]);
+});
+
+test("a nameless newcomer's feed leads to their profile's form", async () => {
+  await openApp(OPTED_IN);
+  await openTab("Social");
+
+  await press("Add your name and a photo");
+
+  expect(await see("Handle")).toBeOnTheScreen();
 });
 
 test("a post with a photo and a run reaches a friend", async () => {
@@ -106,7 +115,7 @@ test("blocking from a post takes its author out of the feed", async () => {
   await press("Block Pacer");
   await answer("Block");
 
-  expect(await see("Your feed is quiet")).toBeTruthy();
+  expect(await see("Your feed is quiet")).toBeOnTheScreen();
 });
 
 test("a reported post reaches the queue, where its author is suspended", async () => {
@@ -144,8 +153,8 @@ test("joining a group shows its week", async () => {
   await press("Join the group");
   await openTab("This week");
 
-  expect(await see("3.0")).toBeTruthy();
-  expect(await see("km")).toBeTruthy();
+  expect(await see("3.0")).toBeOnTheScreen();
+  expect(await see("km")).toBeOnTheScreen();
 });
 
 test("a new group opens, and its owner invites a friend", async () => {
@@ -235,5 +244,5 @@ test("offline, the feed says to connect", async () => {
 
   await openTab("Social");
 
-  expect(await see(/connect to load/i)).toBeTruthy();
+  expect(await see(/connect to load/i)).toBeOnTheScreen();
 });

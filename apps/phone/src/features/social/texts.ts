@@ -66,10 +66,20 @@ export const socialTexts = defineTexts("social", {
   profile: { en: "Profile", pt: "Perfil", es: "Perfil" },
   ownProfile: { en: "Your profile", pt: "Seu perfil", es: "Tu perfil" },
   editProfile: { en: "Edit profile", pt: "Editar perfil", es: "Editar perfil" },
+  addName: {
+    en: "Add your name and a photo",
+    pt: "Coloque seu nome e uma foto",
+    es: "Añade tu nombre y una foto",
+  },
+  addNameDetail: {
+    en: "Until then, friends find you only as @{{handle}}",
+    pt: "Até lá, os amigos só encontram você como @{{handle}}",
+    es: "Hasta entonces, tus amigos solo te encuentran como @{{handle}}",
+  },
   level: { en: "LEVEL {{level}}", pt: "NÍVEL {{level}}", es: "NIVEL {{level}}" },
   followsYou: { en: "Follows you", pt: "Segue você", es: "Te sigue" },
   follow: { en: "Follow", pt: "Seguir", es: "Seguir" },
-  requested: { en: "Requested", pt: "Solicitado", es: "Solicitado" },
+  requested: { en: "Asked to follow", pt: "Pediu para seguir", es: "Pediste seguirle" },
   unfollow: { en: "Unfollow", pt: "Deixar de seguir", es: "Dejar de seguir" },
   unfollowQuestion: {
     en: "Stop following {{name}}?",
@@ -77,7 +87,7 @@ export const socialTexts = defineTexts("social", {
     es: "¿Dejar de seguir a {{name}}?",
   },
   addFriend: { en: "Add friend", pt: "Pedir amizade", es: "Pedir amistad" },
-  requestSent: { en: "Request sent", pt: "Pedido enviado", es: "Solicitud enviada" },
+  requestSent: { en: "Asked to be friends", pt: "Pediu amizade", es: "Pediste su amistad" },
   unfriendQuestion: {
     en: "Remove {{name}} from your friends?",
     pt: "Remover {{name}} dos seus amigos?",
