@@ -64,6 +64,11 @@ export const reviewEndpoints = {
     .route({ method: "GET", path: "/organiser/championships/{id}/flags" })
     .input(byId)
     .output(z.object({ count: z.int() })),
+  /** Once uploads have ended, sends the photos of the prize places to the queue. */
+  checkWinnersPhotos: oc
+    .route({ method: "POST", path: "/organiser/championships/{id}/photo-check" })
+    .input(byId)
+    .output(done),
   get: oc.route({ method: "GET", path: "/organiser/reviews/{id}" }).input(byId).output(reviewCase),
   getRecording: oc
     .route({ method: "GET", path: "/organiser/reviews/{id}/activities/{activityId}" })

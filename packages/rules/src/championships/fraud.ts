@@ -17,11 +17,19 @@ export const FLAG_REASONS = [
   "missingPhoto",
   "reusedPhoto",
   "crashDiet",
+  "winnersPhoto",
 ] as const;
 type FlagReason = (typeof FLAG_REASONS)[number];
 
 /** `subjectId` is the activity or submission that raised it, so a moderator clears no later one. */
 export type EntryFlag = { reason: FlagReason; subjectId: string | null };
+
+/** The one flag that no rule raises. The organiser asks for it. */
+export const WINNERS_PHOTO: EntryFlag = { reason: "winnersPhoto", subjectId: null };
+
+export function isWinnersPhoto({ reason }: EntryFlag): boolean {
+  return reason === WINNERS_PHOTO.reason;
+}
 
 /** `original` is analysed without the athlete's cuts, so a trim hides nothing. */
 type Recording = { id: string; sport: Sport; source: Source; original: Analysis };

@@ -8,6 +8,7 @@ import { Loaded, shownData } from "../../ui/states";
 import { SubscriptionScreen } from "../subscription/SubscriptionScreen";
 import { EntryAction, WithdrawButton } from "./EntryAction";
 import { EntryNotice } from "./EntryNotice";
+import { entryStepOf } from "./entryStep";
 import { Headline } from "./Headline";
 import { Announcements, EntryRows, Leaders, WeighIns } from "./sections";
 import { Terms } from "./Terms";
@@ -22,6 +23,7 @@ export function ChampionshipScreen({ route, navigation }: ScreenProps<"Champions
   if (refusalCodeOf(query.error) === "SUBSCRIPTION_REQUIRED") return <SubscriptionScreen />;
 
   const shown = shownData(query);
+  const step = shown && entryStepOf(shown);
   return (
     <Screen
       overline={shown && t(shown.kind)}
@@ -35,7 +37,7 @@ export function ChampionshipScreen({ route, navigation }: ScreenProps<"Champions
           />
         )
       }
-      footer={shown && <EntryAction championship={shown} />}
+      footer={step && <EntryAction championship={shown} step={step} />}
       onRefresh={query.refetch}
     >
       <Loaded query={query}>

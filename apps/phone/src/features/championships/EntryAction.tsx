@@ -1,5 +1,5 @@
 import type { ChampionshipDetail } from "@stomp/contract/championships/schemas";
-import { isRunning, takesEntries } from "@stomp/rules/championships/championship";
+import { isRunning } from "@stomp/rules/championships/championship";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useApi } from "../../data/hooks";
 import { useRefresh } from "../../data/useRefresh";
@@ -8,56 +8,57 @@ import { useAppNavigation } from "../../navigation/navigation";
 import { Button } from "../../ui/Button";
 import { useConfirm } from "../../ui/feedback";
 import { PayFlow } from "../payments/PayFlow";
+import type { EntryStep } from "./entryStep";
 import { entryTexts } from "./entryTexts";
-import { lacksOnlyPhoto } from "./lacksOnlyPhoto";
 import { useFeeText } from "./wording";
 
-/** The athlete's next step, if there is one. */
-export function EntryAction({ championship }: { championship: ChampionshipDetail }) {
-  const { id, kind, state, feeCents, currency, entry } = championship;
+const SHEETS = {
+  claim: "ClaimPrize",
+  weighIn: "ProofWeighIn",
+  submitResult: "SubmitResult",
+  addPhoto: "SubmitResult",
+  submitAgain: "SubmitResult",
+} as const;
+
+export function EntryAction({
+  championship,
+  step,
+}: {
+  championship: ChampionshipDetail;
+  step: EntryStep;
+}) {
+  const { id, feeCents, currency, entry } = championship;
   const t = useTexts(entryTexts);
   const { navigate } = useAppNavigation();
   const { championships } = useApi();
   const refresh = useRefresh("championships");
   const join = useMutation(championships.join.mutationOptions({ onSettled: refresh }));
 
-  if (!entry) {
+  if (step === "join")
     return (
-      takesEntries(state) && (
-        <JoinButton
-          championship={championship}
-          isBusy={join.isPending}
-          onJoin={() => join.mutate({ id })}
-        />
-      )
+      <JoinButton
+        championship={championship}
+        isBusy={join.isPending}
+        onJoin={() => join.mutate({ id })}
+      />
     );
-  }
-  if (entry.state === "pending" && feeCents !== null && takesEntries(state)) {
+  if (step === "pay") {
     return (
       <PayFlow
-        amountCents={feeCents}
+        amountCents={feeCents ?? 0}
         currency={currency}
-        payment={entry.payment}
+        payment={entry?.payment ?? null}
         start={() => championships.pay.call({ id })}
         onSettled={refresh}
         startsAtOnce={join.isSuccess}
       />
     );
   }
-  if (entry.prize === "unclaimed")
-    return <Button label={t("claim")} onPress={() => navigate("ClaimPrize", { id })} />;
-  if (!entry.canSubmit) return null;
-  if (kind === "weightLoss")
-    return <Button label={t("weighIn")} onPress={() => navigate("ProofWeighIn", { id })} />;
-
-  if (lacksOnlyPhoto(championship))
-    return <Button label={t("addPhoto")} onPress={() => navigate("SubmitResult", { id })} />;
-  const hasSubmitted = entry.submissions.length > 0;
   return (
     <Button
-      variant={hasSubmitted ? "secondary" : "primary"}
-      label={t(hasSubmitted ? "submitAgain" : "submitResult")}
-      onPress={() => navigate("SubmitResult", { id })}
+      variant={step === "submitAgain" ? "secondary" : "primary"}
+      label={t(step)}
+      onPress={() => navigate(SHEETS[step], { id })}
     />
   );
 }

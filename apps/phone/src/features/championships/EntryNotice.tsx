@@ -8,8 +8,8 @@ import { useAppNavigation } from "../../navigation/navigation";
 import { Banner } from "../../ui/Banner";
 import { reasonTexts } from "../reviews/reasons";
 import { reviewTexts } from "../reviews/texts";
+import { entryStepOf } from "./entryStep";
 import { entryTexts } from "./entryTexts";
-import { lacksOnlyPhoto } from "./lacksOnlyPhoto";
 
 /** What the entrant most needs to know about their entry. */
 export function EntryNotice({ championship }: { championship: ChampionshipDetail }) {
@@ -37,9 +37,10 @@ export function EntryNotice({ championship }: { championship: ChampionshipDetail
   if (entry.state === "pending")
     return <Banner icon={Hourglass} title={t("pending")} body={t("pendingBody")} />;
   if (entry.state === "flagged") {
+    const lacksOnlyPhoto = entryStepOf(championship) === "addPhoto" && reasons.length === 1;
     const sentences = [
       ...reasons.map((reason) => reasonText(`${reason}Why`)),
-      t(lacksOnlyPhoto(championship) ? "photoLiftsFlag" : "flaggedBody"),
+      t(lacksOnlyPhoto ? "photoLiftsFlag" : "flaggedBody"),
     ];
     return <Banner tone="warning" title={t("flagged")} body={sentences.join(" ")} />;
   }
@@ -71,6 +72,7 @@ function ProgressNotice({
   const submission = entry?.submissions.at(-1);
   if (state !== "open" && !entry?.canSubmit) return null;
   if (!submission) {
+    if (entry?.score && !needsPhoto) return null;
     const advice = needsPhoto ? "enteredNeedsPhoto" : "enteredBody";
     return (
       <Banner

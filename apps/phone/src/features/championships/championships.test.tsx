@@ -1,5 +1,7 @@
+import { drawPicture } from "@stomp/dev/device/drawPicture";
 import { hostChampionship, openChampionship } from "@stomp/dev/testing/hostChampionship";
 import { openApp, signedInPhone, type Phone } from "@stomp/dev/testing/phone";
+import { uploadPhoto } from "@stomp/dev/testing/photos";
 import { pick } from "@stomp/dev/testing/pickers";
 import { answer, openFromMenu, openTab, press, see, type } from "@stomp/dev/testing/screen";
 import { encodeTrack } from "@stomp/rules/recording/trackFormat";
@@ -111,6 +113,22 @@ test("an organiser is led from the last flag to closing", async () => {
   await answer("Confirm");
 
   expect(await see("Prize claims")).toBeOnTheScreen();
+});
+
+test("an organiser sends the winner's photo to the queue", async () => {
+  const { id, name, endAtMs, host } = await hostChampionship({ name: "Show me", needsPhoto: true });
+  const winner = await entrantOf(id);
+  const photoId = await uploadPhoto({ fetch: winner.session.http }, drawPicture(-1));
+  await winner.session.api.championships.submit({ id, photoId });
+  await host.tools.moveClockTo(endAtMs + 2 * DAY_MS);
+  await host.show();
+  await openFromMenu("Your championships");
+  await press(name);
+
+  await press("Check the winners' photos");
+  await press("A winner's photo");
+
+  expect(await see("Proof")).toBeOnTheScreen();
 });
 
 test("a new team is led to the team championships", async () => {

@@ -49,9 +49,9 @@ export const termsTexts = defineTexts("championshipTerms", {
     es: "Cuentan las actividades hechas por completo entre el inicio y el fin. Los registros manuales nunca cuentan. Si tu inscripción se marca, un moderador ve sus recorridos enteros, zonas privadas incluidas.",
   },
   weightPrivacy: {
-    en: "Others see only your percentage. A moderator sees your weights and photos only if your entry is flagged.",
-    pt: "Os outros veem só o seu percentual. Um moderador só vê seus pesos e fotos se sua inscrição for sinalizada.",
-    es: "Los demás solo ven tu porcentaje. Un moderador solo ve tus pesos y fotos si tu inscripción se marca.",
+    en: "Others see only your percentage. A moderator sees your weights and photos only if your entry is flagged or ends in a prize place.",
+    pt: "Os outros veem só o seu percentual. Um moderador só vê seus pesos e fotos se sua inscrição for sinalizada ou terminar em posição premiada.",
+    es: "Los demás solo ven tu porcentaje. Un moderador solo ve tus pesos y fotos si tu inscripción se marca o acaba en un puesto con premio.",
   },
   noStoreSponsor: {
     en: "Apple and Google do not sponsor this championship and are not involved in it in any way.",

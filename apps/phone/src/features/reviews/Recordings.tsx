@@ -3,13 +3,14 @@ import { decodeSketch } from "@stomp/rules/activities/sketch";
 import { boundsOf } from "@stomp/rules/geo";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
+import { View } from "react-native";
 import { useApi } from "../../data/hooks";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { Card } from "../../ui/Card";
 import { LineChart } from "../../ui/charts/LineChart";
 import { Stat, StatRow } from "../../ui/figures";
 import { Column } from "../../ui/layout";
-import { HeroMap } from "../../ui/map/HeroMap";
+import { MapView } from "../../ui/map/MapView";
 import { trackLines } from "../../ui/map/trackLines";
 import { Select } from "../../ui/Select";
 import { Loaded } from "../../ui/states";
@@ -20,6 +21,8 @@ import { reasonTexts } from "./reasons";
 import { reviewTexts } from "./texts";
 
 const MARGIN_M = 250;
+const MAP_HEIGHT = 240;
+const MIN_SPEED_SPAN_MPS = 2;
 
 /** The activities under review, one at a time, starting with the most suspect. */
 export function Recordings({ review: { id, activities } }: { review: ReviewCase }) {
@@ -79,7 +82,11 @@ function TrackMap({ recording: { sketch, excluded } }: { recording: Recording })
     position,
     colour: colours.danger,
   }));
-  return <HeroMap focus={focus} lines={trackLines("track", lines, colours.text)} pins={pins} />;
+  return (
+    <View aria-hidden style={{ height: MAP_HEIGHT, pointerEvents: "none" }}>
+      <MapView focus={focus} lines={trackLines("track", lines, colours.text)} pins={pins} />
+    </View>
+  );
 }
 
 function Readings({
@@ -112,6 +119,7 @@ function Readings({
                 points: speeds.map(({ movingS, speedMps }) => ({ x: movingS, y: speedMps })),
               },
             ]}
+            minSpan={MIN_SPEED_SPAN_MPS}
             formatX={format.duration}
             formatValue={speedText}
             formatTick={(speedMps) => format.tempoFigure(speedMps, "cycle")}

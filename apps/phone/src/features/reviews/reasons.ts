@@ -59,4 +59,10 @@ export const reasonTexts = defineTexts("flagReasons", {
     pt: "O peso perdido é pelo menos o dobro do limite saudável.",
     es: "El peso perdido es al menos el doble del límite saludable.",
   },
+  winnersPhoto: { en: "A winner's photo", pt: "Foto de vencedor", es: "Foto de un ganador" },
+  winnersPhotoWhy: {
+    en: "The photos of the prize places are checked before the results are final.",
+    pt: "As fotos das posições premiadas são conferidas antes do resultado final.",
+    es: "Las fotos de los puestos con premio se comprueban antes del resultado definitivo.",
+  },
 });

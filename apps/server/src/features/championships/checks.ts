@@ -4,6 +4,7 @@ import type { Decision } from "@stomp/contract/championships/reviews";
 import { COMPETING_STATES, isRunning } from "@stomp/rules/championships/championship";
 import {
   duplicateFlags,
+  isWinnersPhoto,
   proofFlags,
   recordingFlags,
   withoutCleared,
@@ -32,8 +33,10 @@ export async function checkEntry(context: DbAndClock, participation: Participati
   if (waiting?.isAppeal) return;
 
   const cleared = reviews.filter(({ decision }) => decision === "valid").flatMap(flagsIn);
-  const flags = withoutCleared(await findFlags(db, participation), cleared);
-  if (isDeepStrictEqual(flags, waiting ? flagsIn(waiting) : [])) return;
+  const undecided = waiting ? flagsIn(waiting) : [];
+  const found = withoutCleared(await findFlags(db, participation), cleared);
+  const flags = [...found, ...undecided.filter(isWinnersPhoto)];
+  if (isDeepStrictEqual(flags, undecided)) return;
 
   if (flags.length === 0) {
     await dropUndecided(db, { entryId });

@@ -14,7 +14,7 @@ import { checkAllEntries } from "./checks";
 import { tellEntrants } from "./entries";
 import { setState } from "./organise";
 import { countCells, storeCellCounts } from "./scoring";
-import { isLineOf, listCompetitors, readLines, showLines, type Line } from "./standings";
+import { isLineOf, listCompetitors, readLines, showLines } from "./standings";
 
 const SCORE_COLUMNS: Record<ChampionshipKind, string> = {
   distance: "distance_m",
@@ -34,9 +34,9 @@ export async function closeChampionship(context: CallerContext, id: string): Pro
     await readClosable({ ...context, db }, id);
     await requireFlagsDecided(db, id);
     if (cellCounts) await storeCellCounts(db, id, cellCounts);
-    const lines = await freezeResults(db, championship);
+    await freezeResults(db, championship);
     await tellEntrants({ ...context, db }, championship, "closed");
-    await tellWinners({ ...context, db }, championship, lines);
+    await tellWinners({ ...context, db }, championship);
   });
 }
 
@@ -54,7 +54,7 @@ export async function exportResults(context: CallerContext, id: string): Promise
   return stringify([header, ...rows], { bom: true, escape_formulas: true });
 }
 
-async function readClosable(context: CallerContext, id: string): Promise<Championship> {
+export async function readClosable(context: CallerContext, id: string): Promise<Championship> {
   const championship = await readManaged(context, id);
   if (!awaitsClosing(championship, context.clock.nowMs())) throw notInThisState(championship);
   return championship;
@@ -73,7 +73,7 @@ async function requireFlagsDecided(db: Db, championshipId: string): Promise<void
   if (undecided) throw new ApiError(409, "FLAGS_UNDECIDED", "Every flag must be decided first.");
 }
 
-async function freezeResults(db: Db, championship: Championship): Promise<Line[]> {
+async function freezeResults(db: Db, championship: Championship): Promise<void> {
   const lines = await readLines(db, championship);
   const results = lines.map((line, position) => ({
     ...line,
@@ -83,20 +83,20 @@ async function freezeResults(db: Db, championship: Championship): Promise<Line[]
   for (const chunk of chunksOf(results, ROWS_PER_STATEMENT))
     await db.insertInto("championshipResult").values(chunk).execute();
   await setState(db, championship.id, "closed");
-  return lines;
 }
 
-async function tellWinners(
-  { db, clock }: DbAndClock,
-  { id, name, prizePlaces }: Championship,
-  lines: Line[],
-): Promise<void> {
-  const winningLines = lines.filter((line) => winsPrize(line, prizePlaces));
-  const userIds = (await listCompetitors(db, id))
+export async function listWinnerIds(db: Db, championship: Championship): Promise<string[]> {
+  const lines = await readLines(db, championship);
+  const winningLines = lines.filter((line) => winsPrize(line, championship.prizePlaces));
+  return (await listCompetitors(db, championship.id))
     .filter((entrant) => winningLines.some((line) => isLineOf(entrant, line)))
     .map(({ userId }) => userId);
+}
+
+async function tellWinners({ db, clock }: DbAndClock, championship: Championship): Promise<void> {
+  const { id, name } = championship;
   await notify(db, championshipChanged, {
-    userIds,
+    userIds: await listWinnerIds(db, championship),
     params: { id, name, event: "won" },
     nowMs: clock.nowMs(),
   });

@@ -1,7 +1,7 @@
 import type { Recording, ReviewCase } from "@stomp/contract/championships/reviews";
 import { profileOf } from "@stomp/rules/activities/profile";
 import { measuresOf } from "@stomp/rules/activities/summary";
-import { reasonsOf } from "@stomp/rules/championships/fraud";
+import { isWinnersPhoto, reasonsOf } from "@stomp/rules/championships/fraud";
 import { analyseTrack } from "@stomp/rules/recording/analyser";
 import { decodeTrack } from "@stomp/rules/recording/trackFormat";
 import type { CallerContext } from "../../context";
@@ -64,8 +64,11 @@ export async function readRecording(
 
 async function listActivitiesUnder(
   context: CallerContext,
-  { entryId, activityId }: ReviewRow,
+  review: ReviewRow,
 ): Promise<Tables["activity"][]> {
+  // Winning is no reason to show someone's tracks.
+  if (flagsIn(review).every(isWinnersPhoto)) return [];
+  const { entryId, activityId } = review;
   const participation = entryId && (await findParticipation(context, entryId));
   if (participation) return listEnteredActivities(context.db, participation);
   return context.db.selectFrom("activity").selectAll().where("id", "=", activityId).execute();

@@ -1,6 +1,7 @@
 import { asCommand } from "../../call";
 import { withRole } from "../../features/account/withRole";
 import { countFlags } from "../../features/championships/flagCount";
+import { checkWinnersPhotos } from "../../features/championships/winnersPhotos";
 import { readActivityReview, requestActivityReview } from "../../features/reviews/activityReviews";
 import { listQueue } from "../../features/reviews/queue";
 import { signedIn } from "../../http/procedures";
@@ -25,6 +26,10 @@ export const reviewHandlers = {
     listQueue(context.db, context.userId, input),
   ),
   countFlags: moderator.countFlags.handler(({ input, context }) => countFlags(context, input.id)),
+  checkWinnersPhotos: moderator.checkWinnersPhotos.handler(async ({ input, context }) => {
+    await checkWinnersPhotos(context, input.id);
+    return {};
+  }),
   get: moderator.get.handler(({ input, context }) => readCase(context, input.id)),
   getRecording: moderator.getRecording.handler(({ input, context }) =>
     readRecording(context, input),

@@ -1,6 +1,7 @@
 import type { ChampionshipDetail } from "@stomp/contract/championships/schemas";
 import { awaitsClosing, isRunning } from "@stomp/rules/championships/championship";
 import { useMutation, useQuery } from "@tanstack/react-query";
+import Camera from "lucide-react-native/icons/camera";
 import Eye from "lucide-react-native/icons/eye";
 import FileDown from "lucide-react-native/icons/file-down";
 import Gift from "lucide-react-native/icons/gift";
@@ -83,6 +84,7 @@ function Tools({ championship }: { championship: ChampionshipDetail }) {
   const t = useTexts(organiserTexts);
   const { navigate } = useAppNavigation();
   const { api, device } = useSession();
+  const canCheckPhotos = awaitsClosing(championship, useNowMs()) && championship.needsPhoto;
   const share = useMutation({
     async mutationFn() {
       const { csv } = await api.championships.organiser.exportResults({ id });
@@ -96,6 +98,7 @@ function Tools({ championship }: { championship: ChampionshipDetail }) {
 
   return (
     <Card isFlush>
+      {canCheckPhotos && <PhotoCheckRow id={id} />}
       <ListRow
         icon={Eye}
         title={t("view")}
@@ -120,5 +123,25 @@ function Tools({ championship }: { championship: ChampionshipDetail }) {
         </>
       )}
     </Card>
+  );
+}
+
+function PhotoCheckRow({ id }: { id: string }) {
+  const t = useTexts(organiserTexts);
+  const { navigate } = useAppNavigation();
+  const check = useMutation(
+    useApi().championships.reviews.checkWinnersPhotos.mutationOptions({
+      onSuccess: () => navigate("ReviewQueue", { championshipId: id }),
+      onSettled: useRefresh("championships"),
+    }),
+  );
+  return (
+    <ListRow
+      icon={Camera}
+      iconColour="accent"
+      title={t("checkPhotos")}
+      detail={t("checkPhotosDetail")}
+      onPress={() => check.mutate({ id })}
+    />
   );
 }

@@ -36,14 +36,11 @@ export function StageCard({ championship, flagCount }: Managed) {
       <Divider />
       <StatRow>
         <Stat
-          variant="numberLarge"
           value={format.number(entrantCount)}
           label={t("ofPlaces", { total: format.number(capacity) })}
         />
-        <Stat variant="numberLarge" value={useFeeText(championship)} label={t("fee")} />
-        {isRunning(state) && (
-          <Stat variant="numberLarge" value={format.number(flagCount)} label={t("flagged")} />
-        )}
+        <Stat value={useFeeText(championship)} label={t("fee")} />
+        {isRunning(state) && <Stat value={format.number(flagCount)} label={t("flagged")} />}
       </StatRow>
     </Card>
   );

@@ -19,6 +19,16 @@ export const organiserTexts = defineTexts("championshipOrganiser", {
     pt: "Ver como os atletas veem",
     es: "Verlo como los atletas",
   },
+  checkPhotos: {
+    en: "Check the winners' photos",
+    pt: "Conferir as fotos dos vencedores",
+    es: "Comprobar las fotos de los ganadores",
+  },
+  checkPhotosDetail: {
+    en: "Sends them to the review queue",
+    pt: "Envia-as para a fila de revisão",
+    es: "Las envía a la cola de revisión",
+  },
   reviewEntries_one: {
     en: "Review {{count}} entry",
     pt: "Revisar {{count}} inscrição",
