@@ -90,6 +90,17 @@ describe("files", () => {
     expect(await see("imported: 1")).toBeOnTheScreen();
     expect(await see("The file is empty.")).toBeOnTheScreen();
   });
+
+  test("a finished archive leads to its activities", async () => {
+    const phone = await openApp();
+    const zip = zipSync({ "run.gpx": strToU8(gpxOf(recentRun(phone), "run", "Harbour run")) });
+    await chooseFile(phone, "export.zip", Buffer.from(zip));
+    await press("Finished");
+
+    await press("See them in History");
+
+    expect(await see("Harbour run")).toBeOnTheScreen();
+  });
 });
 
 describe("the health store", () => {
@@ -207,18 +218,34 @@ test("Home connects the health store of an athlete who has only consented", asyn
   expect(screen.queryByText("Connect")).toBeNull();
 });
 
-test("Zepp is connected, synced and disconnected from Integrations", async () => {
-  const phone = await openApp();
-  await openFromMenu("Integrations");
-  await press("Connect Zepp");
-  await answer("Allow");
-  await see("Sync now: Zepp");
-  await phone.tools.control("/providers/zepp/workouts", recentRun(phone));
+describe("Zepp", () => {
+  async function connectZepp() {
+    const phone = await openApp();
+    await openFromMenu("Integrations");
+    await press("Connect Zepp");
+    await answer("Allow");
+    await see("Sync now: Zepp");
+    return phone;
+  }
 
-  await press("Sync now: Zepp");
-  expect(await see("1 activity imported")).toBeOnTheScreen();
+  test("a synced workout is listed under the provider's name", async () => {
+    const phone = await connectZepp();
+    await phone.tools.control("/providers/zepp/workouts", recentRun(phone));
 
-  await press("Disconnect Zepp");
-  await answer("Disconnect");
-  expect(await see("Connect Zepp")).toBeOnTheScreen();
+    await press("Sync now: Zepp");
+    await see("1 activity imported");
+
+    await press("Back");
+    await press("History");
+    expect(await see(/ · Zepp$/)).toBeOnTheScreen();
+  });
+
+  test("a disconnected provider can be connected again", async () => {
+    await connectZepp();
+
+    await press("Disconnect Zepp");
+    await answer("Disconnect");
+
+    expect(await see("Connect Zepp")).toBeOnTheScreen();
+  });
 });

@@ -9,8 +9,8 @@ import { usePalette } from "../territory/paint";
 import { useCells } from "../territory/useCells";
 
 /** A short track needs room for its cells, and a long one a share of its size. */
-const MARGIN_M = 150;
-const MARGIN_FACTOR = 1.08;
+const MARGIN_M = 100;
+const MARGIN_FACTOR = 1.16;
 
 type ActivityMapProps = {
   /** At least one position. */

@@ -13,6 +13,7 @@ import { Column, Row } from "../../ui/layout";
 import { Pill } from "../../ui/Pill";
 import { SyncBadge } from "../../ui/states";
 import { Text } from "../../ui/Text";
+import { withProviderName } from "./providers";
 import { HeldRecordsCard } from "./records/HeldRecordsCard";
 import { ExertionCard } from "./report/ExertionCard";
 import { LapsCard } from "./report/LapsCard";
@@ -80,24 +81,24 @@ export function ActivityReport({
 function Headline({ activity, syncState }: ActivityReportProps) {
   const t = useTexts(activityTexts);
   const format = useFormat();
-  const { distanceM, movingS, startAt, timeZone, xp } = activity;
+  const { distanceM, movingS, source, startAt, timeZone, xp } = activity;
+  const title = useActivityTitle()(activity);
+  const started = format.dateTime(Date.parse(startAt), timeZone);
   return (
-    <Row>
-      <Column gap={0} fills>
-        <Text variant="caption">
-          {useActivityTitle()(activity)} · {format.dateTime(Date.parse(startAt), timeZone)}
-        </Text>
+    <Column gap={0}>
+      <Text variant="caption">{withProviderName(`${title} · ${started}`, source)}</Text>
+      <Row justify="space-between" wraps>
         {distanceM > 0 ? (
           <BigFigure value={format.distanceFigure(distanceM)} unit={format.distanceUnit} />
         ) : (
           <Text variant="numberHero">{format.duration(movingS)}</Text>
         )}
-      </Column>
-      <Column gap={4} align="flex-end">
-        {xp.total > 0 && <Pill isStrong label={t("xp", { xp: xp.total })} />}
-        {syncState && <SyncBadge state={syncState} />}
-      </Column>
-    </Row>
+        <Column gap={4} align="flex-end">
+          {xp.total > 0 && <Pill isStrong label={t("xp", { xp: xp.total })} />}
+          {syncState && <SyncBadge state={syncState} />}
+        </Column>
+      </Row>
+    </Column>
   );
 }
 

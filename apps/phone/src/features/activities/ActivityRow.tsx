@@ -6,6 +6,7 @@ import { TrackThumbnail } from "../../ui/map/TrackThumbnail";
 import { SyncBadge } from "../../ui/states";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
+import { withProviderName } from "./providers";
 import { SPORT_ICONS, useActivityTitle } from "./sports";
 import { activityTexts } from "./texts";
 import type { ActivityRecord } from "./useActivities";
@@ -15,7 +16,7 @@ export const ActivityRow = memo(function ActivityRow({ record }: { record: Activ
   const format = useFormat();
   const navigation = useAppNavigation();
   const title = useActivityTitle()(record.body);
-  const { id, sport, sketch, day, distanceM, movingS, xp, status } = record.body;
+  const { id, sport, source, sketch, day, distanceM, movingS, xp, status } = record.body;
 
   return (
     <Touchable onPress={() => navigation.navigate("Activity", { id })} style={{ padding: 12 }}>
@@ -41,7 +42,7 @@ export const ActivityRow = memo(function ActivityRow({ record }: { record: Activ
             </Text>
           </Row>
           <Row gap={4} justify="space-between" wraps>
-            <Text variant="caption">{format.day(day)}</Text>
+            <Text variant="caption">{withProviderName(format.day(day), source)}</Text>
             <SyncBadge state={record.syncState} />
           </Row>
         </Column>

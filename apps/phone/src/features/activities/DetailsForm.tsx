@@ -11,7 +11,7 @@ import { Select } from "../../ui/Select";
 import { EffortSelect } from "./EffortSelect";
 import { withDefaultShoe } from "./estimate";
 import { ShoeSelect } from "./shoes/ShoeSelect";
-import { sportTexts, useSportOptions } from "./sports";
+import { SPORT_ICONS, sportTexts, useSportOptions } from "./sports";
 import { activityTexts } from "./texts";
 
 const formSchema = activityDetails.omit({ cuts: true });
@@ -45,7 +45,12 @@ export function DetailsForm({ details, onSave }: DetailsEditorProps) {
         placeholder={sportName(sport.value)}
       />
       <Card isFlush>
-        <Select label={t("sport")} options={useSportOptions()} {...sport} />
+        <Select
+          icon={SPORT_ICONS[sport.value]}
+          label={t("sport")}
+          options={useSportOptions()}
+          {...sport}
+        />
         <EffortSelect {...useField(control, "effort")} />
         {wearsShoes && <ShoeSelect {...shoe} />}
       </Card>

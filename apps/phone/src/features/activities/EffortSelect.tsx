@@ -1,4 +1,5 @@
 import { MAX_EFFORT } from "@stomp/rules/activities/trainingLoad";
+import Flame from "lucide-react-native/icons/flame";
 import { defineTexts } from "../../i18n/texts";
 import { useTexts } from "../../i18n/wording";
 import { Select } from "../../ui/Select";
@@ -26,6 +27,7 @@ export function EffortSelect({ value = null, onChange }: EffortSelectProps) {
   }));
   return (
     <Select
+      icon={Flame}
       label={t("effort")}
       options={[{ value: null, label: t("unrated") }, ...efforts]}
       value={value}

@@ -50,6 +50,7 @@ export function SegmentEditor({ track, details, onSave }: DetailsEditorProps & {
 
   return (
     <Screen
+      title={t("editTrack")}
       hero={
         original.focus && (
           <HeroMap focus={original.focus} lines={[...original.lines, ...keptLines]} />

@@ -140,6 +140,15 @@ test("the picture's distance leaves out the private zones", async () => {
   expect(await see(/^distance: [12]\.\d\d km$/)).toBeOnTheScreen();
 });
 
+test("an activity that lies wholly in a private zone says why it has no picture", async () => {
+  await openAppWith({ title: "Round the block", track: daysAgo(1).east(20).build() });
+  await press("Round the block");
+
+  await press("Share");
+
+  expect(await see("All of this activity lies in your private zones")).toBeOnTheScreen();
+});
+
 test("History adds up each week", async () => {
   const weekAgoMs = Date.now() - 7 * DAY_MS;
   await openAppWith(

@@ -40,6 +40,11 @@ export const activityTexts = defineTexts("activities", {
     pt: "10 XP por quilômetro, 2 XP por conquista.",
     es: "10 XP por kilómetro, 2 XP por conquista.",
   },
+  captureRule: {
+    en: "Cells are captured by outdoor tracks under 30 days old.",
+    pt: "As células são conquistadas por trajetos ao ar livre com menos de 30 dias.",
+    es: "Las celdas se conquistan con recorridos al aire libre de menos de 30 días.",
+  },
   defended_one: {
     en: "{{count}} cell was already yours.",
     pt: "{{count}} célula já era sua.",
@@ -112,6 +117,7 @@ export const activityTexts = defineTexts("activities", {
     pt: "Esta atividade foi excluída",
     es: "Esta actividad se ha eliminado",
   },
+  editTrack: { en: "Edit the track", pt: "Editar o trajeto", es: "Editar el recorrido" },
   trim: { en: "Trim the ends", pt: "Cortar as pontas", es: "Recortar extremos" },
   remove: { en: "Delete a stretch", pt: "Excluir um trecho", es: "Eliminar un tramo" },
   fromHandle: {

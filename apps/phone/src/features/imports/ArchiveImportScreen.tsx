@@ -1,6 +1,7 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useTexts } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
+import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { PagedList } from "../../ui/List";
 import { Screen } from "../../ui/Screen";
@@ -10,7 +11,7 @@ import { fileTexts } from "./fileTexts";
 import { SkippedRow } from "./SkippedRow";
 import { useArchive } from "./useArchive";
 
-export function ArchiveImportScreen({ route }: ScreenProps<"ArchiveImport">) {
+export function ArchiveImportScreen({ route, navigation }: ScreenProps<"ArchiveImport">) {
   const t = useTexts(fileTexts);
   const query = useArchive(route.params.id);
   const archive = query.data?.archive;
@@ -23,7 +24,17 @@ export function ArchiveImportScreen({ route }: ScreenProps<"ArchiveImport">) {
     </>
   );
   return (
-    <Screen title={t("archive")} overline={archive?.filename} layout="fixed">
+    <Screen
+      title={t("archive")}
+      overline={archive?.filename}
+      layout="fixed"
+      footer={
+        archive &&
+        archive.importedCount > 0 && (
+          <Button label={t("openHistory")} onPress={() => navigation.navigate("History")} />
+        )
+      }
+    >
       <PagedList
         query={query}
         keyOf={({ key }) => key}

@@ -6,11 +6,10 @@ import type { Session } from "../../data/session";
 import { useTexts } from "../../i18n/wording";
 import { Text } from "../../ui/Text";
 import { useToast } from "../../ui/Toast";
+import { PROVIDER_NAMES } from "../activities/providers";
 import { ConnectionCard } from "./ConnectionCard";
 import { connectionTexts } from "./connectionTexts";
 import { takeImported } from "./fileImports";
-
-const PROVIDER_NAMES: Record<Provider, string> = { garmin: "Garmin", zepp: "Zepp" };
 
 export function ProviderCard({ integration }: { integration: Integration }) {
   const { provider, state, syncedAtMs, canFetch } = integration;

@@ -14,6 +14,7 @@ import { TimeField } from "../../ui/dateFields";
 import { Divider } from "../../ui/layout";
 import { ListRow, SwitchRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
+import { useProfile } from "../account/profile";
 import { AlertPermissionBanner } from "./AlertPermissionBanner";
 import { notificationTexts } from "./texts";
 
@@ -31,13 +32,15 @@ export function NotificationsMenuRow() {
 
 export function NotificationSettingsScreen() {
   const t = useTexts(notificationTexts);
+  const roles = useProfile()?.roles ?? [];
+  const views = use(NotificationViewsContext).filter(({ role }) => !role || roles.includes(role));
   return (
     <Screen title={t("settings")}>
       <AlertPermissionBanner />
       <QuietHoursCard />
       <Section title={t("kinds")}>
         <Card isFlush>
-          {use(NotificationViewsContext).map((view) => (
+          {views.map((view) => (
             <KindSwitch key={view.kind.name} view={view} />
           ))}
         </Card>

@@ -1,4 +1,5 @@
 import type { Notification } from "@stomp/contract/notifications/endpoints";
+import { dayInZone } from "@stomp/rules/time";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
@@ -11,13 +12,14 @@ import { useOpenDestination } from "../../navigation/destination";
 import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
 import { IconButton } from "../../ui/Button";
 import { IconDisc } from "../../ui/Icon";
-import { Row } from "../../ui/layout";
+import { Column, Row } from "../../ui/layout";
 import { PagedList } from "../../ui/List";
 import { ListRow } from "../../ui/ListRow";
 import { Pill } from "../../ui/Pill";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { useTheme } from "../../ui/theme";
+import { useToday } from "../../ui/useNow";
 import { AlertPermissionBanner } from "./AlertPermissionBanner";
 import { notificationTexts } from "./texts";
 import { useDescribeNotification, useMarkRead, useUnreadCount } from "./useNotifications";
@@ -86,7 +88,6 @@ function UnreadHeader({ count, newestAtMs }: { count: number; newestAtMs: number
 }
 
 function NotificationRow({ notification }: { notification: Notification }) {
-  const time = useFormat().dateTime(notification.atMs);
   const described = useDescribeNotification()(notification);
   const open = useOpenDestination();
   const { markRead } = useMarkRead();
@@ -97,13 +98,26 @@ function NotificationRow({ notification }: { notification: Notification }) {
     <ListRow
       leading={<IconDisc icon={icon} colour={notification.isRead ? "muted" : colour} />}
       title={title}
-      detail={body ? `${body}\n${time}` : time}
-      trailing={notification.isRead ? undefined : <UnreadDot />}
+      detail={body}
+      trailing={<Arrival {...notification} />}
       onPress={() => {
         if (!notification.isRead) markRead(notification.id);
         open(opens);
       }}
     />
+  );
+}
+
+function Arrival({ atMs, isRead }: Notification) {
+  const format = useFormat();
+  const [today, day] = [useToday(), dayInZone(atMs, format.timeZone)];
+  return (
+    <Column gap={0} align="flex-end">
+      <Text variant="tiny" isConfined>
+        {day === today ? format.time(atMs) : format.day(day, "short")}
+      </Text>
+      {!isRead && <UnreadDot />}
+    </Column>
   );
 }
 

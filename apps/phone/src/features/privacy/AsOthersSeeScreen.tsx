@@ -21,6 +21,7 @@ import { EmptyState, Loaded } from "../../ui/states";
 import { Text } from "../../ui/Text";
 import { useTheme } from "../../ui/theme";
 import { loadTrack } from "../activities/localActivities";
+import { useNoActivitiesState } from "../activities/RecentActivities";
 import { useActiveZones } from "../territory/zones";
 import { privacyTexts } from "./texts";
 import { zoneShapes } from "./zoneShapes";
@@ -32,6 +33,7 @@ const SEARCHED_ACTIVITY_COUNT = 20;
 
 export function AsOthersSeeScreen() {
   const t = useTexts(privacyTexts);
+  const { action: record } = useNoActivitiesState();
   const nameOf = useAthleteName();
   const appearance = useQuery(useApi().account.getAppearance.queryOptions());
   const latest = useLocalQuery({
@@ -59,7 +61,7 @@ export function AsOthersSeeScreen() {
           lines.length > 0 ? (
             <TrackComparison lines={lines} />
           ) : (
-            <EmptyState icon={Route} title={t("noTrack")} body={t("noTrackBody")} />
+            <EmptyState icon={Route} title={t("noTrack")} body={t("noTrackBody")} action={record} />
           )
         }
       </Loaded>

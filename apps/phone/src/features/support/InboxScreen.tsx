@@ -12,12 +12,10 @@ import { PagedList } from "../../ui/List";
 import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { Segmented } from "../../ui/Segmented";
-import { Loaded } from "../../ui/states";
 import { useProfile } from "../account/profile";
-import { ReplyBox } from "./ReplyBox";
 import { supportTexts } from "./texts";
-import { TicketCard, TicketStatePill } from "./TicketCard";
-import { TicketThread } from "./TicketThread";
+import { TicketCard } from "./TicketCard";
+import { TicketConversation } from "./TicketConversation";
 import { useRefreshTickets } from "./useRefreshTickets";
 
 export function InboxMenuRow() {
@@ -69,16 +67,8 @@ export function InboxTicketScreen({ route }: ScreenProps<"InboxTicket">) {
 
   const { data: ticket } = query;
   return (
-    <Screen
-      title={t(ticket ? `${ticket.kind}Ticket` : "inbox")}
-      actions={ticket && <TicketStatePill state={ticket.state} />}
-      footer={ticket && <ReplyBox ticketId={ticket.id} send={api.support.answer} />}
-      onRefresh={query.refetch}
-    >
-      <Loaded query={query}>
-        {(ticket) => <TicketThread ticket={ticket} askerName={`@${ticket.handle}`} />}
-      </Loaded>
-      {ticket && ticket.state !== "closed" && (
+    <TicketConversation query={query} askerName={`@${ticket?.handle}`} send={api.support.answer}>
+      {ticket?.state !== "closed" && (
         <Button
           variant="plain"
           icon={Check}
@@ -87,6 +77,6 @@ export function InboxTicketScreen({ route }: ScreenProps<"InboxTicket">) {
           onPress={() => close.mutate(route.params)}
         />
       )}
-    </Screen>
+    </TicketConversation>
   );
 }

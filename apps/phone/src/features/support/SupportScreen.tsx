@@ -1,4 +1,3 @@
-import { notificationsChannel } from "@stomp/contract/notifications/channels";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import Bug from "lucide-react-native/icons/bug";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
@@ -7,16 +6,14 @@ import { BY_CURSOR } from "../../data/paging";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useTexts } from "../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
-import { useChannel } from "../../realtime/useChannel";
+import { useOnNotice } from "../../realtime/useOnNotice";
 import { Button, IconButton } from "../../ui/Button";
 import { PagedList } from "../../ui/List";
 import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
-import { Loaded } from "../../ui/states";
-import { ReplyBox } from "./ReplyBox";
 import { supportTexts } from "./texts";
-import { TicketCard, TicketStatePill } from "./TicketCard";
-import { TicketThread } from "./TicketThread";
+import { TicketCard } from "./TicketCard";
+import { TicketConversation } from "./TicketConversation";
 
 export function SupportMenuRows() {
   const t = useTexts(supportTexts);
@@ -38,6 +35,7 @@ export function SupportScreen({ navigation }: ScreenProps<"Support">) {
   const tickets = useInfiniteQuery(
     useApi().support.list.infiniteOptions({ ...BY_CURSOR, input: (cursor) => ({ cursor }) }),
   );
+  useOnNotice(() => tickets.refetch());
   return (
     <Screen
       title={t("title")}
@@ -74,24 +72,9 @@ export function SupportScreen({ navigation }: ScreenProps<"Support">) {
 }
 
 export function TicketScreen({ route }: ScreenProps<"Ticket">) {
-  const t = useTexts(supportTexts);
   const common = useTexts(commonTexts);
-  const { api, queries, userId } = useSession();
+  const { api, queries } = useSession();
   const query = useQuery(queries.support.get.queryOptions({ input: route.params }));
-  const refetch = () => query.refetch();
-  useChannel(notificationsChannel, userId, { onEvent: refetch, catchUp: refetch });
-
-  const { data: ticket } = query;
-  return (
-    <Screen
-      title={t(ticket ? `${ticket.kind}Ticket` : "title")}
-      actions={ticket && <TicketStatePill state={ticket.state} />}
-      footer={ticket && <ReplyBox ticketId={ticket.id} send={api.support.reply} />}
-      onRefresh={refetch}
-    >
-      <Loaded query={query}>
-        {(ticket) => <TicketThread ticket={ticket} askerName={common("you")} />}
-      </Loaded>
-    </Screen>
-  );
+  useOnNotice(() => query.refetch());
+  return <TicketConversation query={query} askerName={common("you")} send={api.support.reply} />;
 }

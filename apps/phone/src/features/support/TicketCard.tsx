@@ -27,12 +27,12 @@ export function TicketCard({ ticket, title, onPress }: TicketCardProps) {
       <Row>
         <IconDisc {...KIND_ICONS[ticket.kind]} />
         <Column gap={0} fills>
-          <Text variant="strong" numberOfLines={1}>
-            {title}
-          </Text>
+          <Row gap={4} justify="space-between" wraps>
+            <Text variant="strong">{title}</Text>
+            <TicketStatePill state={ticket.state} />
+          </Row>
           <Text variant="caption">{format.dateTime(ticket.updatedAtMs)}</Text>
         </Column>
-        <TicketStatePill state={ticket.state} />
       </Row>
       <Text numberOfLines={2}>{ticket.text}</Text>
     </Card>

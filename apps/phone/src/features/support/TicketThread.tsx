@@ -49,8 +49,8 @@ function MessageCard({ message, askerName, children }: MessageCardProps) {
   const format = useFormat();
   return (
     <Card>
-      <Row justify="space-between">
-        <Text variant="label" colour={message.isFromSupport ? "accent" : "text"} numberOfLines={1}>
+      <Row justify="space-between" wraps style={{ rowGap: 0 }}>
+        <Text variant="label" colour={message.isFromSupport ? "accent" : "text"}>
           {message.isFromSupport ? t("team") : askerName}
         </Text>
         <Text variant="caption">{format.dateTime(message.createdAtMs)}</Text>

@@ -8,7 +8,7 @@ import { Icon } from "../../../ui/Icon";
 import { Row } from "../../../ui/layout";
 import { Screen } from "../../../ui/Screen";
 import { EmptyState, Loaded } from "../../../ui/states";
-import { Text } from "../../../ui/Text";
+import { FittedText, Text } from "../../../ui/Text";
 import { useNoActivitiesState } from "../RecentActivities";
 import { sportTexts } from "../sports";
 import { usePersonalRecords } from "./personalRecords";
@@ -61,13 +61,15 @@ function RecordTile({ sport, distanceM, best }: PersonalRecord) {
         <Text variant="strong">{useDistanceName()(distanceM)}</Text>
         <Icon icon={Medal} colour="gold" />
       </Row>
-      <Text variant="numberLarge" numberOfLines={1} adjustsFontSizeToFit>
+      <FittedText variant="numberLarge" numberOfLines={1}>
         {format.duration(best.timeS)}
-      </Text>
+      </FittedText>
       <Text variant="caption" colour="text">
         {format.tempo(distanceM / best.timeS, sport)}
       </Text>
-      <Text variant="caption">{format.day(best.day, "withYear")}</Text>
+      <Text variant="caption" isConfined>
+        {format.day(best.day, "withYear")}
+      </Text>
     </Card>
   );
 }

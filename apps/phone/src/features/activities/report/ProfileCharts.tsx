@@ -10,7 +10,7 @@ import { reportTexts } from "./texts";
 
 const MIN_CHART_POINTS = 3;
 /** One slice spent waiting at a crossing would flatten the rest of a pace chart. */
-const MIN_CHARTED_MPS = 0.5;
+const MIN_SHARE_OF_USUAL_SPEED = 0.4;
 
 type Chart = Pick<Series, "colour" | "look"> & {
   label: string;
@@ -26,39 +26,47 @@ export function ProfileCharts({ path, sport }: { path: readonly PathPoint[]; spo
   const slices = useMemo(() => profileOf(path), [path]);
   const hasDistance = slices.some(({ distanceM }) => distanceM > 0);
 
-  return [useTempoChart(sport), ...useSensorCharts()].map(({ read, colour, look, ...chart }) => {
-    const points = slices.flatMap((slice) => {
-      const y = read(slice);
-      return y === null ? [] : { x: hasDistance ? slice.distanceM : slice.movingS, y };
-    });
-    if (points.length < MIN_CHART_POINTS) return null;
-    return (
-      <Card key={chart.label} style={{ gap: 4 }}>
-        <Text variant="heading">{chart.label}</Text>
-        <LineChart
-          {...chart}
-          height={110}
-          series={[{ points, colour, look }]}
-          formatX={hasDistance ? format.roundDistance : format.duration}
-        />
-      </Card>
-    );
-  });
+  return [useTempoChart(sport, slices), ...useSensorCharts()].map(
+    ({ read, colour, look, ...chart }) => {
+      const points = slices.flatMap((slice) => {
+        const y = read(slice);
+        return y === null ? [] : { x: hasDistance ? slice.distanceM : slice.movingS, y };
+      });
+      if (points.length < MIN_CHART_POINTS) return null;
+      return (
+        <Card key={chart.label} style={{ gap: 4 }}>
+          <Text variant="heading">{chart.label}</Text>
+          <LineChart
+            {...chart}
+            height={110}
+            series={[{ points, colour, look }]}
+            formatX={hasDistance ? format.roundDistance : format.duration}
+          />
+        </Card>
+      );
+    },
+  );
 }
 
-function useTempoChart(sport: Sport): Chart {
+function useTempoChart(sport: Sport, slices: ProfileSlice[]): Chart {
   const t = useTexts(reportTexts);
   const format = useFormat();
   // Pace is charted in minutes, which gives round ticks. The same division turns it back into speed.
   const convert = (value: number) => (isRide(sport) ? value : format.distanceUnitM / 60 / value);
+  const slowestMps = isRide(sport) ? 0 : MIN_SHARE_OF_USUAL_SPEED * medianSpeedMps(slices);
   return {
     label: t(isRide(sport) ? "speedChart" : "pace"),
     look: "area",
     isInverted: !isRide(sport),
-    read: ({ speedMps }) => (speedMps && speedMps >= MIN_CHARTED_MPS ? convert(speedMps) : null),
+    read: ({ speedMps }) => (speedMps && speedMps >= slowestMps ? convert(speedMps) : null),
     formatValue: (value) => format.tempo(convert(value), sport),
     formatTick: (value) => format.tempoFigure(convert(value), sport),
   };
+}
+
+function medianSpeedMps(slices: ProfileSlice[]): number {
+  const speedsMps = slices.flatMap(({ speedMps }) => speedMps ?? []).sort((a, b) => a - b);
+  return speedsMps[Math.floor(speedsMps.length / 2)] ?? 0;
 }
 
 function useSensorCharts(): Chart[] {

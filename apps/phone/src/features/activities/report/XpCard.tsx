@@ -31,6 +31,7 @@ export function XpCard({ activity: { cells, xp }, isEstimate }: XpCardProps) {
         <BottomSheet title={title} onClose={() => setIsExplained(false)}>
           <Column gap={8} style={{ paddingHorizontal: 16, paddingBottom: 16 }}>
             <Text>{t("xpRule")}</Text>
+            {!hasCells && <Text>{t("captureRule")}</Text>}
             {cells.defended > 0 && <Text>{t("defended", { count: cells.defended })}</Text>}
             {cells.private > 0 && <Text>{t("private", { count: cells.private })}</Text>}
           </Column>

@@ -5,6 +5,7 @@ import { linesOf } from "@stomp/rules/recording/path";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import FileDown from "lucide-react-native/icons/file-down";
 import Share from "lucide-react-native/icons/share";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useRef } from "react";
 import type { View } from "react-native";
 import { useSession } from "../../../data/hooks";
@@ -15,7 +16,7 @@ import { Button } from "../../../ui/Button";
 import { Card } from "../../../ui/Card";
 import { ListRow } from "../../../ui/ListRow";
 import { Screen } from "../../../ui/Screen";
-import { Loaded } from "../../../ui/states";
+import { EmptyState, Loaded } from "../../../ui/states";
 import { Text } from "../../../ui/Text";
 import { loadTrack } from "../localActivities";
 import type { ActivityRecord } from "../useActivities";
@@ -28,6 +29,16 @@ const shareTexts = defineTexts("activityShare", {
     en: "Your private zones are left out of the picture and its figures.",
     pt: "Suas zonas privadas ficam fora da imagem e dos números.",
     es: "Tus zonas privadas quedan fuera de la imagen y de sus cifras.",
+  },
+  whollyPrivate: {
+    en: "All of this activity lies in your private zones",
+    pt: "Toda esta atividade fica nas suas zonas privadas",
+    es: "Toda esta actividad queda dentro de tus zonas privadas",
+  },
+  noPicture: {
+    en: "They are left out of pictures, so there is nothing to show.",
+    pt: "Elas ficam fora das imagens, por isso não há o que mostrar.",
+    es: "Quedan fuera de las imágenes, así que no hay nada que mostrar.",
   },
   gpx: { en: "Share as GPX", pt: "Compartilhar como GPX", es: "Compartir como GPX" },
   gpxWarning: {
@@ -48,6 +59,7 @@ export function ShareSheet({ id, body: activity }: ActivityRecord) {
     queryFn: () => session.sync.run().then(() => session.api.activities.share({ id })),
     gcTime: 0,
   });
+  const isWhollyPrivate = hasTrack && shared.data?.sketch.length === 0;
   const shareAsGpx = useMutation({ mutationFn: () => shareGpx(session, activity) });
   const shareAsPicture = useMutation({
     async mutationFn() {
@@ -67,7 +79,7 @@ export function ShareSheet({ id, body: activity }: ActivityRecord) {
         <Button
           icon={Share}
           label={t("picture")}
-          isDisabled={!shared.data}
+          isDisabled={!shared.data || isWhollyPrivate}
           isBusy={shareAsPicture.isPending}
           onPress={shareAsPicture.mutate}
         />
@@ -75,10 +87,16 @@ export function ShareSheet({ id, body: activity }: ActivityRecord) {
     >
       <Card isFlush>
         <Loaded query={shared}>
-          {(clipped) => <SharePicture ref={picture} activity={clipped} />}
+          {(clipped) =>
+            isWhollyPrivate ? (
+              <EmptyState icon={ShieldCheck} title={t("whollyPrivate")} body={t("noPicture")} />
+            ) : (
+              <SharePicture ref={picture} activity={clipped} />
+            )
+          }
         </Loaded>
       </Card>
-      {hasTrack && shared.data && (
+      {hasTrack && shared.data && !isWhollyPrivate && (
         <Text variant="caption" isCentred>
           {t("clipped")}
         </Text>

@@ -1,3 +1,4 @@
+import Footprints from "lucide-react-native/icons/footprints";
 import { useRecords } from "../../../data/hooks";
 import { useTexts } from "../../../i18n/wording";
 import { useAppNavigation } from "../../../navigation/navigation";
@@ -16,10 +17,16 @@ export function ShoeSelect({ value = null, onChange }: ShoeSelectProps) {
 
   if (pairs.length === 0)
     return (
-      <ListRow title={t("title")} value={t("add")} onPress={() => navigation.navigate("NewShoe")} />
+      <ListRow
+        icon={Footprints}
+        title={t("title")}
+        value={t("add")}
+        onPress={() => navigation.navigate("NewShoe")}
+      />
     );
   return (
     <Select
+      icon={Footprints}
       label={t("title")}
       options={[...pairs, { value: null, label: t("none") }]}
       value={value}

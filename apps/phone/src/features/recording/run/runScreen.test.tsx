@@ -57,6 +57,25 @@ test("a recording saved from elsewhere closes the run screen", async () => {
   expect(await see("Today")).toBeOnTheScreen();
 });
 
+test("a locked run screen has no way back", async () => {
+  await openApp();
+  await startRecording();
+
+  await press("Lock");
+
+  expect(screen.queryByLabelText("Back")).toBeNull();
+});
+
+test("a locked run screen still gives way to the Summary when the watch finishes", async () => {
+  const phone = await openApp();
+  await startRecording();
+  await press("Lock");
+
+  await act(() => recorderOf(phone.session).finish());
+
+  expect(await see("Discard")).toBeOnTheScreen();
+});
+
 test("a GPS that has gone silent is shown", async () => {
   const phone = await openApp();
   await startRecording();
