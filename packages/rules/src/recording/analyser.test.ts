@@ -45,6 +45,17 @@ describe("time", () => {
     expect(analyseTrack({ ...track, fixes: repeated }, "run")).toEqual(analyseTrack(track, "run"));
   });
 
+  test("a withdrawn pause leaves no trace", () => {
+    const track = trackFrom().east(500).build();
+    const analyser = analyseLive({ ...track, fixes: track.fixes.slice(0, 100) });
+    analyser.addEvents([{ kind: "pause", atMs: track.fixes[99].atMs }]);
+
+    analyser.withdrawLastEvent();
+    track.fixes.slice(100).forEach((fix) => analyser.addFix(fix));
+
+    expect(analyser.finish(track.endAtMs)).toEqual(analyseTrack(track, "run"));
+  });
+
   test("moving plus paused time is the elapsed time", () => {
     const track = trackFrom()
       .east(100)

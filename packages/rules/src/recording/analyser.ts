@@ -79,6 +79,12 @@ export class TrackAnalyser {
     this.stretches = activeStretches(this.options.startAtMs, this.events, this.options.cuts ?? []);
   }
 
+  /** Only while no fix after it has been added. */
+  withdrawLastEvent(): void {
+    this.events.pop();
+    this.addEvents([]);
+  }
+
   addFix(fix: Fix): void {
     // A phone's first fix is often an old one from its cache.
     if (fix.atMs < this.options.startAtMs) return;

@@ -196,7 +196,7 @@ class Recorder {
   }
 
   private async record(recording: Recording, fixes: Fix[]): Promise<void> {
-    recording.addFixes(await withReadings(this.session, recording.header, fixes));
+    recording.addFixes(await withReadings(this.session, recording.header, fixes), this.nowMs());
     if (recording.isFull) await this.end(recording, this.nowMs());
   }
 

@@ -27,6 +27,10 @@ export class Recording {
   readonly analyser: TrackAnalyser;
   readonly cells: LiveCells;
   latestFix: LocatedFix | null = null;
+  /** Not always the latest fix's time, since old batches may come again. */
+  private furthestFixMs = 0;
+  /** Set while the last event is a pause that only a silence suggested. */
+  private abandonedAtMs: number | null = null;
   private stored: { header: RecordingHeader; fixCount: number };
 
   constructor(
@@ -37,7 +41,7 @@ export class Recording {
     this.analyser = new TrackAnalyser({ sport, startAtMs, autoPause });
     this.analyser.addEvents(events);
     this.cells = new LiveCells(this.analyser);
-    this.addFixes(storedFixes);
+    for (const fix of storedFixes) this.addFix(fix);
     this.stored = { header, fixCount: storedFixes.length };
   }
 
@@ -66,25 +70,27 @@ export class Recording {
     return afterFixMs - nowMs <= MAX_GPS_LEAD_MS ? Math.max(nowMs, afterFixMs) : nowMs;
   }
 
-  addFixes(fixes: Fix[]): void {
+  addFixes(fixes: Fix[], nowMs: number): void {
     for (const fix of fixes.slice(0, MAX_FIXES - this.fixes.length).map(roundFix)) {
-      this.fixes.push(fix);
-      this.analyser.addFix(fix);
-      if (hasPosition(fix)) this.latestFix = fix;
+      const wentOn = this.reviewAbandonment(fix.atMs);
+      this.addFix(fix);
+      if (wentOn) this.pauseIfAbandoned(nowMs);
     }
   }
 
   addEvent(kind: TrackEvent["kind"], atMs: number): void {
     this.update({ events: [...this.header.events, { kind, atMs }] });
     this.analyser.addEvents([{ kind, atMs }]);
+    this.abandonedAtMs = null;
   }
 
   /** Indoors a long silence means nothing: the app sleeps while the steps are counted. */
   pauseIfAbandoned(nowMs: number): void {
     const { startAtMs, events } = this.header;
-    const lastAliveMs = Math.max(startAtMs, this.latestFix?.atMs ?? 0, events.at(-1)?.atMs ?? 0);
-    if (!this.isIndoors && nowMs - lastAliveMs > ABANDONED_AFTER_MS)
-      this.addEvent("pause", lastAliveMs);
+    const lastAliveMs = Math.max(startAtMs, this.furthestFixMs, events.at(-1)?.atMs ?? 0);
+    if (this.isIndoors || nowMs - lastAliveMs <= ABANDONED_AFTER_MS) return;
+    this.addEvent("pause", lastAliveMs);
+    this.abandonedAtMs = lastAliveMs;
   }
 
   update(changes: Partial<RecordingHeader>): void {
@@ -102,6 +108,27 @@ export class Recording {
       });
       this.stored = { header, fixCount: stored.fixCount + fixes.length };
     }
+  }
+
+  private addFix(fix: Fix): void {
+    this.fixes.push(fix);
+    this.analyser.addFix(fix);
+    this.furthestFixMs = Math.max(this.furthestFixMs, fix.atMs);
+    if (hasPosition(fix)) this.latestFix = fix;
+  }
+
+  /**
+   * The system may have kept fixes for the dead app. If the next one's own time shows that there
+   * was no long silence, the pause is withdrawn, and the answer is true.
+   */
+  private reviewAbandonment(fixAtMs: number): boolean {
+    const { abandonedAtMs } = this;
+    if (abandonedAtMs === null || fixAtMs <= abandonedAtMs) return false;
+    this.abandonedAtMs = null;
+    if (fixAtMs - abandonedAtMs > ABANDONED_AFTER_MS) return false;
+    this.update({ events: this.header.events.slice(0, -1) });
+    this.analyser.withdrawLastEvent();
+    return true;
   }
 }
 

@@ -153,6 +153,58 @@ describe("a recording under way", () => {
     expect(app.progress().status).toBe("paused");
   });
 
+  test("does not add the way home after the app was dead for hours", async () => {
+    await runEast(500);
+    app.world.nowMs += 180 * MINUTE_MS;
+    await app.restart();
+
+    await runEast(900);
+
+    expect(app.progress().distanceM).toBeCloseTo(500, 0);
+  });
+
+  describe("whose fixes the system kept for over an hour", () => {
+    async function deliverKeptFixes({ waitedMs }) {
+      const { fixes } = trackFrom(HOME, app.startAtMs).east(12_000).build();
+      await app.deliver(fixes.slice(0, 200));
+      app.world.nowMs = fixes.at(-1).atMs + waitedMs;
+      await app.restart();
+      await app.phone.device.location.deliver(fixes.slice(200, 201));
+      await app.phone.device.location.deliver(fixes.slice(201));
+    }
+
+    test("goes on, if they reach to the present", async () => {
+      await deliverKeptFixes({ waitedMs: 0 });
+
+      expect(app.progress()).toMatchObject({ status: "moving", movingS: 4800, pausedS: 0 });
+    });
+
+    test("is paused at the last of them, if that is hours old", async () => {
+      await deliverKeptFixes({ waitedMs: 180 * MINUTE_MS });
+
+      expect(app.progress()).toMatchObject({ status: "paused", movingS: 4800 });
+    });
+
+    test("still counts them after another restart", async () => {
+      await deliverKeptFixes({ waitedMs: 0 });
+
+      await app.restart();
+
+      expect(app.progress().distanceM).toBeCloseTo(12_000, -1);
+    });
+  });
+
+  test("is not paused back at a batch that came again before the app died", async () => {
+    const { fixes } = trackFrom(HOME, app.startAtMs).east(500).build();
+    await app.deliver(fixes);
+    await app.phone.device.location.deliver(fixes.slice(0, 20));
+
+    app.world.nowMs += 180 * MINUTE_MS;
+    await app.restart();
+
+    expect(app.progress().movingS).toBe(200);
+  });
+
   test("finished hours after a pause ends at the pause", async () => {
     await runEast(500);
     await app.recorder().pause();
