@@ -1,7 +1,7 @@
 import { heartRateOfMeasurement } from "@stomp/rules/recording/heartRateMeasurement";
 import { toByteArray } from "base64-js";
 import { PermissionsAndroid, Platform } from "react-native";
-import { BleManager, State } from "react-native-ble-plx";
+import { BleManager, State, type Device, type Subscription } from "react-native-ble-plx";
 import type { HeartRateStraps, StrapListener } from "../../device/recording";
 
 const HEART_RATE_SERVICE = "0000180d-0000-1000-8000-00805f9b34fb";
@@ -32,10 +32,22 @@ export const straps: HeartRateStraps = {
   },
 
   connect(strapId, listener) {
-    const disconnection = manager().onDeviceDisconnected(strapId, listener.onLost);
-    listenTo(strapId, listener).catch(listener.onLost);
+    let isWanted = true;
+    let disconnection: Subscription | undefined;
+
+    async function open(): Promise<void> {
+      await settledState();
+      if (!isWanted) return;
+      const device = await manager().connectToDevice(strapId, { autoConnect: true });
+      // Any sooner, the end of the connection before this one would be taken for the end of this.
+      disconnection = device.onDisconnected(listener.onLost);
+      await listenTo(device, listener);
+    }
+
+    open().catch(listener.onLost);
     return () => {
-      disconnection.remove();
+      isWanted = false;
+      disconnection?.remove();
       // This is refused when the connection has already ended, which is just as good.
       manager()
         .cancelDeviceConnection(strapId)
@@ -44,9 +56,7 @@ export const straps: HeartRateStraps = {
   },
 };
 
-async function listenTo(strapId: string, { onHeartRate, onLost }: StrapListener): Promise<void> {
-  await settledState();
-  const device = await manager().connectToDevice(strapId, { autoConnect: true });
+async function listenTo(device: Device, { onHeartRate, onLost }: StrapListener): Promise<void> {
   await device.discoverAllServicesAndCharacteristics();
   device.monitorCharacteristicForService(
     HEART_RATE_SERVICE,
