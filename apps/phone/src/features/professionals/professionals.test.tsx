@@ -132,6 +132,22 @@ test("a plan assigned from a template sets the diary's targets", async () => {
   expect(await see("2,600 left of 2,600")).toBeOnTheScreen();
 });
 
+test("a template asks before it replaces what was typed", async () => {
+  const { clientName } = await openClients();
+  await press("Templates");
+  await press("Add a template");
+  await type("Plan name", "Race week");
+  for (const step of ["Save", "Back", clientName, "Food", "Assign a nutrition plan"])
+    await press(step);
+  await type("Plan name", "Own plan");
+
+  await press("Template");
+  await press("Race week");
+  await answer("Cancel");
+
+  expect(screen.getByDisplayValue("Own plan")).toBeOnTheScreen();
+});
+
 test("a client books an open slot in their own time zone", async () => {
   const { client, today } = await openClients();
   await pushRecord(client.session, {

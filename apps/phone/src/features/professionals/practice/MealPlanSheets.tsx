@@ -15,6 +15,7 @@ import { saveRecords } from "../../../data/records";
 import { useTexts } from "../../../i18n/wording";
 import type { ScreenProps } from "../../../navigation/navigation";
 import { Card, Section } from "../../../ui/Card";
+import { useConfirm } from "../../../ui/feedback";
 import { FormText } from "../../../ui/formFields";
 import { FormSheet, useField } from "../../../ui/FormSheet";
 import { Select } from "../../../ui/Select";
@@ -42,12 +43,16 @@ export function ClientMealPlanSheet({ route }: ScreenProps<"ClientMealPlan">) {
   const { linkId, plan } = route.params;
   const t = useTexts(careTexts);
   const send = useSend();
+  const confirm = useConfirm();
   const form = useMealPlanForm(plan);
+  const { isDirty } = form.formState;
   const templates = useRecords("mealPlanTemplate").data ?? [];
   const [templateId, setTemplateId] = useState("");
   const assign = (plan: MealPlan | null) => send(({ pro }) => pro.setMealPlan({ linkId, plan }));
 
-  function startFrom(id: string): void {
+  async function startFrom(id: string): Promise<void> {
+    const question = { title: t("replaceTitle"), confirmLabel: t("replace"), isDestructive: true };
+    if (isDirty && !(await confirm(question))) return;
     setTemplateId(id);
     form.reset(templates.find((template) => template.id === id)?.body, { keepDefaultValues: true });
   }

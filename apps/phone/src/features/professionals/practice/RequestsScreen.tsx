@@ -13,7 +13,7 @@ import { Column, Row } from "../../../ui/layout";
 import { PagedList } from "../../../ui/List";
 import { Screen } from "../../../ui/Screen";
 import { Text } from "../../../ui/Text";
-import { useSendButton } from "../hooks";
+import { useRefreshOnNotice, useSendButton } from "../hooks";
 import { clientsTexts } from "../texts/clients";
 import { linkTexts } from "../texts/links";
 
@@ -25,6 +25,8 @@ export function RequestsScreen({ navigation }: ScreenProps<"ClientRequests">) {
       input: (cursor) => ({ cursor }),
     }),
   );
+  useRefreshOnNotice();
+
   const invite = { label: t("invite"), onPress: () => navigation.navigate("InviteClient") };
   return (
     <Screen title={t("requests")} layout="fixed">

@@ -65,6 +65,12 @@ export const careTexts = defineTexts("clientCare", {
   mealsAddUpTo: { en: "The meals add up to", pt: "As refeições somam", es: "Las comidas suman" },
   template: { en: "Template", pt: "Modelo", es: "Plantilla" },
   templates: { en: "Templates", pt: "Modelos", es: "Plantillas" },
+  replaceTitle: {
+    en: "Replace your changes with this template?",
+    pt: "Substituir suas alterações por este modelo?",
+    es: "¿Sustituir tus cambios por esta plantilla?",
+  },
+  replace: { en: "Replace", pt: "Substituir", es: "Sustituir" },
   addTemplate: { en: "Add a template", pt: "Adicionar modelo", es: "Añadir plantilla" },
   noTemplates: { en: "No templates yet", pt: "Nenhum modelo ainda", es: "Aún no hay plantillas" },
   noTemplatesBody: {
