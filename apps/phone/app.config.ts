@@ -13,6 +13,7 @@ import {
   withBackgroundLaunch,
   withoutBluetoothLocationLimit,
   withoutUnusedFacebook,
+  withPrivacyPolicyAddress,
 } from "./config/plugins";
 import { recordingNeeds } from "./config/recording";
 import { watchNeeds } from "./config/watch";
@@ -49,4 +50,11 @@ const config: ExpoConfig = {
   },
 };
 
-export default withBackgroundLaunch(withoutBluetoothLocationLimit(withoutUnusedFacebook(config)));
+const ownPlugins = [
+  withBackgroundLaunch,
+  withPrivacyPolicyAddress,
+  withoutBluetoothLocationLimit,
+  withoutUnusedFacebook,
+];
+
+export default ownPlugins.reduce((soFar, plugin) => plugin(soFar), config);

@@ -46,11 +46,22 @@ describe.each([
   });
 });
 
-test("Android does not link the Apple Watch's library", () => {
-  const command = ["expo-modules-autolinking", "react-native-config", "-p", "android", "--json"];
+function askAndroidAutolinking(question: string) {
+  const command = ["expo-modules-autolinking", question, "-p", "android", "--json"];
+  return JSON.parse(String(execFileSync("npx", command, { cwd: "apps/phone" })));
+}
 
-  const { dependencies } = JSON.parse(String(execFileSync("npx", command, { cwd: "apps/phone" })));
+test("Android does not link the Apple Watch's library", () => {
+  const { dependencies } = askAndroidAutolinking("react-native-config");
 
   expect(dependencies).toHaveProperty("react-native-maps");
   expect(dependencies).not.toHaveProperty("react-native-watch-connectivity");
+});
+
+test("Android links our own modules", () => {
+  const { modules }: { modules: { packageName: string }[] } = askAndroidAutolinking("resolve");
+
+  expect(modules.map(({ packageName }) => packageName)).toEqual(
+    expect.arrayContaining(["privacy-policy", "step-counter", "voice", "wear-link"]),
+  );
 });

@@ -5,7 +5,7 @@ let manifest: string;
 let infoPlist: string;
 
 beforeAll(async () => {
-  const projects = await prebuild();
+  const projects = await prebuild({ PRIVACY_POLICY_URL: "https://example.com/privacy" });
   manifest = await projects.read("android/app/src/main/AndroidManifest.xml");
   infoPlist = await projects.read("ios/Stomp/Info.plist");
   return projects.remove;
@@ -26,6 +26,14 @@ test("Android does not ask to draw over other apps", () => {
 
 test("Android keeps the app's data out of cloud backups", () => {
   expect(manifest).toContain('android:allowBackup="false"');
+});
+
+test("Android has the address of the privacy policy for Health Connect", () => {
+  expect(manifest).toContain('"privacyPolicyUrl" android:value="https://example.com/privacy"');
+});
+
+test("Health Connect's link to the privacy policy does not open the main screen", () => {
+  expect(manifest).not.toMatch(/PERMISSIONS_RATIONALE|VIEW_PERMISSION_USAGE/);
 });
 
 test("iOS keeps locating with the screen locked", () => {

@@ -21,11 +21,9 @@ const healthKitOptions = {
   background: false,
 };
 
+// Health Connect's plugin is left out, since it has the link to the privacy policy open the Home screen.
 const healthStoreNeeds: NativeNeeds = {
-  plugins: [
-    ["@kingstinct/react-native-healthkit", healthKitOptions],
-    "react-native-health-connect",
-  ],
+  plugins: [["@kingstinct/react-native-healthkit", healthKitOptions]],
   android: { permissions: HEALTH_PERMISSIONS.map((name) => `android.permission.health.${name}`) },
 };
 

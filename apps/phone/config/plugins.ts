@@ -35,6 +35,17 @@ export const withoutUnusedFacebook: ConfigPlugin = (config) => {
   });
 };
 
+/** For modules/privacy-policy, which runs without the JavaScript. */
+export const withPrivacyPolicyAddress: ConfigPlugin = (config) => {
+  const url = config.extra?.privacyPolicyUrl;
+  if (!url) return config;
+  return withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, "privacyPolicyUrl", url);
+    return mod;
+  });
+};
+
 // The wait lets a scene go first, since only its start hands over the link that opened the app.
 // The later of the two starts finds the JavaScript running. In debug builds Expo's launcher starts it.
 const START_WITHOUT_SCENE = `#if !DEBUG

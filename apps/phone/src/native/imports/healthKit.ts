@@ -4,7 +4,7 @@ import { SPORTS, type Sport } from "@stomp/rules/activities/sport";
 import { withHeartRates } from "@stomp/rules/imports/heartRates";
 import type { Sample, Workout } from "@stomp/rules/imports/workout";
 import type { TrackEvent } from "@stomp/rules/recording/track";
-import { dayInZone } from "@stomp/rules/time";
+import { DAY_MS, dayInZone } from "@stomp/rules/time";
 import type { HealthStore, HealthWorkout, OwnWorkout } from "../../device/imports";
 
 type HealthKit = typeof HealthKitLibrary;
@@ -17,6 +17,7 @@ const HEART_RATE = "HKQuantityTypeIdentifierHeartRate";
 /** Each workout's whole route is in memory until its page is saved. */
 const WORKOUTS_PER_PAGE = 10;
 const WEIGHTS_PER_PAGE = 500;
+const ROUTE_AWAITED_MS = 2 * DAY_MS;
 /** Core Location marks a value as unknown by making it negative. */
 const UNKNOWN = -1;
 /** HealthKit drops a location without a valid accuracy. */
@@ -57,12 +58,8 @@ export function createHealthKitStore(kit: HealthKit): HealthStore {
         anchor: cursor ?? undefined,
         limit: WORKOUTS_PER_PAGE,
       });
-      try {
-        const items = await Promise.all(page.workouts.map((proxy) => healthWorkoutOf(kit, proxy)));
-        return changesOf(items, page);
-      } finally {
-        for (const proxy of page.workouts) proxy.dispose();
-      }
+      const changes = changesOf(await healthWorkoutsOf(kit, page.workouts), page);
+      return changes.hasMore ? changes : { ...changes, items: await readRecentWorkouts(kit) };
     },
 
     unlockRoute: async () => null,
@@ -117,6 +114,24 @@ function changesOf<Item>(
     cursor: page.newAnchor,
     hasMore: items.length + deletedIds.length > 0,
   };
+}
+
+/** A route is added after its workout has been saved, which the anchor does not count as a change. */
+async function readRecentWorkouts(kit: HealthKit): Promise<HealthWorkout[]> {
+  const filter = { date: { startDate: new Date(Date.now() - ROUTE_AWAITED_MS) } };
+  const options = { filter, limit: WORKOUTS_PER_PAGE, ascending: false };
+  return healthWorkoutsOf(kit, await kit.queryWorkoutSamples(options));
+}
+
+async function healthWorkoutsOf(
+  kit: HealthKit,
+  proxies: readonly WorkoutProxyTyped[],
+): Promise<HealthWorkout[]> {
+  try {
+    return await Promise.all(proxies.map((proxy) => healthWorkoutOf(kit, proxy)));
+  } finally {
+    for (const proxy of proxies) proxy.dispose();
+  }
 }
 
 async function healthWorkoutOf(kit: HealthKit, proxy: WorkoutProxyTyped): Promise<HealthWorkout> {

@@ -94,7 +94,7 @@ describe("Health Connect", () => {
 });
 
 describe("HealthKit", () => {
-  async function read(fields) {
+  async function read(fields, cursor = null) {
     const proxy = {
       workoutActivityType: 37,
       startDate: new Date(START),
@@ -109,14 +109,15 @@ describe("HealthKit", () => {
       WorkoutActivityType: { running: 37 },
       WorkoutEventType: { pause: 1, resume: 2, lap: 3 },
       currentAppSource: () => ({ bundleIdentifier: "app.stomp" }),
-      queryWorkoutSamplesWithAnchor: async () => ({
-        workouts: [proxy],
+      queryWorkoutSamplesWithAnchor: async ({ anchor }) => ({
+        workouts: anchor ? [] : [proxy],
         deletedSamples: [],
         newAnchor: "1",
       }),
+      queryWorkoutSamples: async () => [proxy],
       queryQuantitySamples: async () => [],
     });
-    return (await store.readWorkouts(null)).items[0];
+    return (await store.readWorkouts(cursor)).items[0];
   }
 
   test.each([
@@ -131,6 +132,14 @@ describe("HealthKit", () => {
 
   test("an indoor run is a treadmill run", async () => {
     expect((await read({ metadata: { HKIndoorWorkout: true } })).workout.sport).toBe("treadmill");
+  });
+
+  test("a recent workout comes again, with the route that it has gained", async () => {
+    const locations = [{ date: new Date(START), latitude: 1, longitude: 2, horizontalAccuracy: 4 }];
+
+    const { workout } = await read({ getWorkoutRoutes: async () => [{ locations }] }, "1");
+
+    expect(workout.samples).toMatchObject([{ lat: 1, lon: 2 }]);
   });
 
   test("pauses are kept and other events dropped", async () => {
