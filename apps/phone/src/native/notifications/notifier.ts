@@ -10,6 +10,8 @@ import type {
 } from "../../device/notifications";
 
 const CHANNEL_ID = "alerts";
+/** iOS refuses a time that has passed, and the library first rounds it down to a second. */
+const MIN_LEAD_MS = 2000;
 const { DAILY, DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
 
 export function createNotifier(): Notifier {
@@ -68,8 +70,7 @@ async function setReminders(group: string, reminders: Reminder[]): Promise<void>
       await Notifications.cancelScheduledNotificationAsync(identifier);
   }
   for (const reminder of reminders) {
-    // iOS refuses a time that has passed.
-    if ("atMs" in reminder.when && reminder.when.atMs <= Date.now()) continue;
+    if ("atMs" in reminder.when && reminder.when.atMs < Date.now() + MIN_LEAD_MS) continue;
     await Notifications.scheduleNotificationAsync({
       identifier: `${group}:${reminder.id}`,
       content: contentOf(reminder, { isReminder: true }),
