@@ -45,21 +45,27 @@ export async function findActivityOwner(db: Db, id: string): Promise<string | nu
   return row?.userId ?? null;
 }
 
+/** Not a join, for which PostgreSQL may start from all of the athlete's records. */
+export function selectActivityBodies(db: Db, userId: string) {
+  return db
+    .selectFrom("activity")
+    .select(({ selectFrom }) =>
+      selectFrom("record")
+        .select("body")
+        .whereRef("record.userId", "=", "activity.userId")
+        .where("record.kind", "=", "activity")
+        .whereRef("record.id", "=", "activity.id")
+        .as("body"),
+    )
+    .where("activity.userId", "=", userId);
+}
+
 export async function listActivities(
   db: Db,
   userId: string,
   cursor?: string,
 ): Promise<Page<Activity>> {
-  const query = db
-    .selectFrom("activity")
-    .innerJoin("record", (join) =>
-      join
-        .onRef("record.userId", "=", "activity.userId")
-        .on("record.kind", "=", "activity")
-        .onRef("record.id", "=", "activity.id"),
-    )
-    .select("record.body")
-    .where("activity.userId", "=", userId);
+  const query = selectActivityBodies(db, userId);
   const page = await newestFirstPage(
     query,
     { time: "activity.startAtMs", id: "activity.id" },
@@ -108,6 +114,10 @@ export async function storeTrackBytes(
       conflict.column("activityId").doUpdateSet((row) => ({ bytes: row.ref("excluded.bytes") })),
     )
     .execute();
+}
+
+export async function setUploadTime(db: Db, id: string, uploadedAtMs: number): Promise<void> {
+  await db.updateTable("activity").set({ uploadedAtMs }).where("id", "=", id).execute();
 }
 
 export async function removeActivity(db: Db, { userId, id }: OwnActivity): Promise<void> {

@@ -1,5 +1,6 @@
 import { runOf, startChampionship } from "@stomp/dev/testing/championships";
 import { uploadPhoto } from "@stomp/dev/testing/photos";
+import { trackOfTotals } from "@stomp/rules/activities/summary";
 import { deadlineMs } from "@stomp/rules/championships/championship";
 import { START_MS, trackFrom } from "@stomp/rules/testing/tracks";
 import { expect, test } from "vitest";
@@ -119,4 +120,18 @@ test("a moderator's clearing does not cover a later activity", async () => {
   await athlete.submit();
 
   expect((await athlete.readEntry())?.state).toBe("flagged");
+});
+
+test("a track that comes after the deadline is late, though its manual entry was in time", async () => {
+  const { id, terms, addEntrant, server } = await startChampionship();
+  const athlete = await addEntrant();
+  const run = runOf(1000, 1);
+  const typed = trackOfTotals({ startAtMs: run.startAtMs, durationS: 400, distanceM: 1000 });
+  await athlete.upload(typed, { source: "manual" });
+  server.clock.advanceTo(deadlineMs(terms) + 1);
+
+  await expect(athlete.upload(run, { source: "watch" })).rejects.toMatchObject({ status: 409 });
+
+  const { items } = await athlete.championships.listActivities({ id });
+  expect(items).toMatchObject([{ verdict: "uploadedLate" }]);
 });

@@ -4,7 +4,8 @@ import { befriend, createPost, setConsents } from "@stomp/dev/testing/social";
 import { NOT_FOUND, startWithAthletes } from "@stomp/dev/testing/socialServer";
 import { hasPosition } from "@stomp/rules/recording/track";
 import { samplesOf } from "@stomp/rules/social/together";
-import { trackFrom } from "@stomp/rules/testing/tracks";
+import { HOME, START_MS, trackFrom } from "@stomp/rules/testing/tracks";
+import { DAY_MS } from "@stomp/rules/time";
 import { expect, test } from "vitest";
 
 const RUN = trackFrom().east(3000).build();
@@ -60,6 +61,17 @@ test("what a friend did inside their private zone matches nothing", async () => 
   await friend.upload(nearHome);
 
   expect(await suggestedIds(nearHome)).toEqual([]);
+});
+
+test("a friend's old run, which has no zones yet, matches nothing", async () => {
+  const { friend, suggestedIds } = await startFriends();
+  const oldRun = trackFrom(HOME, START_MS - 40 * DAY_MS)
+    .east(3000)
+    .build();
+
+  await friend.upload(oldRun);
+
+  expect(await suggestedIds(oldRun)).toEqual([]);
 });
 
 test("only friends can be tagged", async () => {

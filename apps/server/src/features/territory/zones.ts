@@ -25,6 +25,16 @@ export function readActiveZones(db: Db, userId: string): Promise<Zone[]> {
   return selectZones(db, userId).where("isActive", "=", 1).execute();
 }
 
+/** Also a zone that is switched off counts, since the athlete has chosen to show that place. */
+export async function hasZonesOver(
+  db: Db,
+  userId: string,
+  places: readonly Position[],
+): Promise<boolean> {
+  const zones = await selectZones(db, userId).execute();
+  return places.every((place) => isPrivatePosition(place, zones));
+}
+
 type Endpoints = { userId: string; endpoints: readonly Position[]; random: Random; nowMs: number };
 
 /**
@@ -92,10 +102,13 @@ export async function storeZone(
   const keys = keysIn(boundsAround(zone, zone.radiusM)).filter(
     (key) => isPrivateCell(key, zones) === zone.isActive,
   );
+  if (keys.length === 0) return;
   const changed = await db
     .updateTable("cellShare")
     .set({ isPrivate: isActive })
     .where("holderId", "=", userId)
+    // Without the range, PostgreSQL may read every share of the athlete's.
+    .where((share) => share.between("cellKey", Math.min(...keys), Math.max(...keys)))
     .where(isAnyOf(db, "cellKey", keys))
     .where("isPrivate", "!=", isActive)
     .returning("cellKey")

@@ -12,6 +12,7 @@ import {
   findActivityOwner,
   readTrackBytes,
   removeActivity,
+  setUploadTime,
   storeTrackBytes,
   type OwnActivity,
 } from "../../features/activities/queries";
@@ -172,7 +173,10 @@ async function takeTrack(
     before,
   });
   await storeTrackBytes(context.db, before.id, duplicate.trackBytes);
-  await followChange(context.db, { userId, before, after, nowMs: context.clock.nowMs() });
+  const nowMs = context.clock.nowMs();
+  // A typed entry must not hold a championship's deadline open for a track.
+  if (before.source === "manual") await setUploadTime(context.db, before.id, nowMs);
+  await followChange(context.db, { userId, before, after, nowMs });
   return after;
 }
 
