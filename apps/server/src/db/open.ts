@@ -45,7 +45,8 @@ function postgres(connectionString: string, logger: Logger): Dialect {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types });
+  // Compiling a statement to machine code takes longer than any of ours runs.
+  const pool = new pg.Pool({ connectionString, types, options: "-c jit=off" });
   // Without listeners, a connection that is cut would end the process.
   const logLoss = (error: Error) => logger.warn({ error }, "database connection lost");
   pool.on("error", logLoss).on("connect", (client) => client.on("error", logLoss));

@@ -5,6 +5,7 @@ import { analyseTrack } from "@stomp/rules/recording/analyser";
 import { decodeTrack } from "@stomp/rules/recording/trackFormat";
 import { DAY_MS } from "@stomp/rules/time";
 import type { Db } from "../../db/database";
+import { selectActivityBodies } from "../activities/queries";
 
 /** No track lasts longer, which keeps the search from reading the athlete's whole history. */
 const LONGEST_ACTIVITY_MS = 366 * DAY_MS;
@@ -37,17 +38,9 @@ async function listOverlapping(
   { analysis }: Outing,
   sources: readonly Source[],
 ): Promise<StoredOuting[]> {
-  const rows = await db
-    .selectFrom("activity")
+  const rows = await selectActivityBodies(db, userId)
     .innerJoin("activityTrack", "activityTrack.activityId", "activity.id")
-    .innerJoin("record", (join) =>
-      join
-        .onRef("record.userId", "=", "activity.userId")
-        .on("record.kind", "=", "activity")
-        .onRef("record.id", "=", "activity.id"),
-    )
-    .select(["record.body", "activityTrack.bytes"])
-    .where("activity.userId", "=", userId)
+    .select("activityTrack.bytes")
     .where("activity.startAtMs", ">=", analysis.startAtMs - LONGEST_ACTIVITY_MS)
     .where("activity.startAtMs", "<", analysis.endAtMs)
     .where("activity.endAtMs", ">", analysis.startAtMs)

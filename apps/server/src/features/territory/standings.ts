@@ -86,7 +86,9 @@ function summaryOf(cellKey: CellKey, shares: Contribution[], nowMs: number): Sum
 
 async function upsertSummaries(db: Db, summaries: SummaryRow[]): Promise<void> {
   if (summaries.length === 0) return;
-  await insertRows(db, "cellSummary", summaries)
+  // Rivals that lock cells in the same order cannot deadlock, and neighbours are stored together.
+  const inKeyOrder = [...summaries].sort((a, b) => a.cellKey - b.cellKey);
+  await insertRows(db, "cellSummary", inKeyOrder)
     .onConflict((conflict) =>
       conflict.column("cellKey").doUpdateSet(({ ref }) => ({
         ownerId: ref("excluded.ownerId"),
