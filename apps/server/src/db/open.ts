@@ -2,7 +2,14 @@ import { mkdirSync } from "node:fs";
 import { readdir } from "node:fs/promises";
 import { join, parse } from "node:path";
 import Sqlite from "better-sqlite3";
-import { Kysely, Migrator, PostgresDialect, SqliteAdapter, SqliteDialect } from "kysely";
+import {
+  CompiledQuery,
+  Kysely,
+  Migrator,
+  PostgresDialect,
+  SqliteAdapter,
+  SqliteDialect,
+} from "kysely";
 import type { Dialect, Migration } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
@@ -45,12 +52,17 @@ function postgres(connectionString: string, logger: Logger): Dialect {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  // Compiling a statement to machine code takes longer than any of ours runs.
-  const pool = new pg.Pool({ connectionString, types, options: "-c jit=off" });
+  const pool = new pg.Pool({ connectionString, types });
   // Without listeners, a connection that is cut would end the process.
   const logLoss = (error: Error) => logger.warn({ error }, "database connection lost");
   pool.on("error", logLoss).on("connect", (client) => client.on("error", logLoss));
-  return new PostgresDialect({ pool: keepingPostgresStatements(pool) });
+  return new PostgresDialect({
+    pool: keepingPostgresStatements(pool),
+    async onCreateConnection(connection) {
+      // Compiling a statement to machine code takes longer than any of ours runs.
+      await connection.executeQuery(CompiledQuery.raw("set jit = off"));
+    },
+  });
 }
 
 async function getMigrations(): Promise<Record<string, Migration>> {

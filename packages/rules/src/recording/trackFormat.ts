@@ -130,14 +130,19 @@ function writeColumn(writer: Pbf, column: Column, scale: number): void {
 function readColumn(reader: Pbf, scale: number): Column {
   const count = reader.readVarint();
   checkFixCount(count);
-  const column: Column = [];
+  const column: Column = new Array(count);
   let previous = 0;
   for (let index = 0; index < count; index++) {
-    const stored = reader.readSVarint();
+    const stored = signedOf(reader.readVarint());
     previous += stored > 0 ? stored - 1 : stored;
-    column.push(stored === 0 ? undefined : previous / scale);
+    column[index] = stored === 0 ? undefined : previous / scale;
   }
   return column;
+}
+
+/** What `readSVarint` does, without its slow remainder of a float. */
+function signedOf(zigzag: number): number {
+  return zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2;
 }
 
 /** Unpacks a little at a time, so that a small upload cannot swell to fill the memory. */

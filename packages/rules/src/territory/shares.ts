@@ -34,24 +34,31 @@ export function fadedBeforeMs(nowMs: number): number {
   return (utcDayNumber(nowMs) - DECAY_DAYS + 1) * DAY_MS;
 }
 
+type DatedShare = Share & { sinceMs: number };
+
 export function standingOf(contributions: readonly Contribution[], nowMs: number): CellStanding {
-  const earliestFirst = [...contributions].sort(
-    (a, b) => a.endAtMs - b.endAtMs || (a.holderId < b.holderId ? -1 : 1),
-  );
-  const weights = new Map<string, number>();
-  for (const contribution of earliestFirst) {
+  const shares = new Map<string, DatedShare>();
+  for (const contribution of contributions) {
+    const { holderId, endAtMs } = contribution;
     const weight = weightOf(contribution, nowMs);
-    if (weight > 0)
-      weights.set(contribution.holderId, (weights.get(contribution.holderId) ?? 0) + weight);
+    if (weight === 0) continue;
+    const share = shares.get(holderId) ?? { holderId, weight: 0, sinceMs: endAtMs };
+    share.weight += weight;
+    share.sinceMs = Math.min(share.sinceMs, endAtMs);
+    shares.set(holderId, share);
   }
 
-  const totalWeight = sumOf(weights.values(), (weight) => weight);
-  // The sort is stable, so a tie goes to whoever's activity ended first.
-  const holders = [...weights]
-    .map(([holderId, weight]) => ({ holderId, weight }))
+  const totalWeight = sumOf(shares.values(), ({ weight }) => weight);
+  const holders = [...shares.values()]
     .filter(({ weight }) => isPartialDomain(weight, totalWeight))
-    .sort((a, b) => b.weight - a.weight);
+    .sort(strongestFirst)
+    .map(({ holderId, weight }) => ({ holderId, weight }));
   return { totalWeight, holders };
+}
+
+/** A tie goes to whoever's activity ended first. */
+function strongestFirst(a: DatedShare, b: DatedShare): number {
+  return b.weight - a.weight || a.sinceMs - b.sinceMs || (a.holderId < b.holderId ? -1 : 1);
 }
 
 export function ownerOf({ totalWeight, holders: [strongest] }: CellStanding): string | null {
