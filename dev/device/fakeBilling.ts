@@ -30,6 +30,7 @@ export function createFakeBilling({
       return receiptOf(token);
     },
     restore: listReceipts,
+    finishAll: async () => {},
     async manage() {
       await ask("A phone opens its store here. Use the controls beside the preview instead.", "OK");
     },

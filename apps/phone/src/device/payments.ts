@@ -18,6 +18,8 @@ export interface BillingProvider {
   purchase(accountId: string): Promise<PurchaseResult>;
   /** May ask for the store account's password. */
   restore(): Promise<Receipt[]>;
+  /** Finishes what came without a purchase in the app, such as renewals. What is owned stays listed. */
+  finishAll(): Promise<void>;
   /** Opens the store's own page for cancelling or changing the way to pay. */
   manage(): Promise<void>;
 }

@@ -53,8 +53,11 @@ export function isSubscribed({ state }: SubscriptionReply): boolean {
 async function catchUp(session: Session): Promise<void> {
   const { billing } = session.device;
   const subscription = await session.queryClient.fetchQuery(checkQuery(session));
-  if (isSubscribed(subscription) || !subscription.stores.includes(billing.store)) return;
-  for (const receipt of (await billing.getState()).receipts) await redeem(session, receipt);
+  if (!subscription.stores.includes(billing.store)) return;
+  const receipts = isSubscribed(subscription) ? [] : (await billing.getState()).receipts;
+  for (const receipt of receipts) await redeem(session, receipt);
+  // The App Store would answer a later purchase with a renewal that was left unfinished.
+  await billing.finishAll();
 }
 
 function checkQuery(session: Session) {

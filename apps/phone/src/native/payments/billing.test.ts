@@ -1,5 +1,5 @@
 import { MONTHLY_PRODUCT_ID } from "@stomp/contract/subscription/endpoints";
-import type { ProductSubscription, Purchase } from "expo-iap";
+import type { ProductSubscription, Purchase, PurchaseIOS } from "expo-iap";
 import { createBilling, type Iap } from "./billing";
 
 const PRICE = { displayPrice: "€4.99", price: 4.99 };
@@ -26,6 +26,7 @@ const PURCHASE: Purchase = {
   store: "google",
   transactionDate: 0,
 };
+const RENEWAL: PurchaseIOS = { ...PURCHASE, id: "2", transactionId: "2", store: "apple" };
 
 function buildIap(purchase = PURCHASE) {
   const listeners = new Set<(purchase: Purchase) => void>();
@@ -35,6 +36,7 @@ function buildIap(purchase = PURCHASE) {
     initConnection: async () => true,
     fetchProducts: async () => [PRODUCT],
     getAvailablePurchases: async () => [purchase, { ...purchase, productId: "other" }],
+    getPendingTransactionsIOS: async () => [RENEWAL],
     restorePurchases: async () => {},
     deepLinkToSubscriptions: async () => {},
     finishTransaction: async (transaction) => void finished.push(transaction.purchase),
@@ -87,6 +89,26 @@ test("closing the store's sheet is no failure", async () => {
   };
 
   expect(await createBilling(iap, "appStore").purchase("account-1")).toBe("cancelled");
+});
+
+test("a transaction that StoreKit announces again still answers the purchase", async () => {
+  const { iap } = buildIap();
+  const purchaseUpdatedListener: Iap["purchaseUpdatedListener"] = (listener, options) =>
+    iap.purchaseUpdatedListener(options?.dedupeTransactionIOS === false ? listener : () => {});
+  const billing = createBilling({ ...iap, purchaseUpdatedListener }, "appStore");
+
+  expect(await billing.purchase("account-1")).toMatchObject({ token: "token-1" });
+});
+
+test.each([
+  { store: "appStore", expected: [RENEWAL] },
+  { store: "googlePlay", expected: [] },
+] as const)("$store has $expected.length renewals to finish", async ({ store, expected }) => {
+  const { iap, finished } = buildIap();
+
+  await createBilling(iap, store).finishAll();
+
+  expect(finished).toEqual(expected);
 });
 
 test("only our subscription is restored and finished", async () => {

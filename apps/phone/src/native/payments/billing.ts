@@ -10,6 +10,7 @@ export type Iap = Pick<
   | "purchaseUpdatedListener"
   | "purchaseErrorListener"
   | "getAvailablePurchases"
+  | "getPendingTransactionsIOS"
   | "restorePurchases"
   | "finishTransaction"
   | "deepLinkToSubscriptions"
@@ -21,6 +22,9 @@ const RESULT_BY_ERROR_CODE: Record<string, PurchaseResult> = {
   "deferred-payment": "pending",
   pending: "pending",
 };
+
+/** StoreKit may answer with a transaction that it has announced before, which the library would keep back. */
+const HEAR_REPEATS = { dedupeTransactionIOS: false };
 
 export function createBilling(
   iap: Iap,
@@ -59,7 +63,7 @@ export function createBilling(
       listeners.push(
         iap.purchaseUpdatedListener((purchase) => {
           if (isMonthly(purchase)) resolve(receiptOf(purchase) ?? "pending");
-        }),
+        }, HEAR_REPEATS),
         iap.purchaseErrorListener(fail),
       );
       iap.requestPurchase({ type: "subs", request }).catch(fail);
@@ -90,6 +94,12 @@ export function createBilling(
       await iap.initConnection();
       await iap.restorePurchases();
       return listReceipts();
+    },
+    async finishAll() {
+      if (store !== "appStore") return;
+      await iap.initConnection();
+      for (const purchase of await iap.getPendingTransactionsIOS())
+        await iap.finishTransaction({ purchase, isConsumable: false });
     },
     async manage() {
       await iap.deepLinkToSubscriptions({
