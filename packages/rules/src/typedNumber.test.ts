@@ -10,6 +10,7 @@ test.each(["93,5", "93.5", " 93.5 "])("%j is 93.5", (text) => {
 test.each([
   ["935", "outOfRange"],
   ["9,3,5", "notANumber"],
+  ["9 3", "notANumber"],
   ["", "notANumber"],
 ])("%j is refused as %s", (text, problem) => {
   expect(parseTypedNumber(text, BODY_WEIGHT_KG)).toEqual({ problem });
@@ -17,6 +18,10 @@ test.each([
 
 test("1,500 is fifteen hundred where only that fits", () => {
   expect(parseTypedNumber("1,500", { min: 800, max: 6000 })).toEqual({ value: 1500 });
+});
+
+test("a space may set off the thousands", () => {
+  expect(parseTypedNumber("1 500", { min: 0, max: 6000 })).toEqual({ value: 1500 });
 });
 
 test("1,500 is ambiguous where both readings fit", () => {

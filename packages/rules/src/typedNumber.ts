@@ -3,6 +3,8 @@ export type TypedNumber =
 
 /** Reads a number as people type it, with a comma or a point before its decimals. */
 export function parseTypedNumber(text: string, range: { min: number; max: number }): TypedNumber {
+  // A space between digits can only set off thousands. "1 5" may be a slip for 1.5, and is not 15.
+  if (/\d\s+(?!\d{3}\b)\d/.test(text)) return { problem: "notANumber" };
   const digits = text.replace(/\s/g, "").replace(",", ".");
   if (!/^(\d+\.?\d*|\.\d+)$/.test(digits)) return { problem: "notANumber" };
 
