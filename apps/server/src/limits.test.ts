@@ -36,6 +36,12 @@ const trackOf = (pointCount: number) =>
     .build();
 const jsonOf = (sizeBytes: number) => "{}".padEnd(sizeBytes);
 
+function rideAcross(cellCount: number) {
+  const ride = trackFrom(moveBy(HOME, 75, 0), Date.now() - 4 * DAY_MS);
+  for (let cell = 1; cell < cellCount; cell++) ride.jump(0, -150, 15);
+  return { ...uploadOf(ride.build()), sport: "cycle" };
+}
+
 function gpxOf(pointCount: number): string {
   const points = trackOf(pointCount).fixes.map(
     ({ lat, lon, atMs }) =>
@@ -96,6 +102,7 @@ const JUST_PAST_A_LIMIT = [
     (athlete) => send(athlete, "/activities", JSON.stringify(uploadOf(trackOf(250_001)))),
   ],
   ["250,000 points", (athlete) => postFile(athlete, gpxOf(250_001))],
+  ["20,000 cells", (athlete) => send(athlete, "/activities", JSON.stringify(rideAcross(20_001)))],
   ["1 MB", (athlete) => send(athlete, "/records", jsonOf(MB + 1))],
   ["16 MB", (athlete) => send(athlete, "/activities", jsonOf(16 * MB + 1))],
   ["64 MB", (athlete) => postFile(athlete, Buffer.alloc(64 * MB + 1))],

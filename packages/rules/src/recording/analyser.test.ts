@@ -94,6 +94,13 @@ describe("auto-pause", () => {
     );
   });
 
+  test.each([undefined, -1, 0])("works where the phone always reports the speed %s", (speedMps) => {
+    const track = trackFrom().east(100).stand(15).east(100).build();
+    const fixes = track.fixes.map((fix) => ({ ...fix, speedMps }));
+
+    expect(analyseTrack({ ...track, fixes }, "run")).toMatchObject({ movingS: 80, pausedS: 15 });
+  });
+
   test("ignores a stop of under ten seconds", () => {
     expect(analyseTrack(trackFrom().east(100).stand(8).east(100).build(), "run").pausedS).toBe(0);
   });
@@ -115,6 +122,18 @@ describe("auto-pause", () => {
     );
 
     expect(analysis).toMatchObject({ distanceM: expect.closeTo(210, 0), pausedS: 30 });
+  });
+
+  test.each([
+    [14, 5, "autoPaused"],
+    [17, 5, "moving"],
+    [28, 10, "autoPaused"],
+    [32, 10, "moving"],
+  ])("a slow %i m from the stop at an accuracy of %i m is %s", (awayM, accuracyM, status) => {
+    const track = trackFrom().east(100).stand(30).east(awayM, 0.7).build();
+    const fixes = track.fixes.map((fix) => ({ ...fix, accuracyM }));
+
+    expect(analyseLive({ ...track, fixes }).statusAt(track.endAtMs)).toBe(status);
   });
 
   test("switched off, counts standing as moving time", () => {
@@ -141,6 +160,12 @@ describe("a manual pause", () => {
     const track = trackFrom().east(100).event("pause").east(500).event("resume").east(100).build();
 
     expect(analyseTrack(track, "run").distanceM).toBeCloseTo(200, 0);
+  });
+
+  test("adds no cells", () => {
+    const track = trackFrom().east(100).event("pause").east(500).build();
+
+    expect(analyseTrack(track, "run").cellMetres.has(cellAt(moveBy(HOME, 375, 0)))).toBe(false);
   });
 
   test("ends only by hand", () => {

@@ -1,5 +1,5 @@
 import { startMoneyServer } from "@stomp/dev/testing/money";
-import { trackFrom } from "@stomp/rules/testing/tracks";
+import { HOME, trackFrom } from "@stomp/rules/testing/tracks";
 import { DAY_MS } from "@stomp/rules/time";
 import { expect, test } from "vitest";
 import { requirePremium } from "./subscription";
@@ -34,6 +34,20 @@ test("after expiry recording and History go on", async () => {
   await athlete.upload(trackFrom().east(1000, 3).build());
 
   expect((await athlete.api.activities.list({})).items).toHaveLength(1);
+});
+
+test.each([
+  ["GET", "/me/export", undefined],
+  ["PATCH", "/me/consents", { changes: { social: false }, seenVersion: 0 }],
+  ["POST", "/me/zones", HOME],
+  ["DELETE", "/me", undefined],
+])("after expiry %s %s stays open", async (method, path, body) => {
+  const { athlete } = await athleteAfter(15 * DAY_MS);
+  const headers = { "content-type": "application/json" };
+
+  const reply = await athlete.fetch(path, { method, headers, body: JSON.stringify(body) });
+
+  expect(reply.ok, await reply.text()).toBe(true);
 });
 
 test("a validated purchase subscribes", async () => {
