@@ -48,6 +48,8 @@ export const pageQuery = z.object({
     .optional(),
 });
 
+export const pageById = pageQuery.extend({ id });
+
 export function pageOf<Item extends z.ZodType>(item: Item) {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }

@@ -8,7 +8,6 @@ import { professionalsRecords } from "./professionals/records";
 import { progressRecords } from "./progress/records";
 import { scheduleRecords } from "./schedule/records";
 import { socialRecords } from "./social/records";
-import { subscriptionRecords } from "./subscription/records";
 import { territoryRecords } from "./territory/records";
 
 /** Every kind of synced record. A new kind needs no new sync code. */
@@ -22,7 +21,6 @@ export const recordKinds = {
   ...progressRecords,
   ...scheduleRecords,
   ...socialRecords,
-  ...subscriptionRecords,
   ...territoryRecords,
 };
 

@@ -1,7 +1,18 @@
 import { oc } from "@orpc/contract";
 import * as z from "zod";
 import { appearance, namedAthlete } from "../account/schemas";
-import { byId, done, id, instantMs, pageOf, pageQuery, position, text, timeZone } from "../common";
+import {
+  byId,
+  done,
+  id,
+  instantMs,
+  pageById,
+  pageOf,
+  pageQuery,
+  position,
+  text,
+  timeZone,
+} from "../common";
 import { EVENT_AUDIENCES } from "./kinds";
 
 export const eventFields = z.object({
@@ -50,6 +61,6 @@ export const eventEndpoints = {
   leave: oc.route({ method: "DELETE", path: "/events/{id}/attendance" }).input(byId).output(done),
   listAttendees: oc
     .route({ method: "GET", path: "/events/{id}/attendees" })
-    .input(pageQuery.extend({ id }))
+    .input(pageById)
     .output(pageOf(namedAthlete)),
 };

@@ -2,7 +2,7 @@ import { oc } from "@orpc/contract";
 import * as z from "zod";
 import { appearance, namedAthlete } from "../account/schemas";
 import { sharedActivity } from "../activities/schemas";
-import { byId, done, id, pageOf, pageQuery, text } from "../common";
+import { byId, done, id, pageById, pageOf, pageQuery, text } from "../common";
 import { POST_AUDIENCES } from "./kinds";
 
 export const MAX_POST_PHOTOS = 4;
@@ -54,8 +54,6 @@ export type Post = z.infer<typeof post>;
 
 export const commentDraft = z.object({ id, postId: id, text: text(MAX_COMMENT_LENGTH).min(1) });
 export type CommentDraft = z.infer<typeof commentDraft>;
-
-const pageById = pageQuery.extend({ id });
 
 export const postEndpoints = {
   feed: oc.route({ method: "GET", path: "/feed" }).input(pageQuery).output(pageOf(post)),

@@ -1,4 +1,5 @@
 import { groupBy } from "../lists";
+import { isCompetitive } from "../progress/effort";
 import type { Day } from "../time";
 import type { BestEffort } from "./bestEfforts";
 import type { Source, Sport } from "./sport";
@@ -26,7 +27,7 @@ export type PersonalRecord = {
 /** The shortest distance first. Equalling a record does not break it. */
 export function personalRecordsOf(activities: readonly Summary[]): PersonalRecord[] {
   const efforts = activities
-    .filter(countsForRecords)
+    .filter(isCompetitive)
     .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt))
     .flatMap(({ id, sport, day, bestEfforts }) =>
       bestEfforts.map(({ distanceM, timeS }) => ({
@@ -48,8 +49,4 @@ export function personalRecordsOf(activities: readonly Summary[]): PersonalRecor
       return record;
     })
     .sort((a, b) => a.distanceM - b.distanceM);
-}
-
-export function countsForRecords({ source, status }: Pick<Summary, "source" | "status">): boolean {
-  return status === "saved" && source !== "manual";
 }

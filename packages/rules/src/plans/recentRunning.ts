@@ -1,9 +1,9 @@
 import { MILE_M, type BestEffort } from "../activities/bestEfforts";
-import { countsForRecords } from "../activities/personalRecords";
 import { isRun, type Source, type Sport } from "../activities/sport";
 import type { ActivityStatus } from "../activities/summary";
 import { isInRange, lastDays, type DayRange } from "../calendar";
 import { sumOf } from "../lists";
+import { isCompetitive } from "../progress/effort";
 import type { Day } from "../time";
 import { predictedTimeS, vdotOf } from "./paces";
 
@@ -79,7 +79,7 @@ export function currentVdotOf(
   const efforts = activities
     .filter(
       (activity) =>
-        activity.sport === "run" && countsForRecords(activity) && isInRange(activity.day, days),
+        activity.sport === "run" && isCompetitive(activity) && isInRange(activity.day, days),
     )
     .flatMap(({ bestEfforts }) => bestEfforts.filter(({ distanceM }) => distanceM >= MILE_M));
   if (fiveKilometreS !== null) efforts.push({ distanceM: 5000, timeS: fiveKilometreS });

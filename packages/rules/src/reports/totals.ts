@@ -1,4 +1,4 @@
-import type { Sport } from "../activities/sport";
+import { isRun, type Sport } from "../activities/sport";
 import type { ActivityStatus } from "../activities/summary";
 import { stepsByDay, type StepCount } from "../health/steps";
 import type { WeightReading } from "../health/weightTrend";
@@ -45,9 +45,7 @@ export function totalsOf({
   moods,
 }: Entries): Totals {
   const counted = activities.filter(({ status }) => status === "saved");
-  const runs = counted.filter(
-    ({ sport, distanceM }) => (sport === "run" || sport === "treadmill") && distanceM > 0,
-  );
+  const runs = counted.filter(({ sport, distanceM }) => isRun(sport) && distanceM > 0);
   const itemised = meals.filter(({ items }) => items.length > 0);
   return {
     distanceM: tally(counted, ({ distanceM }) => distanceM),

@@ -2,14 +2,13 @@ import { randomUUID } from "node:crypto";
 import { liveChannel, mapChannels } from "@stomp/contract/live/channels";
 import { eastOfHome, goLive, IN_PUBLIC_M } from "@stomp/dev/testing/live";
 import { befriend, follow, setConsents, socialAthlete } from "@stomp/dev/testing/social";
+import { NOT_FOUND } from "@stomp/dev/testing/socialServer";
 import { openSocket } from "@stomp/dev/testing/socket";
 import { startTestServer } from "@stomp/dev/testing/testServer";
 import { trackFrom } from "@stomp/rules/testing/tracks";
 import { HOUR_MS, MINUTE_MS } from "@stomp/rules/time";
 import { describe, expect, test } from "vitest";
 import { forgetExpiredShares } from "./shares";
-
-const NOT_FOUND = { code: "NOT_FOUND" };
 
 async function runWithListeningFriend() {
   const server = await startTestServer();

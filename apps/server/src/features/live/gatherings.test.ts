@@ -8,12 +8,11 @@ import {
   setConsents,
   socialAthlete,
 } from "@stomp/dev/testing/social";
+import { NOT_FOUND } from "@stomp/dev/testing/socialServer";
 import { openSocket } from "@stomp/dev/testing/socket";
 import { startTestServer } from "@stomp/dev/testing/testServer";
 import { describe, expect, test } from "vitest";
 import { revokeRole } from "../account/roles";
-
-const NOT_FOUND = { code: "NOT_FOUND" };
 
 describe("an event's map", () => {
   async function eventOfTwo() {

@@ -1,9 +1,8 @@
 import { runOf, startChampionship } from "@stomp/dev/testing/championships";
 import { uploadPhoto } from "@stomp/dev/testing/photos";
+import { NOT_FOUND } from "@stomp/dev/testing/socialServer";
 import { START_MS } from "@stomp/rules/testing/tracks";
 import { describe, expect, test } from "vitest";
-
-const NOT_FOUND = { code: "NOT_FOUND" };
 
 function drive() {
   const track = runOf(2400, 0, 12);
