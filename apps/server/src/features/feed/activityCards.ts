@@ -56,18 +56,16 @@ export async function makeActivityCard(
 async function readCardStates(db: Db, activities: OwnActivity[]) {
   const rows = await db
     .selectFrom("activity")
-    .innerJoin("record", (join) =>
-      join.onRef("record.id", "=", "activity.id").onRef("record.userId", "=", "activity.userId"),
-    )
     .leftJoin("activityCard", "activityCard.activityId", "activity.id")
-    .select([
-      "activity.id",
-      "activity.userId",
-      "record.version",
-      "card",
-      "fingerprint as storedFingerprint",
-    ])
-    .where("record.kind", "=", "activity")
+    .select(["activity.id", "activity.userId", "card", "fingerprint as storedFingerprint"])
+    .select(({ selectFrom }) =>
+      selectFrom("record")
+        .select("version")
+        .whereRef("record.userId", "=", "activity.userId")
+        .where("record.kind", "=", "activity")
+        .whereRef("record.id", "=", "activity.id")
+        .as("version"),
+    )
     .where(
       "activity.id",
       "in",

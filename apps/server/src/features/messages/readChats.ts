@@ -46,7 +46,8 @@ export async function listMessages(
       .selectAll()
       .where("threadId", "=", thread.id)
       .where(isSeenBy(viewerId, "message.senderId")),
-    { time: "message.sequence", id: "message.id" },
+    // The sequence is unique here. With the id as well, the index could not give the order.
+    { time: "message.sequence", id: "message.sequence" },
     cursor,
   );
   const athleteIds = items.map(({ senderId }) => senderId);

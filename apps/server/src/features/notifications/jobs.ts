@@ -13,6 +13,7 @@ export const forgetOldNotifications: Job = {
         .selectFrom("notification")
         .select("id")
         .where("atMs", "<", clock.nowMs() - NOTIFICATION_LIFE_MS)
+        .orderBy("atMs")
         .limit(ROWS_PER_STATEMENT);
       const { numDeletedRows } = await db
         .deleteFrom("notification")

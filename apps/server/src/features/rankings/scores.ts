@@ -73,6 +73,7 @@ export const forgetEndedScores: Job = {
           .select("userId")
           .where("period", "=", period)
           .where("firstDay", "<", firstDay)
+          .orderBy("firstDay")
           .limit(ROWS_PER_STATEMENT);
         const { numDeletedRows } = await db
           .deleteFrom("score")

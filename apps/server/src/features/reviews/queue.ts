@@ -14,7 +14,8 @@ export async function listQueue(
   moderatorId: string,
   { championshipId, cursor }: { championshipId?: string; cursor?: string },
 ): Promise<Page<QueuedReview>> {
-  const waiting = selectWaiting(db, moderatorId);
+  // No decision is set here, but PostgreSQL takes the index's order only from its first column on.
+  const waiting = selectWaiting(db, moderatorId).orderBy("decision");
   const query = championshipId ? waiting.where("championship.id", "=", championshipId) : waiting;
   const page = await oldestFirstPage(query, { time: "review.openedAtMs", id: "review.id" }, cursor);
   const athleteIds = page.items.map(({ userId }) => userId);

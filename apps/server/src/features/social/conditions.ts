@@ -6,7 +6,7 @@ import type { TieKind } from "../../db/tables/social";
 
 export type Condition = Expression<SqlBool>;
 
-const { and, eb, exists, not, selectFrom } = expressionBuilder<Tables, never>();
+const { and, eb, exists, not, or, selectFrom } = expressionBuilder<Tables, never>();
 
 /** The athlete has opted in and is not suspended, and neither of the two has blocked the other. */
 export function isSeenBy(viewerId: string, athleteColumn: string): Condition {
@@ -62,10 +62,11 @@ export function isRouteWelcomeTo(viewerId: string): Condition {
     .select("abuseReport.id")
     .where("reporterId", "=", viewerId)
     .where("targetId", "=", sql.ref<string>("route.id"));
-  const blockedAuthor = selectFrom("user as author")
-    .select("author.id")
-    .where("author.id", "=", sql.ref<string>("route.authorId"))
-    .where("author.rankingVisible", "=", 1)
-    .where(not(hasNoBlockWith(viewerId, "author.id")));
-  return and([not(exists(report)), not(exists(blockedAuthor))]);
+  const isAuthorNamed = selectFrom("user as author")
+    .select("author.rankingVisible")
+    .where("author.id", "=", sql.ref<string>("route.authorId"));
+  return and([
+    not(exists(report)),
+    or([hasNoBlockWith(viewerId, "route.authorId"), eb(isAuthorNamed, "=", 0)]),
+  ]);
 }

@@ -28,6 +28,7 @@ export async function eraseSomeShares(db: Db, holderId: string): Promise<number>
     .selectFrom("cellShare")
     .select(["activityId", "cellKey"])
     .where("holderId", "=", holderId)
+    .orderBy("endAtMs")
     .limit(ROWS_PER_STATEMENT)
     .$asTuple("activityId", "cellKey");
   const { numDeletedRows } = await db

@@ -8,7 +8,7 @@ import { recordLosses } from "./recordLosses";
 import { refreshSummaries } from "./standings";
 
 const DECAY_BATCH_CELLS = 200;
-const ANNOUNCE_BATCH_LOSSES = 500;
+const ANNOUNCE_BATCH_LOSSES = 200;
 /** The wait gathers losses into one notice, and hides the minute at which a rival finished. */
 const ANNOUNCE_EVERY_MS = 15 * MINUTE_MS;
 
@@ -29,6 +29,7 @@ async function decaySomeCells(db: Db, nowMs: number): Promise<number> {
     .selectFrom("cellSummary")
     .select("cellKey")
     .where("utcDay", "<", utcDayNumber(nowMs))
+    .orderBy("utcDay")
     .limit(DECAY_BATCH_CELLS)
     .execute();
   const losses = await refreshSummaries(
