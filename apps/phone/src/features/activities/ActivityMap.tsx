@@ -1,7 +1,8 @@
 import { boundsOf, type Bounds, type Position } from "@stomp/rules/geo";
+import { cellAt } from "@stomp/rules/territory/grid";
 import { useMemo } from "react";
 import { scaledBounds } from "../../ui/map/camera";
-import { HeroMap, useHeroView } from "../../ui/map/HeroMap";
+import { HeroMap } from "../../ui/map/HeroMap";
 import { trackLines } from "../../ui/map/trackLines";
 import type { Cell } from "../territory/cellCache";
 import { cellShapes } from "../territory/cellShapes";
@@ -19,15 +20,18 @@ type ActivityMapProps = {
   estimatedCells?: Cell[];
 };
 
+/** A track on the cells that it crosses. Those around it would only drown it. */
 export function ActivityMap({ lines, estimatedCells }: ActivityMapProps) {
   const palette = usePalette();
   const focus = useMemo(() => focusOnTrack(lines)!, [lines]);
-  const { cells, blockLevel } = useCells(useHeroView(focus).bounds);
+  const { cells, blockLevel } = useCells(focus);
   const content = useMemo(() => {
-    const shown = new Map(cells);
-    if (blockLevel === null) for (const cell of estimatedCells ?? []) shown.set(cell.key, cell);
+    // A wide view comes in blocks, whose owner says nothing about any one cell.
+    const crossedKeys = new Set(blockLevel === null ? lines.flat().map(cellAt) : []);
+    const shown = new Map([...cells].filter(([key]) => crossedKeys.has(key)));
+    for (const cell of estimatedCells ?? []) shown.set(cell.key, cell);
     return {
-      shapes: cellShapes(shown.values(), palette, blockLevel),
+      shapes: cellShapes(shown.values(), palette),
       lines: trackLines("track", lines, palette.text),
       pins: [{ key: "finish", position: lines.at(-1)!.at(-1)!, colour: palette.blue }],
     };

@@ -127,3 +127,20 @@ test("a tap that leads to a tab closes the screens above it", async () => {
   expect(await see("Today")).toBeOnTheScreen();
   expect(screen.queryByText("Quiet hours", { includeHiddenElements: true })).toBeNull();
 });
+
+test("an athlete is not offered the switches of a role", async () => {
+  await openApp();
+
+  await openFromMenu("Notifications");
+
+  await see("Order updates");
+  expect(screen.queryByText("Order queue")).toBeNull();
+});
+
+test("a store operator is offered the switch for new orders", async () => {
+  await openApp({ role: "store" });
+
+  await openFromMenu("Notifications");
+
+  expect(await screen.findByRole("switch", { name: "Order queue" })).toBeOnTheScreen();
+});

@@ -23,18 +23,21 @@ export function RecordingBar() {
   const { sport, status, distanceM, movingS } = progress;
   const state = t(status === "moving" ? "recording" : "paused");
   const title = isUnderWay(progress) ? state : t("notSaved");
-  const figures = `${format.distance(distanceM)} · ${format.duration(movingS)}`;
+  const figures = [format.distance(distanceM), format.duration(movingS)];
   return (
     <Touchable
-      label={`${t("backToRecording")}: ${title}, ${figures}`}
+      label={`${t("backToRecording")}: ${title}, ${figures.join(", ")}`}
       onPress={() => navigation.navigate(isUnderWay(progress) ? "Recording" : "Summary")}
       style={[styles.bar, { backgroundColor: colours.card, borderColor: colours.accent }]}
     >
       <Icon icon={SPORT_ICONS[sport]} colour={status === "moving" ? "accent" : "orange"} />
-      <Text variant="strong" numberOfLines={1} style={styles.title}>
+      <Text variant="strong" isConfined numberOfLines={1} style={styles.title}>
         {title}
       </Text>
-      <Text variant="label">{figures}</Text>
+      {/* Stacked, to stay clear of the Record button, which rises into the middle of the bar. */}
+      <Text variant="label" isConfined style={styles.figures}>
+        {figures.join("\n")}
+      </Text>
       <Icon icon={ChevronRight} colour="muted" size={18} />
     </Touchable>
   );
@@ -49,5 +52,6 @@ const styles = StyleSheet.create({
     paddingRight: 8,
     borderTopWidth: 2,
   },
+  figures: { textAlign: "right" },
   title: { flex: 1 },
 });

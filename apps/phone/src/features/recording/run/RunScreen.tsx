@@ -14,13 +14,14 @@ import { Celebrate } from "../../../ui/Celebrate";
 import { useHaptics } from "../../../ui/feedback";
 import { Column, Row } from "../../../ui/layout";
 import { Pill } from "../../../ui/Pill";
-import { BackButton, FloatingBar, Screen, useScreenInsets } from "../../../ui/Screen";
+import { BackButton, FloatingBar, Screen } from "../../../ui/Screen";
 import { SCREEN_PADDING, TOUCH_SIZE } from "../../../ui/theme";
 import { SPORT_ICONS, sportTexts } from "../../activities/sports";
 import { GpsPill } from "../GpsPill";
 import { isUnderWay } from "../progress";
 import type { Recording } from "../recording";
 import { recordingTexts } from "../texts";
+import { TreadmillPicture } from "../TreadmillPicture";
 import { useHomeWhenGone } from "../useHomeWhenGone";
 import { useOfProgress, useRecording, useStatus } from "../useRecording";
 import { RunControls } from "./RunControls";
@@ -72,18 +73,12 @@ export function RunScreen({ navigation }: ScreenProps<"Recording">) {
 /** Each part follows the recorder by itself, so a fix draws again only the map and the figures. */
 function RunReadings({ recording }: { recording: Recording }) {
   const { isIndoors, header } = recording;
-  const paddingTop = useScreenInsets().top + TOUCH_SIZE;
   return (
     <>
-      {!isIndoors && (
-        <Column fills style={styles.map}>
-          <RunMap recording={recording} />
-        </Column>
-      )}
-      <ScrollView
-        style={{ flexGrow: isIndoors ? 1 : 0 }}
-        contentContainerStyle={[styles.panel, isIndoors && [styles.indoorPanel, { paddingTop }]]}
-      >
+      <Column fills style={styles.picture}>
+        {isIndoors ? <TreadmillPicture /> : <RunMap recording={recording} />}
+      </Column>
+      <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
         <RunWarning isIndoors={isIndoors} />
         <Slot name="runCards" activityId={header.id} />
         <RunFigures />
@@ -127,8 +122,8 @@ function TopBar({ sport, isLocked }: { sport: RecordedSport; isLocked: boolean }
 }
 
 const styles = StyleSheet.create({
-  map: { minHeight: 170 },
+  picture: { minHeight: 170 },
   barSide: { minHeight: TOUCH_SIZE, alignContent: "center" },
-  panel: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 12 },
-  indoorPanel: { flexGrow: 1, justifyContent: "center", gap: 28 },
+  panel: { flexGrow: 0 },
+  panelContent: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 12 },
 });
