@@ -81,12 +81,15 @@ function SocialActions() {
         onPress={() => navigation.navigate("FindAthletes")}
       />
       <Slot name="socialHeader" />
-      <Touchable
-        label={t("ownProfile")}
-        onPress={() => navigation.navigate("Athlete", { id: profile.id })}
-      >
-        <Avatar athlete={namedAthleteOf(profile)} size={44} />
-      </Touchable>
+      {/* A suspended athlete's profile is hidden from them too. */}
+      {!profile.suspensionReason && (
+        <Touchable
+          label={t("ownProfile")}
+          onPress={() => navigation.navigate("Athlete", { id: profile.id })}
+        >
+          <Avatar athlete={namedAthleteOf(profile)} size={44} />
+        </Touchable>
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import Ticket from "lucide-react-native/icons/ticket";
 import Trophy from "lucide-react-native/icons/trophy";
 import User from "lucide-react-native/icons/user";
 import { useFormat, useTexts } from "../../i18n/wording";
+import { useAppNavigation } from "../../navigation/navigation";
 import { Card } from "../../ui/Card";
 import { Icon, IconDisc } from "../../ui/Icon";
 import { Column, Row } from "../../ui/layout";
@@ -12,19 +13,19 @@ import { entryTexts } from "./entryTexts";
 import { championshipTexts } from "./texts";
 import { KIND_LOOKS, useFeeText, useStateText } from "./wording";
 
-export function ChampionshipCard({
-  championship,
-  onPress,
-}: {
+type ChampionshipCardProps = {
   championship: ChampionshipSummary;
-  onPress(): void;
-}) {
-  const { kind, name, state, prize, entrantCount, capacity, entryState } = championship;
+  opens: "Championship" | "ManageChampionship";
+};
+
+export function ChampionshipCard({ championship, opens }: ChampionshipCardProps) {
+  const { id, kind, name, state, prize, entrantCount, capacity, entryState } = championship;
   const t = useTexts(championshipTexts);
   const entryText = useTexts(entryTexts);
   const format = useFormat();
+  const { navigate } = useAppNavigation();
   return (
-    <Card onPress={onPress}>
+    <Card onPress={() => navigate(opens, { id })}>
       <Row>
         <IconDisc {...KIND_LOOKS[kind]} size={48} />
         <Column gap={0} fills>
@@ -37,7 +38,7 @@ export function ChampionshipCard({
       </Row>
       <Row gap={8}>
         <Icon icon={Trophy} colour="gold" size={18} />
-        <Text numberOfLines={1}>{prize}</Text>
+        <Text numberOfLines={2}>{prize}</Text>
       </Row>
       <Row gap={8} wraps>
         <Pill isSmall icon={Ticket} label={useFeeText(championship)} />

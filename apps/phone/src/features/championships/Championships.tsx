@@ -100,7 +100,6 @@ type ChampionshipListProps = {
 };
 
 function ChampionshipList({ filter, ...list }: ChampionshipListProps) {
-  const { navigate } = useAppNavigation();
   const query = useInfiniteQuery(
     useApi().championships.list.infiniteOptions({
       ...BY_CURSOR,
@@ -115,10 +114,7 @@ function ChampionshipList({ filter, ...list }: ChampionshipListProps) {
       query={query}
       keyOf={({ id }) => id}
       renderItem={(championship) => (
-        <ChampionshipCard
-          championship={championship}
-          onPress={() => navigate("Championship", { id: championship.id })}
-        />
+        <ChampionshipCard championship={championship} opens="Championship" />
       )}
     />
   );

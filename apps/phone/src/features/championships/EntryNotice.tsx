@@ -1,4 +1,4 @@
-import type { ChampionshipDetail } from "@stomp/contract/championships/schemas";
+import type { ChampionshipDetail, OwnEntry } from "@stomp/contract/championships/schemas";
 import { isRunning } from "@stomp/rules/championships/championship";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Hourglass from "lucide-react-native/icons/hourglass";
@@ -16,12 +16,11 @@ export function EntryNotice({ championship }: { championship: ChampionshipDetail
   const { id, state, prize, feeCents, entry } = championship;
   const t = useTexts(entryTexts);
   const reviewText = useTexts(reviewTexts);
-  const reasonText = useTexts(reasonTexts);
   const { navigate } = useAppNavigation();
   if (!entry) return null;
   if (state === "cancelled") return feeCents === null ? null : <Banner title={t("refunded")} />;
 
-  const { review, reasons } = entry;
+  const { review } = entry;
   if (entry.prize) {
     const correct = { label: t("correctClaim"), onPress: () => navigate("ClaimPrize", { id }) };
     return (
@@ -36,14 +35,10 @@ export function EntryNotice({ championship }: { championship: ChampionshipDetail
   if (entry.state === "withdrawn") return <Banner title={t("withdrawn")} />;
   if (entry.state === "pending")
     return <Banner icon={Hourglass} title={t("pending")} body={t("pendingBody")} />;
-  if (entry.state === "flagged") {
-    const lacksOnlyPhoto = entryStepOf(championship) === "addPhoto" && reasons.length === 1;
-    const sentences = [
-      ...reasons.map((reason) => reasonText(`${reason}Why`)),
-      t(lacksOnlyPhoto ? "photoLiftsFlag" : "flaggedBody"),
-    ];
-    return <Banner tone="warning" title={t("flagged")} body={sentences.join(" ")} />;
-  }
+  if (entry.state === "flagged")
+    return (
+      <FlagNotice reasons={entry.reasons} canAddPhoto={entryStepOf(championship) === "addPhoto"} />
+    );
   if (entry.state === "rejected") {
     const appeal = { label: reviewText("appeal"), onPress: () => navigate("AppealEntry", { id }) };
     return (
@@ -59,6 +54,22 @@ export function EntryNotice({ championship }: { championship: ChampionshipDetail
     return <Banner icon={CircleCheck} title={reviewText("cleared")} body={review.note} />;
 
   return <ProgressNotice championship={championship} />;
+}
+
+function FlagNotice({
+  reasons,
+  canAddPhoto,
+}: {
+  reasons: OwnEntry["reasons"];
+  canAddPhoto: boolean;
+}) {
+  const t = useTexts(entryTexts);
+  const reasonText = useTexts(reasonTexts);
+  const outlook = t(canAddPhoto && reasons.length === 1 ? "photoLiftsFlag" : "flaggedBody");
+  const body = [...reasons.map((reason) => reasonText(`${reason}Why`)), outlook].join(" ");
+  if (reasons.every((reason) => reason === "winnersPhoto"))
+    return <Banner icon={Hourglass} title={t("photoInReview")} body={body} />;
+  return <Banner tone="warning" title={t("flagged")} body={body} />;
 }
 
 /** For an entry with nothing against it. */

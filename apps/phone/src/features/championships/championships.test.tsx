@@ -192,7 +192,7 @@ test("a moderator rejects a flagged entry with a note", async () => {
   const { championships } = (await entrantOf(id, 10)).session.api;
   await championships.submit({ id, photoId: null });
   await host.show();
-  await openFromMenu("Review queue");
+  await openFromMenu("Cases are waiting");
   await press(/^Fast week/);
   await see("points excluded");
 

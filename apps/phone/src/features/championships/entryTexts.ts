@@ -37,6 +37,11 @@ export const entryTexts = defineTexts("championshipEntry", {
     pt: "Enviá-la retira a sinalização.",
     es: "Si la añades, se quita la marca.",
   },
+  photoInReview: {
+    en: "Your photo is being checked",
+    pt: "Sua foto está sendo conferida",
+    es: "Están comprobando tu foto",
+  },
   refunded: {
     en: "Every fee is refunded in full",
     pt: "Toda taxa é reembolsada integralmente",

@@ -11,7 +11,7 @@ import { useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
-import { Column, Row } from "../../ui/layout";
+import { Row } from "../../ui/layout";
 import { PagedList } from "../../ui/List";
 import { Pill } from "../../ui/Pill";
 import { Text } from "../../ui/Text";
@@ -59,13 +59,13 @@ function EventCard({ event }: { event: SocialEvent }) {
   return (
     <Card onPress={() => navigation.navigate("Event", { id: event.id })}>
       <EventHeading event={event} />
-      <Row gap={8}>
-        <Icon icon={MapPin} colour="muted" size={16} />
-        <Column fills>
+      <Row gap={8} justify="space-between" wraps>
+        <Row gap={8} style={{ flexShrink: 1 }}>
+          <Icon icon={MapPin} colour="muted" size={16} />
           <Text variant="caption">
             {[event.placeName, event.groupName].filter(Boolean).join(" · ")}
           </Text>
-        </Column>
+        </Row>
         <Pill isSmall icon={Users} label={t("going", { count: event.attendeeCount })} />
       </Row>
     </Card>

@@ -12,6 +12,7 @@ import { PagedList } from "../../ui/List";
 import { ListRow } from "../../ui/ListRow";
 import { Pill } from "../../ui/Pill";
 import { Text } from "../../ui/Text";
+import { SuspensionNotice } from "../account/SuspensionNotice";
 import { AddNameCard } from "../social/AddNameCard";
 import { useRequests } from "../social/hooks";
 import { WaitingRequestsCard } from "../social/Requests";
@@ -40,6 +41,7 @@ export function Feed() {
       onRefresh={() => Promise.all([posts.refetch(), requests.refetch()])}
       header={
         <>
+          <SuspensionNotice />
           {isEmpty && <AddNameCard />}
           <WaitingRequestsCard />
           <Slot name="feedHeader" />

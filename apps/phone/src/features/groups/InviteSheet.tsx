@@ -2,18 +2,17 @@ import { MAX_QUERY_LENGTH } from "@stomp/contract/social/athletes";
 import type { Invitee } from "@stomp/contract/social/groups";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import Check from "lucide-react-native/icons/check";
-import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
+import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState } from "react";
 import { useApi } from "../../data/hooks";
 import { BY_CURSOR } from "../../data/paging";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useTexts } from "../../i18n/wording";
 import type { ScreenProps } from "../../navigation/navigation";
-import { Button } from "../../ui/Button";
+import { Button, IconButton } from "../../ui/Button";
 import { Icon } from "../../ui/Icon";
 import { PagedList } from "../../ui/List";
-import { Pill } from "../../ui/Pill";
 import { Screen } from "../../ui/Screen";
 import { SearchField } from "../../ui/TextField";
 import { useSettledText } from "../../ui/useSettledText";
@@ -70,7 +69,7 @@ function InviteeRow({ groupId, invitee }: { groupId: string; invitee: Invitee })
   );
   if (invitee.membership === "member")
     return <AthleteRow athlete={invitee} detail={t("isMember")} />;
-  if (invitee.membership === "invited") {
+  if (invitee.membership === "invited" || invite.isSuccess) {
     return (
       <AthleteRow athlete={invitee} detail={t("isInvited")}>
         <Icon icon={Check} colour="accent" />
@@ -79,10 +78,10 @@ function InviteeRow({ groupId, invitee }: { groupId: string; invitee: Invitee })
   }
   return (
     <AthleteRow athlete={invitee}>
-      <Pill
-        icon={Plus}
-        label={t("invite")}
-        spokenLabel={t("inviteName", { name: invitee.name })}
+      <IconButton
+        icon={UserPlus}
+        label={t("inviteName", { name: invitee.name })}
+        isDisabled={invite.isPending}
         onPress={invite.mutate}
       />
     </AthleteRow>

@@ -1,4 +1,4 @@
-import { boundsOf, type Bounds } from "@stomp/rules/geo";
+import { type Bounds } from "@stomp/rules/geo";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Radio from "lucide-react-native/icons/radio";
@@ -13,7 +13,7 @@ import { Pill } from "../../ui/Pill";
 import { BackButton, FloatingBar, Screen } from "../../ui/Screen";
 import { EmptyState, Loaded, shownData } from "../../ui/states";
 import { useTheme } from "../../ui/theme";
-import { drawRun, VIEW_MARGIN_M } from "./liveDrawing";
+import { drawRun, viewOfTrack } from "./liveDrawing";
 import { RunFigures } from "./RunFigures";
 import { liveTexts } from "./texts";
 import { useLiveRun, type WatchedRun } from "./useLiveRun";
@@ -60,7 +60,7 @@ export function LiveRunScreen({ route }: ScreenProps<"LiveRun">) {
 function RunOnMap({ run }: { run: WatchedRun }) {
   const t = useTexts(liveTexts);
   const { colours } = useTheme();
-  const wholeTrack = useMemo(() => boundsOf(run.points, VIEW_MARGIN_M)!, [run.points]);
+  const wholeTrack = useMemo(() => viewOfTrack(run.points), [run.points]);
   const [heldFocus, setHeldFocus] = useState<Bounds>();
   const followSwitch = (
     <Pill

@@ -1,5 +1,5 @@
 import type { LiveMap, NamedRunner } from "@stomp/contract/live/schemas";
-import { boundsAround, distanceM, type Bounds, type Position } from "@stomp/rules/geo";
+import { boundsAround, boundsOf, distanceM, type Bounds, type Position } from "@stomp/rules/geo";
 import { liveLinesOf } from "@stomp/rules/live/liveTrack";
 import type { MapLine, MapPin } from "../../device/streetMap";
 import { trackLines } from "../../ui/map/trackLines";
@@ -7,6 +7,8 @@ import type { Colours } from "../../ui/theme";
 import type { WatchedRun } from "./useLiveRun";
 
 export const VIEW_MARGIN_M = 500;
+/** Of a track's height, left free for the buttons that float over the map. */
+const HEADROOM_FRACTION = 0.25;
 /** On a fuller map the names would cover each other. */
 const MAX_LABELLED_RUNNERS = 12;
 
@@ -41,6 +43,11 @@ export function drawRunners({ runners, anonymous }: LiveMap, colours: Colours): 
 
 export function nearestRunner(runners: NamedRunner[], to: Position): NamedRunner | undefined {
   return [...runners].sort((a, b) => distanceM(a.position, to) - distanceM(b.position, to))[0];
+}
+
+export function viewOfTrack(points: Position[]): Bounds {
+  const bounds = boundsOf(points, VIEW_MARGIN_M)!;
+  return { ...bounds, north: bounds.north + (bounds.north - bounds.south) * HEADROOM_FRACTION };
 }
 
 export function viewAround(position: Position): Bounds {

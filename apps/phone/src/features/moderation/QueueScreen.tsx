@@ -19,13 +19,19 @@ import { ReportCard } from "./ReportCard";
 import { moderationTexts } from "./texts";
 
 export function QueueMenuRow() {
+  return useProfile()?.roles.includes("organiser") && <QueueRow />;
+}
+
+function QueueRow() {
   const t = useTexts(moderationTexts);
   const navigation = useAppNavigation();
-  if (!useProfile()?.roles.includes("organiser")) return null;
+  const hasWork = Boolean(useReports("open").data?.pages[0]?.items.length);
   return (
     <ListRow
       icon={ShieldAlert}
+      iconColour={hasWork ? "orange" : "muted"}
       title={t("queue")}
+      detail={hasWork ? t("reportsWait") : undefined}
       onPress={() => navigation.navigate("ModerationQueue")}
     />
   );
@@ -34,12 +40,7 @@ export function QueueMenuRow() {
 export function QueueScreen() {
   const t = useTexts(moderationTexts);
   const [state, setState] = useState<ReportState>("open");
-  const reports = useInfiniteQuery(
-    useApi().social.reports.list.infiniteOptions({
-      ...BY_CURSOR,
-      input: (cursor) => ({ state, cursor }),
-    }),
-  );
+  const reports = useReports(state);
   const states = REPORT_STATES.map((value) => ({ value, label: t(value) }));
   return (
     <Screen title={t("queue")} layout="fixed">
@@ -89,5 +90,14 @@ function ReportActions({ report }: { report: Report }) {
         onPress={() => navigation.navigate("DecideReport", { report })}
       />
     </Row>
+  );
+}
+
+function useReports(state: ReportState) {
+  return useInfiniteQuery(
+    useApi().social.reports.list.infiniteOptions({
+      ...BY_CURSOR,
+      input: (cursor) => ({ state, cursor }),
+    }),
   );
 }

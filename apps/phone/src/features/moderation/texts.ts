@@ -40,6 +40,11 @@ export const moderationTexts = defineTexts("moderation", {
   },
 
   queue: { en: "Reported content", pt: "Denúncias", es: "Denuncias" },
+  reportsWait: {
+    en: "Reports are waiting",
+    pt: "Há denúncias à espera",
+    es: "Hay denuncias en espera",
+  },
   open: { en: "Open", pt: "Abertas", es: "Abiertas" },
   upheld: { en: "Upheld", pt: "Acatadas", es: "Aceptadas" },
   dismissed: { en: "Dismissed", pt: "Descartadas", es: "Descartadas" },

@@ -11,20 +11,31 @@ import { Avatar } from "../../ui/Avatar";
 import { Card } from "../../ui/Card";
 import { Column, Row } from "../../ui/layout";
 import { PagedList } from "../../ui/List";
+import { ListRow } from "../../ui/ListRow";
 import { Pill } from "../../ui/Pill";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { reasonTexts } from "./reasons";
 import { reviewTexts } from "./texts";
 
+export function QueueMenuRow() {
+  const t = useTexts(reviewTexts);
+  const { navigate } = useAppNavigation();
+  const hasWork = Boolean(useQueue().data?.pages[0]?.items.length);
+  return (
+    <ListRow
+      icon={ShieldCheck}
+      iconColour={hasWork ? "orange" : "muted"}
+      title={t("queue")}
+      detail={hasWork ? t("casesWait") : undefined}
+      onPress={() => navigate("ReviewQueue", {})}
+    />
+  );
+}
+
 export function QueueScreen({ route }: ScreenProps<"ReviewQueue">) {
   const t = useTexts(reviewTexts);
-  const query = useInfiniteQuery(
-    useApi().championships.reviews.list.infiniteOptions({
-      ...BY_CURSOR,
-      input: (cursor) => ({ ...route.params, cursor }),
-    }),
-  );
+  const query = useQueue(route.params.championshipId);
   return (
     <Screen title={t("queue")} layout="fixed">
       <PagedList
@@ -70,5 +81,14 @@ function QueuedCard({
         ))}
       </Row>
     </Card>
+  );
+}
+
+function useQueue(championshipId?: string) {
+  return useInfiniteQuery(
+    useApi().championships.reviews.list.infiniteOptions({
+      ...BY_CURSOR,
+      input: (cursor) => ({ championshipId, cursor }),
+    }),
   );
 }

@@ -36,6 +36,7 @@ export const reviewTexts = defineTexts("reviews", {
   },
   note: { en: "The moderator's note", pt: "Nota do moderador", es: "Nota del moderador" },
   queue: { en: "Review queue", pt: "Fila de revisão", es: "Cola de revisión" },
+  casesWait: { en: "Cases are waiting", pt: "Há casos à espera", es: "Hay casos en espera" },
   empty: { en: "Nothing to review", pt: "Nada para revisar", es: "Nada que revisar" },
   emptyBody: {
     en: "Flagged entries and activities land here. Your own go to the other moderators.",

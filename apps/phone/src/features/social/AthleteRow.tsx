@@ -22,7 +22,7 @@ export function AthleteRow({ athlete, detail, onPress, children }: AthleteRowPro
   const named = athlete.kind === "named" ? athlete : undefined;
   const handle = named && `@${named.handle}`;
   return (
-    <Row gap={8} style={children ? { paddingRight: 12 } : null}>
+    <Row gap={0} style={children ? { paddingRight: 12 } : null}>
       <Column fills>
         <ListRow
           leading={<Avatar athlete={athlete} />}

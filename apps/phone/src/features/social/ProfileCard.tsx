@@ -23,8 +23,9 @@ export function ProfileCard(profile: AthleteProfile) {
   const { athlete, standing, details } = profile;
   const isOwn = athlete.id === useSession().userId;
   const handle = `@${athlete.handle}`;
+  const hasName = athlete.name !== handle;
   const facts = [
-    handle !== athlete.name && handle,
+    hasName && handle,
     details?.region && findRegion(details.region)?.name,
     standing.followedBy === "approved" && t("followsYou"),
   ].filter(Boolean);
@@ -35,7 +36,12 @@ export function ProfileCard(profile: AthleteProfile) {
           <Row justify="center" style={{ marginBottom: 8 }}>
             <Avatar athlete={athlete} size={80} />
           </Row>
-          <FittedText variant="title" isCentred>
+          <FittedText
+            variant="title"
+            isCentred
+            adjustsFontSizeToFit
+            numberOfLines={hasName ? 2 : 1}
+          >
             {athlete.name}
           </FittedText>
           {details && (

@@ -7,6 +7,7 @@ import { ScrollView } from "react-native";
 import { useTexts } from "../../i18n/wording";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
+import { Column } from "../../ui/layout";
 import { ListRow } from "../../ui/ListRow";
 import { useScreenInsets } from "../../ui/Screen";
 import { EmptyState, LoadingState } from "../../ui/states";
@@ -23,21 +24,16 @@ export function SocialGate({ children }: { children: ReactNode }) {
   if (!profile) return <LoadingState />;
   if (consent.isGiven) return children;
   return (
-    <ScrollView
-      contentContainerStyle={{
-        flexGrow: 1,
-        gap: 12,
-        paddingHorizontal: SCREEN_PADDING,
-        paddingBottom,
-      }}
-    >
-      <EmptyState icon={Users} title={t("gateTitle")} body={t("gateBody")} />
-      <Card isFlush>
-        <ListRow icon={Heart} iconColour="pink" title={t("gateFeed")} />
-        <ListRow icon={CalendarDays} iconColour="blue" title={t("gateGroups")} />
-        <ListRow icon={ShieldCheck} iconColour="green" title={t("gatePrivacy")} />
-      </Card>
+    <Column fills gap={8} style={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}>
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: 4 }}>
+        <EmptyState icon={Users} title={t("gateTitle")} body={t("gateBody")} />
+        <Card isFlush>
+          <ListRow icon={Heart} iconColour="pink" title={t("gateFeed")} />
+          <ListRow icon={CalendarDays} iconColour="blue" title={t("gateGroups")} />
+          <ListRow icon={ShieldCheck} iconColour="green" title={t("gatePrivacy")} />
+        </Card>
+      </ScrollView>
       <Button label={t("optIn")} isBusy={consent.isChanging} onPress={() => consent.change(true)} />
-    </ScrollView>
+    </Column>
   );
 }

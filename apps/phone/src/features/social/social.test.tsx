@@ -131,13 +131,28 @@ test("a reported post reaches the queue, where its author is suspended", async (
   await see(/A moderator will look at it/);
 
   await openTab("Home");
-  await openFromMenu("Reported content");
+  await openFromMenu("Reports are waiting");
   await press("Uphold");
   await toggle("Suspend the account");
   await press("Apply");
   await see("No reports here");
 
   expect((await author.api.account.get()).suspensionReason).toBe("Spam or a scam");
+});
+
+test("a suspended athlete reads the reason above the feed", async () => {
+  const moderator = athleteOf(await signedInPhone({ ...OPTED_IN, role: "organiser" }));
+  const phone = await signedInPhone(OPTED_IN);
+  const { reports } = moderator.api.social;
+  await reports.create({ target: { kind: "profile", id: phone.session.userId }, reason: "spam" });
+  const { id } = (await reports.list({})).items[0]!;
+  await reports.decide({ id, removesContent: false, suspensionReason: "Sold fake runs" });
+  await phone.session.sync.run();
+
+  await openSocial(phone);
+
+  await see("Your feed is quiet");
+  expect(await see(/Sold fake runs/)).toBeOnTheScreen();
 });
 
 test("joining a group shows its week", async () => {

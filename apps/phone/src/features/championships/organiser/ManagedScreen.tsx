@@ -1,6 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import Plus from "lucide-react-native/icons/plus";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useApi } from "../../../data/hooks";
 import { BY_CURSOR } from "../../../data/paging";
@@ -11,7 +10,7 @@ import { PagedList } from "../../../ui/List";
 import { ListRow } from "../../../ui/ListRow";
 import { Screen } from "../../../ui/Screen";
 import { useProfile } from "../../account/profile";
-import { reviewTexts } from "../../reviews/texts";
+import { QueueMenuRow } from "../../reviews/QueueScreen";
 import { ChampionshipCard } from "../ChampionshipCard";
 import { organiserTexts } from "./texts";
 
@@ -40,10 +39,7 @@ export function ManagedScreen({ navigation }: ScreenProps<"ManagedChampionships"
         query={query}
         keyOf={({ id }) => id}
         renderItem={(championship) => (
-          <ChampionshipCard
-            championship={championship}
-            onPress={() => navigation.navigate("ManageChampionship", { id: championship.id })}
-          />
+          <ChampionshipCard championship={championship} opens="ManageChampionship" />
         )}
         empty={{ icon: Trophy, title: t("none"), body: t("noneBody") }}
       />
@@ -53,7 +49,6 @@ export function ManagedScreen({ navigation }: ScreenProps<"ManagedChampionships"
 
 export function OrganiserMenuRows() {
   const t = useTexts(organiserTexts);
-  const reviewText = useTexts(reviewTexts);
   const { navigate } = useAppNavigation();
   if (!useProfile()?.roles.includes("organiser")) return null;
   return (
@@ -63,11 +58,7 @@ export function OrganiserMenuRows() {
         title={t("managed")}
         onPress={() => navigate("ManagedChampionships")}
       />
-      <ListRow
-        icon={ShieldCheck}
-        title={reviewText("queue")}
-        onPress={() => navigate("ReviewQueue", {})}
-      />
+      <QueueMenuRow />
     </>
   );
 }

@@ -39,8 +39,8 @@ export function StageCard({ championship, flagCount }: Managed) {
           value={format.number(entrantCount)}
           label={t("ofPlaces", { total: format.number(capacity) })}
         />
-        <Stat value={useFeeText(championship)} label={t("fee")} />
         {isRunning(state) && <Stat value={format.number(flagCount)} label={t("flagged")} />}
+        <Stat value={useFeeText(championship)} label={t("fee")} />
       </StatRow>
     </Card>
   );
