@@ -201,6 +201,7 @@ describe("a recording under way", () => {
 
     app.world.nowMs += 180 * MINUTE_MS;
     await app.restart();
+    await app.recorder().finish();
 
     expect(app.progress().movingS).toBe(200);
   });
