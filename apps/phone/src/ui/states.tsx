@@ -1,8 +1,9 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
-import { failureOf } from "../data/failure";
+import { failureOf, refusalCodeOf } from "../data/failure";
 import type { SyncState } from "../data/records";
 import { commonTexts } from "../i18n/commonTexts";
 import { useFailureText } from "../i18n/failureText";
@@ -63,6 +64,10 @@ export function QueryPlaceholder({ query }: { query: QueryLike<unknown> }) {
   const offline = { icon: CloudOff, title: common("offlineTitle"), body: common("offlineBody") };
   if (query.isPaused) return <EmptyState {...offline} />;
   if (!query.error) return <LoadingState />;
+
+  // Trying again would not bring back what is gone.
+  if (refusalCodeOf(query.error) === "NOT_FOUND")
+    return <EmptyState icon={SearchX} title={failureText(query.error)} />;
 
   const retry = { label: common("tryAgain"), onPress: query.refetch };
   if (failureOf(query.error).kind === "unreachable")

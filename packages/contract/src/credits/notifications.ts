@@ -6,6 +6,8 @@ export const creditsEarned = defineNotification(
   z.object({ amountCents: z.int(), currency: z.string() }),
 );
 
+export const partnerApplied = defineNotification("partnerApplied", z.object({}));
+
 export const partnerDecided = defineNotification(
   "partnerDecided",
   z.object({ state: z.enum(["approved", "declined"]) }),

@@ -1,4 +1,8 @@
-import { creditsEarned, partnerDecided } from "@stomp/contract/credits/notifications";
+import {
+  creditsEarned,
+  partnerApplied,
+  partnerDecided,
+} from "@stomp/contract/credits/notifications";
 import Coins from "lucide-react-native/icons/coins";
 import Handshake from "lucide-react-native/icons/handshake";
 import { defineNotificationView } from "../../navigation/notificationViews";
@@ -15,6 +19,15 @@ export const creditsNotifications = [
       title: t("youEarned", { amount: format.money(params.amountCents, params.currency) }),
     }),
     opens: () => ({ name: "Credits" }),
+  }),
+  defineNotificationView({
+    kind: partnerApplied,
+    role: "organiser",
+    icon: Handshake,
+    texts: partnerTexts,
+    switchText: "applications",
+    describe: (t, { count }) => ({ title: t("newApplications", { count }) }),
+    opens: () => ({ name: "PartnerApplications" }),
   }),
   defineNotificationView({
     kind: partnerDecided,

@@ -66,6 +66,16 @@ export const partnerTexts = defineTexts("partners", {
     pt: "Candidaturas de parceiros",
     es: "Solicitudes de socios",
   },
+  newApplications_one: {
+    en: "A new partner application",
+    pt: "Uma nova candidatura de parceria",
+    es: "Una solicitud de socio nueva",
+  },
+  newApplications_other: {
+    en: "{{count}} new partner applications",
+    pt: "{{count}} novas candidaturas de parceria",
+    es: "{{count}} solicitudes de socio nuevas",
+  },
   noApplications: {
     en: "No applications are waiting",
     pt: "Nenhuma candidatura pendente",

@@ -34,7 +34,7 @@ export const professionalsNotifications = [
     switchText: "tasks",
     describe: (t, { params, count, format }) => ({
       title: t("newTasks", { count }),
-      body: count === 1 ? format.dateTime(params.dueAtMs) : undefined,
+      body: count === 1 ? t("due", { when: format.dateTime(params.dueAtMs) }) : undefined,
     }),
     opens: ({ linkId }) => ({ name: "ProfessionalLink", params: { linkId } }),
   }),
@@ -45,7 +45,7 @@ export const professionalsNotifications = [
     switchText: "appointments",
     describe: (t, { params, format }) => ({
       title: t(params.change),
-      body: format.dateTime(params.startAtMs),
+      body: t("starts", { when: format.dateTime(params.startAtMs) }),
     }),
     opens: ({ recipient, linkId, startAtMs }) =>
       recipient === "pro"

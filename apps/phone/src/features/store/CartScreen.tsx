@@ -11,7 +11,7 @@ import { Screen } from "../../ui/Screen";
 import { EmptyState, Loaded } from "../../ui/states";
 import { Text } from "../../ui/Text";
 import { CartLine } from "./CartLine";
-import { useCart, useQuote } from "./hooks";
+import { exceedsStock, useCart, useQuote } from "./hooks";
 import { storeTexts } from "./texts";
 import { TotalsCard } from "./TotalsCard";
 
@@ -22,7 +22,7 @@ export function CartScreen({ navigation }: ScreenProps<"Cart">) {
   const footer = lines.length > 0 && (
     <Button
       label={t("checkOut")}
-      isDisabled={lines.some(({ quantity, stock }) => quantity > stock)}
+      isDisabled={exceedsStock(lines)}
       onPress={() => navigation.navigate("Checkout")}
     />
   );

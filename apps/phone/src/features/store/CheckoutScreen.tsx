@@ -18,7 +18,7 @@ import { Loaded } from "../../ui/states";
 import { paymentTexts } from "../payments/texts";
 import { addressLines } from "./addressLines";
 import { addressTexts } from "./addressTexts";
-import { useCart, useQuote, useRefreshOrders } from "./hooks";
+import { exceedsStock, useCart, useQuote, useRefreshOrders } from "./hooks";
 import { LinesCard } from "./LinesCard";
 import { storeTexts } from "./texts";
 import { TotalsCard } from "./TotalsCard";
@@ -133,6 +133,8 @@ function PlaceOrder({
   );
 
   if (!quote.isPayable) return <Banner title={t("notPayable")} />;
+  if (exceedsStock(quote.lines))
+    return <Button label={t("reviewCart")} onPress={navigation.goBack} />;
   if (!addressId)
     return (
       <Button label={t("addAddress")} onPress={() => navigation.navigate("EditAddress", {})} />

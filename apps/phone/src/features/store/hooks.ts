@@ -18,6 +18,10 @@ export function withQuantity(lines: Cart, variantId: string, quantity: number): 
   );
 }
 
+export function exceedsStock(lines: Quote["lines"]): boolean {
+  return lines.some(({ quantity, stock }) => quantity > stock);
+}
+
 /** The server's prices for the cart. */
 export function useQuote(usesCredits: boolean): UseQueryResult<Quote> {
   const [cart] = useCart();

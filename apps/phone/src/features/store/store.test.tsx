@@ -85,6 +85,17 @@ test("an item that is no longer sold can be taken out of the cart", async () => 
   expect(await see("Cart, 0 items")).toBeOnTheScreen();
 });
 
+test("a checkout that finds an item sold out leads back to the cart", async () => {
+  const { session, product } = await reachCheckout("Lamp");
+  const variants = product.variants.map((variant) => ({ ...variant, stock: 0 }));
+  await session.api.store.operator.saveProduct({ ...product, variants });
+
+  await press("Pay €50.00");
+  await press("Review your cart");
+
+  expect(await see("Sold out")).toBeOnTheScreen();
+});
+
 test("the cart counts taps that the server has not priced yet", async () => {
   const { setOnline } = await reachCheckout("Belt");
   await press("Back");

@@ -75,6 +75,7 @@ export const storeTexts = defineTexts("store", {
     pt: "{{amount}} disponíveis",
     es: "{{amount}} disponibles",
   },
+  reviewCart: { en: "Review your cart", pt: "Revisar o carrinho", es: "Revisar el carrito" },
   placeOrder: { en: "Place order", pt: "Fazer pedido", es: "Hacer el pedido" },
   notPayable: {
     en: "The store takes only credits for now.",

@@ -13,11 +13,6 @@ export async function hasRole(db: Db, userId: string, role: Role): Promise<boole
   return user !== undefined;
 }
 
-export async function listRoleHolderIds(db: Db, role: Role): Promise<string[]> {
-  const rows = await db.selectFrom("userRole").select("userId").where("role", "=", role).execute();
-  return rows.map(({ userId }) => userId);
-}
-
 export async function grantRole(db: Db, userId: string, role: Role): Promise<void> {
   await db
     .insertInto("userRole")

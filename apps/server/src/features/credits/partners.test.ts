@@ -33,6 +33,18 @@ test("a partner's code pays its own reward and reports only counts", async () =>
   });
 });
 
+test("organisers are told once of an application that is sent twice", async () => {
+  const server = await startMoneyServer();
+  const organiser = await server.signIn({ role: "organiser" });
+  const { credits } = (await server.signIn()).api;
+
+  await credits.applyAsPartner(APPLICATION);
+  await credits.applyAsPartner(APPLICATION);
+
+  const { items } = await organiser.api.notifications.list({});
+  expect(items).toMatchObject([{ kind: "partnerApplied", count: 1 }]);
+});
+
 test("a declined applicant can apply again", async () => {
   const { applicant, organiser, id } = await application();
   await organiser.decline({ id });

@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 import type { Replies } from "@stomp/contract";
 import type { PartnerApplication } from "@stomp/contract/credits/endpoints";
-import { partnerDecided } from "@stomp/contract/credits/notifications";
+import { partnerApplied, partnerDecided } from "@stomp/contract/credits/notifications";
 import type { Call } from "../../call";
 import type { CallerContext } from "../../context";
 import { newestFirstPage } from "../../db/paging";
 import { ApiError, notFound } from "../../http/errors";
 import { notify } from "../../notifications/notify";
+import { notifyRole } from "../account/notifyRole";
 import { findOrAddCode, findOwnCode, reportOn } from "./codes";
 
 export async function readPartnership(
@@ -34,13 +35,15 @@ export async function applyAsPartner(
     state: "applied",
     appliedAtMs: nowMs,
   } as const;
-  await db
+  const saved = await db
     .insertInto("partner")
     .values(values)
     .onConflict((conflict) =>
       conflict.column("userId").doUpdateSet(values).where("partner.state", "=", "declined"),
     )
-    .execute();
+    .returning("id")
+    .executeTakeFirst();
+  if (saved) await notifyRole(db, partnerApplied, { role: "organiser", exceptId: userId, nowMs });
 }
 
 export async function listApplications(

@@ -9,8 +9,9 @@ import { toFlag } from "../../db/columns";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { ApiError, notFound } from "../../http/errors";
 import { notify } from "../../notifications/notify";
+import { notifyRole } from "../account/notifyRole";
 import { readProfile } from "../account/profile";
-import { grantRole, hasRole, listRoleHolderIds } from "../account/roles";
+import { grantRole, hasRole } from "../account/roles";
 import { NEWEST_PROFESSIONALS, selectProfessionals } from "./directory";
 
 type OwnApplication = Replies["professionals"]["applications"]["getOwn"]["application"];
@@ -45,15 +46,8 @@ export async function apply(call: Call, application: Application): Promise<void>
     .values(values)
     .onConflict((conflict) => conflict.column("userId").doUpdateSet(values))
     .execute();
-  if (!values.isWaiting) return;
-
-  const organiserIds = await listRoleHolderIds(db, "organiser");
-  await notify(db, professionalApplied, {
-    userIds: organiserIds.filter((id) => id !== userId),
-    params: {},
-    groupKey: "queue",
-    nowMs,
-  });
+  if (values.isWaiting)
+    await notifyRole(db, professionalApplied, { role: "organiser", exceptId: userId, nowMs });
 }
 
 export async function updatePresentation(

@@ -4,7 +4,7 @@ import { canCancel, hasShipped, type CancelReason } from "@stomp/rules/store/ord
 import type { CallerContext, ServerContext } from "../../context";
 import { ApiError } from "../../http/errors";
 import { notify } from "../../notifications/notify";
-import { listRoleHolderIds } from "../account/roles";
+import { notifyRole } from "../account/notifyRole";
 import { oweRefund } from "../payments/payments";
 import { readOrderRow, type OrderRow } from "./orders";
 import { returnCredits, returnStock } from "./reservations";
@@ -20,21 +20,13 @@ export async function changeOrder(
   changes: Partial<OrderRow> & Pick<OrderRow, "state">,
 ): Promise<void> {
   await context.db.updateTable("order").set(changes).where("id", "=", order.id).execute();
-  if (changes.state === "paid") await tellOperators(context);
+  const nowMs = context.clock.nowMs();
+  if (changes.state === "paid") await notifyRole(context.db, orderToShip, { role: "store", nowMs });
   if (!order.userId || changes.cancelReason === "byBuyer") return;
   await notify(context.db, orderChanged, {
     userIds: [order.userId],
     params: { id: order.id, state: changes.state },
-    nowMs: context.clock.nowMs(),
-  });
-}
-
-async function tellOperators({ db, clock }: ServerContext): Promise<void> {
-  await notify(db, orderToShip, {
-    userIds: await listRoleHolderIds(db, "store"),
-    params: {},
-    groupKey: "queue",
-    nowMs: clock.nowMs(),
+    nowMs,
   });
 }
 

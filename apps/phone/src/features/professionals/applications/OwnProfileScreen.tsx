@@ -32,7 +32,7 @@ export function OwnProfileScreen({ navigation }: ScreenProps<"ProfessionalProfil
   useRefreshOnNotice();
   const professional = own.data?.application;
   const apply = {
-    label: t("apply"),
+    label: t(professional ? "applyAgain" : "apply"),
     onPress: () =>
       navigation.navigate("ApplyAsProfessional", { earlier: professional ?? undefined }),
   };

@@ -55,7 +55,7 @@ export function BookingSheet({ route, navigation }: ScreenProps<"BookAppointment
         onMonthChange={showMonth}
         onSelect={setPickedDay}
         query={open}
-        emptyText={t("tryMarkedDay")}
+        emptyText={t(soonest ? "tryMarkedDay" : "tryLaterMonth")}
         renderSlot={(slot) => (
           <ListRow
             key={slot.id}

@@ -29,6 +29,11 @@ export const agendaTexts = defineTexts("professionalAgenda", {
     pt: "Os dias com horários livres ficam marcados.",
     es: "Los días con horarios libres aparecen marcados.",
   },
+  tryLaterMonth: {
+    en: "Nothing is open this month. Try a later one.",
+    pt: "Nada livre neste mês. Tente um dos próximos.",
+    es: "No hay nada libre este mes. Prueba con uno posterior.",
+  },
   open: { en: "Open to booking", pt: "Livre para reserva", es: "Libre para reservar" },
   client: { en: "Client", pt: "Cliente", es: "Cliente" },
   starts: { en: "Starts", pt: "Início", es: "Inicio" },

@@ -29,6 +29,7 @@ export const applicationTexts = defineTexts("professionalApplications", {
     es: "Tareas, planes de nutrición y fichas",
   },
   apply: { en: "Apply", pt: "Candidatar-se", es: "Solicitar" },
+  applyAgain: { en: "Apply again", pt: "Candidatar-se de novo", es: "Solicitar de nuevo" },
   application: { en: "Application", pt: "Candidatura", es: "Solicitud" },
   name: { en: "Name in the directory", pt: "Nome no diretório", es: "Nombre en el directorio" },
   credentialsHint: {

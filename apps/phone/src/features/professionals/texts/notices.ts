@@ -61,10 +61,12 @@ export const noticeTexts = defineTexts("professionalNotices", {
     pt: "Você tem {{count}} novas tarefas",
     es: "Tienes {{count}} tareas nuevas",
   },
+  due: { en: "Due {{when}}", pt: "Prazo: {{when}}", es: "Plazo: {{when}}" },
   appointments: { en: "Appointments", pt: "Consultas", es: "Citas" },
   booked: { en: "Appointment booked", pt: "Consulta marcada", es: "Cita reservada" },
   moved: { en: "Appointment changed", pt: "Consulta alterada", es: "Cita modificada" },
   cancelled: { en: "Appointment cancelled", pt: "Consulta cancelada", es: "Cita cancelada" },
+  starts: { en: "For {{when}}", pt: "Para {{when}}", es: "Para el {{when}}" },
   mealPlans: { en: "Nutrition plans", pt: "Planos alimentares", es: "Planes de nutrición" },
   newMealPlan: {
     en: "You have a new nutrition plan",
