@@ -15,6 +15,7 @@ import { createApiClient } from "../server/apiClient";
 import { startMailbox } from "../server/mailbox";
 
 const LOAD_TYPESCRIPT = ["--import", "tsx"];
+const LOG_PEAK_MEMORY = ["--import", new URL("./logPeakMemory.mjs", import.meta.url).href];
 
 export async function temporaryFolder() {
   const folder = await mkdtemp(join(tmpdir(), "stomp-test-"));
@@ -39,12 +40,7 @@ export async function newInstallation(settings: Record<string, string | undefine
   async function start(changes = {}) {
     const child = spawn(
       process.execPath,
-      [
-        ...LOAD_TYPESCRIPT,
-        "--import",
-        "./dev/testing/logPeakMemory.mjs",
-        "apps/server/src/main.ts",
-      ],
+      [...LOAD_TYPESCRIPT, ...LOG_PEAK_MEMORY, "apps/server/src/main.ts"],
       {
         env: { ...environment, ...changes },
         stdio: ["ignore", "pipe", "inherit"],
