@@ -67,9 +67,11 @@ export function namedAthleteOf({
   return { kind: "named", id, name: displayName ?? `@${handle}`, handle, avatarId };
 }
 
+export const anonymousAthlete = z.object({
+  kind: z.literal("anonymous"),
+  name: z.literal("Athlete"),
+});
+
 /** How one athlete appears to another. */
-export const appearance = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("anonymous"), name: z.literal("Athlete") }),
-  namedAthlete,
-]);
+export const appearance = z.discriminatedUnion("kind", [anonymousAthlete, namedAthlete]);
 export type Appearance = z.infer<typeof appearance>;

@@ -2,7 +2,7 @@ import { oc } from "@orpc/contract";
 import type { Bounds } from "@stomp/rules/geo";
 import { SKINS } from "@stomp/rules/progress/skins";
 import * as z from "zod";
-import { appearance } from "../account/schemas";
+import { anonymousAthlete, namedAthlete } from "../account/schemas";
 import { packedCell } from "./packedCell";
 
 const longitude = z.number().min(-180).max(180);
@@ -21,8 +21,10 @@ export function bboxOf({ west, south, east, north }: Bounds): string {
   return [west, south, east, north].map((degrees) => degrees.toFixed(5)).join(",");
 }
 
-/** Only a named athlete has a skin. */
-const rival = appearance.and(z.object({ skin: z.enum(SKINS).optional() }));
+const rival = z.discriminatedUnion("kind", [
+  anonymousAthlete,
+  namedAthlete.extend({ skin: z.enum(SKINS).optional() }),
+]);
 export type Rival = z.infer<typeof rival>;
 
 const blockLevel = z

@@ -48,7 +48,8 @@ export function ownPaint(palette: Palette): Paint {
 }
 
 export function rivalPaint(rival: Rival, colours: Colours): Paint {
-  const { fill = colourOf(rival), stroke = fill, opacity } = SKIN_LOOKS[rival.skin ?? "classic"];
+  const skin = rival.kind === "named" ? rival.skin : undefined;
+  const { fill = colourOf(rival), stroke = fill, opacity } = SKIN_LOOKS[skin ?? "classic"];
   return {
     fill: withOpacity(colours[fill], opacity * RIVAL_STRENGTH),
     stroke: colours[stroke],

@@ -1,6 +1,7 @@
 import type { Rival, Viewport } from "@stomp/contract/territory/endpoints";
 import { packCell } from "@stomp/contract/territory/packedCell";
 import { groupBy } from "@stomp/rules/lists";
+import type { Skin } from "@stomp/rules/progress/skins";
 import { emptyCell, type CellView } from "@stomp/rules/territory/cellView";
 import type { CellKey } from "@stomp/rules/territory/grid";
 import { ownerOf, standingOf, weightOf, type CellStanding } from "@stomp/rules/territory/shares";
@@ -80,7 +81,7 @@ async function readRivals(db: Db, viewerId: string, standings: CellStanding[]) {
   return { athletes, indexOf: (athleteId: string) => indexes.get(athleteId)! };
 }
 
-async function readSkins(db: Db, athleteIds: string[]): Promise<Map<string, Rival["skin"]>> {
+async function readSkins(db: Db, athleteIds: string[]): Promise<Map<string, Skin>> {
   const rows = await db
     .selectFrom("progress")
     .select(["userId", "skin"])

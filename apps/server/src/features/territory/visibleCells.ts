@@ -68,7 +68,7 @@ async function readBlocks(db: Db, view: View, ownShares: OwnShare[]): Promise<Vi
 /** They come as one JSON text, since a driver takes far longer to hand over thousands of rows. */
 async function readEverySummary(db: Db, keyRanges: KeyRange[]): Promise<Summary[]> {
   const { rows } = await sql<{ list: string | null }>`
-    select string_agg('[' || "cellKey" || ',' || "utcDay" || ',' || "totalWeight" || ',' || holders || ']', ',') as list
+    select '[' || string_agg(concat_ws(',', "cellKey", "utcDay", "totalWeight", holders), '],[') || ']' as list
     from (
       select * from ${rangesTable(db, keyRanges)} as span cross join "cellSummary"
       where "cellKey" between span."first" and span."last"
