@@ -129,6 +129,33 @@ test.each([
 });
 
 test.each([
+  "2026-03-02T05:00:00-03:00",
+  "2026-03-02T05:00:00.000-0300",
+  "2026-03-02T05:00:00-03",
+  "2026-03-02 05:00:00-03",
+])("the offset in %s is applied", (time) => {
+  const gpx = `<gpx><trk><trkseg><trkpt><time>${time}</time></trkpt></trkseg></trk></gpx>`;
+
+  expect(readActivityFile(Buffer.from(gpx))).toMatchObject({
+    workouts: [{ samples: [{ atMs: Date.UTC(2026, 2, 2, 8) }] }],
+  });
+});
+
+test("a planned route follows the file's track rather than its stops", () => {
+  const stops = '<rte><rtept lat="1" lon="1"/><rtept lat="2" lon="2"/></rte>';
+  const line = '<trkpt lat="1" lon="1"/><trkpt lat="1" lon="2"/><trkpt lat="2" lon="2"/>';
+  const gpx = `<gpx>${stops}<trk><trkseg>${line}</trkseg></trk></gpx>`;
+
+  const { route } = readActivityFile(Buffer.from(gpx));
+
+  expect(route.points).toMatchObject([
+    { lat: 1, lon: 1 },
+    { lat: 1, lon: 2 },
+    { lat: 2, lon: 2 },
+  ]);
+});
+
+test.each([
   ["is empty", ""],
   ["not a GPX, TCX or FIT file", "date,distance\n"],
   ["ends too early", fit.subarray(0, 500)],

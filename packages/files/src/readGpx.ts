@@ -60,13 +60,12 @@ export function readGpxContent(text: string): FileContent {
   const timed = tracks.map(withTimedPoints).filter(({ segments }) => segments.length > 0);
   if (timed.length > 0) return { workouts: groupIntoOutings(timed).map(workoutOf) };
 
+  // Where a planner writes both, its route has only the stops and its track the whole way.
   const planned = childOf(gpx, "rte");
-  return planned
-    ? routeOf(textOf(planned, "name"), planned.samples)
-    : routeOf(
-        tracks[0]?.title ?? null,
-        tracks.flatMap(({ segments }) => segments.flat()),
-      );
+  const stops = planned?.samples ?? [];
+  const line = tracks.flatMap(({ segments }) => segments.flat());
+  const title = textOf(planned, "name") ?? tracks[0]?.title ?? null;
+  return routeOf(title, line.length > stops.length ? line : stops);
 }
 
 function readTrack(track: XmlElement): GpxTrack {

@@ -12,8 +12,9 @@ export type XmlVisitor = {
 
 const SPACE = 32;
 const ENTITIES: Record<string, string> = { amp: "&", lt: "<", gt: ">", quot: '"', apos: "'" };
+/** An unclosed section takes the rest of the text, so that the rest is searched only once. */
 const ESCAPES =
-  /<!\[CDATA\[([^]*?)\]\]>|<!--[^]*?-->|&(amp|lt|gt|quot|apos);|&#(\d{1,6}|x[\da-fA-F]{1,5});/g;
+  /<!\[CDATA\[([^]*?)(?:\]\]>|$)|<!--[^]*?(?:-->|$)|&(amp|lt|gt|quot|apos);|&#(\d{1,6}|x[\da-fA-F]{1,5});/g;
 
 /** Visits the root element and everything in it. */
 export function scanXml(xml: string, visitor: XmlVisitor): void {

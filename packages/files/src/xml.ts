@@ -87,10 +87,15 @@ export function optionalNumber(text: string | null): number | undefined {
 /** GPX and TCX times are UTC, also where the exporter left out the zone. NaN for no time. */
 export function parseTimeMs(text: string | undefined): number {
   if (!text) return NaN;
-  const hasZone = text.endsWith("Z") || /(z|[+-]\d\d:?\d\d)$/.test(text);
   // Date.parse would guess at the order of day and month in anything else.
-  const atMs = text[4] === "-" ? Date.parse(hasZone ? text : `${text}Z`) : NaN;
+  const atMs = text[4] === "-" ? Date.parse(withFullZone(text)) : NaN;
   if (Number.isNaN(atMs))
     throw damagedFile("a time in it is not written like 2026-03-02T08:00:00Z");
   return atMs;
+}
+
+function withFullZone(time: string): string {
+  if (time.endsWith("Z") || /(z|[+-]\d\d:?\d\d)$/.test(time)) return time;
+  const hasOffsetInHours = /:[\d.]+ ?[+-]\d\d$/.test(time);
+  return hasOffsetInHours ? `${time}:00` : `${time}Z`;
 }
