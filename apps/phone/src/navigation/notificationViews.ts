@@ -7,12 +7,23 @@ import type { IconSource } from "../ui/Icon";
 import type { ColourName } from "../ui/theme";
 import type { Destination } from "./destination";
 
+export const NOTIFICATION_TOPICS = [
+  "game",
+  "friends",
+  "championships",
+  "professionals",
+  "store",
+  "support",
+] as const;
+
 /** `actorName` is "Athlete", translated, for an anonymous actor and for none. */
 type Facts<Params> = { params: Params; count: number; actorName: string; format: Format };
 
 /** How one kind of notification looks and where it leads. */
 export type NotificationView<Params = unknown, Key extends string = string> = {
   kind: NotificationKind<Params>;
+  /** The heading of the kind's switch. It is "game" unless given. */
+  topic?: (typeof NOTIFICATION_TOPICS)[number];
   /** For a kind that only this role gets. Nobody else is offered its switch. */
   role?: Role;
   icon: IconSource;

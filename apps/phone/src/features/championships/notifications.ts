@@ -15,6 +15,7 @@ import { newsTexts } from "./newsTexts";
 export const championshipNotifications = [
   defineNotificationView({
     kind: championshipChanged,
+    topic: "championships",
     icon: Trophy,
     colour: "gold",
     texts: newsTexts,
@@ -30,6 +31,7 @@ export const championshipNotifications = [
   }),
   defineNotificationView({
     kind: championshipAnnounced,
+    topic: "championships",
     icon: Megaphone,
     texts: newsTexts,
     switchText: "announcementSwitch",
@@ -38,6 +40,7 @@ export const championshipNotifications = [
   }),
   defineNotificationView({
     kind: entryChecked,
+    topic: "championships",
     icon: ShieldCheck,
     texts: newsTexts,
     switchText: "entrySwitch",
@@ -46,6 +49,7 @@ export const championshipNotifications = [
   }),
   defineNotificationView({
     kind: activityReviewed,
+    topic: "championships",
     icon: ShieldCheck,
     texts: newsTexts,
     switchText: "activitySwitch",
@@ -54,6 +58,7 @@ export const championshipNotifications = [
   }),
   defineNotificationView({
     kind: organiserNeeded,
+    topic: "championships",
     icon: ClipboardCheck,
     colour: "orange",
     texts: newsTexts,

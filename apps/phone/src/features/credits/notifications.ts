@@ -12,6 +12,7 @@ import { creditTexts } from "./texts";
 export const creditsNotifications = [
   defineNotificationView({
     kind: creditsEarned,
+    topic: "store",
     icon: Coins,
     texts: creditTexts,
     switchText: "creditsEarned",
@@ -22,6 +23,7 @@ export const creditsNotifications = [
   }),
   defineNotificationView({
     kind: partnerApplied,
+    topic: "store",
     role: "organiser",
     icon: Handshake,
     texts: partnerTexts,
@@ -31,6 +33,7 @@ export const creditsNotifications = [
   }),
   defineNotificationView({
     kind: partnerDecided,
+    topic: "store",
     icon: Handshake,
     texts: partnerTexts,
     switchText: "program",

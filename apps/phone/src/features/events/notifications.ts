@@ -5,6 +5,7 @@ import { eventTexts } from "./texts";
 
 export const eventChangeView = defineNotificationView({
   kind: eventNotice,
+  topic: "friends",
   icon: CalendarDays,
   colour: "orange",
   texts: eventTexts,

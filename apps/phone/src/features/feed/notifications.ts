@@ -6,6 +6,7 @@ import { feedTexts } from "./texts";
 
 export const cheerView = defineNotificationView({
   kind: cheerNotice,
+  topic: "friends",
   icon: Heart,
   colour: "pink",
   texts: feedTexts,
@@ -16,6 +17,7 @@ export const cheerView = defineNotificationView({
 
 export const commentView = defineNotificationView({
   kind: commentNotice,
+  topic: "friends",
   icon: MessageCircle,
   colour: "blue",
   texts: feedTexts,

@@ -5,6 +5,7 @@ import { groupTexts } from "./texts";
 
 export const invitationView = defineNotificationView({
   kind: invitationNotice,
+  topic: "friends",
   icon: UsersRound,
   colour: "violet",
   texts: groupTexts,

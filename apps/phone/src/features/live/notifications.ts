@@ -5,6 +5,7 @@ import { liveTexts } from "./texts";
 
 export const friendIsLiveView = defineNotificationView({
   kind: friendIsLive,
+  topic: "friends",
   icon: Radio,
   colour: "accent",
   texts: liveTexts,

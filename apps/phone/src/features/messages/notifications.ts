@@ -7,6 +7,7 @@ import { messageTexts } from "./texts";
 export const messageViews = [
   defineNotificationView({
     kind: messageReceived,
+    topic: "friends",
     icon: MessageCircle,
     colour: "blue",
     texts: messageTexts,
@@ -22,6 +23,7 @@ export const messageViews = [
   }),
   defineNotificationView({
     kind: groupMessageReceived,
+    topic: "friends",
     icon: Users,
     colour: "violet",
     texts: messageTexts,

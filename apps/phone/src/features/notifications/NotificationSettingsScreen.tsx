@@ -1,4 +1,5 @@
 import { quietHoursPreference } from "@stomp/contract/notifications/preferences";
+import { groupBy } from "@stomp/rules/lists";
 import Bell from "lucide-react-native/icons/bell";
 import Moon from "lucide-react-native/icons/moon";
 import { use } from "react";
@@ -6,6 +7,7 @@ import { usePreference } from "../../data/hooks";
 import { useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import {
+  NOTIFICATION_TOPICS,
   NotificationViewsContext,
   type NotificationView,
 } from "../../navigation/notificationViews";
@@ -34,17 +36,20 @@ export function NotificationSettingsScreen() {
   const t = useTexts(notificationTexts);
   const roles = useProfile()?.roles ?? [];
   const views = use(NotificationViewsContext).filter(({ role }) => !role || roles.includes(role));
+  const viewsByTopic = groupBy(views, ({ topic = "game" }) => topic);
   return (
     <Screen title={t("settings")}>
       <AlertPermissionBanner />
       <QuietHoursCard />
-      <Section title={t("kinds")}>
-        <Card isFlush>
-          {views.map((view) => (
-            <KindSwitch key={view.kind.name} view={view} />
-          ))}
-        </Card>
-      </Section>
+      {NOTIFICATION_TOPICS.map((topic) => (
+        <Section key={topic} title={t(`topic_${topic}`)}>
+          <Card isFlush>
+            {viewsByTopic.get(topic)?.map((view) => (
+              <KindSwitch key={view.kind.name} view={view} />
+            ))}
+          </Card>
+        </Section>
+      ))}
     </Screen>
   );
 }

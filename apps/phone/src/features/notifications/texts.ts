@@ -31,7 +31,16 @@ export const notificationTexts = defineTexts("notifications", {
     pt: "Ajustes de notificações",
     es: "Ajustes de notificaciones",
   },
-  kinds: { en: "Tell me about", pt: "Avisar sobre", es: "Avisarme de" },
+  topic_game: {
+    en: "Territory and progress",
+    pt: "Território e progresso",
+    es: "Territorio y progreso",
+  },
+  topic_friends: { en: "Friends and groups", pt: "Amigos e grupos", es: "Amigos y grupos" },
+  topic_championships: { en: "Championships", pt: "Campeonatos", es: "Campeonatos" },
+  topic_professionals: { en: "Professionals", pt: "Profissionais", es: "Profesionales" },
+  topic_store: { en: "Store and credits", pt: "Loja e créditos", es: "Tienda y créditos" },
+  topic_support: { en: "Support", pt: "Suporte", es: "Soporte" },
   quietHours: { en: "Quiet hours", pt: "Horário de silêncio", es: "Horas de silencio" },
   quietHoursDetail: {
     en: "News waits in the list. Your own reminders still ring.",

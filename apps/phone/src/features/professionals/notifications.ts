@@ -18,6 +18,7 @@ import { noticeTexts } from "./texts/notices";
 export const professionalsNotifications = [
   defineNotificationView({
     kind: linkChanged,
+    topic: "professionals",
     icon: Stethoscope,
     texts: noticeTexts,
     switchText: "links",
@@ -29,6 +30,7 @@ export const professionalsNotifications = [
   }),
   defineNotificationView({
     kind: taskAssigned,
+    topic: "professionals",
     icon: ListTodo,
     texts: noticeTexts,
     switchText: "tasks",
@@ -40,6 +42,7 @@ export const professionalsNotifications = [
   }),
   defineNotificationView({
     kind: appointmentChanged,
+    topic: "professionals",
     icon: CalendarClock,
     texts: noticeTexts,
     switchText: "appointments",
@@ -54,6 +57,7 @@ export const professionalsNotifications = [
   }),
   defineNotificationView({
     kind: mealPlanAssigned,
+    topic: "professionals",
     icon: Salad,
     texts: noticeTexts,
     switchText: "mealPlans",
@@ -62,6 +66,7 @@ export const professionalsNotifications = [
   }),
   defineNotificationView({
     kind: professionalApplied,
+    topic: "professionals",
     role: "organiser",
     icon: BadgeCheck,
     texts: applicationTexts,
@@ -71,6 +76,7 @@ export const professionalsNotifications = [
   }),
   defineNotificationView({
     kind: professionalDecided,
+    topic: "professionals",
     icon: BadgeCheck,
     texts: applicationTexts,
     switchText: "profile",

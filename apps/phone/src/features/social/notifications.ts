@@ -8,6 +8,7 @@ import { partnerTexts } from "./partnerTexts";
 
 export const followView = defineNotificationView({
   kind: followNotice,
+  topic: "friends",
   icon: UserPlus,
   colour: "blue",
   texts: defineTexts("followNotice", {
@@ -38,6 +39,7 @@ export const followView = defineNotificationView({
 
 export const friendView = defineNotificationView({
   kind: friendNotice,
+  topic: "friends",
   icon: Users,
   colour: "green",
   texts: defineTexts("friendNotice", {
@@ -63,6 +65,7 @@ export const friendView = defineNotificationView({
 
 export const tagView = defineNotificationView({
   kind: tagNotice,
+  topic: "friends",
   icon: Tag,
   colour: "teal",
   texts: partnerTexts,

@@ -9,6 +9,7 @@ import { orderTexts } from "./orderTexts";
 export const storeNotifications = [
   defineNotificationView({
     kind: orderChanged,
+    topic: "store",
     icon: Package,
     texts: orderTexts,
     switchText: "updates",
@@ -19,6 +20,7 @@ export const storeNotifications = [
   }),
   defineNotificationView({
     kind: orderToShip,
+    topic: "store",
     role: "store",
     icon: Truck,
     texts: operatorTexts,

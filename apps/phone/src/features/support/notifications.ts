@@ -5,6 +5,7 @@ import { supportTexts } from "./texts";
 
 export const supportAnsweredView = defineNotificationView({
   kind: supportAnswered,
+  topic: "support",
   icon: LifeBuoy,
   colour: "blue",
   texts: supportTexts,
