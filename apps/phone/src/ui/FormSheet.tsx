@@ -34,6 +34,8 @@ type FormSheetProps<Values extends FieldValues, Parsed> = {
   onSaved?(): void;
   /** Left out for an entry that is new. */
   onDelete?(): Promise<unknown>;
+  /** What else deleting does, said under the question. */
+  deleteWarning?: string;
   children: ReactNode;
 };
 
@@ -44,6 +46,7 @@ export function FormSheet<Values extends FieldValues, Parsed>({
   onSave,
   onSaved,
   onDelete,
+  deleteWarning,
   ...screen
 }: FormSheetProps<Values, Parsed>) {
   const t = useTexts(formSheetTexts);
@@ -62,6 +65,7 @@ export function FormSheet<Values extends FieldValues, Parsed>({
   async function askToDelete(): Promise<void> {
     const question = {
       title: t("deleteTitle"),
+      message: deleteWarning,
       confirmLabel: common("delete"),
       isDestructive: true,
     };

@@ -188,6 +188,16 @@ test("a booking's notice opens the agenda on its day", async () => {
   expect(await see(`${clientName} · Mill Street 12`)).toBeOnTheScreen();
 });
 
+test("deleting a booked slot warns that it cancels the appointment", async () => {
+  const { pro, clientName, linkId, today } = await openClients();
+  await addSlot(pro.session, Date.parse(`${firstOfMonth(today, 1)}T12:00Z`), linkId);
+  for (const step of ["Agenda", "Later", `${clientName} · Mill Street 12`]) await press(step);
+
+  await press("Delete");
+
+  expect(await see("The appointment is cancelled, and your client is told.")).toBeOnTheScreen();
+});
+
 test("a later month opens on its first day with an open slot", async () => {
   const { pro, client, today } = await openClients();
   await addSlot(pro.session, Date.parse(firstOfMonth(today, 1)) + 10 * DAY_MS);

@@ -63,6 +63,7 @@ export function SlotSheet({ route }: ScreenProps<"AgendaSlot">) {
           slot ? pro.updateSlot({ ...values, id: slot.id }) : pro.addSlots(values),
         )
       }
+      deleteWarning={slot?.linkId ? t("deletingCancels") : undefined}
       onDelete={slot && (() => send(({ pro }) => pro.removeSlot({ id: slot.id })))}
     >
       <Card isFlush>

@@ -61,6 +61,11 @@ export const agendaTexts = defineTexts("professionalAgenda", {
     pt: "Cancelar esta consulta?",
     es: "¿Cancelar esta cita?",
   },
+  deletingCancels: {
+    en: "The appointment is cancelled, and your client is told.",
+    pt: "A consulta é cancelada, e seu cliente é avisado.",
+    es: "La cita se cancela y se avisa a tu cliente.",
+  },
   keep: { en: "Keep it", pt: "Manter", es: "Mantener" },
   wasCancelled: {
     en: "This appointment was cancelled",
