@@ -43,7 +43,7 @@ export function ChampionshipScreen({ route, navigation }: ScreenProps<"Champions
       <Loaded query={query}>
         {(championship) => (
           <>
-            <Headline championship={championship} />
+            {championship.state !== "cancelled" && <Headline championship={championship} />}
             <EntryNotice championship={championship} />
             <EntryRows championship={championship} />
             <WeighIns championship={championship} />

@@ -15,7 +15,7 @@ import { ListRow } from "../../ui/ListRow";
 import { Pill } from "../../ui/Pill";
 import { Screen } from "../../ui/Screen";
 import type { EmptyStateProps } from "../../ui/states";
-import { useKnownSubscription } from "../subscription/knownSubscription";
+import { useKnownSubscription, useSubscriptionCheck } from "../subscription/knownSubscription";
 import { PremiumGate } from "../subscription/PremiumGate";
 import { subscriptionTexts } from "../subscription/texts";
 import { ChampionshipCard } from "./ChampionshipCard";
@@ -29,6 +29,7 @@ export function Championships() {
   const subscriptionText = useTexts(subscriptionTexts);
   const { navigate } = useAppNavigation();
   const [shelf, setShelf] = useState<(typeof SHELVES)[number]>("current");
+  useSubscriptionCheck();
 
   if (useKnownSubscription()?.state === "expired") {
     const locked = {

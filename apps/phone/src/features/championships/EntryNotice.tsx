@@ -17,8 +17,11 @@ export function EntryNotice({ championship }: { championship: ChampionshipDetail
   const t = useTexts(entryTexts);
   const reviewText = useTexts(reviewTexts);
   const { navigate } = useAppNavigation();
+  if (state === "cancelled")
+    return (
+      <Banner tone="warning" title={t("cancelled")} body={feeCents ? t("refunded") : undefined} />
+    );
   if (!entry) return null;
-  if (state === "cancelled") return feeCents === null ? null : <Banner title={t("refunded")} />;
 
   const { review } = entry;
   if (entry.prize) {

@@ -260,6 +260,30 @@ test("an anonymous winner claims the prize", async () => {
   ]);
 });
 
+test("a cancelled championship says so instead of offering its prize", async () => {
+  const { id, name, organiser } = await hostChampionship({ name: "Rained off" });
+  const phone = await entrantOf(id);
+  await organiser.cancel({ id });
+  await phone.show();
+  await openTab("Compete");
+  await press("Championships");
+  await press("Mine");
+
+  await press(name);
+
+  expect(await see("This championship was cancelled")).toBeOnTheScreen();
+});
+
+test("a trial that ends while the app is open leads from the championships to the subscription", async () => {
+  const phone = await openApp();
+  await openTab("Compete");
+  await phone.tools.moveClockTo(phone.device.clock.nowMs() + 15 * DAY_MS);
+
+  await press("Championships");
+
+  expect(await see("See subscription")).toBeOnTheScreen();
+});
+
 test("a paid entry stays within reach after the trial has expired", async () => {
   const { name } = await hostChampionship({ name: "Long haul", feeCents: 1500 });
   const phone = await openApp();

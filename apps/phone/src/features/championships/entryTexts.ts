@@ -42,6 +42,11 @@ export const entryTexts = defineTexts("championshipEntry", {
     pt: "Sua foto está sendo conferida",
     es: "Están comprobando tu foto",
   },
+  cancelled: {
+    en: "This championship was cancelled",
+    pt: "Este campeonato foi cancelado",
+    es: "Este campeonato se ha cancelado",
+  },
   refunded: {
     en: "Every fee is refunded in full",
     pt: "Toda taxa é reembolsada integralmente",
