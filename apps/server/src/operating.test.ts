@@ -37,17 +37,22 @@ test("a reply's request id finds its line in the log", async () => {
   });
 });
 
-test("the metrics count requests, and only the token shows them", async () => {
+test("the metrics count requests", async () => {
   const { url } = await (await newInstallation({ METRICS_TOKEN })).start();
   await fetch(`${url}/health`);
 
-  const withToken = await fetch(`${url}/metrics`, {
+  const metrics = await fetch(`${url}/metrics`, {
     headers: { authorization: `Bearer ${METRICS_TOKEN}` },
   });
 
-  expect(await withToken.text()).toMatch(
+  expect(await metrics.text()).toMatch(
     /stomp_request_duration_seconds_count\{.*resource="health".*\} 1/,
   );
+});
+
+test("the metrics look missing without their token", async () => {
+  const { url } = await (await newInstallation({ METRICS_TOKEN })).start();
+
   expect((await fetch(`${url}/metrics`)).status).toBe(404);
 });
 

@@ -50,13 +50,16 @@ test("running costs a kilocalorie a kilogram and kilometre, on top of resting", 
   expect(calories).toBeCloseTo(80 * 9 + 84, -1);
 });
 
-test("the maximum heart rate falls with age unless it is given", () => {
+test("the maximum heart rate at forty is 180", () => {
   const forty = { ...NO_BODY_DATA, birthYear: 1987 };
 
   expect(physiologyOn("2027-03-01", forty, null).maxHeartRateBpm).toBe(180);
-  expect(physiologyOn("2027-03-01", { ...forty, maxHeartRateBpm: 195 }, null).maxHeartRateBpm).toBe(
-    195,
-  );
+});
+
+test("a given maximum heart rate stands, whatever the age", () => {
+  const measured = { ...NO_BODY_DATA, birthYear: 1987, maxHeartRateBpm: 195 };
+
+  expect(physiologyOn("2027-03-01", measured, null).maxHeartRateBpm).toBe(195);
 });
 
 test("time is shared out among the heart-rate zones", () => {

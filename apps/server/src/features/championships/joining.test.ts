@@ -87,7 +87,7 @@ test("withdrawing before the start refunds the fee", async () => {
   expect(await athlete.readEntry()).toBeNull();
 });
 
-test("withdrawing after the start is final and refunds nothing", async () => {
+test("withdrawing after the start refunds nothing", async () => {
   const { id, athlete, terms, passTo, checkPayment } = await reservedPlace();
   const payment = await athlete.pay();
   await passTo(terms.startAtMs);
@@ -95,6 +95,15 @@ test("withdrawing after the start is final and refunds nothing", async () => {
   await athlete.championships.withdraw({ id });
 
   expect(await checkPayment(payment)).toBe("paid");
+});
+
+test("withdrawing after the start is final", async () => {
+  const { id, athlete, terms, passTo } = await reservedPlace();
+  await athlete.pay();
+  await passTo(terms.startAtMs);
+
+  await athlete.championships.withdraw({ id });
+
   await expect(athlete.join()).rejects.toMatchObject({ code: "WITHDRAWN" });
 });
 

@@ -115,10 +115,15 @@ test("closing freezes the results", async () => {
   expect(await listScores()).toEqual([1000, 0]);
 });
 
-test("closing tells everyone, and the winner of the prize", async () => {
-  const { winner, other } = await closedWithWinner();
+test("closing tells the winner of the prize", async () => {
+  const { winner } = await closedWithWinner();
 
   expect(await winner.listNews()).toContainEqual(expect.objectContaining({ event: "won" }));
+});
+
+test("the other entrants are told only of the end and the closing", async () => {
+  const { other } = await closedWithWinner();
+
   expect((await other.listNews()).map(({ event }) => event).sort()).toEqual(["closed", "ended"]);
 });
 

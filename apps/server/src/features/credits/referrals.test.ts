@@ -43,7 +43,7 @@ test("a deleted account's purchase is restored without earning a reward", async 
   const { server, newcomer, code, readBalances } = await invitation();
   const leaver = await server.signIn();
   const receipt = await server.subscribe(leaver);
-  await leaver.fetch("/me", { method: "DELETE" });
+  await leaver.api.account.delete();
   await newcomer.api.credits.enterCode({ code });
 
   const { state } = await newcomer.api.subscription.redeem({ store: "appStore", receipt });

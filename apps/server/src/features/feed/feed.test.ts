@@ -112,16 +112,22 @@ test("a repeated cheer counts and notifies once", async () => {
   expect(await noticesOf(author, "cheer")).toMatchObject([{ count: 1 }]);
 });
 
-test("the post's author can delete a comment, and another reader cannot", async () => {
-  const { author, friend, otherFriend, id, readPost } = await startWithPost();
+test("the post's author can delete a comment", async () => {
+  const { author, friend, id, readPost } = await startWithPost();
   const comment = { id: await createComment(friend, id) };
-  await expect(otherFriend.api.social.posts.deleteComment(comment)).rejects.toMatchObject(
-    NOT_FOUND,
-  );
 
   await author.api.social.posts.deleteComment(comment);
 
   expect((await readPost()).commentCount).toBe(0);
+});
+
+test("another reader cannot delete a comment", async () => {
+  const { friend, otherFriend, id } = await startWithPost();
+  const comment = { id: await createComment(friend, id) };
+
+  await expect(otherFriend.api.social.posts.deleteComment(comment)).rejects.toMatchObject(
+    NOT_FOUND,
+  );
 });
 
 test("nobody edits another's comment", async () => {

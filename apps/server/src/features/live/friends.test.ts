@@ -73,18 +73,27 @@ describe("a friend", () => {
     expect(await runner.api.live.listWatchers({ id: run.id })).toEqual({ count: 0, athletes: [] });
   });
 
-  test("can neither list the watchers, add points nor stop the run", async () => {
-    const {
-      server,
-      friend,
-      run: { id },
-      watch,
-    } = await runWithListeningFriend();
+  test("cannot list the watchers", async () => {
+    const { friend, run } = await runWithListeningFriend();
+
+    await expect(friend.api.live.listWatchers({ id: run.id })).rejects.toMatchObject(NOT_FOUND);
+  });
+
+  test("cannot add points", async () => {
+    const { server, friend, run, watch } = await runWithListeningFriend();
     const points = [{ ...eastOfHome(2000), t: server.clock.nowMs() + MINUTE_MS }];
 
-    await expect(friend.api.live.listWatchers({ id })).rejects.toMatchObject(NOT_FOUND);
-    await expect(friend.api.live.addPoints({ id, points })).rejects.toMatchObject(NOT_FOUND);
-    await friend.api.live.stop({ id });
+    await expect(friend.api.live.addPoints({ id: run.id, points })).rejects.toMatchObject(
+      NOT_FOUND,
+    );
+    expect((await watch()).points).toHaveLength(1);
+  });
+
+  test("cannot stop the run", async () => {
+    const { friend, run, watch } = await runWithListeningFriend();
+
+    await friend.api.live.stop({ id: run.id });
+
     expect((await watch()).points).toHaveLength(1);
   });
 });

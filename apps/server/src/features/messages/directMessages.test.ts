@@ -218,15 +218,21 @@ describe("removal", () => {
     ).rejects.toMatchObject({ code: "NOT_FOUND" });
   });
 
-  test("only its sender can delete a message", async () => {
+  test("a message that its sender deletes is gone for the recipient", async () => {
     const { sender, recipient, send } = await twoFriends();
+    const { id } = await send();
+
+    await sender.api.messages.remove({ id });
+
+    expect(await textsIn(recipient, chatWith(sender))).toEqual([]);
+  });
+
+  test("the recipient cannot delete a message", async () => {
+    const { recipient, send } = await twoFriends();
     const { id } = await send();
 
     await expect(recipient.api.messages.remove({ id })).rejects.toMatchObject({
       code: "NOT_FOUND",
     });
-    await sender.api.messages.remove({ id });
-
-    expect(await textsIn(recipient, chatWith(sender))).toEqual([]);
   });
 });

@@ -22,14 +22,21 @@ async function startWithRoute(track = trackFrom().east(5000).build()) {
 const gapTo = (position, route) => distanceToLinesM(position, decodeSketch(route.sketch));
 
 describe("publishing", () => {
-  test("a route leaves out where its author started and does not say who that is", async () => {
+  test("a route leaves out where its author started", async () => {
     const { visitor, id } = await startWithRoute();
 
     const route = await visitor.api.routes.get({ id });
 
     expect(gapTo(HOME, route)).toBeGreaterThan(140);
     expect(route.distanceM).toBeLessThan(4850);
-    expect(route.author).toEqual({ kind: "anonymous", name: "Athlete" });
+  });
+
+  test("a route does not name an anonymous author", async () => {
+    const { visitor, id } = await startWithRoute();
+
+    const { author } = await visitor.api.routes.get({ id });
+
+    expect(author).toEqual({ kind: "anonymous", name: "Athlete" });
   });
 
   test("an old import gets its zones when it is published", async () => {
@@ -82,13 +89,18 @@ describe("publishing", () => {
     ).rejects.toMatchObject({ status: 404 });
   });
 
-  test("only its author deletes a route", async () => {
+  test("a deleted route is no longer listed", async () => {
     const { author, visitor, id } = await startWithRoute();
 
-    await expect(visitor.api.routes.delete({ id })).rejects.toMatchObject({ status: 404 });
     await author.api.routes.delete({ id });
 
     expect((await visitor.api.routes.listNearby(HOME)).items).toEqual([]);
+  });
+
+  test("nobody deletes someone else's route", async () => {
+    const { visitor, id } = await startWithRoute();
+
+    await expect(visitor.api.routes.delete({ id })).rejects.toMatchObject({ status: 404 });
   });
 
   test("a private route is whole for its author and missing for others", async () => {

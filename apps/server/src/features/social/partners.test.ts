@@ -94,7 +94,7 @@ test("a friend tagged before saving is told when the activity arrives", async ()
   expect(await noticesOf(friend, "partnerTag")).toHaveLength(1);
 });
 
-test("a tag that its athlete removed leaves the post and cannot be put back", async () => {
+test("a tag that its athlete removed leaves the post", async () => {
   const { runner, friend } = await startFriends();
   const { partners, posts } = runner.api.social;
   const { id } = await runner.upload(RUN);
@@ -105,7 +105,15 @@ test("a tag that its athlete removed leaves the post and cannot be put back", as
   await friend.api.social.partners.removeOwnTag({ id });
 
   expect((await posts.get(post)).trainedWith).toEqual([]);
-  await expect(partners.tag({ id, athleteId: friend.id })).rejects.toMatchObject({
-    code: "TAG_REMOVED",
-  });
+});
+
+test("a tag that its athlete removed cannot be put back", async () => {
+  const { runner, friend } = await startFriends();
+  const { id } = await runner.upload(RUN);
+  const tag = () => runner.api.social.partners.tag({ id, athleteId: friend.id });
+  await tag();
+
+  await friend.api.social.partners.removeOwnTag({ id });
+
+  await expect(tag()).rejects.toMatchObject({ code: "TAG_REMOVED" });
 });

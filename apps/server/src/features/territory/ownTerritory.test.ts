@@ -63,7 +63,7 @@ describe("losses", () => {
 
   test("a deleted account's cells can be taken", async () => {
     const { runner, rival } = await startWithTerritory();
-    await runner.fetch("/me", { method: "DELETE" });
+    await runner.api.account.delete();
 
     expect((await rival.upload(RAID)).cells.contested).toBe(0);
   });

@@ -55,6 +55,9 @@ test("repeated webhooks pay an order once", async () => {
   await Promise.all([sendWebhook(), sendWebhook(), sendWebhook()]);
 
   expect(await readOrder()).toMatchObject({ state: "paid", payment: { state: "paid" } });
+  expect((await shop.keeper.api.notifications.list({})).items).toMatchObject([
+    { kind: "orderToShip", count: 1 },
+  ]);
 });
 
 test("a webhook that arrives after the refund revives nothing", async () => {
