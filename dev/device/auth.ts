@@ -1,14 +1,13 @@
 import type { Provider } from "@stomp/contract/auth/schemas";
 import type { AuthDevice, Passkeys, SignInProvider } from "@stomp/phone/src/device/auth";
 import { Platform } from "react-native";
-import { createBaseStandIns } from "./base";
+import type { BaseStandIns } from "./base";
 import type { StandInTools } from "./standInTools";
 
 const PASSKEY_KEY = "softwarePasskey";
 
-export function createAuthStandIns(tools: StandInTools) {
+export function createAuthStandIns(tools: StandInTools, { dialogs }: BaseStandIns) {
   const { control, storage } = tools;
-  const { dialogs } = createBaseStandIns(tools);
   const ask = (title: string) =>
     dialogs.confirm({
       title,

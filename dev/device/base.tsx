@@ -3,6 +3,8 @@ import { Button, Text } from "react-native";
 import type { StandInTools } from "./standInTools";
 import { createSwitch } from "./switch";
 
+export type BaseStandIns = ReturnType<typeof createBaseStandIns>;
+
 export function createBaseStandIns(tools: StandInTools) {
   const { serverUrl, clock, newId, openDatabase, connectivity, storage, present } = tools;
   const playedHaptics: HapticKind[] = [];

@@ -2,13 +2,12 @@ import { INTEGRATIONS_RETURN_URL } from "@stomp/contract/imports/schemas";
 import type { ChosenFile, ImportsDevice } from "@stomp/phone/src/device/imports";
 import { createElement } from "react";
 import { createStore } from "zustand";
-import { createBaseStandIns } from "./base";
+import type { BaseStandIns } from "./base";
 import { createFakeHealthStore } from "./fakeHealthStore";
 import { FilePicker } from "./FilePicker";
 import type { StandInTools } from "./standInTools";
 
-export function createImportsStandIns(tools: StandInTools) {
-  const { fetch, dialogs } = createBaseStandIns(tools);
+export function createImportsStandIns(tools: StandInTools, { fetch, dialogs }: BaseStandIns) {
   const stored = createStore<ChosenFile[]>(() => []);
   const listeners = new Set<(file: ChosenFile) => void>();
 

@@ -1,12 +1,12 @@
 import type { PaymentsDevice } from "@stomp/phone/src/device/payments";
 import { Button, Text } from "react-native";
-import { createBaseStandIns } from "./base";
+import type { BaseStandIns } from "./base";
 import { createFakeBilling } from "./fakeBilling";
 import type { StandInTools } from "./standInTools";
 
-export function createPaymentsStandIns(tools: StandInTools): PaymentsDevice {
+export function createPaymentsStandIns(tools: StandInTools, base: BaseStandIns): PaymentsDevice {
   return {
-    billing: createFakeBilling(createBaseStandIns(tools)),
+    billing: createFakeBilling(base),
     async openPaymentPage(url) {
       const outcome = await tools.present<string | null>((choose) => (
         <>

@@ -11,14 +11,15 @@ import type { StandInTools } from "./standInTools";
 
 /** The stand-ins that the preview and the tests share, each with the means to steer it. */
 export function createDeviceStandIns(tools: StandInTools) {
+  const base = createBaseStandIns(tools);
   return {
-    ...createBaseStandIns(tools),
-    ...createAuthStandIns(tools),
+    ...base,
+    ...createAuthStandIns(tools, base),
     ...createHealthStandIns(tools),
-    ...createImportsStandIns(tools),
+    ...createImportsStandIns(tools, base),
     ...createMediaStandIns(tools),
     ...createNotificationsStandIns(tools),
-    ...createPaymentsStandIns(tools),
+    ...createPaymentsStandIns(tools, base),
     ...createRecordingStandIns(tools),
     ...createWatchStandIns(tools),
   };

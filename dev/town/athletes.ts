@@ -1,7 +1,4 @@
-import { randomUUID } from "node:crypto";
-import { activityDetails } from "@stomp/contract/activities/schemas";
 import { isSkinUnlocked, SKINS } from "@stomp/rules/progress/skins";
-import { encodeTrack } from "@stomp/rules/recording/trackFormat";
 import { seededRandom } from "@stomp/rules/seededRandom";
 import type { Random } from "@stomp/rules/territory/zones";
 import { DAY_MS, dayInZone, HOUR_MS, utcDayNumber } from "@stomp/rules/time";
@@ -10,12 +7,11 @@ import { findOrCreateUser } from "@stomp/server/features/account/users";
 import { startSession } from "@stomp/server/features/auth/sessions";
 import { checkIn } from "@stomp/server/features/progress/updateProgress";
 import type { RunningServer } from "@stomp/server/server";
-import { saveActivity } from "@stomp/server/workflows/activities/saveActivity";
 import { createStoppedClock } from "../movableClock";
 import { createApiClient } from "../server/apiClient";
 import { signedInFetch } from "../server/signedInFetch";
 import { streetTrack, TOWN_TIME_ZONE, withSensors, type Outing } from "./streets";
-import type { Town, TownAthlete } from "./town";
+import { saveRun, type Town, type TownAthlete } from "./town";
 
 const HANDLES = ["river", "hill", "early", "park", "night", "tempo"].flatMap((first) =>
   ["loop", "repeats", "miles", "strides", "laps", "trails"].map((second) => first + second),
@@ -43,7 +39,8 @@ export async function addAthletes(server: RunningServer): Promise<Town> {
 
   const nowMs = server.context.clock.nowMs();
   const runs = athletes.flatMap((athlete) => planRuns(athlete, nowMs, random));
-  for (const run of runs.sort((a, b) => a.startAtMs - b.startAtMs)) await saveRun(server, run);
+  for (const run of runs.sort((a, b) => a.startAtMs - b.startAtMs))
+    await savePlannedRun(server, run);
   for (const athlete of athletes.filter((_, index) => index % 4 === 3))
     await wearSomeSkin(athlete, random);
   return { server, athletes };
@@ -118,7 +115,7 @@ function planRuns(athlete: TownAthlete, nowMs: number, random: Random): PlannedR
 }
 
 /** Each run is saved as of its own finish, so that its captures are those of that day. */
-async function saveRun({ context }: RunningServer, run: PlannedRun): Promise<void> {
+async function savePlannedRun({ context }: RunningServer, run: PlannedRun): Promise<void> {
   const track = withSensors(streetTrack(run, seededRandom(run.routeSeed)));
   const fixes = track.fixes.filter((_, second) => second % SECONDS_PER_FIX === 0);
   if (context.clock.nowMs() - run.startAtMs < MISSION_HISTORY_DAYS * DAY_MS) {
@@ -127,16 +124,7 @@ async function saveRun({ context }: RunningServer, run: PlannedRun): Promise<voi
       checkIn(db, { userId: run.athlete.id, day, nowMs: run.startAtMs }),
     );
   }
-  const activity = await saveActivity(
-    { ...context, clock: createStoppedClock(track.endAtMs) },
-    {
-      userId: run.athlete.id,
-      id: randomUUID(),
-      source: "gps",
-      timeZone: TOWN_TIME_ZONE,
-      details: activityDetails.parse({ sport: "run" }),
-      trackBytes: encodeTrack({ ...track, fixes }),
-    },
-  );
+  const atFinish = { ...context, userId: run.athlete.id, clock: createStoppedClock(track.endAtMs) };
+  const activity = await saveRun(atFinish, { ...track, fixes });
   run.athlete.activities.push(activity);
 }

@@ -1,9 +1,6 @@
-import { randomUUID } from "node:crypto";
-import { activityDetails } from "@stomp/contract/activities/schemas";
 import type { ChampionshipDraft } from "@stomp/contract/championships/schemas";
 import { moveBy } from "@stomp/rules/geo";
 import { hasPosition } from "@stomp/rules/recording/track";
-import { encodeTrack } from "@stomp/rules/recording/trackFormat";
 import { seededRandom } from "@stomp/rules/seededRandom";
 import { DAY_MS, HOUR_MS, utcDayNumber } from "@stomp/rules/time";
 import type { CallerContext } from "@stomp/server/context";
@@ -20,13 +17,12 @@ import {
   submitResult,
   weighIn,
 } from "@stomp/server/features/championships/submissions";
-import { saveActivity } from "@stomp/server/workflows/activities/saveActivity";
 import { drawPicture } from "../device/drawPicture";
 import { createStoppedClock } from "../movableClock";
 import { buildChampionship } from "../testing/championshipBuilders";
 import { uploadPhoto } from "../testing/photos";
-import { streetTrack, TOWN_TIME_ZONE } from "./streets";
-import type { Town, TownAthlete } from "./town";
+import { streetTrack } from "./streets";
+import { athleteOf, saveRun, type Town, type TownAthlete } from "./town";
 
 const ORGANISER_HANDLE = "hillloop";
 const TEAM_NAMES = ["River Rats", "Hill Goats", "Early Birds"];
@@ -168,18 +164,11 @@ async function saveTramRide(context: CallerContext): Promise<void> {
       ? { ...fix, ...moveBy(fix, 90, 70), accuracyM: 120 }
       : fix,
   );
-  await saveActivity(context, {
-    userId: context.userId,
-    id: randomUUID(),
-    source: "gps",
-    timeZone: TOWN_TIME_ZONE,
-    details: activityDetails.parse({ sport: "run" }),
-    trackBytes: encodeTrack({ ...track, fixes }),
-  });
+  await saveRun(context, { ...track, fixes });
 }
 
-function organiserOf({ athletes }: Town): TownAthlete {
-  return athletes.find(({ handle }) => handle === ORGANISER_HANDLE)!;
+function organiserOf(town: Town): TownAthlete {
+  return athleteOf(town, ORGANISER_HANDLE);
 }
 
 function actingOn(town: Town, { id }: TownAthlete, day: number): CallerContext {

@@ -1,7 +1,6 @@
 import type { Application } from "@stomp/contract/professionals/schemas";
 import { CATEGORIES, type Category } from "@stomp/rules/professionals/sharing";
-import { addDays, DAY_MS, dayInZone } from "@stomp/rules/time";
-import { instantOf } from "@stomp/rules/wallClock";
+import { DAY_MS } from "@stomp/rules/time";
 import { inTransaction } from "@stomp/server/db/transaction";
 import { grantRole } from "@stomp/server/features/account/roles";
 import { uploadPhoto } from "../testing/photos";
@@ -14,8 +13,7 @@ import {
   MEAL_PLAN,
 } from "../testing/professionals";
 import { pushRecord } from "../testing/pushRecord";
-import { TOWN_TIME_ZONE } from "./streets";
-import type { Town, TownAthlete } from "./town";
+import { athleteOf, townDay, townTime, type Town, type TownAthlete } from "./town";
 
 const PROFESSIONALS: Record<string, Partial<Application>> = {
   tempoloop: APPLICATION,
@@ -129,16 +127,4 @@ async function careFor(town: Town, pro: TownAthlete, client: TownAthlete): Promi
     text: "On track. Hungry in the evenings, so more protein at lunch.",
     attachmentIds: [],
   });
-}
-
-function athleteOf({ athletes }: Town, handle: string): TownAthlete {
-  return athletes.find((athlete) => athlete.handle === handle)!;
-}
-
-function townDay({ server }: Town, inDays: number): string {
-  return addDays(dayInZone(server.context.clock.nowMs(), TOWN_TIME_ZONE), inDays);
-}
-
-function townTime(town: Town, inDays: number, hour: number): number {
-  return instantOf({ day: townDay(town, inDays), minuteOfDay: hour * 60 }, TOWN_TIME_ZONE);
 }

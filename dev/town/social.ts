@@ -1,10 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { moveBy } from "@stomp/rules/geo";
-import { addDays, dayInZone } from "@stomp/rules/time";
-import { instantOf } from "@stomp/rules/wallClock";
 import { addPosts } from "./posts";
 import { TOWN_CENTRE, TOWN_TIME_ZONE } from "./streets";
-import type { Town, TownAthlete } from "./town";
+import { townTime, type Town, type TownAthlete } from "./town";
 
 const CIRCLE_SIZE = 8;
 
@@ -84,15 +82,14 @@ async function addGroups(athletes: TownAthlete[]): Promise<string> {
   return groups[0]!.id;
 }
 
-async function addEvents({ server }: Town, circle: TownAthlete[], groupId: string): Promise<void> {
-  const today = dayInZone(server.context.clock.nowMs(), TOWN_TIME_ZONE);
+async function addEvents(town: Town, circle: TownAthlete[], groupId: string): Promise<void> {
   for (const [index, { inDays, hour, ...event }] of EVENTS.entries()) {
     const id = randomUUID();
     await circle[index + 1]!.api.social.events.save({
       id,
       ...event,
       ...(index === 0 ? { audience: "group", groupId } : { audience: "everyone" }),
-      startAtMs: instantOf({ day: addDays(today, inDays), minuteOfDay: hour * 60 }, TOWN_TIME_ZONE),
+      startAtMs: townTime(town, inDays, hour),
       timeZone: TOWN_TIME_ZONE,
       position: moveBy(TOWN_CENTRE, 900 - 700 * index, 600),
     });

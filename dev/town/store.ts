@@ -3,7 +3,7 @@ import { inTransaction } from "@stomp/server/db/transaction";
 import { grantRole } from "@stomp/server/features/account/roles";
 import { uploadPhoto } from "../testing/photos";
 import { drawProduct, type ProductPicture } from "./productPictures";
-import type { Town, TownAthlete } from "./town";
+import { athleteOf, type Town, type TownAthlete } from "./town";
 
 type Item = Omit<ProductPicture, "ground"> & {
   name: string;
@@ -71,21 +71,22 @@ const CATALOGUE: Item[] = [
 ];
 
 /** riverloop has earned credits, hillloop runs the store, and parkloop has applied to be a partner. */
-export async function addStore({ server, athletes }: Town): Promise<void> {
-  const athlete = (name: string) => athletes.find(({ handle }) => handle === name)!;
-  const operator = athlete("hillloop");
-  await inTransaction(server.context.db, (db) => grantRole(db, operator.id, "store"));
+export async function addStore(town: Town): Promise<void> {
+  const { db, clock } = town.server.context;
+  const operator = athleteOf(town, "hillloop");
+  await inTransaction(db, (db) => grantRole(db, operator.id, "store"));
   for (const item of CATALOGUE) await addProduct(operator, item);
 
-  const { code } = await athlete("riverloop").api.credits.getReferral();
-  for (const { id, api } of ["nightloop", "tempoloop"].map(athlete)) {
+  const { code } = await athleteOf(town, "riverloop").api.credits.getReferral();
+  for (const handle of ["nightloop", "tempoloop"]) {
+    const { id, api } = athleteOf(town, handle);
     await api.credits.enterCode({ code });
     await api.subscription.redeem({
       store: "appStore",
-      receipt: `${id}_${server.context.clock.nowMs()}`,
+      receipt: `${id}_${clock.nowMs()}`,
     });
   }
-  await athlete("parkloop").api.credits.applyAsPartner({
+  await athleteOf(town, "parkloop").api.credits.applyAsPartner({
     name: "Park Loop Club",
     pitch: "About sixty of us run every Saturday, and we would share the code in our newsletter.",
   });

@@ -120,16 +120,26 @@ test("AI cards are asked for only after the athlete agrees", async () => {
   expect(await see("AI cards appear once you have run.")).toBeOnTheScreen();
 });
 
-test("after the trial a running plan opens the subscription screen, and History still opens", async () => {
+async function openPlanAfterTrial() {
   const phone = await openApp();
   await startPlan();
   await press("Back");
-
   await phone.tools.moveClockTo(phone.device.clock.nowMs() + 15 * DAY_MS);
   await press("Running plan");
+}
+
+test("after the trial a running plan opens the subscription screen", async () => {
+  await openPlanAfterTrial();
 
   expect(await see("Full access has ended")).toBeOnTheScreen();
+});
+
+test("History still opens once full access has ended", async () => {
+  await openPlanAfterTrial();
+  await see("Full access has ended");
   await press("Back");
+
   await press("History");
+
   expect(await see("Record your first run to claim cells.")).toBeOnTheScreen();
 });

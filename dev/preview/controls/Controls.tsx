@@ -1,5 +1,4 @@
 import { AuthControls } from "./AuthControls";
-import { HealthControls } from "./HealthControls";
 import { ImportsControls } from "./ImportsControls";
 import { MediaControls } from "./MediaControls";
 import { NotificationsControls } from "./NotificationsControls";
@@ -9,18 +8,19 @@ import { PhoneControls } from "./PhoneControls";
 import { RecordingControls } from "./RecordingControls";
 import { ServerControls } from "./ServerControls";
 import { WatchControls } from "./WatchControls";
+import { WidgetControls } from "./WidgetControls";
 
 const PANELS = [
   ServerControls,
   RecordingControls,
   PhoneControls,
   AuthControls,
-  HealthControls,
   ImportsControls,
   MediaControls,
   NotificationsControls,
   PaymentsControls,
   WatchControls,
+  WidgetControls,
 ];
 
 export function Controls(props: ControlsProps) {

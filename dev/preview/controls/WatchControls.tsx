@@ -7,7 +7,6 @@ import { useState } from "react";
 import { useStore } from "zustand";
 import type { WatchFigures } from "../../device/fakeWatchApp";
 import { Choice, Panel, type ControlsProps } from "./parts";
-import { WidgetControls } from "./WidgetControls";
 
 const PAIRINGS: WatchPairing[] = ["connected", "installed", "appMissing", "unpaired"];
 const LEG_M = 500;
@@ -19,28 +18,25 @@ export function WatchControls(props: ControlsProps) {
   const pairing = useStore(watch.pairing);
   const [sport, setSport] = useState<RecordedSport>("run");
   return (
-    <>
-      <Panel title="Watch">
-        <Choice label="Link" options={PAIRINGS} value={pairing} onChange={watch.setPairing} />
-        {figures ? (
-          <Workout {...props} figures={figures} />
-        ) : (
-          <>
-            <Choice<RecordedSport>
-              label="Sport on the watch"
-              options={RECORDED_SPORTS}
-              value={sport}
-              onChange={setSport}
-            />
-            <button onClick={() => watch.app.start(sport)}>Start on the watch</button>
-          </>
-        )}
-        <p>
-          Haptics: {hapticCount}. Waiting for the phone: {unconfirmed.length}.
-        </p>
-      </Panel>
-      <WidgetControls {...props} />
-    </>
+    <Panel title="Watch">
+      <Choice label="Link" options={PAIRINGS} value={pairing} onChange={watch.setPairing} />
+      {figures ? (
+        <Workout {...props} figures={figures} />
+      ) : (
+        <>
+          <Choice<RecordedSport>
+            label="Sport on the watch"
+            options={RECORDED_SPORTS}
+            value={sport}
+            onChange={setSport}
+          />
+          <button onClick={() => watch.app.start(sport)}>Start on the watch</button>
+        </>
+      )}
+      <p>
+        Haptics: {hapticCount}. Waiting for the phone: {unconfirmed.length}.
+      </p>
+    </Panel>
   );
 }
 

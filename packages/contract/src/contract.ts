@@ -6,7 +6,6 @@ import { championshipsEndpoints } from "./championships/endpoints";
 import { creditsEndpoints } from "./credits/endpoints";
 import { importsEndpoints } from "./imports/endpoints";
 import { liveEndpoints } from "./live/endpoints";
-import { mediaEndpoints } from "./media/endpoints";
 import { messagesEndpoints } from "./messages/endpoints";
 import { notificationsEndpoints } from "./notifications/endpoints";
 import { paymentsEndpoints } from "./payments/endpoints";
@@ -30,7 +29,6 @@ export const contract = {
   credits: creditsEndpoints,
   imports: importsEndpoints,
   live: liveEndpoints,
-  media: mediaEndpoints,
   messages: messagesEndpoints,
   notifications: notificationsEndpoints,
   payments: paymentsEndpoints,

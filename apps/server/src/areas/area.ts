@@ -8,7 +8,7 @@ import type { ChannelAccess } from "../realtime/channelAccess";
 /** What one area of the product plugs into the server. */
 export type Area = {
   /** Its part of the contract. The router checks their types. */
-  handlers: object;
+  handlers?: object;
   routes?: RawRoutes[];
   /** Hono path patterns that need no sign-in. */
   publicPaths?: string[];

@@ -56,7 +56,6 @@ export const router = anyone.router({
   credits: credits.handlers,
   imports: imports.handlers,
   live: live.handlers,
-  media: media.handlers,
   messages: messages.handlers,
   notifications: notifications.handlers,
   payments: payments.handlers,

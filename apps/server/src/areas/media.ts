@@ -4,7 +4,6 @@ import { mediaRoutes } from "../features/media/routes";
 import type { Area } from "./area";
 
 export const media = {
-  handlers: {},
   routes: [mediaRoutes],
   jobs: [forgetUnusedMedia, forgetOwnerlessMedia],
   mediaUses: [recordPhotos],
