@@ -1,6 +1,7 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { chunksOf } from "@stomp/rules/lists";
 import { MINUTE_MS } from "@stomp/rules/time";
+import { sql } from "kysely";
 import { ROWS_PER_STATEMENT } from "../../db/columns";
 import type { Db, Tables } from "../../db/database";
 import { inTransaction } from "../../db/transaction";
@@ -16,19 +17,18 @@ type Mark = Tables["rankMark"];
 
 /** Those who have passed the nearest mark since it was set are missed until it is set again. */
 export async function countAhead(db: Db, board: Board, xp: number): Promise<number> {
-  const mark = await db
+  const mark = db
     .selectFrom("rankMark")
-    .select(["xp", "athleteCount"])
     .where("board", "=", nameOf(board))
     .where("xp", ">", xp)
     .orderBy("xp")
-    .limit(1)
-    .executeTakeFirst();
-  const ahead = selectScores(db, board).where("xp", ">", xp);
-  const { count } = await (mark ? ahead.where("xp", "<", mark.xp) : ahead)
-    .select(db.fn.countAll<number>().as("count"))
+    .limit(1);
+  const { markedCount, count } = await selectScores(db, board)
+    .select([mark.select("athleteCount").as("markedCount"), db.fn.countAll<number>().as("count")])
+    .where("xp", ">", xp)
+    .where("xp", "<", sql<number>`coalesce(${mark.select("xp")}, ${Number.MAX_SAFE_INTEGER})`)
     .executeTakeFirstOrThrow();
-  return (mark?.athleteCount ?? 0) + count;
+  return (markedCount ?? 0) + count;
 }
 
 export const markRankings: Job = {

@@ -10,12 +10,13 @@ const { and, eb, exists, not, or, selectFrom } = expressionBuilder<Tables, never
 
 /** The athlete has opted in and is not suspended, and neither of the two has blocked the other. */
 export function isSeenBy(viewerId: string, athleteColumn: string): Condition {
-  const optIn = selectFrom("user as seen")
-    .select("seen.social")
+  const takingPart = selectFrom("user as seen")
+    .select("seen.id")
     .where("seen.id", "=", sql.ref<string>(athleteColumn))
+    .where("seen.social", "=", 1)
     .where("seen.suspensionReason", "is", null);
   // Not `exists`, which PostgreSQL may answer by reading every athlete.
-  return and([eb(optIn, "=", 1), hasNoBlockWith(viewerId, athleteColumn)]);
+  return and([eb(takingPart, "is not", null), hasNoBlockWith(viewerId, athleteColumn)]);
 }
 
 export function hasNoBlockWith(viewerId: string, athleteColumn: string): Condition {

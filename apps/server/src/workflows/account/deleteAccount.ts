@@ -1,3 +1,4 @@
+import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { MINUTE_MS } from "@stomp/rules/time";
 import { sql, type SqlBool } from "kysely";
 import type { ServerContext } from "../../context";
@@ -63,6 +64,14 @@ async function eraseAccount(context: ServerContext, userId: string): Promise<voi
   await leaveImports(context, userId);
   await eraseHistory(context.db, userId);
   const nowMs = context.clock.nowMs();
+  // These write to every client and guest. Below they find only what has come since.
+  for (const step of [
+    (db: Db) => leaveClients({ db, userId, nowMs }),
+    (db: Db) => leaveSocial(db, userId, nowMs),
+  ]) {
+    await inTransaction(context.db, step);
+    await yieldToRequests();
+  }
   await inTransaction(context.db, async (db) => {
     await cancelUnshippedOrders({ ...context, db }, userId);
     await leaveChampionships({ ...context, db }, userId);
