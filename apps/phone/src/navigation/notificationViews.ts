@@ -22,8 +22,8 @@ type Facts<Params> = { params: Params; count: number; actorName: string; format:
 /** How one kind of notification looks and where it leads. */
 export type NotificationView<Params = unknown, Key extends string = string> = {
   kind: NotificationKind<Params>;
-  /** The heading of the kind's switch. It is "game" unless given. */
-  topic?: (typeof NOTIFICATION_TOPICS)[number];
+  /** The heading of the kind's switch. */
+  topic: (typeof NOTIFICATION_TOPICS)[number];
   /** For a kind that only this role gets. Nobody else is offered its switch. */
   role?: Role;
   icon: IconSource;

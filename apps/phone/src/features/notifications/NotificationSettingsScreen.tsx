@@ -36,7 +36,7 @@ export function NotificationSettingsScreen() {
   const t = useTexts(notificationTexts);
   const roles = useProfile()?.roles ?? [];
   const views = use(NotificationViewsContext).filter(({ role }) => !role || roles.includes(role));
-  const viewsByTopic = groupBy(views, ({ topic = "game" }) => topic);
+  const viewsByTopic = groupBy(views, ({ topic }) => topic);
   return (
     <Screen title={t("settings")}>
       <AlertPermissionBanner />

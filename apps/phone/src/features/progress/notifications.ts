@@ -17,6 +17,7 @@ const unlocksSkin = (level: number) => Object.values(SKIN_UNLOCK_LEVELS).include
 export const progressNotifications = [
   defineNotificationView({
     kind: missionDone,
+    topic: "game",
     icon: Target,
     colour: "green",
     texts: missionTexts,
@@ -29,6 +30,7 @@ export const progressNotifications = [
   }),
   defineNotificationView({
     kind: achievementUnlocked,
+    topic: "game",
     icon: Award,
     colour: "gold",
     texts: achievementTexts,
@@ -38,6 +40,7 @@ export const progressNotifications = [
   }),
   defineNotificationView({
     kind: levelReached,
+    topic: "game",
     icon: ChevronsUp,
     colour: "accent",
     texts: progressTexts,

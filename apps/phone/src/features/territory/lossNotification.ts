@@ -35,6 +35,7 @@ const lossTexts = defineTexts("territoryLoss", {
 
 export const lossNotification = defineNotificationView({
   kind: territoryLost,
+  topic: "game",
   icon: FlagOff,
   colour: "orange",
   texts: lossTexts,
