@@ -58,6 +58,7 @@ export const championshipNotifications = [
   }),
   defineNotificationView({
     kind: organiserNeeded,
+    role: "organiser",
     topic: "championships",
     icon: ClipboardCheck,
     colour: "orange",

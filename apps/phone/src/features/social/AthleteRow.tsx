@@ -32,7 +32,7 @@ export function AthleteRow({ athlete, detail, onPress, children }: AthleteRowPro
           onPress={onPress ?? (named && (() => navigation.push("Athlete", { id: named.id })))}
         />
       </Column>
-      {children}
+      <Row gap={8}>{children}</Row>
     </Row>
   );
 }
