@@ -49,16 +49,27 @@ test("a treadmill session saves with cadence and captures no cells", async () =>
   });
 });
 
-test("a corrected treadmill distance is saved and teaches the stride", async () => {
+async function correctAnHourTo(distanceKm: string) {
   const phone = await openApp();
   await takeStepsForAnHour(phone, 10_000);
   await press("Finish");
-
   await press("Correct the distance");
-  await type("Distance in km", "12,5");
+  await type("Distance in km", distanceKm);
   await press("Save");
+  return phone;
+}
+
+test("a corrected treadmill distance is saved", async () => {
+  const phone = await correctAnHourTo("12,5");
 
   expect(await saveAndUpload(phone)).toMatchObject({ distanceM: 12_500 });
+});
+
+test("a corrected treadmill distance teaches the stride", async () => {
+  const phone = await correctAnHourTo("12,5");
+  await saveAndUpload(phone);
+
   await takeStepsForAnHour(phone, 8000);
+
   expect(await see("kilometres: 10.00")).toBeOnTheScreen();
 });

@@ -56,15 +56,27 @@ test("the metrics look missing without their token", async () => {
   expect((await fetch(`${url}/metrics`)).status).toBe(404);
 });
 
-test("behind a proxy, one client's limit spares the others and cannot be dodged by a header", async () => {
+/** The client at 192.0.2.1 has used up its sign-in codes. */
+async function startBehindProxy() {
   const { url } = await (await newInstallation({ PROXY_COUNT: "1" })).start();
-  async function askForCode(forwardedFor: string, index: number) {
+  let askCount = 0;
+  async function askForCode(forwardedFor: string) {
     const headers = { "content-type": "application/json", "x-forwarded-for": forwardedFor };
-    const body = JSON.stringify({ email: `runner${index}@example.com` });
+    const body = JSON.stringify({ email: `runner${askCount++}@example.com` });
     return (await fetch(`${url}/auth/email/start`, { method: "POST", headers, body })).status;
   }
-  await Promise.all(Array.from({ length: 100 }, (_, index) => askForCode("192.0.2.1", index)));
+  await Promise.all(Array.from({ length: 100 }, () => askForCode("192.0.2.1")));
+  return { askForCode };
+}
 
-  expect(await askForCode("192.0.2.7, 192.0.2.1", 100)).toBe(429);
-  expect(await askForCode("192.0.2.2", 101)).toBe(200);
+test("behind a proxy, one client's limit spares the others", async () => {
+  const { askForCode } = await startBehindProxy();
+
+  expect(await askForCode("192.0.2.2")).toBe(200);
+});
+
+test("behind a proxy, a client cannot dodge its limit with a header", async () => {
+  const { askForCode } = await startBehindProxy();
+
+  expect(await askForCode("192.0.2.7, 192.0.2.1")).toBe(429);
 });

@@ -32,15 +32,22 @@ describe.runIf(process.env.TEST_ENGINE === "postgres")("from one server process 
     });
   });
 
-  test("a live position crosses until a block cuts it off", async () => {
-    const { athlete, friend, run, socket } = await friendsOnTwoInstances();
+  test("a live position crosses", async () => {
+    const { run, socket } = await friendsOnTwoInstances();
     await socket.subscribe(liveChannel, run.id);
 
     await run.pass(1015);
+
     expect(await socket.next()).toMatchObject({ event: eastOfHome(1015) });
+  });
+
+  test("a block crosses and cuts a live run off", async () => {
+    const { athlete, friend, run, socket } = await friendsOnTwoInstances();
+    expect(await socket.subscribe(liveChannel, run.id)).toBe("subscribed");
 
     await athlete.api.social.blocks.add({ id: friend.id });
-    await run.pass(1030);
+    await run.pass(1015);
+
     expect(await socket.next()).toMatchObject({ type: "refused" });
   });
 });
