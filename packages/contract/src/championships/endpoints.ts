@@ -1,6 +1,6 @@
 import { oc } from "@orpc/contract";
 import * as z from "zod";
-import { byId, done, id, pageOf, pageQuery } from "../common";
+import { byId, done, id, pageById, pageOf, pageQuery } from "../common";
 import { payment } from "../payments/endpoints";
 import { reviewEndpoints, statement } from "./reviews";
 import {
@@ -20,8 +20,6 @@ import {
   weighIn,
 } from "./schemas";
 import { teamEndpoints } from "./teams";
-
-const pageOfOne = pageQuery.extend({ id });
 
 const organiserEndpoints = {
   list: oc
@@ -63,7 +61,7 @@ const organiserEndpoints = {
     .output(z.object({ csv: z.string() })),
   listClaims: oc
     .route({ method: "GET", path: "/organiser/championships/{id}/claims" })
-    .input(pageOfOne)
+    .input(pageById)
     .output(pageOf(receivedClaim)),
 };
 
@@ -78,7 +76,7 @@ export const championshipsEndpoints = {
     .output(championshipDetail),
   listStandings: oc
     .route({ method: "GET", path: "/championships/{id}/standings" })
-    .input(pageOfOne)
+    .input(pageById)
     .output(pageOf(standing.extend({ position: z.int() }))),
   getTeamResult: oc
     .route({ method: "GET", path: "/championships/{id}/teams/{teamId}" })
@@ -98,7 +96,7 @@ export const championshipsEndpoints = {
     .output(payment),
   listActivities: oc
     .route({ method: "GET", path: "/championships/{id}/entry/activities" })
-    .input(pageOfOne)
+    .input(pageById)
     .output(pageOf(judgedActivity)),
   submit: oc
     .route({ method: "PUT", path: "/championships/{id}/entry/result" })

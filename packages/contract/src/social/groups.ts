@@ -1,7 +1,7 @@
 import { oc } from "@orpc/contract";
 import * as z from "zod";
 import { namedAthlete } from "../account/schemas";
-import { byId, done, id, pageOf, pageQuery, text } from "../common";
+import { byId, done, id, pageById, pageOf, pageQuery, text } from "../common";
 import { searchQuery } from "./athletes";
 
 export const groupDraft = z.object({
@@ -64,7 +64,7 @@ export const groupEndpoints = {
     .output(done),
   listMembers: oc
     .route({ method: "GET", path: "/groups/{id}/members" })
-    .input(pageQuery.extend({ id }))
+    .input(pageById)
     .output(pageOf(member)),
   /** This week's first fifty, and the viewer. */
   leaderboard: oc
