@@ -43,8 +43,8 @@ export function MapScreen({ route }: { route: { params?: TabRoutes["Map"] } }) {
   const liveFix = useLiveFix();
   const firstFix = useFirstFix(liveFix);
   const latestPlace = useLatestPlace();
-  const target = route.params?.centre;
-  const firstCentre = target ?? firstFix ?? latestPlace;
+  const target = route.params?.centre ?? firstFix;
+  const firstCentre = target ?? latestPlace;
   useFocusEffect(useCallback(() => refetchCells(session), [session]));
 
   return (
@@ -58,7 +58,7 @@ export function MapScreen({ route }: { route: { params?: TabRoutes["Map"] } }) {
   );
 }
 
-type LayeredMapProps = { firstCentre: Position; target?: Position; liveFix: LiveFix };
+type LayeredMapProps = { firstCentre: Position; target: Position | null; liveFix: LiveFix };
 
 function LayeredMap({ firstCentre, target, liveFix }: LayeredMapProps) {
   const [focus, show] = useState(() => boundsAround(firstCentre, VIEW_RADIUS_M));

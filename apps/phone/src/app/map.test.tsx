@@ -20,12 +20,16 @@ function runEast(phone: Phone, distanceM: number) {
   return travel(phone, trackFrom(TOWN_CENTRE).east(distanceM).build());
 }
 
-async function openMapInTown(): Promise<Phone> {
-  const phone = await signedInPhone();
+async function openMap(phone: Phone): Promise<void> {
   Object.assign(phone.device, { StreetMap: noteDrawing });
   phone.device.location.state.setState({ access: "always" });
   await phone.show();
   await openTab("Map");
+}
+
+async function openMapInTown(): Promise<Phone> {
+  const phone = await signedInPhone();
+  await openMap(phone);
   await see("Finding you");
   await runEast(phone, 30);
   await see("Plan a 5 km conquest");
@@ -44,6 +48,18 @@ test("a new position moves the dot without rendering the tab again", async () =>
   expect(drawn.pins?.[0]?.position.lon).toBeCloseTo(moveBy(TOWN_CENTRE, 60, 0).lon, 4);
   // Each render of the tab makes this handler anew.
   expect(drawn.onPress).toBe(before.onPress);
+});
+
+test("the map leaves the place of the last run once the athlete is found", async () => {
+  const phone = await signedInPhone();
+  await uploadRun(phone, { from: moveBy(TOWN_CENTRE, 0, 50_000), distanceM: 1000 });
+  await phone.sync();
+  await openMap(phone);
+  await see("Plan a 5 km conquest");
+
+  await runEast(phone, 30);
+
+  expect(centreOf(drawn.focus).lat).toBeCloseTo(TOWN_CENTRE.lat, 3);
 });
 
 test("locating goes to the latest position", async () => {

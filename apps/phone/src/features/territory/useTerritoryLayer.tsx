@@ -21,7 +21,7 @@ export const TERRITORY_LAYER = "territory";
 /** A tap on a block leaves a radius of this much of the view's longer side. */
 const TAP_ZOOM_FRACTION = 0.05;
 /** The height of a cell's details, kept without them too, so that a tap does not shift the map. */
-const DETAILS_HEIGHT = 68;
+const DETAILS_HEIGHT = 86;
 
 export function useTerritoryLayer({ bounds, show }: MapTabView): MapLayer {
   const t = useTexts(territoryTexts);
