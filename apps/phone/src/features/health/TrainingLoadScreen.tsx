@@ -4,6 +4,8 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
+import { useRecordAction } from "../../navigation/useRecordAction";
+import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { LineChart } from "../../ui/charts/LineChart";
 import { useDayName } from "../../ui/DayPager";
@@ -13,7 +15,7 @@ import { Screen } from "../../ui/Screen";
 import { Segmented } from "../../ui/Segmented";
 import { signed } from "../../ui/signed";
 import { Loaded } from "../../ui/states";
-import { Text } from "../../ui/Text";
+import { FittedText, Text } from "../../ui/Text";
 import { useTheme } from "../../ui/theme";
 import { healthTexts, loadTexts } from "./texts";
 import { useFitness } from "./useHealth";
@@ -44,6 +46,7 @@ function FitnessCards({ days }: { days: FitnessDay[] }) {
   const t = useTexts(loadTexts);
   const format = useFormat();
   const dayName = useDayName();
+  const record = useRecordAction();
   const today = days.at(-1)!;
   const status = trainingStatusOf(today);
   // Fitness is zero only before the first activity.
@@ -68,6 +71,7 @@ function FitnessCards({ days }: { days: FitnessDay[] }) {
           formatX={(atMs) => dayName(utcDay(atMs), "withYear")}
           formatValue={format.number}
         />
+        {status === "resting" && <Button {...record} />}
       </Card>
       <Card isFlush>
         {MEASURES.map((measure) => (
@@ -108,7 +112,9 @@ export function TrainingLoadCard() {
       style={{ flex: 1, gap: 4, justifyContent: "flex-start" }}
     >
       <Text variant="caption">{t("trainingLoad")}</Text>
-      <Text variant="number">{today && t(trainingStatusOf(today))}</Text>
+      <FittedText variant="number" numberOfLines={1}>
+        {today ? t(trainingStatusOf(today)) : ""}
+      </FittedText>
       <Row gap={4} align="flex-end" style={{ height: BAR_HEIGHT.max }}>
         {week.map(({ day, load }) => (
           <View key={day} style={barOf(load)} />

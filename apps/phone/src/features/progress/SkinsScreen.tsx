@@ -57,7 +57,12 @@ function SkinCard({ skin, progress }: { skin: Skin; progress: Progress }) {
     <Card
       isFlush
       onPress={isUnlocked ? wear.mutate : undefined}
-      style={{ flex: 1, borderWidth: 2, borderColor: isWorn ? colours.accent : colours.card }}
+      style={{
+        flex: 1,
+        justifyContent: "flex-start",
+        borderWidth: 2,
+        borderColor: isWorn ? colours.accent : colours.card,
+      }}
     >
       <SkinPreview skin={skin} />
       <Row gap={4} style={{ padding: 12 }}>

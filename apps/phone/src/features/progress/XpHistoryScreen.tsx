@@ -10,6 +10,7 @@ import { listEntries } from "../../data/entries";
 import { useLocalQuery, useSession } from "../../data/hooks";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
+import { useRecordAction } from "../../navigation/useRecordAction";
 import { Card } from "../../ui/Card";
 import { Column, Row } from "../../ui/layout";
 import { List } from "../../ui/List";
@@ -29,14 +30,10 @@ type XpDay = { day: Day; activities: ActivityRecord[]; missions: Mission[]; xp: 
 
 export function XpHistoryScreen() {
   const t = useTexts(progressTexts);
-  const navigation = useAppNavigation();
+  const record = useRecordAction();
   const [count, setCount] = useState(PAGE_SIZE);
   const { data: activities, error, isPaused, refetch } = useLatestActivities(count);
   const missions = useMissionsSince(activities?.at(-1)?.body.day);
-  const record = {
-    label: t("record"),
-    onPress: () => navigation.popTo("Tabs", { screen: "Record" }),
-  };
 
   return (
     <Screen title={t("history")} layout="fixed">

@@ -17,6 +17,14 @@ async function openAfterRuns(distanceM: number, daysAgoOfEach = [0], from = HOME
 
 beforeAll(async () => moveToNoon(await newPhone()));
 
+test("a new athlete's Home leads to the first recording", async () => {
+  await openApp();
+
+  await press("Capture your first cells");
+
+  expect(await see("Start")).toBeOnTheScreen();
+});
+
 test("a run completes the missions that Home shows", async () => {
   const phone = await openApp();
   await see("Cover 6 km");

@@ -23,7 +23,16 @@ export const progressTexts = defineTexts("progress", {
   },
   history: { en: "XP history", pt: "Histórico de XP", es: "Historial de XP" },
   noXp: { en: "No XP yet", pt: "Ainda sem XP", es: "Aún no tienes XP" },
-  record: { en: "Record", pt: "Gravar", es: "Grabar" },
+  firstCells: {
+    en: "Capture your first cells",
+    pt: "Capture suas primeiras células",
+    es: "Captura tus primeras celdas",
+  },
+  firstCellsBody: {
+    en: "Record a run, walk or ride outdoors.",
+    pt: "Grave uma atividade ao ar livre.",
+    es: "Graba una actividad al aire libre.",
+  },
   forDistance: {
     en: "{{xp}} for {{distance}}",
     pt: "{{xp}} por {{distance}}",

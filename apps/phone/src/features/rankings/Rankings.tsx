@@ -6,7 +6,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import { useState } from "react";
 import { useApi } from "../../data/hooks";
 import { useTexts } from "../../i18n/wording";
-import { useAppNavigation } from "../../navigation/navigation";
+import { useRecordAction } from "../../navigation/useRecordAction";
 import { Card } from "../../ui/Card";
 import { Column } from "../../ui/layout";
 import { List } from "../../ui/List";
@@ -20,7 +20,7 @@ import { rankingTexts } from "./texts";
 
 export function Rankings() {
   const t = useTexts(rankingTexts);
-  const navigation = useAppNavigation();
+  const record = useRecordAction();
   const region = useProfile()?.region ?? null;
   const updateProfile = useUpdateProfile();
   const [chosen, setChosen] = useState<Partial<RankingFilter>>({});
@@ -28,32 +28,28 @@ export function Rankings() {
   const { data, error, isPaused, refetch } = useRanking(filter);
 
   const needsRegion = filter.scope === "region" && !region;
-  const record = {
-    label: t("record"),
-    onPress: () => navigation.navigate("Tabs", { screen: "Record" }),
-  };
+
   return (
     <>
-      <Column gap={4} style={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 }}>
+      <Column gap={4} style={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: 4 }}>
         <RankingFilters
           filter={filter}
           ownTier={data?.me.tier ?? 0}
           region={region}
           onChange={(change) => setChosen({ ...chosen, ...change })}
         />
-        {needsRegion ? (
+        {needsRegion && (
           <Card isFlush>
             <RegionPicker
               value={null}
               onChange={(picked) => updateProfile.mutate({ region: picked })}
             />
           </Card>
-        ) : (
-          data && <OwnPlaceCard standing={data.me} />
         )}
       </Column>
       <List
         query={{ data: data && rowsOf(data, filter), error, isPaused, refetch }}
+        header={data && !needsRegion && <OwnPlaceCard standing={data.me} />}
         keyOf={({ key }) => key}
         renderItem={({ row }) => <RankingLine row={row} />}
         empty={

@@ -51,7 +51,6 @@ export const rankingTexts = defineTexts("rankings", {
     pt: "Ninguém pontuou aqui neste período.",
     es: "Nadie ha puntuado aquí en este periodo.",
   },
-  record: { en: "Record", pt: "Gravar", es: "Grabar" },
   noRegion: { en: "Choose your region", pt: "Escolha sua região", es: "Elige tu región" },
   noRegionBody: {
     en: "You'll be ranked with the athletes who chose the same one.",

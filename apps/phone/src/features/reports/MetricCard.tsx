@@ -42,6 +42,7 @@ export function MetricCard({ metric, report }: MetricProps) {
   const [value, before] = [valueIn(report.parts), valueIn(report.partsBefore)];
   // The change must be the difference between the two figures on screen.
   const shown = (exact: number) => Math.round(exact / step) * step;
+  const changeText = (change: number) => (change === 0 ? t("noChange") : signed(change, textOf));
   return (
     <Card>
       <Column gap={0}>
@@ -57,7 +58,7 @@ export function MetricCard({ metric, report }: MetricProps) {
           {before !== null && (
             <Column gap={0} align="flex-end" style={{ flexGrow: 1 }}>
               {value !== null && (
-                <Text variant="label">{signed(shown(value) - shown(before), textOf)}</Text>
+                <Text variant="label">{changeText(shown(value) - shown(before))}</Text>
               )}
               <Text variant="caption">
                 {t(`${report.period.kind}Before`, { value: textOf(before) })}

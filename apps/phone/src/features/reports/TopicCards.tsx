@@ -3,6 +3,7 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import { useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import type { ReportTopic } from "../../navigation/routes/reports";
+import { useRecordAction } from "../../navigation/useRecordAction";
 import { EmptyState } from "../../ui/states";
 import { MetricCard } from "./MetricCard";
 import type { Report } from "./readReport";
@@ -22,7 +23,7 @@ function NothingLogged({ topic }: { topic: ReportTopic }) {
   const t = useTexts(reportTexts);
   const navigation = useAppNavigation();
   const firstSteps = {
-    training: { label: t("record"), onPress: () => navigation.popTo("Tabs", { screen: "Record" }) },
+    training: useRecordAction(),
     body: { label: t("openHealth"), onPress: () => navigation.popTo("Health") },
   };
   return (

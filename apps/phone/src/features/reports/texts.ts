@@ -24,6 +24,7 @@ export const reportTexts = defineTexts("reports", {
   training: { en: "Training", pt: "Treino", es: "Entrenamiento" },
   body: { en: "Body and habits", pt: "Corpo e hábitos", es: "Cuerpo y hábitos" },
   export: { en: "Export as CSV", pt: "Exportar como CSV", es: "Exportar como CSV" },
+  noChange: { en: "No change", pt: "Sem mudança", es: "Sin cambios" },
   nothingLogged: { en: "Nothing logged", pt: "Sem registros", es: "Sin registros" },
   trainingEmpty: {
     en: "Record an activity to see your distance, time and pace here.",
@@ -35,7 +36,6 @@ export const reportTexts = defineTexts("reports", {
     pt: "Registre seu peso, uma refeição ou um copo de água para ver aqui seus hábitos.",
     es: "Anota tu peso, una comida o un vaso de agua para ver aquí tus hábitos.",
   },
-  record: { en: "Record", pt: "Gravar", es: "Grabar" },
   openHealth: { en: "Open Health", pt: "Abrir Saúde", es: "Abrir Salud" },
   distanceM: { en: "Distance", pt: "Distância", es: "Distancia" },
   movingS: { en: "Moving time", pt: "Tempo em movimento", es: "Tiempo en movimiento" },

@@ -65,7 +65,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<"Schedule">) {
     >
       <AgendaCalendar day={day} onSelect={setDay} />
       <Loaded query={listed}>{(items) => <AgendaDays firstDay={day} items={items} />}</Loaded>
-      {Boolean(listed.data?.length) && <AlertPermissionBanner />}
+      {listed.data?.some(({ isDone }) => !isDone) && <AlertPermissionBanner />}
     </Screen>
   );
 }

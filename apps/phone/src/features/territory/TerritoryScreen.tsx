@@ -6,7 +6,7 @@ import Flag from "lucide-react-native/icons/flag";
 import { useMemo, useState, type ReactNode } from "react";
 import { useApi } from "../../data/hooks";
 import { useFormat, useTexts } from "../../i18n/wording";
-import { useAppNavigation } from "../../navigation/navigation";
+import { useRecordAction } from "../../navigation/useRecordAction";
 import { Stat, StatRow } from "../../ui/figures";
 import { Column } from "../../ui/layout";
 import { MapPanel } from "../../ui/map/MapPanel";
@@ -145,11 +145,7 @@ function CellStats({
 
 function NoCells() {
   const t = useTexts(ownTerritoryTexts);
-  const navigation = useAppNavigation();
-  const action = {
-    label: t("record"),
-    onPress: () => navigation.popTo("Tabs", { screen: "Record" }),
-  };
+  const action = useRecordAction();
   return <EmptyState icon={Flag} title={t("none")} body={t("noneBody")} action={action} />;
 }
 

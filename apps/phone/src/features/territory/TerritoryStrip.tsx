@@ -9,6 +9,7 @@ import { ownTerritoryTexts } from "./ownTerritoryTexts";
 import { useTerritoryShapes } from "./useCells";
 import { useOwnTerritory } from "./useOwnTerritory";
 
+export const STRIP_HEIGHT = 128;
 const HALF_HEIGHT_M = 800;
 const HALF_WIDTH_M = 2600;
 
@@ -22,7 +23,7 @@ export function TerritoryStrip({ centre }: { centre: Position }) {
     <Touchable
       label={t("title")}
       onPress={() => navigation.navigate("Territory")}
-      style={{ height: 128 }}
+      style={{ height: STRIP_HEIGHT }}
     >
       <GridMap focus={focus} shapes={shapes} />
     </Touchable>

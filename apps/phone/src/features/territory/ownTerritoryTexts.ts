@@ -41,7 +41,6 @@ export const ownTerritoryTexts = defineTexts("ownTerritory", {
     pt: "Corra, caminhe ou pedale além da sua zona privada para capturar as células do caminho.",
     es: "Corre, camina o pedalea más allá de tu zona privada para capturar las celdas que cruces.",
   },
-  record: { en: "Record", pt: "Gravar", es: "Grabar" },
   planConquest: {
     en: "Plan a {{distance}} conquest",
     pt: "Planejar conquista de {{distance}}",

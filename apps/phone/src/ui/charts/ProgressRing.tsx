@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
+import { filledPart, progressProps } from "../progress";
 import { useTheme, type ColourName } from "../theme";
 
 type ProgressRingProps = {
@@ -20,18 +21,13 @@ export function ProgressRing({
   children,
 }: ProgressRingProps) {
   const { colours } = useTheme();
-  const filled = Math.min(1, Math.max(0, fraction || 0));
+  const filled = filledPart(fraction);
   const [centre, strokeWidth] = [size / 2, size / 10];
   const ring = { cx: centre, cy: centre, r: centre - strokeWidth / 2, strokeWidth, fill: "none" };
   const length = 2 * Math.PI * ring.r;
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(filled * 100)}
+      {...progressProps(label, fraction)}
       style={{ width: size, height: size, alignItems: "center", justifyContent: "center" }}
     >
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>

@@ -41,11 +41,14 @@ export function AiConsentCard() {
       <SwitchRow
         icon={Sparkles}
         title={t("title")}
-        detail={t("consent")}
+
         isOn={consent.data.isGiven}
         isDisabled={answer.isPending}
         onChange={(isGiven) => answer.mutate({ isGiven })}
       />
+      <Text variant="caption" style={{ padding: 16, paddingTop: 0 }}>
+        {t("consent")}
+      </Text>
     </Card>
   );
 }

@@ -2,9 +2,9 @@ import { lastDays } from "@stomp/rules/calendar";
 import { INSIGHT_DAYS, insightsOf } from "@stomp/rules/plans/insights";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import { useTexts } from "../../../i18n/wording";
-import { Banner } from "../../../ui/Banner";
+import { useRecordAction } from "../../../navigation/useRecordAction";
 import { Screen } from "../../../ui/Screen";
-import { Loaded } from "../../../ui/states";
+import { EmptyState, Loaded } from "../../../ui/states";
 import { useToday } from "../../../ui/useNow";
 import { useActivitiesIn } from "../../activities/useActivities";
 import { useActivePlan } from "../activePlan";
@@ -25,6 +25,7 @@ export function InsightsScreen() {
 export function Insights() {
   const t = useTexts(insightTexts);
   const today = useToday();
+  const record = useRecordAction();
   const plan = useActivePlan().data ?? null;
   return (
     <>
@@ -32,7 +33,14 @@ export function Insights() {
         {(activities) => {
           const insights = insightsOf(activities, plan, today);
           if (insights.length === 0)
-            return <Banner icon={Lightbulb} title={t("empty")} body={t("emptyBody")} />;
+            return (
+              <EmptyState
+                icon={Lightbulb}
+                title={t("empty")}
+                body={t("emptyBody")}
+                action={record}
+              />
+            );
           return insights.map((insight) => <RuleCard key={insight.kind} insight={insight} />);
         }}
       </Loaded>
