@@ -22,6 +22,8 @@ test.each([
   ["with spaces after the commas", TABLE.replaceAll(",", ", ")],
   ["with mixed line ends", TABLE.replace("\n", "\r\n")],
   ["under a line that names the separator", `sep=,\n${TABLE}`],
+  ["with its columns reversed", TABLE.replace(/.+/g, (row) => row.split(",").reverse().join())],
+  ["under headings in an unknown language", TABLE.replaceAll("Activity ", "Aktivitäts-")],
   ["with an empty row and a total", `${TABLE}\n,,,,\nTotal,,,2,`],
 ])("the index is read %s", async (_, content) => {
   expect(await read(content)).toEqual([

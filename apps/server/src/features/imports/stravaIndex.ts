@@ -5,10 +5,8 @@ import { parse } from "csv-parse";
 import type { Listing } from "./parseFile";
 import type { ZipEntry } from "./zip";
 
-// The headings are in the athlete's language, so columns are known by their place.
-const ID_COLUMN = 0;
-const NAME_COLUMN = 2;
-const TYPE_COLUMN = 3;
+/** They hold where the headings are in a language that we do not know. */
+const USUAL_COLUMNS: Columns = { id: 0, name: 2, type: 3 };
 const MAX_COLUMNS = 200;
 const FILES_FOLDER = "activities/";
 /** Strava writes commas. A spreadsheet saves the table again with the separator of its language. */
@@ -30,6 +28,7 @@ export const STRAVA_INDEX_NAME = "activities.csv";
 
 /** `file` is absent for an activity that was typed in by hand. */
 export type IndexRow = Listing & { file: string | undefined };
+type Columns = { id: number; name: number; type: number };
 type IndexFile = Pick<ZipEntry, "name" | "open">;
 
 /** A Strava export keeps each activity's name and sport in its index, and not in the file. */
@@ -56,24 +55,34 @@ async function readRows(index: IndexFile, separator: string): Promise<IndexRow[]
   });
   const records: AsyncIterable<string[]> = (await index.open()).compose(parser);
   const rows: IndexRow[] = [];
+  let columns = USUAL_COLUMNS;
   let lineCount = 0;
   for await (const cells of records) {
-    if (isActivityRow(cells)) rows.push(rowOf(cells, folder));
+    if (isActivityRow(cells, columns)) rows.push(rowOf(cells, columns, folder));
+    else columns = columnsHeaded(cells) ?? columns;
     if (++lineCount > MAX_ARCHIVE_FILES) break;
   }
   return rows;
 }
 
-/** Headings, totals and empty rows have no id. */
-function isActivityRow(cells: string[]): boolean {
-  return /^\d/.test(cells[ID_COLUMN] ?? "");
+function columnsHeaded(cells: string[]): Columns | null {
+  const find = (heading: RegExp) => cells.findIndex((cell) => heading.test(cell));
+  const id = find(/^(activity id|id d.+ (atividade|actividad))/i);
+  const name = find(/^(activity name|nom.+ (atividade|actividad))/i);
+  const type = find(/^(activity type|tipo d.+ (atividade|actividad))/i);
+  return [id, name, type].includes(-1) ? null : { id, name, type };
 }
 
-function rowOf(cells: string[], folder: string): IndexRow {
-  const type = cells[TYPE_COLUMN] ?? "";
+/** Headings, totals and empty rows have no id. */
+function isActivityRow(cells: string[], columns: Columns): boolean {
+  return /^\d/.test(cells[columns.id] ?? "");
+}
+
+function rowOf(cells: string[], columns: Columns, folder: string): IndexRow {
+  const type = cells[columns.type] ?? "";
   const file = cells.findLast((cell) => cell.startsWith(FILES_FOLDER));
   return {
-    title: cells[NAME_COLUMN] || null,
+    title: cells[columns.name] || null,
     sport: TRANSLATED_SPORTS.find(([words]) => words.test(type))?.[1] ?? sportNamed(type),
     file: file && folder + file.trim(),
   };

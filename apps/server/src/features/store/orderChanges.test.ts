@@ -106,7 +106,7 @@ test("only the operator sees the queue", async () => {
 test("a deleted account's order keeps its amounts without the address", async () => {
   const { shop, buyer, order } = await shippedOrder();
 
-  await buyer.fetch("/me", { method: "DELETE" });
+  await buyer.api.account.delete();
 
   expect(await shop.operator.getOrder(order)).toMatchObject({ moneyCents: 4000, delivery: null });
 });
@@ -114,7 +114,7 @@ test("a deleted account's order keeps its amounts without the address", async ()
 test("deleting an account refunds what has not shipped", async () => {
   const { shop, buyer } = await paidOrder();
 
-  await buyer.fetch("/me", { method: "DELETE" });
+  await buyer.api.account.delete();
   await shop.passMinutes(5);
 
   expect(shop.listCharges()).toMatchObject([{ isRefunded: true }]);
