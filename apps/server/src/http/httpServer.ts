@@ -7,6 +7,8 @@ import type { RawRoutes } from "./rawRoutes";
 const GZIP_LEVEL = 4;
 /** Each chunk is a trip to another thread, and most maps fit in one of these. */
 const GZIP_CHUNK_BYTES = 64 * 1024;
+/** Proxies keep an idle connection for a minute, and would lose a request sent just as we close it. */
+const KEEP_ALIVE_MS = 75_000;
 
 /** The library's types are written for Express, but it takes Node's own request and reply. */
 type Middleware = (request: IncomingMessage, reply: ServerResponse, next: () => void) => void;
@@ -14,5 +16,7 @@ type Middleware = (request: IncomingMessage, reply: ServerResponse, next: () => 
 export function createHttpServer(app: RawRoutes): Server {
   const compress = compression({ level: GZIP_LEVEL, chunkSize: GZIP_CHUNK_BYTES }) as Middleware;
   const answer = getRequestListener(app.fetch);
-  return createServer((request, reply) => compress(request, reply, () => answer(request, reply)));
+  return createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, reply) =>
+    compress(request, reply, () => answer(request, reply)),
+  );
 }

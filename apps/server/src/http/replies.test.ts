@@ -21,6 +21,10 @@ test("a short reply is not compressed", async () => {
   expect(await headersOf("/health", acceptingGzip)).not.toHaveProperty("content-encoding");
 });
 
+test("an idle connection is kept for longer than a proxy's minute", async () => {
+  expect(await headersOf("/health")).toHaveProperty("keep-alive", "timeout=75");
+});
+
 test("a page of another origin may send a bearer token", async () => {
   const headers = await headersOf("/me", {
     method: "OPTIONS",
