@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { use, type ComponentType, type ReactNode } from "react";
 import { SessionContext } from "../data/hooks";
+import { useDevice } from "../device/context";
 import { ConsentScreen } from "../features/account/ConsentScreen";
 import { useFirstProfile } from "../features/account/profile";
 import type { RouteName } from "../navigation/navigation";
@@ -13,8 +14,10 @@ import { useTheme } from "../ui/theme";
 import type { Screens } from "./areas/area";
 import { areas } from "./areas/areas";
 import { auth } from "./areas/auth";
+import { ErrorBoundary } from "./ErrorBoundary";
 import { MenuScreen } from "./MenuScreen";
 import { OpeningState } from "./OpeningState";
+import { ScreenBoundary } from "./ScreenBoundary";
 import { Tabs } from "./Tabs";
 import { UnsentScreen } from "./UnsentScreen";
 
@@ -24,7 +27,9 @@ const STACK_OPTIONS = { headerShown: false };
 
 function routesOf(screens: Screens = {}, placement: Placement) {
   const layout = ({ children }: { children: ReactNode }) => (
-    <PlacementContext value={placement}>{children}</PlacementContext>
+    <PlacementContext value={placement}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </PlacementContext>
   );
   // Naming "card" for the rest would put one that is opened from a sheet underneath it on iOS.
   const options = placement === "sheet" ? ({ presentation: "modal" } as const) : {};
@@ -72,6 +77,7 @@ export function Navigator() {
 }
 
 function SignedInStack() {
+  const { reportError } = useDevice();
   const { isAwaited, profile } = useFirstProfile();
   if (isAwaited) return <OpeningState />;
   const needsConsent = profile?.consentVersion === 0;
@@ -81,7 +87,11 @@ function SignedInStack() {
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
           {needsConsent ? consentRoutes : signedInRoutes}
         </Stack.Navigator>
-        {!needsConsent && <Slot name="overlay" />}
+        {!needsConsent && (
+          <ErrorBoundary onError={reportError}>
+            <Slot name="overlay" />
+          </ErrorBoundary>
+        )}
       </NotificationViewsContext>
     </SlotsContext>
   );

@@ -7,6 +7,7 @@ import type { TabRoutes } from "../navigation/routes/app";
 import { CompeteScreen } from "./CompeteScreen";
 import { HomeScreen } from "./HomeScreen";
 import { MapScreen } from "./MapScreen";
+import { ScreenBoundary } from "./ScreenBoundary";
 import { SocialScreen } from "./SocialScreen";
 import { TabBar } from "./TabBar";
 
@@ -18,6 +19,7 @@ export function Tabs() {
     <Tab.Navigator
       initialRouteName={hasRecording ? "Record" : "Home"}
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       tabBar={(props) => (
         <>
           {props.state.routes[props.state.index]?.name !== "Record" && <RecordingBar />}

@@ -17,6 +17,16 @@ export const appTexts = defineTexts("app", {
     pt: "Confira se o celular tem espaço livre e tente de novo.",
     es: "Comprueba que el teléfono tenga espacio libre e inténtalo de nuevo.",
   },
+  screenFailed: {
+    en: "Couldn't show this screen",
+    pt: "Não foi possível mostrar esta tela",
+    es: "No se pudo mostrar esta pantalla",
+  },
+  screenFailedBody: {
+    en: "What you saved is safe. If you are recording, that goes on.",
+    pt: "O que você salvou está seguro. Se estiver gravando, a gravação continua.",
+    es: "Lo que guardaste está a salvo. Si estás grabando, la grabación sigue.",
+  },
   signIn: { en: "Sign in", pt: "Entrar", es: "Iniciar sesión" },
   signInEnded: {
     en: "Sign in again to sync",

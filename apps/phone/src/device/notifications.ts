@@ -34,4 +34,6 @@ export type NotificationsDevice = {
   openSocket(url: string): WebSocket;
   /** The app's version and the phone's model and system, for bug reports. */
   buildDescription: string;
+  /** Tells the crash reporter of an error that the app has survived. */
+  reportError(error: unknown): void;
 };

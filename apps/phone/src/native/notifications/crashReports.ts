@@ -17,3 +17,7 @@ export function startCrashReports(): void {
     beforeSend: withoutPersonalData,
   });
 }
+
+export function reportError(error: unknown): void {
+  Sentry.captureException(error);
+}

@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import { modelName, osName, osVersion } from "expo-device";
 import type { NotificationsDevice } from "../../device/notifications";
-import { startCrashReports } from "./crashReports";
+import { reportError, startCrashReports } from "./crashReports";
 import { createNotifier } from "./notifier";
 
 export function createNotificationsDevice(): NotificationsDevice {
@@ -10,5 +10,6 @@ export function createNotificationsDevice(): NotificationsDevice {
     notifier: createNotifier(),
     openSocket: (url) => new WebSocket(url),
     buildDescription: `Stomp ${Constants.expoConfig?.version}, ${modelName}, ${osName} ${osVersion}`,
+    reportError,
   };
 }
