@@ -125,6 +125,8 @@ function TitleRow({
   overline,
   actions,
 }: Pick<ScreenProps, "title" | "overline" | "actions">) {
+  // A second line would break a single word, such as a long handle.
+  const maxLines = title.includes(" ") ? 2 : 1;
   return (
     <Row gap={8} style={[styles.titleRow, { paddingTop: useScreenInsets().top }]}>
       <BackButton />
@@ -134,7 +136,7 @@ function TitleRow({
             {overline}
           </Text>
         ) : null}
-        <FittedText variant="title" numberOfLines={2}>
+        <FittedText variant="title" numberOfLines={maxLines}>
           {title}
         </FittedText>
       </Column>

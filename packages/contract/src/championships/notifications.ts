@@ -32,3 +32,5 @@ export const activityReviewed = defineNotification(
   "activityReviewed",
   z.object({ id, decision: z.enum(DECISIONS) }),
 );
+
+export const reviewRequested = defineNotification("reviewRequested", z.object({}));

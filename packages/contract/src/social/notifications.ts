@@ -21,3 +21,4 @@ export const eventNotice = defineNotification(
   z.object({ eventId: id, title: z.string(), isCancelled: z.boolean() }),
 );
 export const tagNotice = defineNotification("partnerTag", z.object({}));
+export const reportNotice = defineNotification("abuseReport", z.object({}));

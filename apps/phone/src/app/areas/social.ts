@@ -15,6 +15,7 @@ import { InviteSheet } from "../../features/groups/InviteSheet";
 import { MembersScreen } from "../../features/groups/MembersScreen";
 import { invitationView } from "../../features/groups/notifications";
 import { DecisionSheet } from "../../features/moderation/DecisionSheet";
+import { reportView } from "../../features/moderation/notifications";
 import { QueueMenuRow, QueueScreen } from "../../features/moderation/QueueScreen";
 import { ReportSheet } from "../../features/moderation/ReportSheet";
 import { addAgendaSource } from "../../features/schedule/agenda";
@@ -73,5 +74,6 @@ export const social: Area = {
     tagView,
     invitationView,
     eventChangeView,
+    reportView,
   ],
 };

@@ -21,6 +21,11 @@ export const newsTexts = defineTexts("championshipNews", {
     pt: "Revisões das suas atividades",
     es: "Revisiones de tus actividades",
   },
+  requestSwitch: {
+    en: "Requests for a review",
+    pt: "Pedidos de revisão",
+    es: "Solicitudes de revisión",
+  },
   organiserSwitch: {
     en: "Championships that you organise",
     pt: "Campeonatos que você organiza",
@@ -52,6 +57,16 @@ export const newsTexts = defineTexts("championshipNews", {
     en: "A winner of {{name}} claimed the prize",
     pt: "Um vencedor de {{name}} pediu o prêmio",
     es: "Un ganador de {{name}} reclamó el premio",
+  },
+  reviewRequests_one: {
+    en: "{{count}} new request to review an activity",
+    pt: "{{count}} novo pedido de revisão de atividade",
+    es: "{{count}} nueva solicitud de revisión de actividad",
+  },
+  reviewRequests_other: {
+    en: "{{count}} new requests to review an activity",
+    pt: "{{count}} novos pedidos de revisão de atividade",
+    es: "{{count}} nuevas solicitudes de revisión de actividad",
   },
   reviewTask: {
     en: "Flagged entries await your review",

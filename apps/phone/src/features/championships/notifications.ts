@@ -4,6 +4,7 @@ import {
   championshipChanged,
   entryChecked,
   organiserNeeded,
+  reviewRequested,
 } from "@stomp/contract/championships/notifications";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Megaphone from "lucide-react-native/icons/megaphone";
@@ -69,5 +70,16 @@ export const championshipNotifications = [
       task === "review"
         ? { name: "ReviewQueue", params: { championshipId: id } }
         : { name: "ManageChampionship", params: { id } },
+  }),
+  defineNotificationView({
+    kind: reviewRequested,
+    role: "organiser",
+    topic: "championships",
+    icon: ShieldCheck,
+    colour: "orange",
+    texts: newsTexts,
+    switchText: "requestSwitch",
+    describe: (t, { count }) => ({ title: t("reviewRequests", { count }) }),
+    opens: () => ({ name: "ReviewQueue", params: {} }),
   }),
 ];

@@ -1,6 +1,8 @@
+import { reviewRequested } from "@stomp/contract/championships/notifications";
 import type { ReviewStatus } from "@stomp/contract/championships/schemas";
 import type { Db } from "../../db/database";
 import { ApiError } from "../../http/errors";
+import { notifyRole } from "../account/notifyRole";
 import type { ActivityChange } from "../activities/activityChange";
 import { readActivity, type OwnActivity } from "../activities/queries";
 import { dropUndecided, listReviews, openAppeal, openReview, statusOf } from "./reviews";
@@ -14,12 +16,18 @@ export async function requestActivityReview(
   db: Db,
   { id, ...request }: OwnActivity & { plea: string; nowMs: number },
 ): Promise<void> {
-  const activity = await readActivity(db, { id, userId: request.userId });
+  const { userId, nowMs } = request;
+  const activity = await readActivity(db, { id, userId });
   if (activity.status === "saved")
     throw new ApiError(409, "NOT_FLAGGED", "The activity is not flagged.");
-  if (activity.status === "rejected") return openAppeal(db, { activityId: id }, request);
+
+  const subject = { activityId: id };
+  const wasWaiting = statusOf(await listReviews(db, subject)).isWaiting;
   const flags = activity.flags.map((reason) => ({ reason, subjectId: id }));
-  return openReview(db, { activityId: id }, { ...request, flags });
+  if (activity.status === "rejected") await openAppeal(db, subject, request);
+  else await openReview(db, subject, { ...request, flags });
+  if (!wasWaiting)
+    await notifyRole(db, reviewRequested, { role: "organiser", exceptId: userId, nowMs });
 }
 
 /** An edit that lifts the flag leaves a moderator nothing to decide. */

@@ -182,6 +182,25 @@ describe("a flagged activity", () => {
     expect((await reviews.list({})).items).toHaveLength(1);
   });
 
+  test("notifies the moderators once however often its athlete asks", async () => {
+    const { request, host } = await flaggedActivity();
+
+    await request();
+
+    const { items } = await host.api.notifications.list({});
+    expect(items).toMatchObject([{ kind: "reviewRequested", count: 1 }]);
+  });
+
+  test("notifies the moderators again on appeal", async () => {
+    const { decide, request, host } = await flaggedActivity();
+    await decide("rejected");
+
+    await request();
+
+    const { items } = await host.api.notifications.list({});
+    expect(items).toMatchObject([{ kind: "reviewRequested", count: 2 }]);
+  });
+
   test("leaves the queue when an edit lifts its flag", async () => {
     const { edit, reviews } = await flaggedActivity();
 

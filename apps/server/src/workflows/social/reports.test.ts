@@ -63,6 +63,24 @@ test.each(["post", "comment", "route", "group", "event"] as const)(
   },
 );
 
+test("new reports reach a moderator as one notice", async () => {
+  const { author, moderator, report } = await startScene();
+
+  await report({ kind: "post", id: await createPost(author) });
+  await report({ kind: "profile", id: author.id });
+
+  const { items } = await moderator.api.notifications.list({});
+  expect(items).toMatchObject([{ kind: "abuseReport", count: 2, actor: null }]);
+});
+
+test("a moderator is not told of a report about themselves", async () => {
+  const { moderator, report } = await startScene();
+
+  await report({ kind: "profile", id: moderator.id });
+
+  expect((await moderator.api.notifications.list({})).items).toEqual([]);
+});
+
 test("removing a reported profile resets its name and handle", async () => {
   const { author, report, decideFirst } = await startScene();
   await author.api.account.update({ handle: "rude_handle", displayName: "Rude name" });

@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import type { Decision, ReportDraft } from "@stomp/contract/social/moderation";
+import { reportNotice } from "@stomp/contract/social/notifications";
 import type { Call } from "../../call";
 import type { Db, Tables } from "../../db/database";
+import { notifyRole } from "../../features/account/notifyRole";
 import { setSuspension } from "../../features/account/suspension";
 import { requireOptedIn } from "../../features/social/standing";
 import { ApiError, notFound } from "../../http/errors";
@@ -40,6 +42,7 @@ export async function createReport(
     .execute();
   const photos = [...new Set(photoIds)].map((mediaId) => ({ reportId: id, mediaId }));
   if (photos.length > 0) await db.insertInto("reportedPhoto").values(photos).execute();
+  await notifyRole(db, reportNotice, { role: "organiser", exceptId: authorId, nowMs });
 }
 
 export async function decideReport(
