@@ -9,11 +9,12 @@ import { LegalLinks } from "../../ui/LegalLinks";
 import { LoopPicture } from "../../ui/map/LoopPicture";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
+import { useTheme } from "../../ui/theme";
 import { SignInButtons } from "./SignInButtons";
 import { authTexts } from "./texts";
 
 /** The picture takes the room that the promises and the sign-in buttons leave. */
-const HEIGHT_BELOW_PICTURE = 490;
+const HEIGHT_BELOW_PICTURE = { fixed: 250, ofText: 240 };
 const MIN_PICTURE_HEIGHT = 120;
 
 const PROMISES = [
@@ -41,7 +42,10 @@ export function WelcomeScreen() {
 }
 
 function WelcomePicture() {
-  const height = Math.max(MIN_PICTURE_HEIGHT, useWindowDimensions().height - HEIGHT_BELOW_PICTURE);
+  const window = useWindowDimensions();
+  const textScale = window.fontScale * useTheme().fontScale;
+  const { fixed, ofText } = HEIGHT_BELOW_PICTURE;
+  const height = Math.max(MIN_PICTURE_HEIGHT, window.height - fixed - ofText * textScale);
   return (
     <View aria-hidden style={{ height }}>
       <LoopPicture />

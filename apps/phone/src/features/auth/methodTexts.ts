@@ -8,8 +8,8 @@ export const methodTexts = defineTexts("signInMethods", {
   passkey: { en: "Passkey", pt: "Chave de acesso", es: "Llave de acceso" },
   usePasskey: {
     en: "Sign in with a passkey",
-    pt: "Entrar com chave de acesso",
-    es: "Entrar con llave de acceso",
+    pt: "Usar chave de acesso",
+    es: "Usar llave de acceso",
   },
   continueWith: {
     en: "Continue with {{name}}",

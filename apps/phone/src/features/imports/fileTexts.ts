@@ -51,7 +51,7 @@ export const fileTexts = defineTexts("importFiles", {
     es: "{{done}} de {{total}} archivos. Sigue aunque cierres la app.",
   },
   archiveDone: { en: "Finished", pt: "Concluído", es: "Terminado" },
-  openHistory: { en: "See them in History", pt: "Ver no Histórico", es: "Verlas en el Historial" },
+  openHistory: { en: "Open History", pt: "Abrir o Histórico", es: "Abrir el Historial" },
   skippedHeading: { en: "What was skipped", pt: "O que foi ignorado", es: "Lo que se omitió" },
   nothingSkipped: { en: "Nothing was skipped", pt: "Nada foi ignorado", es: "No se omitió nada" },
   helpLink: {

@@ -59,13 +59,13 @@ export const recordingTexts = defineTexts("recording", {
   },
   storageFull: {
     en: "The phone’s storage is full",
-    pt: "O armazenamento do celular está cheio",
-    es: "El almacenamiento del teléfono está lleno",
+    pt: "Celular sem espaço",
+    es: "Teléfono sin espacio",
   },
   storageFullBody: {
     en: "Free some space without closing Stomp. Nothing is lost while it stays open.",
-    pt: "Libere espaço sem fechar o Stomp. Nada se perde enquanto ele ficar aberto.",
-    es: "Libera espacio sin cerrar Stomp. No se pierde nada mientras siga abierto.",
+    pt: "Libere espaço sem fechar o Stomp e nada se perde.",
+    es: "Libera espacio sin cerrar Stomp y no perderás nada.",
   },
   denied: {
     en: "Location is off for Stomp",

@@ -76,13 +76,15 @@ export function ShareSheet({ id, body: activity }: ActivityRecord) {
     <Screen
       title={t("title")}
       footer={
-        <Button
-          icon={Share}
-          label={t("picture")}
-          isDisabled={!shared.data || isWhollyPrivate}
-          isBusy={shareAsPicture.isPending}
-          onPress={shareAsPicture.mutate}
-        />
+        !isWhollyPrivate && (
+          <Button
+            icon={Share}
+            label={t("picture")}
+            isDisabled={!shared.data}
+            isBusy={shareAsPicture.isPending}
+            onPress={shareAsPicture.mutate}
+          />
+        )
       }
     >
       <Card isFlush>

@@ -47,7 +47,7 @@ function ShoeForm({ id, stored = NEW_SHOE }: { id?: string; stored?: Shoe }) {
 
   return (
     <FormSheet
-      title={t(id ? "title" : "add")}
+      title={t(id ? "edit" : "add")}
       form={form}
       onSave={(values) => writeShoe(session, id ?? session.device.newId(), values)}
       onDelete={id ? () => writeShoe(session, id, null) : undefined}

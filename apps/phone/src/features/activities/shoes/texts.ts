@@ -3,6 +3,7 @@ import { defineTexts } from "../../../i18n/texts";
 export const shoeTexts = defineTexts("shoes", {
   title: { en: "Shoes", pt: "Tênis", es: "Zapatillas" },
   add: { en: "Add shoes", pt: "Adicionar tênis", es: "Añadir zapatillas" },
+  edit: { en: "Edit shoes", pt: "Editar tênis", es: "Editar zapatillas" },
   none: { en: "None", pt: "Nenhum", es: "Ninguna" },
   empty: { en: "No shoes yet", pt: "Nenhum tênis ainda", es: "Aún no hay zapatillas" },
   emptyBody: {
