@@ -7,6 +7,7 @@ import { useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
 import { Button } from "../../ui/Button";
 import { useConfirm } from "../../ui/feedback";
+import { useToast } from "../../ui/Toast";
 import { PayFlow } from "../payments/PayFlow";
 import type { EntryStep } from "./entryStep";
 import { entryTexts } from "./entryTexts";
@@ -87,14 +88,19 @@ function JoinButton({ championship, isBusy, onJoin }: JoinButtonProps) {
 }
 
 export function WithdrawButton({
-  championship: { id, state, entry },
+  championship: { id, state, feeCents, entry },
 }: {
   championship: ChampionshipDetail;
 }) {
   const t = useTexts(entryTexts);
   const confirm = useConfirm();
+  const toast = useToast();
+  const getsRefund = feeCents !== null && state === "open" && entry?.state !== "pending";
   const withdraw = useMutation(
-    useApi().championships.withdraw.mutationOptions({ onSettled: useRefresh("championships") }),
+    useApi().championships.withdraw.mutationOptions({
+      onSuccess: () => toast(t(getsRefund ? "withdrawnWithRefund" : "withdrawn")),
+      onSettled: useRefresh("championships"),
+    }),
   );
   if (!entry || entry.state === "withdrawn" || !isRunning(state)) return null;
 

@@ -3,6 +3,7 @@ import { openApp, signedInPhone } from "@stomp/dev/testing/phone";
 import { pick } from "@stomp/dev/testing/pickers";
 import { answer, openFromMenu, openTab, press, see, type } from "@stomp/dev/testing/screen";
 import { DAY_MS } from "@stomp/rules/time";
+import { screen } from "@testing-library/react-native";
 
 test("an entry stays pending after a failed payment, until one succeeds", async () => {
   const { name } = await hostChampionship({ name: "Paid miles", feeCents: 1500 });
@@ -28,6 +29,22 @@ test("joining before the start says that the athlete is in", async () => {
   await press("Join");
 
   expect(await see("You're in")).toBeOnTheScreen();
+});
+
+test("withdrawing before the start says that the fee comes back", async () => {
+  const phone = await signedInPhone();
+  const startAtMs = phone.device.clock.nowMs() + DAY_MS;
+  const { name } = await hostChampionship({ name: "Cold feet", startAtMs, feeCents: 1500 });
+  await phone.show();
+  await openChampionship(name);
+  await press(/^Join for/);
+  await answer("Approve");
+  await see("You're in");
+
+  await press("Withdraw");
+  await answer("Withdraw");
+
+  expect(await see(/Your fee is being refunded/)).toBeOnTheScreen();
 });
 
 test("the rules say that Apple is no sponsor", async () => {
@@ -65,6 +82,24 @@ test("a new team is led to the team championships", async () => {
   await press("Find a team championship");
 
   expect(await see(name)).toBeOnTheScreen();
+});
+
+test("an athlete corrects a mistyped code and joins the team", async () => {
+  const { teams } = (await signedInPhone()).session.api.championships;
+  await teams.create({ name: "Swifts" });
+  await openApp();
+  await openTab("Compete");
+  await openTab("Teams");
+  await press("I have an invitation");
+  await type("Invitation code", "MISTYPED");
+  await press("Join the team");
+  await see(/No team has this code/);
+
+  await type("Invitation code", (await teams.getOwn()).team!.inviteCode);
+  await press("Join the team");
+
+  expect(await see("2 members")).toBeOnTheScreen();
+  expect(screen.queryByText(/No team has this code/)).toBeNull();
 });
 
 test("an athlete creates a team on the way into a team championship", async () => {

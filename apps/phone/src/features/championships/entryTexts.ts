@@ -6,6 +6,11 @@ export const entryTexts = defineTexts("championshipEntry", {
   flagged: { en: "Entry flagged", pt: "Inscrição sinalizada", es: "Inscripción marcada" },
   rejected: { en: "Entry rejected", pt: "Inscrição rejeitada", es: "Inscripción rechazada" },
   withdrawn: { en: "You withdrew", pt: "Você desistiu", es: "Te retiraste" },
+  withdrawnWithRefund: {
+    en: "You withdrew. Your fee is being refunded.",
+    pt: "Você desistiu. Sua taxa será reembolsada.",
+    es: "Te retiraste. Se te reembolsará lo que pagaste.",
+  },
   pendingBody: {
     en: "You are in once the payment is confirmed. A place is held for 30 minutes.",
     pt: "Você entra quando o pagamento for confirmado. A vaga fica reservada por 30 minutos.",

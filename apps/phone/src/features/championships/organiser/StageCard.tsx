@@ -39,7 +39,9 @@ export function StageCard({ championship, flagCount }: Managed) {
           value={format.number(entrantCount)}
           label={t("ofPlaces", { total: format.number(capacity) })}
         />
-        {isRunning(state) && <Stat value={format.number(flagCount)} label={t("flagged")} />}
+        {isRunning(state) && (
+          <Stat value={format.number(flagCount)} label={t("flagged", { count: flagCount })} />
+        )}
         <Stat value={useFeeText(championship)} label={t("fee")} />
       </StatRow>
     </Card>

@@ -48,5 +48,6 @@ export const stageTexts = defineTexts("championshipStage", {
   },
   ofPlaces: { en: "of {{total}} places", pt: "de {{total}} vagas", es: "de {{total}} plazas" },
   fee: { en: "entry fee", pt: "inscrição", es: "inscripción" },
-  flagged: { en: "flagged", pt: "sinalizadas", es: "marcadas" },
+  flagged_one: { en: "flagged", pt: "sinalizada", es: "marcada" },
+  flagged_other: { en: "flagged", pt: "sinalizadas", es: "marcadas" },
 });
