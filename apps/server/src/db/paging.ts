@@ -4,8 +4,8 @@ const PAGE_SIZE = 50;
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
-/** The columns that order a list, such as `{ time: "post.createdAtMs", id: "post.id" }`. */
-type OrderColumns = { time: string; id: string };
+/** The columns that order a list, such as `{ time: "post.createdAtMs", id: "post.id" }`. A unique `time` needs no `id`. */
+type OrderColumns = { time: string; id?: string };
 
 /** One page of a query, newest first, after the row that the cursor names. */
 export function newestFirstPage<Schema, Table extends keyof Schema, Row>(
@@ -45,11 +45,13 @@ async function readPage<Schema, Table extends keyof Schema, Row>(
   { direction, ...columns }: OrderColumns & { direction: "asc" | "desc" },
   cursor: string | undefined,
 ): Promise<Page<Row>> {
-  const [time, id] = [sql.ref<number>(columns.time), sql.ref<string>(columns.id)];
-  const [, afterMs, afterId] = cursor?.match(/^(\d+)_(.+)$/) ?? [];
+  const [time, id] = [sql.ref<number>(columns.time), sql.ref<string>(columns.id ?? columns.time)];
+  const [, cursorMs, cursorId] = cursor?.match(/^(\d+)_(.+)$/) ?? [];
+  const afterMs = Number(cursorMs);
+  const afterId = columns.id ? cursorId : afterMs;
   const isPast = direction === "asc" ? sql`>` : sql`<`;
   const rest = cursor
-    ? query.where(sql<SqlBool>`(${time}, ${id}) ${isPast} (${Number(afterMs)}, ${afterId})`)
+    ? query.where(sql<SqlBool>`(${time}, ${id}) ${isPast} (${afterMs}, ${afterId})`)
     : query;
   const rows = await rest
     .select([time.as("cursorMs"), id.as("cursorId")])

@@ -148,6 +148,15 @@ describe("delivery", () => {
     });
   });
 
+  test("a cursor of another list does not fail a chat", async () => {
+    const { sender, recipient, send } = await twoFriends();
+    await send();
+
+    const page = await recipient.api.messages.list({ ...chatWith(sender), cursor: "9_a" });
+
+    expect(page.items).toHaveLength(1);
+  });
+
   test("the 61st message in a minute is refused", async () => {
     const { send } = await twoFriends();
     for (let count = 0; count < 60; count++) await send();

@@ -46,8 +46,7 @@ export async function listMessages(
       .selectAll()
       .where("threadId", "=", thread.id)
       .where(isSeenBy(viewerId, "message.senderId")),
-    // The sequence is unique here. With the id as well, the index could not give the order.
-    { time: "message.sequence", id: "message.sequence" },
+    { time: "message.sequence" },
     cursor,
   );
   const athleteIds = items.map(({ senderId }) => senderId);
