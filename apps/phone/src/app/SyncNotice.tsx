@@ -1,5 +1,6 @@
 import { useStore } from "zustand";
 import { useOutbox, useSession } from "../data/hooks";
+import { commonTexts } from "../i18n/commonTexts";
 import { useTexts } from "../i18n/wording";
 import { useAppNavigation } from "../navigation/navigation";
 import { Banner } from "../ui/Banner";
@@ -8,6 +9,7 @@ import { appTexts } from "./texts";
 /** Speaks up only when syncing needs the athlete's help. */
 export function SyncNotice() {
   const t = useTexts(appTexts);
+  const common = useTexts(commonTexts);
   const navigation = useAppNavigation();
   const hasSignInEnded = useStore(useSession().signIn, ({ hasEnded }) => hasEnded);
   const count = useOutbox().data?.filter(({ refusal }) => refusal !== null).length ?? 0;
@@ -18,7 +20,7 @@ export function SyncNotice() {
         tone="warning"
         title={t("signInEnded")}
         body={t("signInEndedBody")}
-        action={{ label: t("signIn"), onPress: () => navigation.navigate("Welcome") }}
+        action={{ label: common("signIn"), onPress: () => navigation.navigate("Welcome") }}
       />
     );
   }

@@ -27,7 +27,6 @@ export const appTexts = defineTexts("app", {
     pt: "O que você salvou está seguro. Se estiver gravando, a gravação continua.",
     es: "Lo que guardaste está a salvo. Si estás grabando, la grabación sigue.",
   },
-  signIn: { en: "Sign in", pt: "Entrar", es: "Iniciar sesión" },
   signInEnded: {
     en: "Sign in again to sync",
     pt: "Entre de novo para sincronizar",

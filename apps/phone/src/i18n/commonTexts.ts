@@ -17,6 +17,7 @@ export const commonTexts = defineTexts("common", {
   send: { en: "Send", pt: "Enviar", es: "Enviar" },
   share: { en: "Share", pt: "Compartilhar", es: "Compartir" },
   tryAgain: { en: "Try again", pt: "Tentar de novo", es: "Reintentar" },
+  signIn: { en: "Sign in", pt: "Entrar", es: "Iniciar sesión" },
   undo: { en: "Undo", pt: "Desfazer", es: "Deshacer" },
   openSettings: { en: "Open settings", pt: "Abrir ajustes", es: "Abrir ajustes" },
   choose: { en: "Choose", pt: "Escolher", es: "Elegir" },

@@ -1,5 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import LogIn from "lucide-react-native/icons/log-in";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
@@ -8,6 +9,7 @@ import type { SyncState } from "../data/records";
 import { commonTexts } from "../i18n/commonTexts";
 import { useFailureText } from "../i18n/failureText";
 import { useTexts } from "../i18n/wording";
+import { useAppNavigation } from "../navigation/navigation";
 import { Button } from "./Button";
 import type { Action } from "./Card";
 import { IconDisc, type IconSource } from "./Icon";
@@ -61,6 +63,7 @@ export type QueryLike<Data> = {
 export function QueryPlaceholder({ query }: { query: QueryLike<unknown> }) {
   const common = useTexts(commonTexts);
   const failureText = useFailureText();
+  const navigation = useAppNavigation();
   const offline = { icon: CloudOff, title: common("offlineTitle"), body: common("offlineBody") };
   if (query.isPaused) return <EmptyState {...offline} />;
   if (!query.error) return <LoadingState />;
@@ -69,9 +72,14 @@ export function QueryPlaceholder({ query }: { query: QueryLike<unknown> }) {
   if (refusalCodeOf(query.error) === "NOT_FOUND")
     return <EmptyState icon={SearchX} title={failureText(query.error)} />;
 
+  const { kind } = failureOf(query.error);
+  if (kind === "signedOut") {
+    const signIn = { label: common("signIn"), onPress: () => navigation.navigate("Welcome") };
+    return <EmptyState icon={LogIn} title={failureText(query.error)} action={signIn} />;
+  }
+
   const retry = { label: common("tryAgain"), onPress: query.refetch };
-  if (failureOf(query.error).kind === "unreachable")
-    return <EmptyState {...offline} action={retry} />;
+  if (kind === "unreachable") return <EmptyState {...offline} action={retry} />;
   return (
     <EmptyState
       icon={CircleAlert}

@@ -71,3 +71,18 @@ test("the system's dialogs follow the chosen theme", async () => {
 
   await waitFor(() => expect(phone.device.colourScheme.chosen).toBe("dark"));
 });
+
+test("the notice of a suspension leads to support", async () => {
+  const consents = { social: true };
+  const organiser = await signedInPhone({ consents, role: "organiser" });
+  const phone = await openApp({ consents });
+  const { reports } = organiser.session.api.social;
+  await reports.create({ target: { kind: "profile", id: phone.session.userId }, reason: "spam" });
+  const { id } = (await reports.list({})).items[0]!;
+  await reports.decide({ id, removesContent: false, suspensionReason: "Spam" });
+  await phone.sync();
+
+  await press("Write to support");
+
+  expect(await see("Ask for help")).toBeOnTheScreen();
+});

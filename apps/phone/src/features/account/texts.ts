@@ -33,10 +33,11 @@ export const accountTexts = defineTexts("account", {
     es: "Tu cuenta está suspendida",
   },
   suspendedBody: {
-    en: "Reason: {{reason}}\nYou can still export your data, delete your account or write to support.",
-    pt: "Motivo: {{reason}}\nVocê ainda pode exportar seus dados, excluir a conta ou falar com o suporte.",
-    es: "Motivo: {{reason}}\nAún puedes exportar tus datos, eliminar la cuenta o escribir a soporte.",
+    en: "Reason: {{reason}}\nYou can still export your data or delete your account.",
+    pt: "Motivo: {{reason}}\nVocê ainda pode exportar seus dados ou excluir a conta.",
+    es: "Motivo: {{reason}}\nAún puedes exportar tus datos o eliminar la cuenta.",
   },
+  writeToSupport: { en: "Write to support", pt: "Falar com o suporte", es: "Escribir a soporte" },
 });
 
 defineRefusals("accountRefusals", {

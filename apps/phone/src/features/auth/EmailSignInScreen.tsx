@@ -27,13 +27,13 @@ type Purpose = {
 };
 
 export function EmailSignInScreen() {
-  const t = useTexts(authTexts);
+  const common = useTexts(commonTexts);
   const { api } = useAuth();
   const { deviceName } = useDevice();
   const finishSignIn = useFinishSignIn();
   const redeem: Purpose["redeem"] = async (given) =>
     finishSignIn(await api.auth.verifyEmail({ ...given, deviceName }));
-  return <EmailAndCodeSteps submitLabel={t("signIn")} redeem={redeem} />;
+  return <EmailAndCodeSteps submitLabel={common("signIn")} redeem={redeem} />;
 }
 
 export function AddEmailSheet({ navigation }: ScreenProps<"AddEmail">) {

@@ -115,6 +115,17 @@ test("a run saved after the sign-in has ended is sent once the athlete signs in 
   expect((await phone.session.api.activities.list({})).items).toHaveLength(1);
 });
 
+test("a list that cannot load after the sign-in has ended leads to signing in", async () => {
+  const phone = await openApp();
+  await phone.core.auth.api.auth.signOut(phone.session.signIn.getState());
+  await openFromMenu("Support");
+  await see("Sign in again to go on.");
+
+  await press("Sign in");
+
+  expect(await see("Continue with email")).toBeOnTheScreen();
+});
+
 test("a sign-in that ends during a run does not stop the recording", async () => {
   const phone = await openApp();
   await startRecording();

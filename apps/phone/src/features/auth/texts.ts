@@ -45,7 +45,6 @@ export const authTexts = defineTexts("auth", {
     pt: "Um novo código está a caminho.",
     es: "Hay un código nuevo en camino.",
   },
-  signIn: { en: "Sign in", pt: "Entrar", es: "Iniciar sesión" },
   signOut: { en: "Sign out", pt: "Sair", es: "Cerrar sesión" },
   signOutQuestion: {
     en: "Sign out of this phone?",
