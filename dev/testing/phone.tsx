@@ -20,14 +20,18 @@ const METRICS = {
 
 // Each test file that imports this one gets a server of its own, whose clock only moves forward.
 let server: Awaited<ReturnType<typeof startDevServer>>;
-const runningApps: { kill(): void }[] = [];
+const runningApps: { kill(): void; device: { reportedErrors: unknown[] } }[] = [];
 
 beforeAll(async () => {
   server = await startDevServer();
 });
 afterEach(() => {
   cleanup();
-  for (const app of runningApps.splice(0)) app.kill();
+  const apps = runningApps.splice(0);
+  for (const app of apps) app.kill();
+  // The app survives a screen that fails, but a test should not.
+  const errors = apps.flatMap(({ device }) => device.reportedErrors);
+  if (errors.length > 0) throw errors[0];
 });
 afterAll(() => server.stop());
 

@@ -1,4 +1,4 @@
-import { openApp } from "@stomp/dev/testing/phone";
+import { signedInPhone } from "@stomp/dev/testing/phone";
 import { startRecording, travel } from "@stomp/dev/testing/recording";
 import { openTab, press, see } from "@stomp/dev/testing/screen";
 import { moveBy } from "@stomp/rules/geo";
@@ -13,15 +13,18 @@ beforeEach(() => void jest.spyOn(console, "error").mockImplementation());
 afterEach(() => void jest.restoreAllMocks());
 
 async function openWithFragileMap() {
-  const phone = await openApp();
+  const phone = await signedInPhone();
+  const reportError = jest.fn();
   const isBroken = createStore(() => false);
   function StreetMap(): null {
     if (useStore(isBroken)) throw MAP_ERROR;
     return null;
   }
-  Object.assign(phone.device, { StreetMap });
+  Object.assign(phone.device, { StreetMap, reportError });
+  await phone.show();
   return {
     phone,
+    reportError,
     mendMap: () => isBroken.setState(false),
     async breakMap() {
       await act(async () => isBroken.setState(true));
@@ -39,9 +42,9 @@ async function failRunScreenAt500M() {
 }
 
 test("a screen's error goes to the crash reporter", async () => {
-  const { phone } = await failRunScreenAt500M();
+  const { reportError } = await failRunScreenAt500M();
 
-  expect(phone.device.reportedErrors).toContain(MAP_ERROR);
+  expect(reportError).toHaveBeenCalledWith(MAP_ERROR);
 });
 
 test("a failed screen comes back when it is tried again", async () => {
