@@ -2,6 +2,7 @@ import Flag from "lucide-react-native/icons/flag";
 import { commonTexts } from "../../i18n/commonTexts";
 import { useTexts } from "../../i18n/wording";
 import { useAppNavigation } from "../../navigation/navigation";
+import { useRecordAction } from "../../navigation/useRecordAction";
 import { Card, Section } from "../../ui/Card";
 import { EmptyState, Loaded, type EmptyStateProps } from "../../ui/states";
 import { ActivityRow } from "./ActivityRow";
@@ -37,10 +38,6 @@ export function RecentActivities() {
 
 export function useNoActivitiesState(): EmptyStateProps {
   const t = useTexts(activityTexts);
-  const navigation = useAppNavigation();
-  const action = {
-    label: t("record"),
-    onPress: () => navigation.popTo("Tabs", { screen: "Record" }),
-  };
+  const action = useRecordAction();
   return { icon: Flag, title: t("noActivities"), body: t("noActivitiesBody"), action };
 }

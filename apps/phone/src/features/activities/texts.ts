@@ -2,7 +2,6 @@ import { defineTexts } from "../../i18n/texts";
 
 export const activityTexts = defineTexts("activities", {
   history: { en: "History", pt: "Histórico", es: "Historial" },
-  record: { en: "Record", pt: "Gravar", es: "Grabar" },
   noActivities: {
     en: "No activities yet",
     pt: "Nenhuma atividade ainda",

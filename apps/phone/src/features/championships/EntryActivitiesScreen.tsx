@@ -7,6 +7,7 @@ import { useApi } from "../../data/hooks";
 import { BY_CURSOR } from "../../data/paging";
 import { useFormat, useTexts } from "../../i18n/wording";
 import { useAppNavigation, type ScreenProps } from "../../navigation/navigation";
+import { useRecordAction } from "../../navigation/useRecordAction";
 import { PagedList } from "../../ui/List";
 import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
@@ -14,7 +15,7 @@ import { sportTexts } from "../activities/sports";
 import { entryTexts } from "./entryTexts";
 import { verdictTexts } from "./verdictTexts";
 
-export function EntryActivitiesScreen({ route, navigation }: ScreenProps<"EntryActivities">) {
+export function EntryActivitiesScreen({ route }: ScreenProps<"EntryActivities">) {
   const { id } = route.params;
   const t = useTexts(entryTexts);
   const query = useInfiniteQuery(
@@ -24,10 +25,7 @@ export function EntryActivitiesScreen({ route, navigation }: ScreenProps<"EntryA
       meta: { topics: ["activity"] },
     }),
   );
-  const record = {
-    label: t("record"),
-    onPress: () => navigation.popTo("Tabs", { screen: "Record" }),
-  };
+  const record = useRecordAction();
   return (
     <Screen title={t("activities")} layout="fixed">
       <PagedList

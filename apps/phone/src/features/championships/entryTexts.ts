@@ -93,7 +93,6 @@ export const entryTexts = defineTexts("championshipEntry", {
     pt: "O que você gravar durante o campeonato aparece aqui.",
     es: "Lo que grabes durante el campeonato aparece aquí.",
   },
-  record: { en: "Record", pt: "Gravar", es: "Grabar" },
   yourTeam: { en: "Your team", pt: "Sua equipe", es: "Tu equipo" },
   liveMap: { en: "Live map", pt: "Mapa ao vivo", es: "Mapa en directo" },
   liveMapDetail: {
