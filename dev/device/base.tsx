@@ -19,6 +19,14 @@ export function createBaseStandIns(tools: StandInTools) {
       </>
     ));
 
+  const inform = (message: string) =>
+    present<void>((close) => (
+      <>
+        <Text>{message}</Text>
+        <Button title="OK" onPress={() => close()} />
+      </>
+    ));
+
   const standIns = {
     serverUrl,
     clock,
@@ -39,12 +47,8 @@ export function createBaseStandIns(tools: StandInTools) {
     dialogs: { confirm },
     haptics: { played: playedHaptics, play: (kind: HapticKind) => void playedHaptics.push(kind) },
     openSystemSettings: () =>
-      present<void>((close) => (
-        <>
-          <Text>A phone opens its settings here. Use the controls beside the preview instead.</Text>
-          <Button title="OK" onPress={() => close()} />
-        </>
-      )),
+      inform("A phone opens its settings here. Use the controls beside the preview instead."),
+    openWebPage: (url: string) => inform(`A phone opens ${url} here.`),
     legalDocuments: [],
     StreetMap: null,
   };

@@ -55,6 +55,8 @@ export type BaseDevice = {
   dialogs: Dialogs;
   haptics: Haptics;
   openSystemSettings(): Promise<void>;
+  /** Opens an https address in the browser, or in the app that the address belongs to. */
+  openWebPage(url: string): Promise<void>;
   /** Those whose address the build was given. */
   legalDocuments: { name: "privacyPolicy" | "terms"; open(): void }[];
   /** Null where no street map can be had. The blank grid is shown instead. */

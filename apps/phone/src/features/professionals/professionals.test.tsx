@@ -222,6 +222,26 @@ test("the next appointment leads Professionals, also offline", async () => {
   expect(await see(`Appointment with ${APPLICATION.name}`)).toBeOnTheScreen();
 });
 
+test("an appointment's call link opens in the browser", async () => {
+  const { pro, client, linkId } = await openClients();
+  const startAtMs = pro.device.clock.nowMs() + DAY_MS;
+  const place = "By video: https://meet.example.com/room";
+  await pro.session.api.professionals.pro.addSlots({
+    startAtMs,
+    durationMin: 60,
+    place,
+    count: 1,
+    linkId,
+  });
+  await pickUp(client);
+  await openFromMenu("Professionals");
+  await press(`Appointment with ${APPLICATION.name}`);
+
+  await press("Join the call");
+
+  expect(await see("A phone opens https://meet.example.com/room here.")).toBeOnTheScreen();
+});
+
 test("a professional ends a link after a question", async () => {
   const { clientName } = await openClients();
   await press(clientName);

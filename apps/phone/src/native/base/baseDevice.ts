@@ -109,6 +109,7 @@ export function createBaseDevice(serverUrl: string): BaseDevice {
     dialogs,
     haptics,
     openSystemSettings: () => Linking.openSettings(),
+    openWebPage: (url) => Linking.openURL(url),
     legalDocuments: (["privacyPolicy", "terms"] as const).flatMap((name) => {
       const url = buildSetting(`${name}Url`);
       return url ? { name, open: () => Linking.openURL(url) } : [];

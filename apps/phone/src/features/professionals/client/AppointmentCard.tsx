@@ -29,7 +29,11 @@ export function AppointmentCard({ appointment, onPress }: AppointmentCardProps) 
       {place ? (
         <Row gap={8}>
           <Icon icon={MapPin} colour="muted" />
-          <Text selectable={!onPress}>{place}</Text>
+          <Column fills>
+            <Text selectable={!onPress} numberOfLines={onPress ? 1 : undefined}>
+              {place}
+            </Text>
+          </Column>
         </Row>
       ) : null}
     </Card>

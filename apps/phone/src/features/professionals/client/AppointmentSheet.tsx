@@ -11,6 +11,7 @@ import { useNowMs } from "../../../ui/useNow";
 import { useSendButton } from "../hooks";
 import { agendaTexts } from "../texts/agenda";
 import { AppointmentCard } from "./AppointmentCard";
+import { JoinCallCard } from "./JoinCallCard";
 
 export function AppointmentSheet({ route }: ScreenProps<"Appointment">) {
   const { id } = route.params;
@@ -31,6 +32,7 @@ export function AppointmentSheet({ route }: ScreenProps<"Appointment">) {
           appointment ? (
             <>
               <AppointmentCard appointment={appointment} />
+              <JoinCallCard place={appointment.place} />
               <Text variant="caption">{t("ownZone")}</Text>
             </>
           ) : (

@@ -45,6 +45,7 @@ export const agendaTexts = defineTexts("professionalAgenda", {
     pt: "Local ou link da chamada (opcional)",
     es: "Lugar o enlace de llamada (opcional)",
   },
+  joinCall: { en: "Join the call", pt: "Entrar na chamada", es: "Unirse a la llamada" },
   ownZone: {
     en: "Times are in your own time zone.",
     pt: "Os horários estão no seu fuso.",
