@@ -97,7 +97,7 @@ describe("files", () => {
     await chooseFile(phone, "export.zip", Buffer.from(zip));
     await press("Finished");
 
-    await press("See them in History");
+    await press("Open History");
 
     expect(await see("Harbour run")).toBeOnTheScreen();
   });
