@@ -1,8 +1,12 @@
 import type { ApiClient } from "@stomp/contract";
+import { MINUTE_MS } from "@stomp/rules/time";
 import { useMutation } from "@tanstack/react-query";
 import { useSession } from "../../data/hooks";
 import { useRefresh } from "../../data/useRefresh";
 import { useOnNotice } from "../../realtime/useOnNotice";
+
+/** Withdrawing a consent notifies nobody, so an open view of shared data asks again by itself. */
+export const FOLLOWS_CONSENT = { refetchInterval: MINUTE_MS };
 
 /** Fetches again what a change may have touched: open screens, and the records that hold assignments. */
 function useCatchUp(): () => Promise<void> {

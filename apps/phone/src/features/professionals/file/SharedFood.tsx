@@ -14,13 +14,17 @@ import { DiaryDay } from "../../nutrition/DiaryDay";
 import { waterTexts } from "../../nutrition/texts";
 import { DEFAULT_PLAN, inMealOrder, type MealRecord } from "../../nutrition/useNutrition";
 import { litresFigure } from "../../nutrition/WaterCard";
+import { FOLLOWS_CONSENT } from "../hooks";
 import { AbsentCategory } from "./categories";
 import { Thumbnails } from "./Thumbnails";
 
 export function SharedFood({ side, linkId }: { side: Side; linkId: string }) {
   const [day, setDay] = useState(useToday());
   const shared = useQuery(
-    useApi().professionals[side].getDiary.queryOptions({ input: { linkId, day } }),
+    useApi().professionals[side].getDiary.queryOptions({
+      ...FOLLOWS_CONSENT,
+      input: { linkId, day },
+    }),
   );
   return (
     <>

@@ -25,6 +25,7 @@ import { healthTexts } from "../../health/texts";
 import { TrendHeadline } from "../../health/WeightCard";
 import { BodyFatChart, WeightChart } from "../../health/WeightChart";
 import { weightTexts } from "../../health/weightTexts";
+import { FOLLOWS_CONSENT } from "../hooks";
 import { sharingTexts } from "../texts/sharing";
 import { AbsentCategory } from "./categories";
 import { useEntryRow } from "./useEntryRow";
@@ -33,7 +34,7 @@ const FIRST_ACTIVITY_COUNT = 5;
 
 export function SharedProgress({ side, linkId }: { side: Side; linkId: string }) {
   const shared = useQuery(
-    useApi().professionals[side].getShared.queryOptions({ input: { linkId } }),
+    useApi().professionals[side].getShared.queryOptions({ ...FOLLOWS_CONSENT, input: { linkId } }),
   );
   return <Loaded query={shared}>{(data) => <ProgressCards {...data} />}</Loaded>;
 }
