@@ -22,6 +22,15 @@ export function emptyCell(key: CellKey): CellView<never> {
   return { key, owner: null, totalWeight: 0, ownWeight: 0, isPrivate: false, rivals: [] };
 }
 
+export function hasPartialDomain({
+  owner,
+  isPrivate,
+  ownWeight,
+  totalWeight,
+}: CellView<unknown>): boolean {
+  return owner !== "you" && !isPrivate && ownWeight > 0 && isPartialDomain(ownWeight, totalWeight);
+}
+
 export function metresToTake(cell: CellView<unknown>): number {
   if (cell.owner === "you") return 0;
   return metresToOwn(cell.ownWeight, cell.rivals[0]?.weight ?? 0, cell.totalWeight);

@@ -1,11 +1,10 @@
 import { boundsOf } from "@stomp/rules/geo";
 import { MAX_CELL_STEP_M, type TrackAnalyser } from "@stomp/rules/recording/analyser";
-import { estimateCells } from "@stomp/rules/territory/cellView";
+import { estimateCells, hasPartialDomain } from "@stomp/rules/territory/cellView";
 import { keysIn, type CellKey } from "@stomp/rules/territory/grid";
 import type { Zone } from "@stomp/rules/territory/zones";
 import type { Session } from "../../data/session";
 import { readCellsByKey, type Cell, type Cells } from "../territory/cellCache";
-import { hasPartialDomain } from "../territory/cellShapes";
 import { readActiveZones, withExpectedZones } from "../territory/zones";
 
 /** What a recording has done to the cached cells so far. An update looks only at the newest steps. */

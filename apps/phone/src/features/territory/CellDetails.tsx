@@ -1,4 +1,4 @@
-import { metresToTake } from "@stomp/rules/territory/cellView";
+import { hasPartialDomain, metresToTake } from "@stomp/rules/territory/cellView";
 import { CELL_SIZE_M } from "@stomp/rules/territory/grid";
 import { metresOfWeight } from "@stomp/rules/territory/shares";
 import { StyleSheet, View } from "react-native";
@@ -7,7 +7,6 @@ import { useFormat, useTexts } from "../../i18n/wording";
 import { Column, Row } from "../../ui/layout";
 import { Text } from "../../ui/Text";
 import type { Cell } from "./cellCache";
-import { hasPartialDomain } from "./cellShapes";
 import { ownPaint, rivalPaint, usePalette } from "./paint";
 import { territoryTexts } from "./texts";
 

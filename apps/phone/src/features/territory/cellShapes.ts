@@ -1,8 +1,8 @@
 import { boundsAround, type Bounds } from "@stomp/rules/geo";
 import { groupBy } from "@stomp/rules/lists";
 import type { BlockLevel } from "@stomp/rules/territory/blocks";
+import { hasPartialDomain } from "@stomp/rules/territory/cellView";
 import { cellBounds, cellCentre, type CellKey } from "@stomp/rules/territory/grid";
-import { isPartialDomain } from "@stomp/rules/territory/shares";
 import type { MapShape } from "../../device/streetMap";
 import type { Colours } from "../../ui/theme";
 import { areaShapes, MAX_SHAPES, type MapArea } from "./areaShapes";
@@ -35,10 +35,6 @@ export function cellShapes(
 
 export function selectionShape(key: CellKey, { text }: Colours): MapShape {
   return { ...squareOf(cellBounds(key)), ...plainPaint(text, 0.25), key: `selected-${key}` };
-}
-
-export function hasPartialDomain({ owner, isPrivate, ownWeight, totalWeight }: Cell): boolean {
-  return owner !== "you" && !isPrivate && ownWeight > 0 && isPartialDomain(ownWeight, totalWeight);
 }
 
 function areaNameOf({ owner, isPrivate, rivals: [strongest] }: Cell): string {
