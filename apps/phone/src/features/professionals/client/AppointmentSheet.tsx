@@ -11,7 +11,7 @@ import { useNowMs } from "../../../ui/useNow";
 import { useSendButton } from "../hooks";
 import { agendaTexts } from "../texts/agenda";
 import { AppointmentCard } from "./AppointmentCard";
-import { JoinCallCard } from "./JoinCallCard";
+import { JoinCallCard } from "../JoinCallCard";
 
 export function AppointmentSheet({ route }: ScreenProps<"Appointment">) {
   const { id } = route.params;

@@ -18,6 +18,7 @@ import { Select } from "../../../ui/Select";
 import { Text } from "../../../ui/Text";
 import { useNowMs, useToday } from "../../../ui/useNow";
 import { useSend } from "../hooks";
+import { JoinCallCard } from "../JoinCallCard";
 import { agendaTexts } from "../texts/agenda";
 import { useClientOptions } from "./useClients";
 
@@ -66,6 +67,7 @@ export function SlotSheet({ route }: ScreenProps<"AgendaSlot">) {
       deleteWarning={slot?.linkId ? t("deletingCancels") : undefined}
       onDelete={slot && (() => send(({ pro }) => pro.removeSlot({ id: slot.id })))}
     >
+      {slot?.linkId ? <JoinCallCard place={slot.place} /> : null}
       <Card isFlush>
         <ClientSelect
           value={client.value}
