@@ -1,7 +1,8 @@
 import type { Activity } from "@stomp/contract/activities/schemas";
 import { analyseTrack, type Analysis } from "@stomp/rules/recording/analyser";
 import { decodeTrack } from "@stomp/rules/recording/trackFormat";
-import type { Db } from "../../db/database";
+import { expressionBuilder } from "kysely";
+import type { Db, Tables } from "../../db/database";
 import { newestFirstPage, type Page } from "../../db/paging";
 import { notFound } from "../../http/errors";
 import type { Write } from "../../records/lastWrite";
@@ -45,18 +46,19 @@ export async function findActivityOwner(db: Db, id: string): Promise<string | nu
   return row?.userId ?? null;
 }
 
-/** Not a join, for which PostgreSQL may start from all of the athlete's records. */
+/** An activity row's record, as a subquery. For a join, PostgreSQL may start from all of the athlete's records. */
+export function selectRecordOfActivity() {
+  return expressionBuilder<Tables, "activity">()
+    .selectFrom("record")
+    .whereRef("record.userId", "=", "activity.userId")
+    .where("record.kind", "=", "activity")
+    .whereRef("record.id", "=", "activity.id");
+}
+
 export function selectActivityBodies(db: Db, userId: string) {
   return db
     .selectFrom("activity")
-    .select(({ selectFrom }) =>
-      selectFrom("record")
-        .select("body")
-        .whereRef("record.userId", "=", "activity.userId")
-        .where("record.kind", "=", "activity")
-        .whereRef("record.id", "=", "activity.id")
-        .as("body"),
-    )
+    .select(selectRecordOfActivity().select("body").as("body"))
     .where("activity.userId", "=", userId);
 }
 

@@ -5,7 +5,7 @@ import { groupBy } from "@stomp/rules/lists";
 import type { ServerContext } from "../../context";
 import type { Db } from "../../db/database";
 import { inTransaction } from "../../db/transaction";
-import type { OwnActivity } from "../activities/queries";
+import { selectRecordOfActivity, type OwnActivity } from "../activities/queries";
 import { shareActivity } from "../activities/sharedActivity";
 
 type Context = Pick<ServerContext, "db" | "clock" | "random">;
@@ -58,14 +58,7 @@ async function readCardStates(db: Db, activities: OwnActivity[]) {
     .selectFrom("activity")
     .leftJoin("activityCard", "activityCard.activityId", "activity.id")
     .select(["activity.id", "activity.userId", "card", "fingerprint as storedFingerprint"])
-    .select(({ selectFrom }) =>
-      selectFrom("record")
-        .select("version")
-        .whereRef("record.userId", "=", "activity.userId")
-        .where("record.kind", "=", "activity")
-        .whereRef("record.id", "=", "activity.id")
-        .as("version"),
-    )
+    .select(selectRecordOfActivity().select("version").as("version"))
     .where(
       "activity.id",
       "in",
